@@ -1,0 +1,4 @@
+import { buildWeb } from "./lib/build";
+import { command } from "./lib/run";
+
+command(buildWeb);
