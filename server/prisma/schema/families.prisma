@@ -1,0 +1,46 @@
+/// A family's latest commit. Every write compares and swaps this row.
+model FamilyCounter {
+  id      String          @id
+  seq     Int
+  mark    String
+  records FamilyRecord[]
+  commits FamilyCommit[]
+  changes AppliedChange[]
+
+  @@map("families")
+}
+
+/// One synced record as JSON text. A deleted record keeps its id and loses its body.
+model FamilyRecord {
+  familyId String        @map("family_id")
+  kind     String
+  id       String
+  seq      Int
+  body     String?
+  family   FamilyCounter @relation(fields: [familyId], references: [id], onDelete: Cascade)
+
+  @@id([familyId, kind, id])
+  @@index([familyId, seq])
+  @@map("family_records")
+}
+
+/// The random mark of each commit. A restored backup lacks the marks that came after it.
+model FamilyCommit {
+  familyId String        @map("family_id")
+  seq      Int
+  mark     String
+  family   FamilyCounter @relation(fields: [familyId], references: [id], onDelete: Cascade)
+
+  @@id([familyId, seq])
+  @@map("family_commits")
+}
+
+/// The id of an accepted change, so that sending it again does nothing.
+model AppliedChange {
+  familyId String        @map("family_id")
+  id       String
+  family   FamilyCounter @relation(fields: [familyId], references: [id], onDelete: Cascade)
+
+  @@id([familyId, id])
+  @@map("applied_changes")
+}

@@ -1,0 +1,48 @@
+import { PrismaPg } from "@prisma/adapter-pg";
+import pg from "pg";
+import { PrismaClient } from "../../generated/prisma/client";
+import { errorCodeOf, LaunchError } from "../errors";
+import type { Logger } from "../logger";
+import { TRANSACTION_OPTIONS, type Database } from "./types";
+
+/** A PostgreSQL server, which several processes may share. */
+export async function openPostgres(url: string, size: number, logger: Logger): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, max: size, connectionTimeoutMillis: 10_000 });
+  // A connection that drops, idle or checked out, would otherwise end the process.
+  pool.on("error", () => undefined);
+  pool.on("connect", (client) => {
+    client.on("error", (error) => logger.warn({ error }, "database connection lost"));
+  });
+
+  try {
+    await pool.query("SELECT 1");
+  } catch (error) {
+    await pool.end();
+    const reason = (error instanceof Error && error.message) || errorCodeOf(error);
+    throw new LaunchError(`DATABASE_URL: cannot connect to PostgreSQL (${reason}).`);
+  }
+
+  const prisma = new PrismaClient({
+    adapter: new PrismaPg(pool),
+    transactionOptions: TRANSACTION_OPTIONS,
+  });
+  const statementNames = new Map<string, string>();
+
+  return {
+    prisma,
+    pool,
+    async runSql(text, values) {
+      const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+      statementNames.set(text, name);
+      return (await pool.query({ name, text, values })).rows;
+    },
+    async runScript(script) {
+      await pool.query(script);
+    },
+    compact: async () => undefined,
+    async close() {
+      await prisma.$disconnect();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+/** A refusal that the caller is told about, in the error envelope. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+}
+
+/** A reason why the server cannot start, worded as one line for the operator. */
+export class LaunchError extends Error {}
+
+/** The `code` that Node, pg and Prisma put on their errors. */
+export function errorCodeOf(error: unknown): string | undefined {
+  return error instanceof Error && "code" in error ? String(error.code) : undefined;
+}

@@ -1,0 +1,34 @@
+import type { ErrorRequestHandler, RequestHandler } from "express";
+import { sendFailure } from "../lib/envelope";
+import { HttpError } from "../lib/errors";
+import type { Logger } from "../lib/logger";
+
+export const refuseUnknownRoute: RequestHandler = (request) => {
+  throw new HttpError(404, "not_found", `There is no ${request.method} ${request.path}.`);
+};
+
+/** Express and its body parser mark the caller's mistakes with a 4xx `status`. */
+function asCallersMistake(error: unknown): HttpError | undefined {
+  if (!(error instanceof Error && "status" in error && typeof error.status === "number")) return;
+  if (error.status >= 500) return;
+  if (error.status === 413 && "limit" in error) {
+    return new HttpError(413, "too_large", `The body is larger than ${error.limit} bytes.`);
+  }
+  const message = error instanceof SyntaxError ? "The body is not valid JSON." : error.message;
+  return new HttpError(error.status, "bad_request", message);
+}
+
+export function answerFailures(logger: Logger): ErrorRequestHandler {
+  // Express recognises an error handler by its four parameters.
+  return (error: unknown, request, response, _next) => {
+    const refusal = error instanceof HttpError ? error : asCallersMistake(error);
+    if (!refusal) {
+      logger.error({ error, method: request.method, route: request.route?.path }, "request failed");
+    }
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    sendFailure(response, refusal ?? new HttpError(500, "internal", "The server had a problem."));
+  };
+}

@@ -1,0 +1,37 @@
+import * as z from "zod";
+import { firstIssueOf } from "./lib/envelope";
+import { LaunchError } from "./lib/errors";
+import { WEB_BUILD_DIR } from "./paths";
+import { accountSettingsShape } from "./services/accounts/settings";
+
+function wholeNumber(least: number, most: number) {
+  const error = `must be a whole number from ${least} to ${most}`;
+  return z.coerce.number({ error }).int({ error }).min(least, { error }).max(most, { error });
+}
+
+export const settingsSchema = z.object({
+  PORT: wholeNumber(0, 65535).default(3000),
+  HOST: z.string().optional(),
+  DATA_DIR: z.string().default("data"),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must start with postgres:// or postgresql://")
+    .optional(),
+  DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+  WEB_DIR: z.string().default(WEB_BUILD_DIR),
+  TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
+  FAMILY_CACHE_MB: wholeNumber(1, 100_000).default(128),
+  SYNC_REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(1200),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("warn"),
+  ...accountSettingsShape,
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+/** Reads the settings from environment variables. An empty one counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
+  if (!parsed.success) throw new LaunchError(`Bad setting ${firstIssueOf(parsed.error)}.`);
+  return parsed.data;
+}
