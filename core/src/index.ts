@@ -1,0 +1,36 @@
+export * from "./collections";
+export * from "./memo";
+
+export * from "./model/changes";
+export * from "./model/familyData";
+export * from "./model/limits";
+export * from "./model/problems";
+export * from "./model/records";
+export * from "./model/refusals";
+export * from "./model/values";
+export * from "./model/wire";
+
+export type { Cheer, Exception, Tick } from "./history/page";
+export { logOf } from "./history/stepLog";
+
+export * from "./rules/completions";
+export * from "./rules/days";
+export * from "./rules/goals";
+export * from "./rules/lists";
+export * from "./rules/members";
+export * from "./rules/occurrences";
+export * from "./rules/permissions";
+export * from "./rules/plans";
+export * from "./rules/progress";
+export * from "./rules/reminders";
+export * from "./rules/streak";
+
+export * from "./sync/applyChange";
+export * from "./sync/clock";
+export * from "./sync/drafts";
+export * from "./sync/events";
+export { hasRoomForMember, newMember } from "./sync/familyChanges";
+export * from "./sync/newFamily";
+export * from "./sync/offerBack";
+export * from "./sync/patches";
+export * from "./sync/purge";

@@ -1,0 +1,36 @@
+import type * as z from "zod";
+
+export const PROBLEM_CODES = [
+  "required",
+  "tooLong",
+  "badDate",
+  "badTime",
+  "badCount",
+  "noWeekday",
+  "endsBeforeStart",
+  "restTooLong",
+  "notJpeg",
+  "photoTooLarge",
+  "invalid",
+] as const;
+export type ProblemCode = (typeof PROBLEM_CODES)[number];
+
+/** What is wrong with one field. The app words it; `max` is the limit that was passed. */
+export interface Problem {
+  field: string;
+  code: ProblemCode;
+  max?: number;
+}
+
+/** Schemas carry a problem code in place of each message, so that forms and the server share them. */
+export function problemsOf(error: z.ZodError): Problem[] {
+  return error.issues.map((issue) => {
+    const path = issue.code === "unrecognized_keys" ? [...issue.path, issue.keys[0]] : issue.path;
+    const max: unknown = issue.code === "custom" ? issue.params?.max : undefined;
+    return {
+      field: path.join("."),
+      code: PROBLEM_CODES.find((code) => code === issue.message) ?? "invalid",
+      ...(typeof max === "number" && { max }),
+    };
+  });
+}

@@ -1,0 +1,93 @@
+import * as z from "zod";
+import { LIMITS } from "./limits";
+
+export const CATEGORIES = [
+  "safety",
+  "learning",
+  "independence",
+  "making",
+  "health",
+  "feelings",
+  "responsibility",
+  "helping",
+  "money",
+] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+/** Each carries white initials at a contrast of 4.5 or more. */
+export const MEMBER_COLORS = [
+  "#6d28d9",
+  "#c2410c",
+  "#0369a1",
+  "#be185d",
+  "#4d7c0f",
+  "#a16207",
+  "#4338ca",
+  "#0e7490",
+] as const;
+
+export const CHEER_EMOJI = ["👏", "🎉", "⭐", "❤️", "💪", "🤗"] as const;
+export type CheerEmoji = (typeof CHEER_EMOJI)[number];
+
+export const DEFAULT_PICTURE = "⭐";
+
+export const ID_LENGTH = 16;
+export const TAG_LENGTH = 5;
+
+/** Stands in the history of surviving steps for anyone whose data was purged. */
+export const FORMER_MEMBER = "0".repeat(ID_LENGTH);
+
+/** The fixed length also keeps ids apart from `Object.prototype` keys such as "constructor". */
+export const idSchema = z.string().regex(/^[a-z0-9]{16}$/, "invalid");
+export const tagSchema = z.string().regex(/^[a-z0-9]{5}$/, "invalid");
+
+/** Turns at least `ID_LENGTH` random bytes into an id. */
+export function idFromBytes(bytes: Uint8Array): string {
+  return Array.from(bytes.subarray(0, ID_LENGTH), (byte) => (byte % 36).toString(36)).join("");
+}
+
+/** A calendar label, "YYYY-MM-DD". Labels sort as their days do. */
+export type Day = string;
+export const daySchema = z.iso.date("badDate").regex(/^20/, "badDate");
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "badTime");
+/** Milliseconds since 1970. */
+export const instantSchema = z.int().min(0);
+
+// PostgreSQL refuses NUL and lone surrogates, and no keyboard means to type them.
+const UNSTORABLE = /[^\t\n -~\u00a0-\ud7ff\ue000-\u{10ffff}]/gu;
+const INVISIBLE_ONLY = /^[\s\u200b-\u200f\u2060]*$/;
+
+function cleanText(text: string): string {
+  const cleaned = text.replace(UNSTORABLE, "").normalize("NFC").trim();
+  return INVISIBLE_ONLY.test(cleaned) ? "" : cleaned;
+}
+
+/** The length that limits apply to. */
+export const textLength = (text: string): number => [...cleanText(text)].length;
+
+/** Free text, which may be empty and may hold line breaks. */
+export const paragraphSchema = (max: number) =>
+  z
+    .string()
+    .overwrite(cleanText)
+    .refine((text) => textLength(text) <= max, { error: "tooLong", params: { max } })
+    .meta({ maxLength: max });
+
+/** One required line. */
+export const lineSchema = (max: number) =>
+  z
+    .string()
+    .overwrite((text) => cleanText(text).replace(/\s+/g, " "))
+    .min(1, "required")
+    .pipe(paragraphSchema(max));
+
+export const memberNameSchema = lineSchema(LIMITS.memberName);
+export const familyNameSchema = lineSchema(LIMITS.familyName);
+export const titleSchema = lineSchema(LIMITS.title);
+export const reviewTextSchema = paragraphSchema(LIMITS.reviewText);
+
+/** Base64 of a JPEG: its signature always encodes as "/9j/". */
+export const jpegSchema = z
+  .string()
+  .max(LIMITS.photoBase64, "photoTooLarge")
+  .regex(/^\/9j\/[A-Za-z0-9+/]*={0,2}$/, "notJpeg");

@@ -1,0 +1,44 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { getISODay } from "date-fns/getISODay";
+import { lightFormat } from "date-fns/lightFormat";
+import { memoByKey } from "../memo";
+import type { Day } from "../model/values";
+
+/** The local date of a moment. */
+export const dayOf = (moment: Date | number): Day => lightFormat(moment, "yyyy-MM-dd");
+
+/** A day at a local wall-clock time. Noon by default, which no clock change moves to another day. */
+export function momentOf(day: Day, time = "12:00"): Date {
+  const [year = NaN, month = NaN, date = NaN] = day.split("-").map(Number);
+  return new Date(year, month - 1, date, Number(time.slice(0, 2)), Number(time.slice(3)));
+}
+
+export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(momentOf(day), days));
+
+export const daysBetween = (from: Day, to: Day): number =>
+  differenceInCalendarDays(momentOf(to), momentOf(from));
+
+// Lists and streaks ask these for every step and day. The answers hold in every zone.
+export const dayAfter = memoByKey((day: Day) => shiftDay(day, 1));
+export const dayBefore = memoByKey((day: Day) => shiftDay(day, -1));
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = memoByKey((day: Day) => getISODay(momentOf(day)));
+
+export const mondayOf = (day: Day): Day => shiftDay(day, 1 - weekdayOf(day));
+export const sundayOf = (day: Day): Day => shiftDay(day, 7 - weekdayOf(day));
+
+/** Both ends included. */
+export function daysFrom(from: Day, to: Day): Day[] {
+  const days: Day[] = [];
+  for (let day = from; day <= to; day = dayAfter(day)) days.push(day);
+  return days;
+}
+
+export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
+export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
+
+export const monthOf = (day: Day): string => day.slice(0, 7);
+export const dateInMonth = (day: Day): number => Number(day.slice(8));
+export const dayInMonth = (month: string, date: number): Day =>
+  `${month}-${date < 10 ? "0" : ""}${date}`;

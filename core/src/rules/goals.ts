@@ -1,0 +1,63 @@
+import { groupBy, oldestFirst } from "../collections";
+import { memoByIdentity } from "../memo";
+import type { FamilyData } from "../model/familyData";
+import type { Goal, Step } from "../model/records";
+import { isPresent } from "./members";
+import { planOf } from "./plans";
+
+interface Outline {
+  sources: [FamilyData["goals"], FamilyData["members"]];
+  goals: Goal[];
+  stepsByGoal: Map<string, Step[]>;
+  /** Deleted steps too, since their earlier days still count. */
+  listedSteps: Step[];
+}
+
+const outlineSlot = memoByIdentity((_steps: FamilyData["steps"]): { outline?: Outline } => ({}));
+
+function inGoalOrder(goal: Goal, steps: Step[]): Step[] {
+  const rank = (step: Step) => {
+    const index = goal.stepOrder.indexOf(step.id);
+    return index < 0 ? goal.stepOrder.length : index;
+  };
+  return steps.sort((a, b) => rank(a) - rank(b) || oldestFirst(a, b));
+}
+
+function buildOutline(data: FamilyData): Outline {
+  const goals = Object.values(data.goals)
+    .filter((goal) => isPresent(data, goal.childId))
+    .sort(oldestFirst);
+  const owned = Object.values(data.steps).filter((step) => isPresent(data, planOf(step).ownerId));
+  const unordered = groupBy(owned, (step) => step.goalId);
+  const listedSteps = goals.flatMap((goal) => inGoalOrder(goal, unordered.get(goal.id) ?? []));
+  return {
+    sources: [data.goals, data.members],
+    goals: goals.filter((goal) => !goal.deletedOn),
+    stepsByGoal: groupBy(
+      listedSteps.filter((step) => !step.deletedOn),
+      (step) => step.goalId,
+    ),
+    listedSteps,
+  };
+}
+
+/** Survives ticks, which change none of its sources, so the arrays below keep their identity. */
+function outlineOf(data: FamilyData): Outline {
+  const slot = outlineSlot(data.steps);
+  if (slot.outline?.sources[0] !== data.goals || slot.outline.sources[1] !== data.members) {
+    slot.outline = buildOutline(data);
+  }
+  return slot.outline;
+}
+
+/** Goals that are neither deleted nor a removed child's, oldest first. Archived ones too. */
+export const goalsOf = (data: FamilyData): Goal[] => outlineOf(data).goals;
+
+const NO_STEPS: Step[] = [];
+
+/** A goal's steps in order, without those that are deleted or hidden with a removed member. */
+export const stepsOf = (data: FamilyData, goalId: string): Step[] =>
+  outlineOf(data).stepsByGoal.get(goalId) ?? NO_STEPS;
+
+/** Every step that can be on a list on some day, in goal and step order. */
+export const listedSteps = (data: FamilyData): Step[] => outlineOf(data).listedSteps;

@@ -1,0 +1,93 @@
+import * as z from "zod";
+import { groupBy } from "../collections";
+import type { FamilyData } from "../model/familyData";
+import type { Member, Step } from "../model/records";
+import { type Day, timeSchema } from "../model/values";
+import { dayAfter, dayBefore, dayOf, earlierDay, momentOf, shiftDay } from "./days";
+import { listedSteps } from "./goals";
+import { isAdult, membersOf } from "./members";
+import { nextDue } from "./occurrences";
+
+export const quietHoursSchema = z.object({ quietStart: timeSchema, quietEnd: timeSchema });
+export type QuietHours = z.infer<typeof quietHoursSchema>;
+
+export const DEFAULT_QUIET_HOURS: QuietHours = { quietStart: "21:00", quietEnd: "07:00" };
+
+/** The start is inside and the end outside; equal times turn quiet hours off. */
+export function isQuietAt(time: string, { quietStart, quietEnd }: QuietHours): boolean {
+  return quietStart <= quietEnd
+    ? quietStart <= time && time < quietEnd
+    : quietStart <= time || time < quietEnd;
+}
+
+function reminderMoment(date: Day, time: string, quiet: QuietHours): number {
+  if (!isQuietAt(time, quiet)) return momentOf(date, time).getTime();
+  return momentOf(time < quiet.quietEnd ? date : dayAfter(date), quiet.quietEnd).getTime();
+}
+
+/** Whose steps a phone can remind of: its own member's and, for adults, children's without a sign-in. */
+export const remindableMembers = (data: FamilyData, viewer: Member): Member[] =>
+  membersOf(data).filter(
+    (member) =>
+      member.id === viewer.id || (isAdult(viewer) && !isAdult(member) && !member.hasSignIn),
+  );
+
+export interface Reminder {
+  stepId: string;
+  /** The occurrence's own date, also when quiet hours moved the reminder to the next morning. */
+  date: Day;
+  ownerId: string;
+  at: number;
+}
+
+/** All the reminders of one moment. */
+export interface ReminderNotice {
+  at: number;
+  reminders: Reminder[];
+}
+
+export interface ReminderRequest {
+  now: Date;
+  memberIds: string[];
+  quiet: QuietHours;
+  /** How many notices to plan. iOS keeps 64. */
+  limit?: number;
+}
+
+const DEFAULT_LIMIT = 60;
+/** Ends the search among steps that recur for ever but for other people. */
+const HORIZON_DAYS = 400;
+
+/** The soonest notices after `now`, in order. */
+export function planReminders(data: FamilyData, request: ReminderRequest): ReminderNotice[] {
+  const { now, memberIds, quiet, limit = DEFAULT_LIMIT } = request;
+  const upcoming = (step: Step, from: Day) => {
+    const due = step.reminder && step.timeOfDay ? nextDue(data, step, from) : null;
+    return due?.date && step.timeOfDay ? [{ step, due, date: due.date, time: step.timeOfDay }] : [];
+  };
+  const horizon = shiftDay(dayOf(now), HORIZON_DAYS);
+  // Yesterday evening's reminders may still wait for the end of quiet hours.
+  let pending = listedSteps(data).flatMap((step) => upcoming(step, dayBefore(dayOf(now))));
+  const reminders: Reminder[] = [];
+  const moments = new Set<number>();
+  // One day past the limit, because that day's first notice may merge with the evening before.
+  for (let isFull = false; pending.length > 0 && !isFull;) {
+    isFull = moments.size >= limit;
+    const day = pending.map(({ date }) => date).reduce(earlierDay);
+    pending = pending.flatMap((entry) => {
+      if (entry.date !== day) return [entry];
+      const { step, due, time } = entry;
+      const at =
+        due.tick || !memberIds.includes(due.ownerId) ? 0 : reminderMoment(day, time, quiet);
+      if (at > now.getTime()) {
+        reminders.push({ stepId: step.id, date: day, ownerId: due.ownerId, at });
+        moments.add(at);
+      }
+      return day < horizon ? upcoming(step, dayAfter(day)) : [];
+    });
+  }
+  return [...groupBy(reminders, (reminder) => reminder.at)]
+    .map(([at, together]) => ({ at, reminders: together }))
+    .sort((a, b) => a.at - b.at)
+    .slice(0, limit);
+}
