@@ -65,7 +65,3 @@ export const familyEventSchema = z.object({
   pushes: z.array(pushMessageSchema),
 });
 export type FamilyEvent = z.infer<typeof familyEventSchema>;
-
-/** The error codes of a 401. Only the last two wipe a phone. */
-export const SIGN_OUT_REASONS = ["signedOut", "memberRemoved", "familyDeleted"] as const;
-export type SignOutReason = (typeof SIGN_OUT_REASONS)[number];
