@@ -1,0 +1,88 @@
+import { compareText, groupBy } from "../collections";
+import type { Tick } from "../history/page";
+import { logOf } from "../history/stepLog";
+import type { FamilyData } from "../model/familyData";
+import type { Member, Step } from "../model/records";
+import type { Day } from "../model/values";
+import { cheersOn } from "./completions";
+import { dayAfter, daysFrom, mondayOf, shiftDay, sundayOf } from "./days";
+import { listedSteps } from "./goals";
+import { dayList } from "./lists";
+import { membersOf } from "./members";
+import { dueRangeOf, isClosedOn, type Occurrence } from "./occurrences";
+import { isOnce, planOf } from "./plans";
+
+/** The recurring steps that still have days to come, by time of day and then in goal order. */
+export function routineSteps(data: FamilyData, today: Day): Step[] {
+  const isRunning = (step: Step) =>
+    !isOnce(planOf(step)) && !isClosedOn(data, step, today) && dueRangeOf(data, step).last >= today;
+  const timeOf = (step: Step) => step.timeOfDay ?? "24:00";
+  return listedSteps(data)
+    .filter(isRunning)
+    .sort((a, b) => compareText(timeOf(a), timeOf(b)));
+}
+
+export interface MemberWeek {
+  member: Member;
+  completed: number;
+  /** Completions on each day, Monday first. */
+  byDay: number[];
+  /** What was done and how often: milestones first, then the most frequent. */
+  steps: { step: Step; count: number }[];
+  cheers: number;
+}
+
+/** A once step belongs to the day it was ticked, however early or late; any other to its row's day. */
+function doneDuring(data: FamilyData, step: Step, days: Day[]) {
+  const log = logOf(data, step.id);
+  const onceTick = isOnce(planOf(step)) ? (log.ticks()[0] ?? null) : undefined;
+  const tickOn = (day: Day): Tick | undefined => {
+    if (onceTick === undefined) return log.ticksOn(day)[0];
+    return onceTick?.tickedOn === day ? onceTick : undefined;
+  };
+  return days.flatMap((day) => {
+    const tick = tickOn(day);
+    return tick ? [{ step, day, tick }] : [];
+  });
+}
+
+/** What each member did in the Monday-to-Sunday week that holds a day. */
+export function weekSummary(data: FamilyData, dayInWeek: Day): MemberWeek[] {
+  const days = daysFrom(mondayOf(dayInWeek), sundayOf(dayInWeek));
+  const doneByMember = groupBy(
+    listedSteps(data).flatMap((step) => doneDuring(data, step, days)),
+    ({ tick }) => tick.memberId,
+  );
+  return membersOf(data).map((member) => {
+    const done = doneByMember.get(member.id) ?? [];
+    return {
+      member,
+      completed: done.length,
+      byDay: days.map((day) => done.filter((entry) => entry.day === day).length),
+      steps: [...groupBy(done, ({ step }) => step)]
+        .map(([step, times]) => ({ step, count: times.length }))
+        .sort((a, b) => Number(b.step.milestone) - Number(a.step.milestone) || b.count - a.count),
+      cheers: done.reduce((sum, { tick }) => sum + cheersOn(data, tick).length, 0),
+    };
+  });
+}
+
+/** Everyone's open rows on the seven days after today. Days without any are left out. */
+export const comingDays = (data: FamilyData, today: Day): { day: Day; rows: Occurrence[] }[] =>
+  daysFrom(dayAfter(today), shiftDay(today, 7))
+    .map((day) => ({ day, rows: dayList(data, day).filter((row) => !row.tick) }))
+    .filter(({ rows }) => rows.length > 0);
+
+/** The Monday of the latest week to reach its Sunday, so a Sunday talk is about the week just lived. */
+export const weekToReview = (today: Day): Day => shiftDay(mondayOf(dayAfter(today)), -7);
+
+/** Saved "What went well" entries, newest week first. An emptied entry is gone. */
+export function reviewsByWeek(reviews: FamilyData["reviews"]) {
+  const written = Object.values(reviews)
+    .filter((review) => review.text !== "")
+    .sort((a, b) => compareText(b.weekStart, a.weekStart) || a.updatedAt - b.updatedAt);
+  return [...groupBy(written, (review) => review.weekStart)].map(([weekStart, entries]) => ({
+    weekStart,
+    entries,
+  }));
+}

@@ -1,0 +1,3 @@
+export * from "./catalogue";
+export * from "./copy";
+export type { Template, TemplateStep } from "./template";

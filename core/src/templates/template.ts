@@ -1,0 +1,30 @@
+import * as z from "zod";
+import { LIMITS } from "../model/limits";
+import { goalFieldsSchema, planSchema, stepFieldsSchema } from "../model/records";
+import { CATEGORIES, paragraphSchema, timeSchema, titleSchema } from "../model/values";
+
+const templateStepSchema = z.strictObject({
+  ...stepFieldsSchema.pick({ title: true, picture: true, milestone: true }).shape,
+  ownerKind: z.enum(["child", "adult"]),
+  recurrence: planSchema.shape.recurrence,
+  weekdays: planSchema.shape.weekdays,
+  targetCount: planSchema.shape.targetCount,
+  timeOfDay: timeSchema.optional(),
+  keepGoing: z.boolean().optional(),
+  /** Days from the start: a once step's date, or a recurring step's first day. */
+  startOffset: z.int().min(0).optional(),
+});
+export type TemplateStep = z.infer<typeof templateStepSchema>;
+
+export const templateSchema = z.strictObject({
+  id: goalFieldsSchema.shape.templateId.unwrap(),
+  category: z.enum(CATEGORIES),
+  title: titleSchema,
+  picture: stepFieldsSchema.shape.picture,
+  /** A rough guide in years. */
+  ages: z.strictObject({ from: z.int(), to: z.int() }),
+  /** For the adults. It becomes the goal's notes. */
+  advice: paragraphSchema(LIMITS.notes),
+  steps: z.array(templateStepSchema),
+});
+export type Template = z.infer<typeof templateSchema>;
