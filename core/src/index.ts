@@ -16,6 +16,7 @@ export { logOf } from "./history/stepLog";
 export * from "./rules/completions";
 export * from "./rules/days";
 export * from "./rules/goals";
+export * from "./rules/inbox";
 export * from "./rules/lists";
 export * from "./rules/members";
 export * from "./rules/occurrences";
@@ -24,6 +25,7 @@ export * from "./rules/plans";
 export * from "./rules/progress";
 export * from "./rules/reminders";
 export * from "./rules/streak";
+export * from "./rules/summaries";
 
 export * from "./sync/applyChange";
 export * from "./sync/clock";

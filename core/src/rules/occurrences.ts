@@ -77,6 +77,11 @@ export function occurrenceOn(data: FamilyData, step: Step, day: Day): Occurrence
   return occurrenceOf(data, step, day, day);
 }
 
+/** False only if no occurrence of the step was ever the member's, which spares walking its days. */
+export const everInvolves = (data: FamilyData, step: Step, memberId: string): boolean =>
+  step.plans.some(({ plan }) => plan.ownerId === memberId) ||
+  logOf(data, step.id).monthsMentioning(memberId).length > 0;
+
 const LAST_DAY = "2099-12-31";
 
 /** Days outside this range are never due, which bounds every walk over a step's days. */

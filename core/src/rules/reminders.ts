@@ -6,7 +6,7 @@ import { type Day, timeSchema } from "../model/values";
 import { dayAfter, dayBefore, dayOf, earlierDay, momentOf, shiftDay } from "./days";
 import { listedSteps } from "./goals";
 import { isAdult, membersOf } from "./members";
-import { nextDue } from "./occurrences";
+import { everInvolves, nextDue } from "./occurrences";
 
 export const quietHoursSchema = z.object({ quietStart: timeSchema, quietEnd: timeSchema });
 export type QuietHours = z.infer<typeof quietHoursSchema>;
@@ -62,12 +62,14 @@ const HORIZON_DAYS = 400;
 export function planReminders(data: FamilyData, request: ReminderRequest): ReminderNotice[] {
   const { now, memberIds, quiet, limit = DEFAULT_LIMIT } = request;
   const upcoming = (step: Step, from: Day) => {
-    const due = step.reminder && step.timeOfDay ? nextDue(data, step, from) : null;
+    const due = step.timeOfDay ? nextDue(data, step, from) : null;
     return due?.date && step.timeOfDay ? [{ step, due, date: due.date, time: step.timeOfDay }] : [];
   };
   const horizon = shiftDay(dayOf(now), HORIZON_DAYS);
   // Yesterday evening's reminders may still wait for the end of quiet hours.
-  let pending = listedSteps(data).flatMap((step) => upcoming(step, dayBefore(dayOf(now))));
+  let pending = listedSteps(data)
+    .filter((step) => step.reminder && memberIds.some((id) => everInvolves(data, step, id)))
+    .flatMap((step) => upcoming(step, dayBefore(dayOf(now))));
   const reminders: Reminder[] = [];
   const moments = new Set<number>();
   // One day past the limit, because that day's first notice may merge with the evening before.

@@ -1,14 +1,8 @@
-import { logOf } from "../history/stepLog";
 import type { FamilyData } from "../model/familyData";
-import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { dayBefore, earlierDay } from "./days";
 import { listedSteps } from "./goals";
-import { dueOn, dueRangeOf } from "./occurrences";
-
-const everInvolves = (data: FamilyData, step: Step, memberId: string) =>
-  step.plans.some(({ plan }) => plan.ownerId === memberId) ||
-  logOf(data, step.id).monthsMentioning(memberId).length > 0;
+import { dueOn, dueRangeOf, everInvolves } from "./occurrences";
 
 /**
  * Days in a row, back from today, on which the member did everything that was due.

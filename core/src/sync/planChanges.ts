@@ -97,7 +97,8 @@ export const planChanges: Handlers<
     needPresentMember(data, change, plan.ownerId);
     const [first = step.plans[0], ...later] = writeVersion(step.plans, { from: day, at, plan });
     const edited: Step = { ...step, plans: [first, ...later] };
-    refuseWith(recurrenceRefusal(data, step, planOf(edited).recurrence));
+    // A version that is offered back passed this check when it was made, before its later ticks.
+    if (!change.firstBy) refuseWith(recurrenceRefusal(data, step, planOf(edited).recurrence));
     return withStep(edited);
   },
 

@@ -1,0 +1,132 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import {
+  dayBefore,
+  dayList,
+  daysFrom,
+  dueOn,
+  earnedTicks,
+  goalProgress,
+  listedSteps,
+  listsFor,
+  nextDue,
+  planReminders,
+  DEFAULT_QUIET_HOURS,
+  remindableMembers,
+  shiftDay,
+  streakOf,
+} from "../src";
+import { GOAL, KID, ORGANIZER, TEEN, TestFamily } from "./support";
+import { EVERYONE, familyActions, playActions } from "./support/randomFamily";
+
+const forRandomFamilies = (check: (family: TestFamily) => void) =>
+  fc.assert(
+    fc.property(familyActions, (actions) => check(playActions(actions))),
+    { seed: 2, numRuns: 200 },
+  );
+
+test("each occurrence is on exactly one person's list", () => {
+  let dueCount = 0;
+  forRandomFamilies(({ data, today }) => {
+    for (const day of daysFrom(shiftDay(today, -4), shiftDay(today, 4))) {
+      const rows = EVERYONE.flatMap((id) => Object.values(listsFor(data, id, day)).flat());
+      const keys = rows.map((row) => `${row.stepId} ${row.date}`);
+      expect(new Set(keys).size).toBe(keys.length);
+      for (const step of listedSteps(data).filter((each) => dueOn(data, each, day))) {
+        expect(keys).toContain(`${step.id} ${day}`);
+        dueCount++;
+      }
+    }
+  });
+  expect(dueCount).toBeGreaterThan(500);
+});
+
+test("the streak equals a plain walk back through the days", () => {
+  forRandomFamilies(({ data, today }) => {
+    for (const memberId of EVERYONE) {
+      let streak = 0;
+      for (let day = today; day > "2027-02-15"; day = dayBefore(day)) {
+        const due = listedSteps(data).flatMap((step) => {
+          const row = dueOn(data, step, day);
+          return row?.ownerId === memberId && (row.tick || day > step.createdOn) ? [row] : [];
+        });
+        if (due.every((row) => row.tick)) streak += due.length ? 1 : 0;
+        else if (day !== today) break;
+      }
+      expect(streakOf(data, memberId, today)).toBe(streak);
+    }
+  });
+});
+
+test("the next due day equals a plain walk forward", () => {
+  forRandomFamilies(({ data, today }) => {
+    const days = daysFrom(today, shiftDay(today, 60));
+    for (const step of listedSteps(data)) {
+      expect(nextDue(data, step, today)?.date).toBe(days.find((day) => dueOn(data, step, day)));
+    }
+  });
+});
+
+test("there is one earned tick for each unit of progress", () => {
+  forRandomFamilies(({ data }) => {
+    expect(earnedTicks(data, GOAL)).toHaveLength(goalProgress(data, GOAL).done);
+  });
+});
+
+test("a new plan never changes an earlier day", () => {
+  forRandomFamilies((family) => {
+    const past = daysFrom("2027-02-20", dayBefore(family.today));
+    const before = past.map((day) => dayList(family.data, day));
+    for (const step of listedSteps(family.data).filter((s) => s.plans[0].from < family.today)) {
+      const plan = { ...step.plans[0].plan, ownerId: TEEN, weekdays: [3], targetCount: 1 };
+      family.try({ type: "step.edit", stepId: step.id, fields: {}, plan });
+    }
+    expect(past.map((day) => dayList(family.data, day))).toEqual(before);
+  });
+});
+
+test("899 of 900 is 99%", () => {
+  const family = new TestFamily();
+  for (const name of ["a", "b", "c"]) {
+    const stepId = family.addStep(name, { targetCount: 300 });
+    const days = daysFrom(family.today, shiftDay(family.today, name === "c" ? 298 : 299));
+    for (const day of days) family.tick(stepId, day);
+  }
+  expect(goalProgress(family.data, GOAL)).toEqual({
+    done: 899,
+    total: 900,
+    percent: 99,
+    status: "active",
+  });
+});
+
+test("rows are in time order, and keep it when ticked", () => {
+  const family = new TestFamily();
+  const anyTime = family.addStep("any");
+  const evening = family.addStep("evening", {}, { timeOfDay: "19:00" });
+  const morning = family.addStep("morning", {}, { timeOfDay: "07:30" });
+  family.tick(morning);
+  const order = dayList(family.data, family.today).map((row) => row.stepId);
+  expect(order).toEqual([morning, evening, anyTime]);
+});
+
+test("reminders of one moment share a notice, and the plan stops at 60", () => {
+  const family = new TestFamily();
+  const late = family.addStep("late", {}, { timeOfDay: "22:00", reminder: true });
+  const early = family.addStep("early", {}, { timeOfDay: "06:00", reminder: true });
+  family.addStep("teens", { ownerId: TEEN }, { timeOfDay: "12:00", reminder: true });
+  const memberIds = remindableMembers(family.data, family.data.members[ORGANIZER]).map((m) => m.id);
+  expect(memberIds).toEqual([KID, ORGANIZER]);
+
+  const now = new Date(2027, 2, 1, 9);
+  const notices = planReminders(family.data, { now, memberIds, quiet: DEFAULT_QUIET_HOURS });
+  expect(notices).toHaveLength(60);
+  expect(notices.every(({ reminders }) => reminders.length === 2)).toBe(true);
+  expect(notices[0]).toMatchObject({
+    at: new Date(2027, 2, 2, 7).getTime(),
+    reminders: [
+      { stepId: late, date: "2027-03-01" },
+      { stepId: early, date: "2027-03-02" },
+    ],
+  });
+});
