@@ -32,9 +32,9 @@ function needRoomForStep(data: FamilyData, goalId: string): void {
   refuseIf(inGoal.length >= LIMITS.stepsPerGoal, "tooManyStepsInGoal");
 }
 
-/** Deletion is a field of its own, so an edit never revives. Deleting twice keeps the first day. */
+/** Deletion is a field of its own, so an edit never revives. */
 function writeDeletion<Item extends Goal | Step>(item: Item, deleted: boolean, change: Change) {
-  const deletedOn = deleted ? earlierDay(item.deletedOn ?? change.day, change.day) : null;
+  const deletedOn = deleted ? change.day : null;
   return { ...item, ...writeFields<Goal | Step>(item, { deletedOn }, change.at) };
 }
 
