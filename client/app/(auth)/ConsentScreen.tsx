@@ -1,0 +1,5 @@
+import { Screen } from "@/components/ui";
+
+export function ConsentScreen() {
+  return <Screen title="Consent">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components/ui";
+
+export function ReviewDataScreen() {
+  return <Screen title="ReviewData">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components/ui";
+
+export function InsightsScreen() {
+  return <Screen title="Insights">{null}</Screen>;
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import { typeScale } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+import { browserTextScale } from "@/src/services/browserTextScale";
+
+export type TextTone =
+  | "text"
+  | "secondary"
+  | "accent"
+  | "danger"
+  | "heart"
+  | "milestone"
+  | "onAccent"
+  | "onBar"
+  | "onGradient"
+  | "onMember";
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typeScale;
+  tone?: TextTone;
+  center?: boolean;
+}
+
+export function AppText({ variant = "body", tone = "text", center, style, ...rest }: AppTextProps) {
+  const palette = usePalette();
+  const color = palette[tone === "accent" ? "accentStrong" : tone];
+  const look = [typeScale[variant], { color }, center && styles.center, style];
+  const enlarged = browserTextScale !== 1 && enlarge(StyleSheet.flatten(look), rest);
+  return <Text {...rest} style={[look, enlarged]} />;
+}
+
+/** Does in a browser what the phones do with the reader's text size. */
+export function enlarge(
+  { fontSize, lineHeight }: TextStyle,
+  { allowFontScaling = true, maxFontSizeMultiplier }: TextProps = {},
+): TextStyle {
+  const scale = allowFontScaling
+    ? Math.min(browserTextScale, maxFontSizeMultiplier || Infinity)
+    : 1;
+  return { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
+}
+
+const styles = StyleSheet.create({
+  center: { textAlign: "center" },
+});

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from "react-native";
+import { browserTextScale } from "@/src/services/browserTextScale";
+
+/** How much the reader has enlarged text: 1 by default, 2 at 200%. */
+export function useTextScale(): number {
+  return useWindowDimensions().fontScale * browserTextScale;
+}

@@ -1,0 +1,5 @@
+import "@/src/i18n";
+import { registerRootComponent } from "expo";
+import { App } from "./App";
+
+registerRootComponent(App);

@@ -1,0 +1,8 @@
+import type * as Phone from "./clockHabit";
+
+// A browser reveals its hour cycle only to a format that shows the hour.
+const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
+  hour: "numeric",
+}).resolvedOptions();
+
+export const uses24HourClock: typeof Phone.uses24HourClock = () => !hour12;

@@ -1,0 +1,37 @@
+import auth from "./auth.json";
+import cheers from "./cheers.json";
+import child from "./child.json";
+import common from "./common.json";
+import editor from "./editor.json";
+import family from "./family.json";
+import goals from "./goals.json";
+import insights from "./insights.json";
+import reminders from "./reminders.json";
+import review from "./review.json";
+import schedule from "./schedule.json";
+import settings from "./settings.json";
+import sync from "./sync.json";
+import templates from "./templates.json";
+import today from "./today.json";
+import tour from "./tour.json";
+import trail from "./trail.json";
+
+export const english = {
+  auth,
+  cheers,
+  child,
+  common,
+  editor,
+  family,
+  goals,
+  insights,
+  reminders,
+  review,
+  schedule,
+  settings,
+  sync,
+  templates,
+  today,
+  tour,
+  trail,
+};

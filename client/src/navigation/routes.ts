@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Today: undefined;
+  Goals: undefined;
+  Schedule: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  ProviderSignIn: undefined;
+  Consent: undefined;
+  FamilySetup: undefined;
+  CodeEntry: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  GoalDetail: { goalId: string };
+  GoalEditor: { goalId?: string; childId?: string } | undefined;
+  StepEditor: { stepId: string } | { goalId: string; ownerId?: string };
+  TemplatePicker: { childId?: string } | undefined;
+  TemplatePreview: { templateId: string; childId?: string };
+  Cheers: undefined;
+  Insights: undefined;
+  WeekReview: undefined;
+  Family: undefined;
+  MemberEditor: { memberId?: string } | undefined;
+  Settings: undefined;
+  ReviewData: undefined;
+  UnsentChanges: undefined;
+
+  ChildHome: undefined;
+  ChildTrails: undefined;
+  ChildUnlock: undefined;
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // Types `useNavigation()` everywhere.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,35 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a screen is evaluated when it is first opened, which keeps launch quick */
+import type { ComponentType } from "react";
+import type { RouteProps, StackRoutes, TabRoutes } from "./routes";
+
+type StackScreens = { [Name in keyof StackRoutes]: () => ComponentType<RouteProps<Name>> };
+
+export const stackScreens: Omit<StackScreens, "Tabs"> = {
+  Welcome: () => require("@/app/(auth)/WelcomeScreen").WelcomeScreen,
+  ProviderSignIn: () => require("@/app/(auth)/ProviderSignInScreen").ProviderSignInScreen,
+  Consent: () => require("@/app/(auth)/ConsentScreen").ConsentScreen,
+  FamilySetup: () => require("@/app/(auth)/FamilySetupScreen").FamilySetupScreen,
+  CodeEntry: () => require("@/app/(auth)/CodeEntryScreen").CodeEntryScreen,
+  GoalDetail: () => require("@/app/goal/GoalDetailScreen").GoalDetailScreen,
+  GoalEditor: () => require("@/app/goal/GoalEditorScreen").GoalEditorScreen,
+  StepEditor: () => require("@/app/goal/StepEditorScreen").StepEditorScreen,
+  TemplatePicker: () => require("@/app/goal/TemplatePickerScreen").TemplatePickerScreen,
+  TemplatePreview: () => require("@/app/goal/TemplatePreviewScreen").TemplatePreviewScreen,
+  Cheers: () => require("@/app/review/CheersScreen").CheersScreen,
+  Insights: () => require("@/app/review/InsightsScreen").InsightsScreen,
+  WeekReview: () => require("@/app/review/WeekReviewScreen").WeekReviewScreen,
+  Family: () => require("@/app/family/FamilyScreen").FamilyScreen,
+  MemberEditor: () => require("@/app/family/MemberEditorScreen").MemberEditorScreen,
+  Settings: () => require("@/app/family/SettingsScreen").SettingsScreen,
+  ReviewData: () => require("@/app/family/ReviewDataScreen").ReviewDataScreen,
+  UnsentChanges: () => require("@/app/family/UnsentChangesScreen").UnsentChangesScreen,
+  ChildHome: () => require("@/app/child/ChildHomeScreen").ChildHomeScreen,
+  ChildTrails: () => require("@/app/child/ChildTrailsScreen").ChildTrailsScreen,
+  ChildUnlock: () => require("@/app/child/ChildUnlockScreen").ChildUnlockScreen,
+};
+
+export const tabScreens: Record<keyof TabRoutes, () => ComponentType> = {
+  Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,
+  Goals: () => require("@/app/(tabs)/GoalsScreen").GoalsScreen,
+  Schedule: () => require("@/app/(tabs)/ScheduleScreen").ScheduleScreen,
+};
