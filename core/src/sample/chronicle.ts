@@ -1,0 +1,98 @@
+import type { ChangeDraft } from "../model/changes";
+import type { FamilyData, Patch } from "../model/familyData";
+import type { MemberFields } from "../model/records";
+import { CHEER_EMOJI, type Day, ID_LENGTH, idFromBytes } from "../model/values";
+import { momentOf } from "../rules/days";
+import { nextMemberColor } from "../rules/members";
+import type { Occurrence } from "../rules/occurrences";
+import { applyChange } from "../sync/applyChange";
+import { nextStamp } from "../sync/clock";
+import { tickDraft } from "../sync/drafts";
+import { newMember } from "../sync/familyChanges";
+import { newFamily } from "../sync/newFamily";
+import { applyPatch } from "../sync/patches";
+
+export interface SampleOptions {
+  today: Day;
+  /** The same seed and day give the same family. */
+  seed?: number;
+}
+
+/** Lives a made-up family's days through core's own changes, so its records are all valid. */
+export class Chronicle {
+  data: FamilyData;
+  readonly organizerId: string;
+  private state: number;
+  private stamp = 0;
+
+  constructor(
+    name: string,
+    organizerName: string,
+    public day: Day,
+    seed = 1,
+  ) {
+    this.state = seed;
+    this.organizerId = this.newId();
+    const ids = { familyId: this.newId(), consentId: this.newId(), organizerId: this.organizerId };
+    this.data = newFamily({ ...ids, name, organizerName, at: this.clock("00:00") });
+  }
+
+  /** From 0 up to 1: a linear congruential generator, of which only the high bits are used. */
+  random(): number {
+    this.state = (Math.imul(this.state, 1664525) + 1013904223) >>> 0;
+    return this.state / 2 ** 32;
+  }
+
+  pick<Item>(items: readonly Item[]): Item {
+    const item = items[Math.floor(this.random() * items.length)];
+    if (item === undefined) throw new Error("There is nothing to pick from.");
+    return item;
+  }
+
+  newId = (): string => idFromBytes(new Uint8Array(ID_LENGTH).map(() => this.random() * 252));
+
+  /** Moves the clock on to a time of the current day, and gives a fresh stamp. */
+  clock(time: string): number {
+    this.stamp = nextStamp(this.stamp, momentOf(this.day, time).getTime() + this.random() * 60_000);
+    return this.stamp;
+  }
+
+  /** Joining with a sign-in is the server's doing, so members are written rather than sent. */
+  addMember(displayName: string, ageBand: MemberFields["ageBand"]): string {
+    const fields = { displayName, ageBand, color: nextMemberColor(this.data) };
+    const member = newMember(this.newId(), fields, ++this.stamp);
+    const members = { [member.id]: { ...member, hasSignIn: ageBand !== "Kid" } };
+    this.data = applyPatch(this.data, { members });
+    return member.id;
+  }
+
+  make(draft: ChangeDraft, byId = this.organizerId): void {
+    this.data = applyPatch(this.data, this.patchOf(draft, byId));
+  }
+
+  /** Ticks rows of different steps, each at its step's time, as one patch. */
+  tick(rows: Occurrence[]): void {
+    const history: FamilyData["history"] = {};
+    for (const row of rows) {
+      this.clock(this.data.steps[row.stepId]?.timeOfDay ?? "00:00");
+      Object.assign(history, this.patchOf(tickDraft(row, this.day), row.ownerId).history);
+    }
+    this.data = applyPatch(this.data, { history });
+  }
+
+  /** Somebody else cheers a row that was just ticked. */
+  cheer({ stepId, date, ownerId: toId }: Occurrence): void {
+    const fromId = this.pick(Object.keys(this.data.members).filter((id) => id !== toId));
+    const emoji = this.pick(CHEER_EMOJI);
+    this.make({ type: "cheer.send", stepId, date: date ?? this.day, toId, emoji }, fromId);
+  }
+
+  private patchOf(draft: ChangeDraft, byId: string): Patch {
+    const envelope = { id: this.newId(), at: ++this.stamp, day: this.day };
+    const outcome = this.data.members[byId]?.hasSignIn
+      ? applyChange(this.data, { ...draft, ...envelope }, byId)
+      : applyChange(this.data, { ...draft, ...envelope, as: byId }, this.organizerId);
+    if (!outcome.ok) throw new Error(`${draft.type} was refused: ${outcome.refusal.code}`);
+    return outcome.patch;
+  }
+}

@@ -1,0 +1,3 @@
+export * from "./benchFamily";
+export type { SampleOptions } from "./chronicle";
+export * from "./demoFamily";
