@@ -9,7 +9,7 @@ CREATE TABLE family_records (
   kind      text NOT NULL,
   id        text NOT NULL,
   seq       integer NOT NULL,
-  body      text,
+  body      text NOT NULL,
   PRIMARY KEY (family_id, kind, id)
 );
 CREATE INDEX ON family_records (family_id, seq);
@@ -25,6 +25,18 @@ CREATE TABLE applied_changes (
   family_id text NOT NULL REFERENCES families ON DELETE CASCADE,
   id        text NOT NULL,
   PRIMARY KEY (family_id, id)
+);
+
+CREATE TABLE cheer_pushes (
+  family_id text NOT NULL REFERENCES families ON DELETE CASCADE,
+  to_id     text NOT NULL,
+  seq       integer NOT NULL,
+  from_id   text NOT NULL,
+  step_id   text NOT NULL,
+  date      text NOT NULL,
+  emoji     text NOT NULL,
+  queued_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (family_id, to_id, seq, from_id, step_id, date)
 );
 
 -- Unlogged: neither table is worth a disk flush, and a database crash only empties them.

@@ -6,17 +6,18 @@ model FamilyCounter {
   records FamilyRecord[]
   commits FamilyCommit[]
   changes AppliedChange[]
+  pushes  CheerPush[]
 
   @@map("families")
 }
 
-/// One synced record as JSON text. A deleted record keeps its id and loses its body.
+/// One synced record as JSON text, at the counter of its last write.
 model FamilyRecord {
   familyId String        @map("family_id")
   kind     String
   id       String
   seq      Int
-  body     String?
+  body     String
   family   FamilyCounter @relation(fields: [familyId], references: [id], onDelete: Cascade)
 
   @@id([familyId, kind, id])
@@ -43,4 +44,20 @@ model AppliedChange {
 
   @@id([familyId, id])
   @@map("applied_changes")
+}
+
+/// A cheer in its recipient's queue. Each of their devices reads on from its own cursor.
+model CheerPush {
+  familyId String        @map("family_id")
+  toId     String        @map("to_id")
+  seq      Int
+  fromId   String        @map("from_id")
+  stepId   String        @map("step_id")
+  date     String
+  emoji    String
+  queuedAt DateTime      @map("queued_at") @db.Timestamptz(3)
+  family   FamilyCounter @relation(fields: [familyId], references: [id], onDelete: Cascade)
+
+  @@id([familyId, toId, seq, fromId, stepId, date])
+  @@map("cheer_pushes")
 }

@@ -4,18 +4,6 @@ import type { Clock } from "./clock";
 import type { RunSql } from "./database";
 import { HttpError } from "./errors";
 
-/** Counts one hit in a fixed window. Takes SQL expressions, so other statements can embed it. */
-export function countHitSql(key: string, now: string, resetAt: string): string {
-  return `
-    INSERT INTO rate_windows AS open (key, hits, reset_at) VALUES (${key}, 1, ${resetAt})
-    ON CONFLICT (key) DO UPDATE SET
-      hits = CASE WHEN open.reset_at > ${now} THEN open.hits + 1 ELSE 1 END,
-      reset_at = CASE WHEN open.reset_at > ${now} THEN open.reset_at ELSE excluded.reset_at END
-    RETURNING hits, reset_at`;
-}
-
-const COUNT_HIT = countHitSql("$1", "$2", "$3");
-
 export function tooManyRequests(waitMs: number): HttpError {
   const seconds = Math.max(1, Math.ceil(waitMs / 1000));
   return new HttpError(429, "rate_limited", `Too many requests. Wait ${seconds} s.`, seconds);
@@ -31,12 +19,10 @@ export class RateWindowStore implements Store {
   ) {}
 
   async increment(key: string): Promise<ClientRateLimitInfo> {
-    const now = this.clock();
-    const [window] = await this.runSql<{ hits: number; reset_at: Date }>(COUNT_HIT, [
-      this.storedKey(key),
-      new Date(now),
-      new Date(now + this.windowMs),
-    ]);
+    const [window] = await this.runSql<{ hits: number; reset_at: Date }>(
+      "SELECT hits, reset_at FROM count_hit($1, $2, $3)",
+      [this.storedKey(key), new Date(this.clock()), this.windowMs],
+    );
     return { totalHits: window?.hits ?? 1, resetTime: window?.reset_at };
   }
 

@@ -5,15 +5,19 @@ import { errorCodeOf, LaunchError } from "../errors";
 import type { Logger } from "../logger";
 import { TRANSACTION_OPTIONS, type Database } from "./types";
 
-/** A PostgreSQL server, which several processes may share. */
-export async function openPostgres(url: string, size: number, logger: Logger): Promise<Database> {
+function poolFor(url: string, size: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({ connectionString: url, max: size, connectionTimeoutMillis: 10_000 });
   // A connection that drops, idle or checked out, would otherwise end the process.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => {
     client.on("error", (error) => logger.warn({ error }, "database connection lost"));
   });
+  return pool;
+}
 
+/** A PostgreSQL server, which several processes may share. */
+export async function openPostgres(url: string, size: number, logger: Logger): Promise<Database> {
+  const pool = poolFor(url, size, logger);
   try {
     await pool.query("SELECT 1");
   } catch (error) {
@@ -30,7 +34,7 @@ export async function openPostgres(url: string, size: number, logger: Logger): P
 
   return {
     prisma,
-    pool,
+    openPool: (extraSize) => poolFor(url, extraSize, logger),
     async runSql(text, values) {
       const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
       statementNames.set(text, name);

@@ -15,8 +15,8 @@ export interface Database {
   runScript(script: string): Promise<void>;
   /** Reclaims space where the database does not do so by itself. */
   compact(): Promise<void>;
-  /** Set when other processes can share the database. */
-  pool?: Pool;
+  /** Opens more connections, which the caller ends. Set when processes can share the database. */
+  openPool?(size: number): Pool;
   close(): Promise<void>;
 }
 

@@ -1,0 +1,70 @@
+import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type { Pool, PoolClient } from "pg";
+import type { Server } from "socket.io";
+import type { Logger } from "../lib/logger";
+
+/** Under load, messages wait this long for company: one NOTIFY per tick would halve throughput. */
+const BATCH_MS = 20;
+
+export interface PeerLink<Message> {
+  send(message: Message): void;
+  /** Sends what is waiting, then lets go of the database. */
+  end(): Promise<void>;
+}
+
+/** The adapter replaces a listening connection that drops, but never gives the old one back. */
+function releaseDroppedClients(pool: Pool): void {
+  const held = new Set<PoolClient>();
+  pool.on("acquire", (client) => held.add(client));
+  pool.on("release", (_error, client) => held.delete(client));
+  pool.on("connect", (client) => {
+    client.on("end", () => held.has(client) && client.release(true));
+  });
+}
+
+/** Carries messages to the other processes on this database, at most once. */
+export async function linkToPeers<Message>(
+  io: Server,
+  pool: Pool,
+  logger: Logger,
+  receive: (message: Message) => void,
+): Promise<PeerLink<Message>> {
+  releaseDroppedClients(pool);
+  const listener = once(pool, "acquire");
+  const errorHandler = (error: Error) => logger.warn({ error }, "relay between processes failed");
+  io.adapter(createAdapter(pool, { errorHandler }));
+  // The adapter's first connection falls idle when its LISTEN has been answered.
+  await once((await listener)[0], "drain");
+
+  io.on("batch", (batch: string) => {
+    for (const message of JSON.parse(batch)) receive(message);
+  });
+
+  let waiting: Message[] = [];
+  let pause: NodeJS.Timeout | undefined;
+  function flush(): void {
+    clearTimeout(pause);
+    pause = undefined;
+    if (waiting.length === 0) return;
+    // As text, because the adapter's encoding of large messages turns undefined into null.
+    io.serverSideEmit("batch", JSON.stringify(waiting));
+    waiting = [];
+    pause = setTimeout(flush, BATCH_MS).unref();
+  }
+
+  return {
+    send(message) {
+      waiting.push(message);
+      pause ??= setTimeout(flush, 0);
+    },
+    async end() {
+      flush();
+      // One connection is the listener. Any other that is busy is still publishing.
+      while (pool.totalCount - pool.idleCount > 1 || pool.waitingCount > 0) await sleep(5);
+      await io.sockets.adapter.close();
+      await pool.end();
+    },
+  };
+}
