@@ -1,0 +1,86 @@
+import { memo, useId } from "react";
+import { StyleSheet } from "react-native";
+import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop } from "react-native-svg";
+import { atHour, type Coat, type Drawing } from "./drawing";
+
+interface PaintingProps {
+  drawing: Drawing;
+  night: boolean;
+  /** In drawing units. */
+  width: number;
+  height: number;
+  /** Points per drawing unit. */
+  scale: number;
+}
+
+const gradientName = ({ halo, fade, colour }: Coat) =>
+  halo || fade ? `${colour}${fade ?? ""}`.replaceAll("#", "") : null;
+
+function Gradient({ id, part: { colour, fade } }: { id: string; part: Coat }) {
+  if (!fade) {
+    return (
+      <RadialGradient id={id}>
+        <Stop offset={0} stopColor={colour} stopOpacity={0.62} />
+        <Stop offset={0.4} stopColor={colour} stopOpacity={0.22} />
+        <Stop offset={1} stopColor={colour} stopOpacity={0} />
+      </RadialGradient>
+    );
+  }
+  const clear = fade === "clear";
+  return (
+    <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
+      <Stop offset={0} stopColor={colour} />
+      <Stop offset={1} stopColor={clear ? colour : fade} stopOpacity={clear ? 0 : 1} />
+    </LinearGradient>
+  );
+}
+
+/** Draws coats as SVG, one node each. It is decoration: touches and screen readers pass it by. */
+export const Painting = memo(function Painting(props: PaintingProps) {
+  const { drawing, night, width, height, scale } = props;
+  // In a browser all pictures share one space of ids.
+  const prefix = useId().replace(/\W/g, "");
+  const coats = atHour(drawing, night);
+  const gradients = new Map(coats.map((part) => [gradientName(part), part]));
+  return (
+    <Svg
+      aria-hidden
+      width={width * scale}
+      height={height * scale}
+      viewBox={`0 0 ${width} ${height}`}
+      style={styles.picture}
+    >
+      <Defs>
+        {[...gradients].map(
+          ([name, part]) => name && <Gradient key={name} id={prefix + name} part={part} />,
+        )}
+      </Defs>
+      {coats.map((part, index) => {
+        const gradient = gradientName(part);
+        return part.line ? (
+          <Path
+            key={index}
+            d={part.outline}
+            fill="none"
+            stroke={part.colour}
+            strokeWidth={part.line}
+            strokeOpacity={part.opacity}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        ) : (
+          <Path
+            key={index}
+            d={part.outline}
+            fill={gradient ? `url(#${prefix}${gradient})` : part.colour}
+            fillOpacity={part.opacity}
+          />
+        );
+      })}
+    </Svg>
+  );
+});
+
+const styles = StyleSheet.create({
+  picture: { position: "absolute", pointerEvents: "none" },
+});

@@ -1,0 +1,117 @@
+/** Puts sky, distance, ground, path and props together. */
+import {
+  between,
+  cycled,
+  scatterScenery,
+  seededDice,
+  type Course,
+  type Dice,
+  type Size,
+  type Spot,
+} from "@family-trail/core/trail";
+import { blend, shaded, sunlit } from "./colour";
+import { DISTANCES, fireflies, skyline, treeLine } from "./distance";
+import { coat, floodlit, joined, placed, type Drawing } from "./drawing";
+import { LANDMARKS } from "./landmarks";
+import type { Land } from "./lands/land";
+import { slope } from "./outline";
+import { paintPath } from "./path";
+import type { Setting } from "./sceneries";
+import { paintCloudBank, paintSky } from "./sky";
+
+export type Vista = Size & Pick<Course, "horizon" | "landmark">;
+
+const FOLD_DEPTH = 105;
+
+/** The ground in folds, each lit along its crest and darker where the next one hides it. */
+function paintGround(
+  { ground: [far, near] }: Land,
+  { width, height, horizon }: Vista,
+  dice: Dice,
+): Drawing {
+  const folds = Math.max(2, Math.round((height - horizon) / FOLD_DEPTH));
+  const depth = (height - horizon) / folds;
+  return Array.from({ length: folds }, (_, fold) => {
+    const colour = blend(far, near, fold / Math.max(2, folds - 1));
+    const swell = fold === 0 ? 14 : Math.min(44, depth * 0.45);
+    const y = horizon + 6 + fold * depth + (fold === 0 ? 0 : swell / 2);
+    const floor = horizon + (fold + 1) * depth + 32;
+    return coat(sunlit(colour, 0.14), slope(skyline(width, y, swell, 210, dice), floor), {
+      fade: shaded(blend(colour, near, 0.55), 0.06),
+    });
+  });
+}
+
+/** Everything behind the path. */
+export function paintBackdrop({ land, sky }: Setting, seed: string, vista: Vista): Drawing {
+  const { width, horizon, landmark } = vista;
+  const dice = seededDice(`${seed}/backdrop`);
+  const [shape, colour] = land.distance;
+  const far = { width, base: horizon, rise: Math.min(horizon * 0.58, 130), haze: sky.haze, dice };
+  const openSide = landmark.x > width / 2 ? 0 : 1;
+  return [
+    ...paintSky(sky, { width, horizon, openSide, dice: seededDice(`${seed}/sky`) }, land.sight),
+    ...DISTANCES[shape]({ ...far, colour }),
+    ...(land.woods ? treeLine(land.woods[0], { ...far, colour: land.woods[1] }) : []),
+    ...paintGround(land, vista, dice),
+  ];
+}
+
+export function paintLandmark({ landmark }: Setting, { x, y, size }: Course["landmark"]): Drawing {
+  return placed(floodlit(LANDMARKS[landmark]()), x, y, size);
+}
+
+const propsByLand = new Map<Land, ReturnType<Land["props"]>>();
+
+export function paintProps(land: Land, spots: readonly Omit<Spot, "box">[]): Drawing {
+  const props = propsByLand.get(land) ?? land.props();
+  propsByLand.set(land, props);
+  return joined(
+    spots.map(({ kind, pick, x, y, size }) => placed(cycled(props[kind], pick), x, y, size)),
+  );
+}
+
+/** One stretch of the full trail, without anything that a tick changes. */
+export function paintStretch(setting: Setting, seed: string, course: Course): Drawing {
+  const { width, height, horizon, stretch } = course;
+  const own = `${seed}/${stretch.index}`;
+  return [
+    ...paintBackdrop(setting, own, course),
+    ...paintPath(course.route, setting.land.ground[1]),
+    ...paintLandmark(setting, course.landmark),
+    ...paintProps(setting.land, scatterScenery(seed, course)),
+    ...fireflies(width, horizon, height, seededDice(own)),
+  ];
+}
+
+/** The clouds at a stretch's edges, which lie over the path. */
+export function paintSeams(seed: string, { width, height, stretch }: Course): Drawing {
+  const bank = (above: number, y: number) =>
+    paintCloudBank(width, y, seededDice(`${seed}/seam/${above}`));
+  return [
+    ...(stretch.isLast ? [] : bank(stretch.index, 0)),
+    ...(stretch.index === 0 ? [] : bank(stretch.index - 1, height)),
+  ];
+}
+
+/** A low, wide view of a landmark, with a row of scenery leading up to it. */
+export function paintVista(setting: Setting, seed: string, vista: Vista): Drawing {
+  const { width, height, horizon, landmark } = vista;
+  const dice = seededDice(`${seed}/row`);
+  const room = landmark.x - 75 * landmark.size;
+  const count = Math.max(1, Math.floor(room / 44));
+  const kinds = ["grove", "low", "tall", "lamp", "tall", "low"] as const;
+  const row = Array.from({ length: count }, (_, n) => ({
+    kind: cycled(kinds, n),
+    pick: Math.floor(n / 2),
+    x: between(0, room, (n + 0.55) / count) + dice(-5, 5),
+    y: horizon + dice(9, 18),
+    size: landmark.size * dice(0.85, 1.05),
+  }));
+  return [
+    ...paintBackdrop(setting, seed, vista),
+    ...paintProps(setting.land, row),
+    ...paintLandmark(setting, landmark),
+    ...fireflies(width, horizon - 10, height, dice),
+  ];
+}

@@ -1,0 +1,64 @@
+import { walkerAt, type Course, type Stone } from "./course";
+import { boxesMeet, clampTo, discMeetsBox, type Box, type Point } from "./geometry";
+
+export interface Milestone {
+  stepId: string;
+  /** The stone whose tick completed it, or null while it waits. */
+  earnedAt: number | null;
+}
+
+export interface Flag {
+  stepId: string;
+  place: number;
+  planted: boolean;
+}
+
+/**
+ * Earned milestones stand where they were earned. Waiting ones are spread along the trail in
+ * their order and stay put, unless the walker would pass them: then they keep just ahead.
+ */
+export function placeFlags(milestones: readonly Milestone[], done: number, total: number): Flag[] {
+  let waiting = milestones.filter(({ earnedAt }) => earnedAt === null).length;
+  let previous = done;
+  return milestones.map(({ stepId, earnedAt }, order) => {
+    if (earnedAt !== null) return { stepId, place: earnedAt, planted: true };
+    const home = Math.round((total * (order + 1)) / (milestones.length + 0.5));
+    previous = clampTo(home, previous + 1, total - --waiting);
+    return { stepId, place: previous, planted: false };
+  });
+}
+
+export const BANNER_SIZE = { width: 104, height: 32 };
+
+export interface Banner extends Box {
+  flag: Flag;
+  /** The foot of the pole, at one end of the banner. */
+  pole: Point;
+}
+
+function bannerChoices(stone: Stone, flag: Flag): Banner[] {
+  return [-58, -40, -76, -18, 6].flatMap((lift) =>
+    [1, -1].map((side) => {
+      const pole = { x: stone.x + side * (stone.radius + 2), y: stone.y + Math.max(2, lift + 44) };
+      const x = side > 0 ? pole.x : pole.x - BANNER_SIZE.width;
+      return { ...BANNER_SIZE, x, y: stone.y + lift, flag, pole };
+    }),
+  );
+}
+
+/** Each flag's name flies on the side of its stone where it covers least. */
+export function hangBanners(course: Course, flags: readonly Flag[]): Banner[] {
+  const hung: Banner[] = [];
+  for (const flag of flags) {
+    const stone = course.stones[flag.place - course.stretch.before - 1];
+    if (!stone) continue;
+    const walkerBefore = walkerAt(course, flag.place - 1);
+    const cost = (banner: Banner) =>
+      (banner.x < 0 || banner.x + banner.width > course.width ? 100 : 0) +
+      4 * course.stones.filter((other) => discMeetsBox(other, banner)).length +
+      4 * hung.filter((other) => boxesMeet(other, banner)).length +
+      (discMeetsBox(walkerBefore, banner) ? 1 : 0);
+    hung.push(bannerChoices(stone, flag).reduce((a, b) => (cost(b) < cost(a) ? b : a)));
+  }
+  return hung;
+}

@@ -1,0 +1,68 @@
+import { LANDMARK_SIZE, type Course } from "./course";
+import { between, boxesMeet, discMeetsBox, standingBox, type Box, type Point } from "./geometry";
+import { seededDice } from "./random";
+
+/** The room each kind of scenery takes at size 1, and how many fit on a phone's stretch at most. */
+export const SPOT_KINDS = {
+  patch: { width: 108, height: 50, most: 1 },
+  grove: { width: 84, height: 78, most: 4 },
+  lamp: { width: 16, height: 40, most: 3 },
+  tall: { width: 42, height: 66, most: 9 },
+  low: { width: 30, height: 24, most: 11 },
+  tuft: { width: 13, height: 10, most: 22 },
+} as const;
+
+export type SpotKind = keyof typeof SPOT_KINDS;
+
+/** Where one piece of scenery stands. The drawing is the app's choice, by `kind` and `pick`. */
+export interface Spot extends Point {
+  kind: SpotKind;
+  size: number;
+  pick: number;
+  box: Box;
+}
+
+const LARGEST_FIRST: SpotKind[] = ["patch", "grove", "lamp", "tall", "low", "tuft"];
+const PHONE_GROUND = 390 * 460;
+const VERGE = 3;
+const TRIES_EACH = 26;
+
+/** Scenery for a course: clear of the path, the stones, the landmark and each other. */
+export function scatterScenery(seed: string, course: Course): Spot[] {
+  const { width, height, horizon, landmark, route } = course;
+  const dice = seededDice(`${seed}/scenery/${course.stretch.index}`);
+  const keepOff = [...route, ...course.stones].map((at) => ({ ...at, radius: at.radius + VERGE }));
+  const taken = [
+    standingBox(
+      { x: landmark.x, y: landmark.y + 8 },
+      { width: LANDMARK_SIZE.width * landmark.size, height: LANDMARK_SIZE.height * landmark.size },
+    ),
+  ];
+  const room = Math.max(0.6, (width * (height - horizon)) / PHONE_GROUND);
+  const spots: Spot[] = [];
+
+  const footFor = (kind: SpotKind): Point => {
+    const beside = kind === "lamp" && route[Math.floor(dice(0, route.length))];
+    if (beside) return { x: beside.x, y: beside.y - beside.radius - dice(6, 14) };
+    const sunk = kind === "patch" ? 70 : 14;
+    return { x: dice(0, width), y: dice(horizon + sunk, height) };
+  };
+
+  for (const kind of LARGEST_FIRST) {
+    const shape = SPOT_KINDS[kind];
+    const wanted = Math.round(shape.most * room);
+    let placed = 0;
+    for (let tries = wanted * TRIES_EACH + 40; tries > 0 && placed < wanted; tries--) {
+      const foot = footFor(kind);
+      // Further away is smaller.
+      const size = between(0.62, 1.08, (foot.y - horizon) / 460) * dice(0.88, 1.12);
+      const box = standingBox(foot, { width: shape.width * size, height: shape.height * size });
+      if (foot.y < horizon + 14 || foot.y > height || foot.x < 0 || foot.x > width) continue;
+      if (taken.some((other) => boxesMeet(box, other))) continue;
+      if (keepOff.some((disc) => discMeetsBox(disc, box))) continue;
+      taken.push(box);
+      spots.push({ ...foot, kind, size, box, pick: course.stretch.index + placed++ });
+    }
+  }
+  return spots;
+}
