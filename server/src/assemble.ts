@@ -45,7 +45,7 @@ export async function assembleServices({ settings, database, relay, clock, logge
     logger,
     requestsPerMinute: settings.SYNC_REQUESTS_PER_MINUTE,
     authenticate: (token) => accounts.authenticate(token),
-    vetChange: (change) => accounts.familyHooks.vetChange(change),
+    screening: accounts.familyHooks,
   });
   const routes = [...syncRoutes(sync), healthRoute(database.runSql), ...accounts.routes];
   return { context, accounts, sync, routes };

@@ -1,3 +1,4 @@
+import type { IncomingMessage } from "node:http";
 import type { Clock } from "./lib/clock";
 import type { PrismaClient } from "./generated/prisma/client";
 import type { Logger } from "./lib/logger";
@@ -30,6 +31,8 @@ export interface AccountsService {
   familyHooks: FamilyHooks;
   /** Throws the 401 or 410 that a dead session is owed. */
   authenticate(token: string | undefined): Promise<unknown>;
+  /** Throws when a request that must be encrypted is not. */
+  checkTransport(request: IncomingMessage): void;
   /** True while the local identity provider is on. */
   loopbackOnly: boolean;
   /** The address to open in a browser, given the server's own. */

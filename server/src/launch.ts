@@ -58,12 +58,10 @@ export async function launchServer(
 
     const ground = { settings, database, relay, clock, logger };
     const { context, accounts, sync, routes } = await assembleServices(ground);
-    closers.push(admitPhones(io, sync, logger));
+    closers.push(admitPhones(io, { sync, accounts, logger }));
 
-    const http = createServer(
-      { keepAliveTimeout: KEEP_ALIVE_MS },
-      buildApp(routes, settings, logger),
-    );
+    const app = buildApp({ routes, accounts, settings, logger });
+    const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
     const host = chooseHost(settings.HOST, accounts.loopbackOnly);
     io.attach(http);
     const url = urlOf(host, await listenOn(http, settings.PORT, host));

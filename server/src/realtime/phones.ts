@@ -1,10 +1,17 @@
 import { Server, type Socket } from "socket.io";
+import type { AccountsService } from "../context";
 import { HttpError } from "../lib/errors";
 import type { Logger } from "../lib/logger";
 import { hashToken, sessionTokenOf } from "../services/accounts/sessionToken";
 import type { SyncService } from "../services/sync";
 import { dismissSocket } from "./relay";
 import { roomsFor } from "./rooms";
+
+interface Doorkeepers {
+  sync: SyncService;
+  accounts: Pick<AccountsService, "checkTransport">;
+  logger: Logger;
+}
 
 const RECHECK_MS = 60_000;
 
@@ -18,10 +25,11 @@ function tokenOf({ handshake: { auth, headers } }: Socket): string | undefined {
 }
 
 /** Lets signed-in phones into their family's room. Returns a function that stops the rechecks. */
-export function admitPhones(io: Server, sync: SyncService, logger: Logger): () => void {
+export function admitPhones(io: Server, { sync, accounts, logger }: Doorkeepers): () => void {
   io.use(async (socket, next) => {
     const token = tokenOf(socket);
     try {
+      accounts.checkTransport(socket.request);
       socket.data.rooms = roomsFor(hashToken(token ?? ""), await sync.admit(token));
       next();
     } catch (error) {

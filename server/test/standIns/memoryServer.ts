@@ -72,7 +72,7 @@ export function createMemoryServer(options: MemoryServerOptions = {}) {
     pageBytes,
     requestsPerMinute,
     authenticate,
-    vetChange: () => undefined,
+    screening: { vetChange: () => undefined, cleanChange: (change) => change },
     logger: console,
   });
 

@@ -28,9 +28,13 @@ export interface Departure {
   now: number;
 }
 
+export type ChangeScreening = Pick<FamilyHooks, "vetChange" | "cleanChange">;
+
 /** How accounts take part in changes that arrive through sync. */
 export interface FamilyHooks {
   vetChange(change: Change): Refusal | undefined;
+  /** The change as it is stored, once it has passed vetting. */
+  cleanChange(change: Change): Change;
   /** Runs in the write's transaction. The members' sockets are closed after the commit. */
   membersLeft(tx: Transaction, departure: Departure): Promise<void>;
 }

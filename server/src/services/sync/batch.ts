@@ -13,14 +13,14 @@ import {
   type SyncRequest,
 } from "@family-trail/core";
 import type { Logger } from "../../lib/logger";
-import type { Departure, FamilyHooks } from "../families/types";
+import type { ChangeScreening, Departure } from "../families/types";
 
 interface BatchRules {
   senderId: string;
   now: number;
   /** Changes that an earlier request applied. */
   repeatedIds: Set<string>;
-  vetChange: FamilyHooks["vetChange"];
+  screening: ChangeScreening;
   logger: Pick<Logger, "error">;
 }
 
@@ -36,20 +36,20 @@ export interface Batch {
 
 /** Applies changes in order. Each stands or falls alone. */
 export function applyBatch(data: FamilyData, inputs: SyncRequest["changes"], rules: BatchRules) {
-  const { senderId, now, repeatedIds, vetChange, logger } = rules;
+  const { senderId, now, repeatedIds, screening, logger } = rules;
   const batch: Batch = { data, patch: {}, results: [], triedIds: [], accepted: [], pushes: [] };
   const appliedIds = new Set(repeatedIds);
 
   function take(input: unknown): Refusal | undefined {
     const read = readChange(input);
     if (!read.ok) return read.refusal;
-    const change = holdToServerTime(read.change, now);
-    batch.triedIds.push(change.id);
+    batch.triedIds.push(read.change.id);
+    const objection = screening.vetChange(read.change);
+    if (objection) return objection;
 
+    const change = holdToServerTime(screening.cleanChange(read.change), now);
     const applied = applyChange(batch.data, change, senderId);
     if (!applied.ok) return applied.refusal;
-    const objection = vetChange(change);
-    if (objection) return objection;
 
     batch.data = applyPatch(batch.data, applied.patch);
     batch.patch = applyPatch(batch.patch, applied.patch);
