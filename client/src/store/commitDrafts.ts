@@ -1,0 +1,51 @@
+import {
+  applyChange,
+  applyPatch,
+  type Change,
+  type ChangeDraft,
+  nextStamp,
+  readChange,
+  type Refusal,
+} from "@family-trail/core";
+import type { AppThunk } from "./createAppStore";
+import { changesMade, parkedDiscarded } from "./ledgerSlice";
+import { selectActor, selectLedger } from "./selectors";
+
+/** Stamps, checks and queues changes that lack only their stamp: all of them, or none. */
+const queueChanges =
+  (unstamped: object[]): AppThunk<Refusal | null> =>
+  (dispatch, getState, { now }) => {
+    const ledger = selectLedger(getState());
+    if (!ledger?.visible) return { code: "notAMember" };
+    let { visible, latestStamp: at } = ledger;
+    const changes: Change[] = [];
+    for (const each of unstamped) {
+      at = nextStamp(at, now() + ledger.clockOffset);
+      const read = readChange({ ...each, at });
+      if (!read.ok) return read.refusal;
+      const outcome = applyChange(visible, read.change, ledger.memberId);
+      if (!outcome.ok) return outcome.refusal;
+      visible = applyPatch(visible, outcome.patch);
+      changes.push(read.change);
+    }
+    if (changes.length > 0) dispatch(changesMade({ changes, visible }));
+    return null;
+  };
+
+/** Makes changes in the viewer's name. Gives the first refusal, or null when all were made. */
+export const commitDrafts =
+  (drafts: ChangeDraft[]): AppThunk<Refusal | null> =>
+  (dispatch, getState, { today, newId }) => {
+    const { member, inChildView } = selectActor(getState());
+    const envelope = { day: today(), ...(inChildView && { as: member.id }) };
+    return dispatch(queueChanges(drafts.map((draft) => ({ ...draft, ...envelope, id: newId() }))));
+  };
+
+/** Puts a refused change back in line. Asking again is a new write, so it gets a new stamp. */
+export const retryParked =
+  (change: Change): AppThunk<Refusal | null> =>
+  (dispatch) => {
+    const refusal = dispatch(queueChanges([change]));
+    if (!refusal) dispatch(parkedDiscarded([change.id]));
+    return refusal;
+  };

@@ -1,0 +1,35 @@
+import type { Day } from "@family-trail/core";
+import {
+  configureStore,
+  type Reducer,
+  type ThunkAction,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+import { type PhoneState, rootReducer } from "./rootReducer";
+
+/** What the store takes from the world, so that a simulation can supply its own. */
+export interface Surroundings {
+  now(): number;
+  today(): Day;
+  newId(): string;
+}
+
+export const createAppStore = (
+  surroundings: Surroundings,
+  reducer: Reducer<PhoneState> = rootReducer,
+) =>
+  configureStore({
+    reducer,
+    // The development checks and tools would walk the family's whole history on every action.
+    devTools: false,
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: surroundings },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppDispatch = AppStore["dispatch"];
+export type AppThunk<Result = void> = ThunkAction<Result, PhoneState, Surroundings, UnknownAction>;

@@ -1,0 +1,58 @@
+import { timeSchema } from "@family-trail/core";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import * as z from "zod";
+
+const flag = z.boolean().catch(false);
+const names = z.array(z.string()).catch([]);
+const byName = <Value extends z.ZodType>(value: Value) => z.record(z.string(), value).catch({});
+
+/** These belong to the phone, and outlast a sign-out. */
+const phonePrefsSchema = z.object({
+  tourDone: flag,
+  quietStart: timeSchema.catch("21:00"),
+  quietEnd: timeSchema.catch("07:00"),
+  reminderAsked: flag,
+});
+
+/** What this phone alone remembers. A value that is missing or unreadable takes its `catch`. */
+export const prefsSchema = z.object({
+  ...phonePrefsSchema.shape,
+  consentPutOff: flag,
+  childViewMemberId: z.string().nullable().catch(null),
+  /** The adult's PIN, salted and hashed, and the wrong tries at it. */
+  childViewLock: z
+    .object({ salt: z.string(), hash: z.string(), wrongTries: z.number(), waitUntil: z.number() })
+    .nullable()
+    .catch(null),
+  mutedMemberIds: names,
+  /** Whether each named fold is open. */
+  folds: byName(z.boolean()),
+  /** Unsaved form values by form. Their reader validates them. */
+  drafts: byName(z.unknown()),
+  /** How many stones of each goal's trail this phone has shown. */
+  seenProgress: byName(z.number()),
+  celebratedGoalIds: names,
+  readCheers: names,
+  notifiedCheers: names,
+});
+export type Prefs = z.infer<typeof prefsSchema>;
+export type PrefKey = keyof Prefs;
+
+export const DEFAULT_PREFS = prefsSchema.parse({});
+
+export const withoutFamilyPrefs = (prefs: Prefs): Prefs => ({
+  ...DEFAULT_PREFS,
+  ...phonePrefsSchema.parse(prefs),
+});
+
+export const prefsSlice = createSlice({
+  name: "prefs",
+  initialState: DEFAULT_PREFS,
+  reducers: {
+    prefsChanged: (state, { payload }: PayloadAction<Partial<Prefs>>) => {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { prefsChanged } = prefsSlice.actions;

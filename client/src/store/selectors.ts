@@ -1,0 +1,61 @@
+import {
+  type Actor,
+  emptyFamilyData,
+  type FamilyData,
+  FORMER_MEMBER,
+  type Member,
+  MEMBER_COLORS,
+  newMember,
+} from "@family-trail/core";
+import type { Ledger, Parked } from "./ledger";
+import type { PhoneState } from "./rootReducer";
+
+// Screens that are on their way out after a sign-out read these for a last render.
+const NOBODY = newMember(
+  FORMER_MEMBER,
+  { displayName: "", ageBand: "Kid", color: MEMBER_COLORS[0] },
+  0,
+);
+const NO_FAMILY = emptyFamilyData({
+  id: "",
+  name: "",
+  organizerId: "",
+  consentId: null,
+  createdAt: 0,
+  stamps: {},
+});
+const NONE_PARKED: Parked[] = [];
+
+/** The signed-in member's ledger. A sealed one is out of reach. */
+export const selectLedger = (state: PhoneState): Ledger | null =>
+  state.account.status === "inFamily" ? state.ledger : null;
+
+export const selectHasFamily = (state: PhoneState): boolean => !!selectLedger(state)?.visible;
+
+/** What the server confirmed plus this phone's queue. It is empty outside a family. */
+export const selectFamily = (state: PhoneState): FamilyData =>
+  selectLedger(state)?.visible ?? NO_FAMILY;
+
+export const selectSignedInMember = (state: PhoneState): Member =>
+  selectFamily(state).members[state.account.memberId ?? ""] ?? NOBODY;
+
+/** Who is using the phone: the child in child view, else the signed-in member. */
+export const selectViewer = (state: PhoneState): Member =>
+  selectFamily(state).members[state.prefs.childViewMemberId ?? ""] ?? selectSignedInMember(state);
+
+export function selectActor(state: PhoneState): Actor {
+  const member = selectViewer(state);
+  return { member, inChildView: member !== selectSignedInMember(state) };
+}
+
+export const selectParked = (state: PhoneState): Parked[] =>
+  selectLedger(state)?.parked ?? NONE_PARKED;
+
+export const selectQueuedCount = (state: PhoneState): number =>
+  selectLedger(state)?.queue.length ?? 0;
+
+/** Everything that a sign-out would lose. */
+export const selectUnsentCount = (state: PhoneState): number =>
+  selectQueuedCount(state) + selectParked(state).length;
+
+export const selectIsOffline = (state: PhoneState): boolean => state.health.offline;
