@@ -63,5 +63,6 @@ export const familyEventSchema = z.object({
   changeIds: z.array(z.string()),
   /** Every cheer of the commit; a phone announces those sent to its own member. */
   pushes: z.array(pushMessageSchema),
+  serverTime: instantSchema,
 });
 export type FamilyEvent = z.infer<typeof familyEventSchema>;
