@@ -31,15 +31,14 @@ CREATE TABLE used_nonces (
 );
 
 CREATE TABLE consent_records (
-  id text PRIMARY KEY,
-  family_id text NOT NULL,
+  family_id text PRIMARY KEY,
+  id text NOT NULL,
   adult_member_id text NOT NULL,
   signature_name text NOT NULL,
   method text NOT NULL,
   policy_version text NOT NULL,
   granted_at timestamptz(3) NOT NULL
 );
-CREATE UNIQUE INDEX consent_records_family_id_key ON consent_records (family_id);
 
 CREATE TABLE join_codes (
   code text PRIMARY KEY,
@@ -58,3 +57,10 @@ CREATE TABLE join_misses (
   missed_at timestamptz(3) NOT NULL
 );
 CREATE INDEX join_misses_who_idx ON join_misses (who);
+
+CREATE TABLE pending_purges (
+  family_id text NOT NULL,
+  member_id text NOT NULL,
+  due_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (family_id, member_id)
+);

@@ -49,8 +49,8 @@ model UsedNonce {
 }
 
 model ConsentRecord {
-  id            String   @id
-  familyId      String   @unique @map("family_id")
+  familyId      String   @id @map("family_id")
+  id            String
   adultMemberId String   @map("adult_member_id")
   signatureName String   @map("signature_name")
   method        String
@@ -81,4 +81,14 @@ model JoinMiss {
 
   @@index([who])
   @@map("join_misses")
+}
+
+/// A removed member whose data is erased when the time comes.
+model PendingPurge {
+  familyId String   @map("family_id")
+  memberId String   @map("member_id")
+  dueAt    DateTime @map("due_at") @db.Timestamptz(3)
+
+  @@id([familyId, memberId])
+  @@map("pending_purges")
 }

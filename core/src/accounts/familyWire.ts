@@ -1,0 +1,80 @@
+import * as z from "zod";
+import {
+  familyNameSchema,
+  idSchema,
+  instantSchema,
+  lineSchema,
+  memberNameSchema,
+} from "../model/values";
+import { identityProofSchema } from "./signInWire";
+
+/** Raise it whenever the words of the consent notice change. */
+export const CONSENT_POLICY_VERSION = "1";
+export const PURGE_AFTER_DAYS = 30;
+export const CODE_HOURS = 48;
+export const CODE_LENGTH = 8;
+export const WRONG_CODES_PER_HOUR = 5;
+
+export const consentFormSchema = z.object({
+  agreed: z.boolean("required").refine(Boolean, "required"),
+  signatureName: lineSchema(100),
+});
+
+export const consentRequestSchema = consentFormSchema.extend({
+  policyVersion: z.literal(CONSENT_POLICY_VERSION),
+  proof: identityProofSchema,
+});
+
+export const consentRecordSchema = z.object({
+  id: idSchema,
+  familyId: idSchema,
+  adultMemberId: idSchema,
+  signatureName: z.string(),
+  method: z.string(),
+  policyVersion: z.string(),
+  grantedAt: instantSchema,
+});
+export type ConsentRecord = z.infer<typeof consentRecordSchema>;
+
+export const familyStartSchema = z.object({
+  familyName: familyNameSchema,
+  displayName: memberNameSchema,
+});
+
+export const memberRefSchema = z.object({ memberId: idSchema });
+
+export const codeRequestSchema = z.object({
+  kind: z.enum(["teen", "adult"]),
+  /** The teen. For an adult code, optionally an adult who is in the family without a sign-in. */
+  targetMemberId: idSchema.nullable().default(null),
+});
+export type CodeRequest = z.output<typeof codeRequestSchema>;
+
+export const joinCodeSchema = z.object({
+  code: z.string(),
+  familyId: idSchema,
+  kind: codeRequestSchema.shape.kind,
+  targetMemberId: idSchema.nullable(),
+  issuedBy: idSchema,
+  expiresAt: instantSchema,
+  usedAt: instantSchema.nullable(),
+});
+export type JoinCode = z.infer<typeof joinCodeSchema>;
+
+/** People type codes in any case, with spaces or dashes. */
+export const typedCodeSchema = z
+  .string()
+  .max(100)
+  .overwrite((typed) => typed.replace(/[\s\u2010-\u2015-]/g, "").toUpperCase())
+  .min(1, "required");
+
+export const joinRequestSchema = z.object({
+  code: typedCodeSchema,
+  deviceId: z.string().min(8).max(100),
+  /** Asked for with the error `name_needed`, when the code adds a new adult. */
+  displayName: memberNameSchema.optional(),
+});
+export type JoinRequest = z.infer<typeof joinRequestSchema>;
+
+export const groupedCode = (code: string): string =>
+  `${code.slice(0, CODE_LENGTH / 2)}-${code.slice(CODE_LENGTH / 2)}`;

@@ -1,0 +1,23 @@
+import type { FamilyData, Patch } from "../model/familyData";
+import type { Member } from "../model/records";
+import { isAdult } from "../rules/members";
+import type { JoinCode } from "./familyWire";
+
+/** The kind of code that would give this member a sign-in. A Kid never gets one. */
+export function codeKindFor(member: Member | undefined): JoinCode["kind"] | null {
+  if (!member || member.hasSignIn || member.removedAt !== null) return null;
+  if (isAdult(member)) return "adult";
+  return member.ageBand === "Teen" ? "teen" : null;
+}
+
+export const mayBecomeOrganizer = (member: Member): boolean =>
+  member.role === "guardian" && member.hasSignIn;
+
+export const signInPatch = (member: Member, hasSignIn: boolean): Patch => ({
+  members: { [member.id]: { ...member, hasSignIn } },
+});
+
+export const organizerPatch = (data: FamilyData, from: Member, to: Member): Patch => ({
+  family: { ...data.family, organizerId: to.id },
+  members: { [from.id]: { ...from, role: "guardian" }, [to.id]: { ...to, role: "organizer" } },
+});

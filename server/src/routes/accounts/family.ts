@@ -1,0 +1,114 @@
+import {
+  accountSchema,
+  codeRequestSchema,
+  familyExportSchema,
+  familyStartSchema,
+  joinCodeSchema,
+  joinRequestSchema,
+  memberRefSchema,
+  typedCodeSchema,
+} from "@family-trail/core/accounts";
+import type { Request } from "express";
+import * as z from "zod";
+import type { ServerContext } from "../../context";
+import { declareRoute, type Route } from "../../lib/route";
+import { callerOf } from "../../middleware/session";
+import { deleteAccount, deleteFamily } from "../../services/accounts/deletion";
+import { exportFamily } from "../../services/accounts/exportFamily";
+import type { Identity } from "../../services/accounts/identity";
+import { cancelCode, issueCode, joinFamily, openCodes } from "../../services/accounts/joinCodes";
+import { handOverOrganizer, startFamily, unlinkTeen } from "../../services/accounts/roles";
+
+export function familyRoutes(context: ServerContext, identity: Identity): Route[] {
+  const caller = (request: Request) => callerOf(context, request);
+  return [
+    declareRoute({
+      method: "post",
+      path: "/family",
+      summary: "Starts a family with the caller as its Organizer",
+      needsSession: true,
+      body: familyStartSchema,
+      response: accountSchema,
+      handle: async ({ body, request }) => startFamily(context, await caller(request), body),
+    }),
+    declareRoute({
+      method: "post",
+      path: "/join",
+      summary: "Joins a family with a code",
+      needsSession: true,
+      body: joinRequestSchema,
+      response: accountSchema,
+      handle: async ({ body, request }) => joinFamily(context, await caller(request), body),
+    }),
+    declareRoute({
+      method: "get",
+      path: "/family/codes",
+      summary: "Lists the codes that can still be used (adults)",
+      needsSession: true,
+      response: z.array(joinCodeSchema),
+      handle: async ({ request }) => openCodes(context, await caller(request)),
+    }),
+    declareRoute({
+      method: "post",
+      path: "/family/codes",
+      summary: "Issues an adult or teen code (adults)",
+      needsSession: true,
+      body: codeRequestSchema,
+      response: joinCodeSchema,
+      handle: async ({ body, request }) => issueCode(context, await caller(request), body),
+    }),
+    declareRoute({
+      method: "post",
+      path: "/family/codes/cancel",
+      summary: "Cancels an unused code (adults)",
+      needsSession: true,
+      body: z.object({ code: typedCodeSchema.regex(/^\w+$/) }),
+      response: z.null(),
+      handle: async ({ body, request }) => cancelCode(context, await caller(request), body.code),
+    }),
+    declareRoute({
+      method: "post",
+      path: "/family/unlink",
+      summary: "Takes away a teen's sign-in and keeps their history (adults)",
+      needsSession: true,
+      body: memberRefSchema,
+      response: z.null(),
+      handle: async ({ body, request }) =>
+        unlinkTeen(context, await caller(request), body.memberId),
+    }),
+    declareRoute({
+      method: "post",
+      path: "/family/organizer",
+      summary: "Hands the Organizer role to another adult (Organizer)",
+      needsSession: true,
+      body: memberRefSchema,
+      response: z.null(),
+      handle: async ({ body, request }) =>
+        handOverOrganizer(context, await caller(request), body.memberId),
+    }),
+    declareRoute({
+      method: "get",
+      path: "/family/export",
+      summary: "Gives every record of the family (adults)",
+      needsSession: true,
+      response: familyExportSchema,
+      handle: async ({ request }) => exportFamily(context, await caller(request)),
+    }),
+    declareRoute({
+      method: "delete",
+      path: "/family",
+      summary: "Deletes the family and its accounts, and signs everyone out (Organizer)",
+      needsSession: true,
+      response: z.null(),
+      handle: async ({ request }) => deleteFamily(context, identity, await caller(request)),
+    }),
+    declareRoute({
+      method: "delete",
+      path: "/account",
+      summary: "Deletes the caller's account (anyone but the Organizer)",
+      needsSession: true,
+      response: z.null(),
+      handle: async ({ request }) => deleteAccount(context, identity, await caller(request)),
+    }),
+  ];
+}

@@ -1,0 +1,73 @@
+import { isAdult, purgePatch } from "@family-trail/core";
+import { signInPatch, type Farewell } from "@family-trail/core/accounts";
+import type { ServerContext } from "../../context";
+import type { Account, Prisma } from "../../generated/prisma/client";
+import type { Transaction } from "../../lib/database";
+import { HttpError } from "../../lib/errors";
+import { familyIdOf, memberOf, organizerOf } from "./access";
+import { detachMembers } from "./departures";
+import type { Identity } from "./identity";
+import { accountTriesKey } from "./joinTries";
+import { dismiss, type Caller } from "./sessions";
+
+async function eraseAccounts(
+  tx: Transaction,
+  where: Prisma.AccountWhereInput,
+  reason: Farewell,
+  now: number,
+): Promise<Account[]> {
+  const accounts = await tx.account.findMany({ where });
+  await dismiss(tx, where, reason, now);
+  const keys = accounts.map(({ id }) => accountTriesKey(id));
+  await tx.joinMiss.deleteMany({ where: { who: { in: keys } } });
+  await tx.account.deleteMany({ where });
+  return accounts;
+}
+
+export async function deleteFamily(
+  { families, clock }: ServerContext,
+  identity: Identity,
+  caller: Caller,
+): Promise<null> {
+  const familyId = familyIdOf(caller);
+  const where = { familyId };
+  let erased: Account[] = [];
+  await families.remove(familyId, async (data, tx) => {
+    organizerOf(data, caller);
+    erased = await eraseAccounts(tx, where, "family_deleted", clock());
+    await tx.joinCode.deleteMany({ where });
+    await tx.consentRecord.deleteMany({ where });
+    await tx.pendingPurge.deleteMany({ where });
+  });
+  await identity.revokeGrants(erased);
+  return null;
+}
+
+/** An adult's own records go with their account. A teen's stay, since the adults manage them. */
+export async function deleteAccount(
+  { prisma, families, sockets, clock }: ServerContext,
+  identity: Identity,
+  caller: Caller,
+): Promise<null> {
+  const { accountId: id, membership } = caller;
+  const erase = (tx: Transaction, familyId: string | null) =>
+    eraseAccounts(tx, { id, familyId }, "account_deleted", clock());
+
+  const erased = membership
+    ? await families.update(membership.familyId, async (data, tx) => {
+        const member = memberOf(data, caller);
+        if (member.id === data.family.organizerId) {
+          const advice = "Hand the Organizer role to another adult, or delete the family.";
+          throw new HttpError(409, "organizer_stays", advice);
+        }
+        const result = await erase(tx, data.family.id);
+        await detachMembers(tx, data.family.id, [member.id], "account_deleted", clock());
+        const patch = isAdult(member) ? purgePatch(data, member.id) : signInPatch(member, false);
+        return { patch, result };
+      })
+    : await prisma.$transaction((tx) => erase(tx, null));
+
+  if (membership) sockets.close(membership, "account_deleted");
+  await identity.revokeGrants(erased);
+  return null;
+}

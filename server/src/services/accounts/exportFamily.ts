@@ -1,0 +1,20 @@
+import { exportOf, type FamilyExport } from "@family-trail/core/accounts";
+import type { ServerContext } from "../../context";
+import { adultOf, familyIdOf } from "./access";
+import { codesOf } from "./joinCodes";
+import type { Caller } from "./sessions";
+
+export async function exportFamily(context: ServerContext, caller: Caller): Promise<FamilyExport> {
+  const { prisma, families, clock } = context;
+  const familyId = familyIdOf(caller);
+  const data = await families.read(familyId);
+  adultOf(data, caller);
+  const accounts = await prisma.account.findMany({ where: { familyId } });
+  const consents = await prisma.consentRecord.findMany({ where: { familyId } });
+  const records = {
+    authUids: Object.fromEntries(accounts.map(({ memberId, id }) => [memberId ?? "", id])),
+    consentRecords: consents.map((row) => ({ ...row, grantedAt: row.grantedAt.getTime() })),
+    joinCodes: await codesOf(context, familyId),
+  };
+  return exportOf(data, records, clock());
+}

@@ -1,0 +1,93 @@
+import { isAdult, newFamily } from "@family-trail/core";
+import {
+  mayBecomeOrganizer,
+  organizerPatch,
+  signInPatch,
+  type Account,
+} from "@family-trail/core/accounts";
+import type { ServerContext } from "../../context";
+import { HttpError } from "../../lib/errors";
+import {
+  adultOf,
+  alreadyInFamily,
+  familyIdOf,
+  linkAccount,
+  namedMember,
+  organizerOf,
+  randomId,
+} from "./access";
+import { consentMethodOf } from "./consent";
+import { detachMembers } from "./departures";
+import { accountOf, type Caller } from "./sessions";
+
+/** Makes the caller the Organizer of a new family, with the consent that they gave beforehand. */
+export async function startFamily(
+  { families, clock }: ServerContext,
+  caller: Caller,
+  { familyName, displayName }: { familyName: string; displayName: string },
+): Promise<Account> {
+  if (caller.membership) throw alreadyInFamily();
+  const membership = { familyId: randomId(), memberId: randomId() };
+  const { familyId, memberId } = membership;
+  await families.create(familyId, async (tx) => {
+    const account = await tx.account.findUniqueOrThrow({ where: { id: caller.accountId } });
+    await linkAccount(tx, account.id, membership);
+    const { pendingSignature, pendingPolicy, pendingSince } = account;
+    const consent =
+      pendingSignature && pendingPolicy && pendingSince
+        ? await tx.consentRecord.create({
+            data: {
+              id: randomId(),
+              familyId,
+              adultMemberId: memberId,
+              signatureName: pendingSignature,
+              method: consentMethodOf(account.provider),
+              policyVersion: pendingPolicy,
+              grantedAt: pendingSince,
+            },
+          })
+        : undefined;
+    return newFamily({
+      familyId,
+      name: familyName,
+      organizerId: memberId,
+      organizerName: displayName,
+      consentId: consent?.id ?? null,
+      at: clock(),
+    });
+  });
+  return { ...accountOf(caller), membership, consentPending: false };
+}
+
+export function handOverOrganizer(
+  { families }: ServerContext,
+  caller: Caller,
+  memberId: string,
+): Promise<null> {
+  return families.update(familyIdOf(caller), async (data) => {
+    const organizer = organizerOf(data, caller);
+    const successor = namedMember(data, memberId);
+    if (!mayBecomeOrganizer(successor)) {
+      throw new HttpError(409, "not_a_guardian", "The role goes to another adult with a sign-in.");
+    }
+    return { patch: organizerPatch(data, organizer, successor), result: null };
+  });
+}
+
+/** Signs a teen out everywhere. Their steps and history stay in the family. */
+export async function unlinkTeen(
+  { families, sockets, clock }: ServerContext,
+  caller: Caller,
+  memberId: string,
+): Promise<null> {
+  const familyId = familyIdOf(caller);
+  await families.update(familyId, async (data, tx) => {
+    adultOf(data, caller);
+    const teen = namedMember(data, memberId);
+    if (isAdult(teen)) throw new HttpError(409, "not_a_teen", "Only a teen can be unlinked.");
+    await detachMembers(tx, familyId, [memberId], "sign_in_unlinked", clock());
+    return { patch: signInPatch(teen, false), result: null };
+  });
+  sockets.close({ familyId, memberId }, "sign_in_unlinked");
+  return null;
+}

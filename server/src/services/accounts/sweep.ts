@@ -1,0 +1,45 @@
+import { purgePatch } from "@family-trail/core";
+import { PURGE_AFTER_DAYS } from "@family-trail/core/accounts";
+import type { ServerContext } from "../../context";
+import type { Identity } from "./identity";
+import { DAY_MS, HOUR_MS } from "./time";
+
+async function purgeRemovedMembers({ prisma, families, clock, logger }: ServerContext) {
+  const due = await prisma.pendingPurge.findMany({ where: { dueAt: { lte: new Date(clock()) } } });
+  for (const { familyId, memberId } of due) {
+    await families
+      .update(familyId, async (data, tx) => {
+        await tx.pendingPurge.deleteMany({ where: { familyId, memberId } });
+        const isRemoved = typeof data.members[memberId]?.removedAt === "number";
+        return { patch: isRemoved ? purgePatch(data, memberId) : undefined, result: null };
+      })
+      .catch((error: unknown) => logger.error({ error }, "a removed member was not purged"));
+  }
+}
+
+/** Accounts without a family: soon once signed out, and in any case after the purge period. */
+async function deleteIdleAccounts({ prisma, clock }: ServerContext, identity: Identity) {
+  const before = (ms: number) => ({ lt: new Date(clock() - ms) });
+  const where = {
+    familyId: null,
+    OR: [
+      { signedInAt: before(HOUR_MS), sessions: { none: {} } },
+      { signedInAt: before(PURGE_AFTER_DAYS * DAY_MS) },
+    ],
+  };
+  const idle = await prisma.account.findMany({ where });
+  await prisma.account.deleteMany({ where: { ...where, id: { in: idle.map(({ id }) => id) } } });
+  await identity.revokeGrants(idle);
+}
+
+export async function sweep(context: ServerContext, identity: Identity): Promise<void> {
+  const { prisma, clock } = context;
+  const where = { expiresAt: { lte: new Date(clock()) } };
+  await prisma.session.deleteMany({ where });
+  await prisma.farewell.deleteMany({ where });
+  await prisma.usedNonce.deleteMany({ where });
+  await prisma.joinCode.deleteMany({ where });
+  await prisma.joinMiss.deleteMany({ where: { missedAt: { lte: new Date(clock() - HOUR_MS) } } });
+  await purgeRemovedMembers(context);
+  await deleteIdleAccounts(context, identity);
+}

@@ -1,0 +1,32 @@
+import type { IncomingMessage } from "node:http";
+import { BlockList, isIPv6 } from "node:net";
+import { HttpError } from "../../lib/errors";
+import type { Settings } from "../../settings";
+
+function networks(...ranges: [address: string, prefix: number][]): (address: string) => boolean {
+  const familyOf = (address: string) => (isIPv6(address) ? "ipv6" : "ipv4");
+  const list = new BlockList();
+  for (const [address, prefix] of ranges) list.addSubnet(address, prefix, familyOf(address));
+  return (address) => list.check(address, familyOf(address));
+}
+
+const isLoopback = networks(["127.0.0.0", 8], ["::1", 128]);
+const isHomeNetwork = networks(
+  ["10.0.0.0", 8],
+  ["172.16.0.0", 12],
+  ["192.168.0.0", 16],
+  ["fc00::", 7],
+  ["fe80::", 10],
+);
+
+/** Refuses plain HTTP that has crossed a network. TLS itself is the job of a proxy in front. */
+export function checkTransport(settings: Settings, { headers, socket }: IncomingMessage): void {
+  const peer = socket.remoteAddress ?? "";
+  const forwarded = headers["x-forwarded-proto"]?.toString().split(",");
+  const isSafe = forwarded
+    ? // A caller can put its own values first, so ours is counted from the end.
+      /^(https|wss)$/.test(forwarded.slice(-settings.TRUSTED_PROXIES)[0]?.trim() ?? "") &&
+      (settings.TRUSTED_PROXIES > 0 || isLoopback(peer))
+    : isLoopback(peer) || (settings.HOME_NETWORK_TRIAL && isHomeNetwork(peer));
+  if (!isSafe) throw new HttpError(403, "https_required", "This server answers only over HTTPS.");
+}
