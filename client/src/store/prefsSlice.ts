@@ -24,6 +24,8 @@ export const prefsSchema = z.object({
     .object({ salt: z.string(), hash: z.string(), wrongTries: z.number(), waitUntil: z.number() })
     .nullable()
     .catch(null),
+  /** Today and child view show this goal's trail. */
+  lastTickedGoalId: z.string().nullable().catch(null),
   mutedMemberIds: names,
   /** Whether each named fold is open. */
   folds: byName(z.boolean()),

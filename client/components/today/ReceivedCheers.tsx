@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+import { AppText, Emoji } from "@/components/ui";
+import type { RowFacts } from "./useRowFacts";
+
+interface ReceivedCheersProps {
+  facts: RowFacts;
+  size: number;
+}
+
+/** The cheers on the viewer's own row, whose label already speaks of them. */
+export function ReceivedCheers({ facts: { cheerCount, cheerEmoji }, size }: ReceivedCheersProps) {
+  if (cheerCount === 0) return null;
+  return (
+    <View aria-hidden style={styles.cheers}>
+      <Emoji size={size}>{cheerEmoji}</Emoji>
+      {cheerCount > 1 && (
+        <AppText variant="label" tone="heart" allowFontScaling={false}>
+          {cheerCount}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cheers: { flexDirection: "row", alignItems: "center", gap: 2, pointerEvents: "none" },
+});

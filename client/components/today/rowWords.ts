@@ -1,0 +1,27 @@
+import { t } from "i18next";
+import { formatTime } from "@/src/i18n/dates";
+import type { RowFacts } from "./useRowFacts";
+
+type Part = string | null | undefined | false;
+
+export const dotted = (...parts: Part[]): string => parts.filter(Boolean).join(" · ");
+
+export const spoken = (...parts: Part[]): string =>
+  parts.filter(Boolean).join(t("common.listSeparator"));
+
+export const timeWords = ({ step }: RowFacts): string =>
+  step.timeOfDay ? formatTime(step.timeOfDay) : "";
+
+export const countWords = ({ recurs, done, target }: RowFacts): string =>
+  recurs ? t("today.row.count", { done, target }) : "";
+
+/** What a screen reader says for a row: all of it, however little fits on the screen. */
+export const spokenRow = (facts: RowFacts, detail: string): string =>
+  spoken(
+    facts.step.title,
+    detail.replaceAll(" · ", t("common.listSeparator")),
+    countWords(facts),
+    facts.step.milestone && t("today.row.milestone"),
+    facts.tickedBy && t("today.row.tickedBy", { name: facts.tickedBy }),
+    facts.cheerCount > 0 && t("today.row.cheers", { count: facts.cheerCount }),
+  );
