@@ -7,11 +7,10 @@ const TOOLS = {
   expo: "expo/bin/cli",
   jest: "jest/bin/jest",
   playwright: "@playwright/test/cli",
-  prisma: "prisma/build/index.js",
 };
 
 /** None of the tools needs the network or may report on its use. */
-const QUIET_TOOLS = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CHECKPOINT_DISABLE: "1" };
+const QUIET_TOOLS = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 const { resolve } = createRequire(import.meta.url);
 

@@ -1,0 +1,9 @@
+import { buildWeb } from "./lib/build";
+import { ensureChromium } from "./lib/chromium";
+import { command, runTool } from "./lib/run";
+
+command(async () => {
+  await ensureChromium();
+  await buildWeb();
+  await runTool("playwright", ["test", ...process.argv.slice(2)]);
+});
