@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View, type ViewStyle } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { AppText } from "./AppText";
@@ -51,7 +51,7 @@ export function useAnnouncement(text: string): void {
 }
 
 /** The box shared by text, date and time fields. */
-export function useFieldBox(error: string | undefined, focused = false): ViewStyle {
+export function useFieldBox(error: string | undefined, focused = false) {
   const palette = usePalette();
   const edge = focused ? palette.accent : palette.outline;
   return {

@@ -1,3 +1,4 @@
+import { momentOf } from "@family-trail/core";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
 import { useState } from "react";
@@ -6,7 +7,7 @@ import { Keyboard, Platform, StyleSheet } from "react-native";
 import { sizes, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { uses24HourClock } from "@/src/i18n/clockHabit";
-import { dayAsDate, formatDay, formatTime, timeAsDate } from "@/src/i18n/dates";
+import { formatDay, formatTime, timeAsDate } from "@/src/i18n/dates";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -28,7 +29,7 @@ const MODES = {
   date: {
     icon: "calendar",
     pattern: "yyyy-MM-dd",
-    read: (day: string | null) => (day ? dayAsDate(day) : new Date()),
+    read: (day: string | null) => (day ? momentOf(day) : new Date()),
     show: (day: string) => formatDay(day, "full"),
   },
   time: {
@@ -55,8 +56,8 @@ export function MomentInput({
   const { icon, pattern, read, show } = MODES[mode];
   const shown = value ? show(value) : placeholder;
   const range = {
-    minimumDate: min ? dayAsDate(min) : undefined,
-    maximumDate: max ? dayAsDate(max) : undefined,
+    minimumDate: min ? momentOf(min) : undefined,
+    maximumDate: max ? momentOf(max) : undefined,
   };
 
   function choose(date: Date) {

@@ -12,6 +12,7 @@ export { Fold } from "./Fold";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { ListRow } from "./ListRow";
+export { MemberAvatar } from "./MemberAvatar";
 export { DateField, TimeField } from "./MomentField";
 export { Notice } from "./Notice";
 export { ProgressBar } from "./ProgressBar";

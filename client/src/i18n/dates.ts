@@ -1,5 +1,5 @@
+import { momentOf, type Day } from "@family-trail/core";
 import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import { t } from "i18next";
 import { uses24HourClock } from "./clockHabit";
 
@@ -8,18 +8,13 @@ export type DayStyle = "short" | "long" | "dayMonth" | "full" | "month";
 
 const WEEKDAY_PATTERNS = { long: "EEEE", short: "EEE", narrow: "EEEEE" };
 
-/** Noon exists on every day in every zone, which midnight does not. */
-export function dayAsDate(day: string): Date {
-  return parseISO(`${day}T12:00`);
-}
-
 /** A time of day, on a Monday in January when no clock changes. */
 export function timeAsDate(time: string): Date {
-  return parseISO(`2024-01-01T${time}`);
+  return momentOf("2024-01-01", time);
 }
 
-export function formatDay(day: string, style: DayStyle = "short"): string {
-  return format(dayAsDate(day), t(`common.datePatterns.${style}`));
+export function formatDay(day: Day, style: DayStyle = "short"): string {
+  return format(momentOf(day), t(`common.datePatterns.${style}`));
 }
 
 /** "17:00" or "5:00 pm", as the phone is set. Takes "HH:mm" or a timestamp. */
@@ -35,5 +30,5 @@ export function weekdayName(
   weekday: number,
   width: keyof typeof WEEKDAY_PATTERNS = "long",
 ): string {
-  return format(dayAsDate(`2024-01-0${weekday}`), WEEKDAY_PATTERNS[width]);
+  return format(momentOf(`2024-01-0${weekday}`), WEEKDAY_PATTERNS[width]);
 }

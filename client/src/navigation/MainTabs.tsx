@@ -1,9 +1,16 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a tab is evaluated when it is first opened */
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ComponentType } from "react";
 import { FloatingTabBar, TABS } from "./FloatingTabBar";
 import type { TabRoutes } from "./routes";
-import { tabScreens } from "./screens";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabScreens: Record<keyof TabRoutes, () => ComponentType> = {
+  Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,
+  Goals: () => require("@/app/(tabs)/GoalsScreen").GoalsScreen,
+  Schedule: () => require("@/app/(tabs)/ScheduleScreen").ScheduleScreen,
+};
 
 export function MainTabs() {
   return (

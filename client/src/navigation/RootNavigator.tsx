@@ -1,17 +1,23 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { MainTabs } from "./MainTabs";
+import { useReducedMotion } from "react-native-reanimated";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { MOUNTED_ROUTES, selectVisitor } from "./mountedRoutes";
 import type { StackRoutes } from "./routes";
 import { stackScreens } from "./screens";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+function screenFor<Name extends keyof StackRoutes>(name: Name) {
+  return <Stack.Screen key={name} name={name} getComponent={stackScreens[name]} />;
+}
+
 export function RootNavigator() {
+  const visitor = useAppSelector(selectVisitor);
+  const animation = useReducedMotion() ? "fade" : "default";
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={MainTabs} />
-      {Object.entries(stackScreens).map(([name, load]) => (
-        <Stack.Screen key={name} name={name as "Cheers"} getComponent={load as never} />
-      ))}
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {/* A new key empties the stack, so no screen of the last visitor stays underneath. */}
+      <Stack.Group navigationKey={visitor}>{MOUNTED_ROUTES[visitor].map(screenFor)}</Stack.Group>
     </Stack.Navigator>
   );
 }

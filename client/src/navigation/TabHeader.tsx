@@ -1,9 +1,11 @@
+import { isAdult } from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, IconButton, ListRow, Sheet } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
+import { useViewer } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 
 interface TabHeaderProps {
@@ -22,6 +24,7 @@ const MENU = [
 export function TabHeader({ title, pill }: TabHeaderProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const viewer = useViewer();
   const navigation = useNavigation();
   const [menuOpen, setMenuOpen] = useState(false);
 
@@ -48,18 +51,20 @@ export function TabHeader({ title, pill }: TabHeaderProps) {
       />
       <IconButton icon="menu" label={t("common.header.menu")} onPress={() => setMenuOpen(true)} />
       <Sheet visible={menuOpen} title={t("common.header.menu")} onClose={() => setMenuOpen(false)}>
-        {MENU.map(({ route, icon }) => (
-          <ListRow
-            key={route}
-            icon={icon}
-            title={t(`common.menu.${route}.title`)}
-            detail={t(`common.menu.${route}.detail`)}
-            onPress={() => {
-              setMenuOpen(false);
-              navigation.navigate(route);
-            }}
-          />
-        ))}
+        {MENU.filter(({ route }) => route !== "Family" || isAdult(viewer)).map(
+          ({ route, icon }) => (
+            <ListRow
+              key={route}
+              icon={icon}
+              title={t(`common.menu.${route}.title`)}
+              detail={t(`common.menu.${route}.detail`)}
+              onPress={() => {
+                setMenuOpen(false);
+                navigation.navigate(route);
+              }}
+            />
+          ),
+        )}
       </Sheet>
     </View>
   );

@@ -1,10 +1,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a screen is evaluated when it is first opened, which keeps launch quick */
 import type { ComponentType } from "react";
-import type { RouteProps, StackRoutes, TabRoutes } from "./routes";
+import type { RouteProps, StackRoutes } from "./routes";
 
 type StackScreens = { [Name in keyof StackRoutes]: () => ComponentType<RouteProps<Name>> };
 
-export const stackScreens: Omit<StackScreens, "Tabs"> = {
+export const stackScreens: StackScreens = {
+  Tabs: () => require("./MainTabs").MainTabs,
   Welcome: () => require("@/app/(auth)/WelcomeScreen").WelcomeScreen,
   ProviderSignIn: () => require("@/app/(auth)/ProviderSignInScreen").ProviderSignInScreen,
   Consent: () => require("@/app/(auth)/ConsentScreen").ConsentScreen,
@@ -26,10 +27,4 @@ export const stackScreens: Omit<StackScreens, "Tabs"> = {
   ChildHome: () => require("@/app/child/ChildHomeScreen").ChildHomeScreen,
   ChildTrails: () => require("@/app/child/ChildTrailsScreen").ChildTrailsScreen,
   ChildUnlock: () => require("@/app/child/ChildUnlockScreen").ChildUnlockScreen,
-};
-
-export const tabScreens: Record<keyof TabRoutes, () => ComponentType> = {
-  Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,
-  Goals: () => require("@/app/(tabs)/GoalsScreen").GoalsScreen,
-  Schedule: () => require("@/app/(tabs)/ScheduleScreen").ScheduleScreen,
 };

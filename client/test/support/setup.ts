@@ -21,6 +21,10 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
 }));
 jest.mock("expo-localization", () => ({
-  getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: true, timeZone: "UTC" }]),
   getLocales: () => [{ languageTag: "en-GB" }],
+}));
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  getRandomValues: (bytes) => require("node:crypto").getRandomValues(bytes),
 }));
