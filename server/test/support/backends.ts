@@ -1,0 +1,61 @@
+import { randomBytes } from "node:crypto";
+import type { FamilyData } from "@family-trail/core";
+import { io } from "socket.io-client";
+import type { ServerContext } from "../../src/context";
+import { hashToken } from "../../src/services/accounts/sessionToken";
+import type { Seat } from "../../src/services/sync/ledger";
+import type { MemoryRequest } from "../standIns/memoryServer";
+
+/** What a phone can do, over the network. The in-memory stand-in offers the same. */
+export function networkAccess(url: string) {
+  return {
+    async request({ method, path, token, query = {}, body }: MemoryRequest) {
+      const response = await fetch(`${url}${path}?${new URLSearchParams(Object(query))}`, {
+        method,
+        headers: { "Content-Type": "application/json", Authorization: `Bearer ${token ?? ""}` },
+        body: JSON.stringify(body),
+      });
+      return { status: response.status, body: await response.json() };
+    },
+
+    connect(token: string) {
+      const socket = io(url, {
+        transports: ["websocket"],
+        auth: { token },
+        reconnection: false,
+        forceNew: true,
+      });
+      return new Promise<typeof socket>((resolve, reject) => {
+        socket.once("connect", () => resolve(socket));
+        socket.once("connect_error", (error) => reject("data" in error ? error.data : error));
+      });
+    },
+  };
+}
+
+/** Puts families and sessions straight into a real server's database. */
+export function seedingAccess({ families, prisma, sockets, clock }: ServerContext) {
+  return {
+    addFamily: (data: FamilyData) => families.create(data.family.id, async () => data),
+    readFamily: (familyId: string) => families.read(familyId),
+
+    async openSession(seat: Seat): Promise<string> {
+      const id = `${seat.familyId}:${seat.memberId}`;
+      const account = { id, provider: "google", signedInAt: new Date(clock()), ...seat };
+      await prisma.account.upsert({ where: { id }, create: account, update: {} });
+      const token = randomBytes(32).toString("base64url");
+      const expiresAt = new Date(clock() + 90 * 86_400_000);
+      await prisma.session.create({ data: { id: hashToken(token), accountId: id, expiresAt } });
+      return token;
+    },
+
+    async endSession(token: string): Promise<void> {
+      await prisma.session.delete({ where: { id: hashToken(token) } });
+      sockets.close({ sessionId: hashToken(token) }, "signed_out");
+    },
+  };
+}
+
+export function realBackend(server: { url: string; context: ServerContext }) {
+  return { ...networkAccess(server.url), ...seedingAccess(server.context) };
+}
