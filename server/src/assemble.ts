@@ -32,7 +32,7 @@ export async function assembleServices({ settings, database, relay, clock, logge
     prisma: database.prisma,
     clock,
     logger,
-    families: createFamilies(ledger, snapshots, relay),
+    families: createFamilies(ledger, snapshots, { relay, clock }),
     sockets: relay,
     limitRate: createRateLimits(database.runSql, clock),
   };

@@ -242,7 +242,7 @@ describe.each(Object.keys(BACKENDS))("%s", (name) => {
           ]),
         );
         expect(await guardian.post([rename("Still here")])).toEqual(failure(410, "member_removed"));
-        expect((await teen.pull()).data).toEqual(organizer.data);
+        expect((await teen.pull()).data).toEqual(filled(organizer.data));
       },
     );
   });

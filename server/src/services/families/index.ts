@@ -1,5 +1,5 @@
 import { applyPatch, type Patch } from "@family-trail/core";
-import { announce, type Relay } from "../sync/announce";
+import { announce, type Announcer } from "../sync/announce";
 import { ORIGIN, type Position } from "../sync/cursor";
 import type { Ledger, Write } from "../sync/ledger";
 import { writeOf, type Snapshots } from "../sync/snapshots";
@@ -19,7 +19,11 @@ async function store(
   return write;
 }
 
-export function createFamilies(ledger: SqlLedger, snapshots: Snapshots, relay: Relay): Families {
+export function createFamilies(
+  ledger: SqlLedger,
+  snapshots: Snapshots,
+  announcer: Announcer,
+): Families {
   return {
     create: (familyId, make) =>
       ledger.exclusively(familyId, async (locked, tx) => {
@@ -38,7 +42,7 @@ export function createFamilies(ledger: SqlLedger, snapshots: Snapshots, relay: R
           snapshots.moveOn(before, write, applyPatch(before.data, patch));
           return { write, patch, result };
         });
-        announce(relay, done.write, done.patch);
+        announce(announcer, done.write, done.patch);
         return done.result;
       }),
 
@@ -49,7 +53,7 @@ export function createFamilies(ledger: SqlLedger, snapshots: Snapshots, relay: R
           await tx.familyCounter.delete({ where: { id: familyId } });
         });
         snapshots.forget(familyId);
-        relay.close({ familyId }, "family_deleted");
+        announcer.relay.close({ familyId }, "family_deleted");
       }),
   };
 }

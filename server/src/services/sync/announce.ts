@@ -6,6 +6,7 @@ import {
   type Patch,
 } from "@family-trail/core";
 import type { Sockets } from "../../context";
+import type { Clock } from "../../lib/clock";
 import { writeCursor } from "./cursor";
 import type { Write } from "./ledger";
 
@@ -14,13 +15,23 @@ export interface Relay extends Sockets {
   emit(familyId: string, name: FamilyEventName, event: FamilyEvent): void;
 }
 
+export interface Announcer {
+  relay: Relay;
+  clock: Clock;
+}
+
 /** Tells the family of a committed write. Whoever it removed is cut off first. */
-export function announce(relay: Relay, write: Write, patch: Patch, changes: Change[] = []): void {
+export function announce(
+  { relay, clock }: Announcer,
+  write: Write,
+  patch: Patch,
+  changes: Change[] = [],
+): void {
   const { familyId, from, to, acceptedIds: changeIds, pushes, departure } = write;
   for (const memberId of departure ? [...departure.removedIds, ...departure.purgedIds] : []) {
     relay.close({ familyId, memberId }, "member_removed");
   }
   if (to.seq === from.seq) return;
   const event = { from: writeCursor(from), cursor: writeCursor(to), patch, changeIds, pushes };
-  relay.emit(familyId, eventNameOf(changes), event);
+  relay.emit(familyId, eventNameOf(changes), { ...event, serverTime: clock() });
 }

@@ -1,14 +1,13 @@
 import type { SyncAnswer, SyncPage, SyncRequest } from "@family-trail/core";
 import { HttpError } from "../../lib/errors";
-import { announce, type Relay } from "./announce";
+import { announce, type Announcer } from "./announce";
 import { commitChanges, type CommitParts } from "./commitChanges";
 import { writeCursor } from "./cursor";
 import { createGate, uncounted, type GateParts, type Token } from "./gate";
 import type { Seat, Visit } from "./ledger";
 import { PAGE_BYTES, readPage } from "./pages";
 
-export interface SyncParts extends GateParts, CommitParts {
-  relay: Relay;
+export interface SyncParts extends GateParts, CommitParts, Announcer {
   pageBytes?: number;
 }
 
@@ -22,7 +21,7 @@ export interface SyncService {
 }
 
 export function createSyncService(parts: SyncParts): SyncService {
-  const { ledger, clock, relay, snapshots, pageBytes = PAGE_BYTES } = parts;
+  const { ledger, clock, snapshots, pageBytes = PAGE_BYTES } = parts;
   const gate = createGate(parts);
 
   async function pageFor(seat: Seat, since: string): Promise<SyncPage> {
@@ -35,7 +34,7 @@ export function createSyncService(parts: SyncParts): SyncService {
     const result = await snapshots.inTurn(seat.familyId, async () => {
       const tried = await commitChanges(parts, { seat, visit }, request);
       if (tried.outcome === "done") {
-        announce(relay, tried.write, tried.batch.patch, tried.batch.accepted);
+        announce(parts, tried.write, tried.batch.patch, tried.batch.accepted);
       }
       return tried;
     });
