@@ -1,14 +1,14 @@
 import { memoByKey } from "../memo";
 import { CATEGORIES, type Category } from "../model/values";
-import feelings from "./feelings.json";
-import health from "./health.json";
-import helping from "./helping.json";
-import independence from "./independence.json";
-import learning from "./learning.json";
-import making from "./making.json";
-import money from "./money.json";
-import responsibility from "./responsibility.json";
-import safety from "./safety.json";
+import feelings from "./feelings.json" with { type: "json" };
+import health from "./health.json" with { type: "json" };
+import helping from "./helping.json" with { type: "json" };
+import independence from "./independence.json" with { type: "json" };
+import learning from "./learning.json" with { type: "json" };
+import making from "./making.json" with { type: "json" };
+import money from "./money.json" with { type: "json" };
+import responsibility from "./responsibility.json" with { type: "json" };
+import safety from "./safety.json" with { type: "json" };
 import { type Template, templateSchema } from "./template";
 
 const FILES: Record<Category, unknown> = {
