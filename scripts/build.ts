@@ -1,4 +1,8 @@
-import { buildWeb } from "./lib/build";
+import { buildWeb, bundleServer } from "./lib/build";
 import { command } from "./lib/run";
 
-command(buildWeb);
+command(async () => {
+  if (!process.argv.includes("--release")) return buildWeb("quick");
+  await buildWeb("release");
+  await bundleServer();
+});

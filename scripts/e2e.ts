@@ -4,6 +4,6 @@ import { command, runTool } from "./lib/run";
 
 command(async () => {
   await ensureChromium();
-  await buildWeb();
+  await buildWeb("quick");
   await runTool("playwright", ["test", ...process.argv.slice(2)]);
 });

@@ -1,6 +1,12 @@
 import { type ChangeDraft, type FamilyData, idFromBytes, momentOf } from "@family-trail/core";
 import { type DemoFamily, demoFamily } from "@family-trail/core/sample";
-import { type BrowserContext, type BrowserContextOptions, expect, type Page, test as base } from "@playwright/test";
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+  test as base,
+} from "@playwright/test";
 import { randomBytes } from "node:crypto";
 import { seedFamily } from "../../server/src/services/accounts/seeding";
 import { TestClock, TODAY } from "./clock";

@@ -23,7 +23,7 @@ interface Target {
   /** Files and folders, from the root, that the output is made of. */
   sources: string[];
   outDir: string;
-  /** Tells apart builds of the same sources with different options. */
+  /** Without one, any variant that was built from the same sources will do. */
   variant?: string;
 }
 
@@ -32,7 +32,7 @@ export async function buildIfStale(target: Target, build: () => Promise<void>) {
   const files = target.sources.flatMap((source) => filesUnder(path.join(ROOT, source), NOT_SOURCE));
   const stamp = `${hashFiles(files)} ${target.variant ?? ""}`;
   const stampFile = path.join(target.outDir, ".stamp");
-  if (existsSync(stampFile) && readFileSync(stampFile, "utf8") === stamp) return;
+  if (existsSync(stampFile) && readFileSync(stampFile, "utf8").startsWith(stamp)) return;
   await build();
   writeFileSync(stampFile, stamp);
 }
