@@ -1,5 +1,59 @@
-import { Screen } from "@/components/ui";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+import { ParkedCard } from "@/components/sync/ParkedCard";
+import { Button, confirm, EmptyState, Notice, Screen, useBottomClearance } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { syncNow } from "@/src/services/sync";
+import { parkedDiscarded } from "@/src/store/ledgerSlice";
+import { selectParked, selectQueuedCount } from "@/src/store/selectors";
 
 export function UnsentChangesScreen() {
-  return <Screen title="UnsentChanges">{null}</Screen>;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const parked = useAppSelector(selectParked);
+  const queued = useAppSelector(selectQueuedCount);
+  const paddingBottom = useBottomClearance();
+
+  async function discardAll() {
+    const isSure = await confirm({
+      title: t("sync.unsent.discardAllQuestion", { total: parked.length }),
+      message: t("sync.unsent.discardAllMessage"),
+      confirmLabel: t("sync.unsent.discard"),
+      danger: true,
+    });
+    if (isSure) dispatch(parkedDiscarded(parked.map(({ change }) => change.id)));
+  }
+
+  const waiting = (
+    <Notice
+      icon="upload-cloud"
+      text={t("sync.unsent.waiting", { count: queued })}
+      action={{ label: t("sync.unsent.sendNow"), onPress: () => void syncNow() }}
+    />
+  );
+  const allSent = (
+    <EmptyState icon="check" title={t("sync.unsent.none")} message={t("sync.unsent.noneMessage")} />
+  );
+  return (
+    <Screen title={t("sync.unsent.title")} scroll={false} padded={false}>
+      <FlatList
+        data={parked}
+        keyExtractor={({ change }) => change.id}
+        renderItem={({ item }) => <ParkedCard parked={item} />}
+        ListHeaderComponent={queued > 0 ? waiting : null}
+        ListEmptyComponent={queued > 0 ? null : allSent}
+        ListFooterComponent={
+          parked.length > 1 ? (
+            <Button variant="quiet" label={t("sync.unsent.discardAll")} onPress={discardAll} />
+          ) : null
+        }
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, gap: spacing.md },
+});

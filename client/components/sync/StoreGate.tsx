@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Provider } from "react-redux";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { soleWriter } from "@/src/services/storage/soleWriter";
+import { thisPhone } from "@/src/services/sync";
+import type { Phone } from "@/src/services/sync/phone";
+import { accountSealed } from "@/src/store/accountSlice";
+import { selectHasFamily, selectIsOffline } from "@/src/store/selectors";
+import { Holdup } from "./Holdup";
+
+interface StoreGateProps {
+  children: ReactNode;
+  phone?: Phone;
+}
+
+/** Provides the store, and holds the app back until there is something true to show. */
+export function StoreGate({ children, phone = thisPhone() }: StoreGateProps) {
+  return (
+    <Provider store={phone.store}>
+      <Gate phone={phone}>{children}</Gate>
+    </Provider>
+  );
+}
+
+function Gate({ children, phone }: Required<StoreGateProps>) {
+  const { t } = useTranslation();
+  const disk = useAppSelector((state) => state.health.disk);
+  const lacksFamily = useAppSelector(
+    (state) => state.account.status === "inFamily" && !selectHasFamily(state),
+  );
+  const isStuck = useAppSelector((state) => lacksFamily && selectIsOffline(state));
+  const retry = (onPress: () => void) => ({ label: t("sync.tryAgain"), onPress });
+  const reread = retry(() => void phone.open());
+
+  switch (disk) {
+    case "opening":
+      return <Holdup key={disk} topic="opening" waiting action={reread} />;
+    case "unreadable":
+      return <Holdup topic={disk} action={reread} />;
+    case "damaged": {
+      const rescue = { label: t("sync.fetchAgain"), onPress: phone.rescue };
+      return <Holdup topic={disk} action={rescue} otherAction={reread} />;
+    }
+    case "tooNew":
+      return <Holdup topic={disk} />;
+    case "elsewhere":
+      return (
+        <Holdup topic={disk} action={{ label: t("sync.useHere"), onPress: soleWriter.reclaim }} />
+      );
+  }
+  if (!lacksFamily) return children;
+
+  const leave = { label: t("sync.leave"), onPress: () => phone.store.dispatch(accountSealed()) };
+  return isStuck ? (
+    <Holdup topic="unreachable" action={retry(phone.reconnect)} otherAction={leave} />
+  ) : (
+    <Holdup key="fetching" topic="fetching" waiting action={retry(phone.reconnect)} />
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  FAMILY_EVENTS,
+  familyEventSchema,
+  syncAnswerSchema,
+  syncPageSchema,
+} from "@family-trail/core";
+import { io } from "socket.io-client";
+import * as z from "zod";
+import { sessionToken } from "@/src/services/auth/sessionToken";
+import { callServer } from "@/src/services/http";
+import { mayTalkTo, serverUrl } from "@/src/services/http/serverAddress";
+import type { Links, SocketListener } from "./links";
+
+const reasonSchema = z.object({ code: z.string() });
+
+function openSocket({ onConnect, onEvent, onClose }: SocketListener): () => void {
+  if (!mayTalkTo(serverUrl)) return () => undefined;
+  const socket = io(serverUrl, {
+    transports: ["websocket"],
+    forceNew: true,
+    // Socket.IO gives up after a refusal or a close by the server, so the session does all retries.
+    reconnection: false,
+    auth: (send) =>
+      void sessionToken.read().then(
+        (token) => send({ token }),
+        () => onClose(),
+      ),
+  });
+  socket.on("connect", onConnect);
+  socket.on("connect_error", () => onClose());
+  socket.on("disconnect", () => onClose());
+  socket.on("session:closed", (reason) => onClose(reasonSchema.safeParse(reason).data?.code));
+  for (const name of FAMILY_EVENTS) {
+    socket.on(name, (payload) => {
+      const event = familyEventSchema.safeParse(payload);
+      if (event.success) onEvent(event.data);
+      else onClose();
+    });
+  }
+  return () => void socket.disconnect();
+}
+
+export const deviceLinks: Links = {
+  transport: {
+    pull: (since, signal) =>
+      callServer({ url: "/sync", params: { since }, signal }, syncPageSchema),
+    push: (data, signal) =>
+      callServer({ url: "/sync", method: "POST", data, signal }, syncAnswerSchema),
+  },
+  openSocket,
+  setTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+  random: Math.random,
+};

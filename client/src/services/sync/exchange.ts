@@ -1,0 +1,150 @@
+import {
+  applyPatch,
+  type Change,
+  emptyFamilyData,
+  LIMITS,
+  offerBack,
+  type PushMessage,
+  type SyncAnswer,
+  type SyncPage,
+} from "@family-trail/core";
+import { ServerError } from "@/src/services/http/serverError";
+import type { AppStore, Surroundings } from "@/src/store/createAppStore";
+import type { Ledger, News } from "@/src/store/ledger";
+import { ledgerRebased, newsReceived } from "@/src/store/ledgerSlice";
+import type { Transport } from "./links";
+
+export interface ExchangeParts {
+  store: AppStore;
+  surroundings: Surroundings;
+  transport: Transport;
+  /** Resolves when the present state has been written to disk. */
+  flush(): Promise<void>;
+  announce(pushes: PushMessage[]): void;
+}
+
+/** A character takes up to three bytes, which leaves room for the rest of the request. */
+const BATCH_CHARACTERS = LIMITS.requestBytes / 4;
+/** A smaller change in the clock's offset is the network's delay, and not worth a write. */
+const CLOCK_NOISE_MS = 2000;
+
+function fitBatch(changes: Change[]): Change[] {
+  let size = 0;
+  return changes.filter((change, index) => {
+    size += JSON.stringify(change).length;
+    return index === 0 || size <= BATCH_CHARACTERS;
+  });
+}
+
+/** Sends the whole queue and takes in all that is new. After `signal` it touches nothing more. */
+export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promise<void> {
+  const { store, surroundings, transport, flush, announce } = parts;
+  let isRebaseOwed = false;
+
+  function ledger(): Ledger {
+    const held = store.getState().ledger;
+    if (signal.aborted || !held) throw new Error("The exchange was called off.");
+    return held;
+  }
+
+  const pull = (since: string) => transport.pull(since, signal);
+
+  /** Sends as many of the changes as fit. A proxy may allow less than our server does. */
+  async function push(since: string, changes: Change[]): Promise<SyncAnswer> {
+    try {
+      return await transport.push({ since, changes }, signal);
+    } catch (error) {
+      if (!(error instanceof ServerError && error.status === 413)) throw error;
+      if (changes.length > 1) return push(since, changes.slice(0, changes.length / 2));
+      const results = changes.map(({ id }) => ({ id, refusal: { code: "invalid" as const } }));
+      return { ...(await pull(since)), results };
+    }
+  }
+
+  /** One answer made of all its pages, since only the whole is consistent and holds the results. */
+  async function ask(since: string, changes: Change[]): Promise<SyncAnswer> {
+    let answer = changes.length
+      ? await push(since, fitBatch(changes))
+      : { ...(await pull(since)), results: [] };
+    if (changes.length > 0 && !answer.behind && answer.results[0]?.id !== changes[0]?.id) {
+      throw new ServerError(null, "bad_reply", "The reply left out a change.");
+    }
+    while (answer.more) {
+      const page = await pull(answer.cursor);
+      answer = page.behind
+        ? { ...page, results: [] }
+        : {
+            ...answer,
+            ...page,
+            behind: answer.behind,
+            patch: applyPatch(answer.patch, page.patch),
+            pushes: [...answer.pushes, ...page.pushes],
+          };
+    }
+    return answer;
+  }
+
+  function takeIn({ patch, cursor, serverTime, pushes }: SyncPage, details: Partial<News>): void {
+    const { cursor: held, queue, clockOffset: heldOffset } = ledger();
+    const clockOffset = serverTime - surroundings.now();
+    const answered = details.results?.length ?? 0;
+    const isSameClock = Math.abs(clockOffset - heldOffset) < CLOCK_NOISE_MS;
+    if (cursor === held && answered === 0 && isSameClock) return;
+    isRebaseOwed = answered > 0 && queue.length - answered >= LIMITS.changesPerRequest;
+    const news = { patch, cursor, serverTime, clockOffset, ...details };
+    store.dispatch(newsReceived({ ...news, more: isRebaseOwed }));
+    announce(pushes);
+  }
+
+  /**
+   * Gives a restored server what it lost. The phone keeps its own data and cursor until the end, so
+   * the screen never goes back in time, and after a kill it finds the server behind once more.
+   */
+  async function offerTo(restored: SyncAnswer): Promise<void> {
+    const { confirmed, memberId } = ledger();
+    if (!confirmed || !restored.patch.family) throw new Error("There is nothing to compare.");
+    let data = applyPatch(emptyFamilyData(restored.patch.family), restored.patch);
+    const offers = offerBack(confirmed, data, memberId, () => ({
+      id: surroundings.newId(),
+      at: restored.serverTime,
+      day: surroundings.today(),
+    }));
+    const unwanted: News["unwanted"] = [];
+    let answer = restored;
+    for (let sent = 0; sent < offers.length; sent += answer.results.length) {
+      answer = await ask(answer.cursor, offers.slice(sent, sent + LIMITS.changesPerRequest));
+      if (answer.behind) return offerTo(answer);
+      data = applyPatch(data, answer.patch);
+      for (const [index, { refusal }] of answer.results.entries()) {
+        const change = offers[sent + index];
+        if (change && refusal) unwanted.push({ change, refusal });
+      }
+    }
+    takeIn({ ...answer, patch: data }, { replaces: true, unwanted });
+  }
+
+  /** Each page is stored as it comes, so a first sync goes on where it stopped. */
+  async function firstSync(): Promise<void> {
+    while (!ledger().whole) {
+      const page = await pull(ledger().cursor ?? "");
+      takeIn(page, { replaces: page.behind, partial: page.more });
+      if (ledger().cursor !== page.cursor) throw new Error("The first page had no family.");
+    }
+  }
+
+  const wasWhole = ledger().whole;
+  await firstSync();
+  if (!wasWhole && ledger().queue.length === 0) return;
+  try {
+    do {
+      const { queue, cursor } = ledger();
+      const batch = queue.slice(0, LIMITS.changesPerRequest).map(({ change }) => change);
+      if (batch.length > 0) await flush();
+      const answer = await ask(cursor ?? "", batch);
+      if (answer.behind) await offerTo(answer);
+      else takeIn(answer, { results: answer.results });
+    } while (ledger().queue.length > 0);
+  } finally {
+    if (isRebaseOwed) store.dispatch(ledgerRebased());
+  }
+}

@@ -1,0 +1,38 @@
+import type { PushMessage } from "@family-trail/core";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { sessionToken } from "@/src/services/auth/sessionToken";
+import { soleWriter } from "@/src/services/storage/soleWriter";
+import { deviceSurroundings } from "@/src/services/surroundings";
+import type { AppStore } from "@/src/store/createAppStore";
+import { deviceLinks } from "./deviceLinks";
+import { createPhone, type Phone } from "./phone";
+import { watchNetwork } from "./watchNetwork";
+
+let running: Phone | undefined;
+
+function startPhone(): Phone {
+  const phone = createPhone({
+    ...deviceLinks,
+    storage: AsyncStorage,
+    surroundings: deviceSurroundings,
+  });
+  void soleWriter.claim(phone.handOver).then(phone.open);
+  phone.onWipe(() => void sessionToken.save(null).catch(() => undefined));
+  watchNetwork(phone.reconnect);
+  return phone;
+}
+
+/** The app's one store with its disk and sync. It starts on first use. */
+export const thisPhone = (): Phone => (running ??= startPhone());
+
+/** The store once it holds what was saved, for code outside React. */
+export const openStore = (): Promise<AppStore> => thisPhone().ready.then(() => thisPhone().store);
+
+/** Resolves to true when the queue is sent and the phone is up to date. Never rejects. */
+export const syncNow = (): Promise<boolean> => thisPhone().syncNow();
+
+/** Hears when the account's data is erased from this phone. Gives a function that stops. */
+export const onWipe = (listener: () => void) => thisPhone().onWipe(listener);
+
+/** Hears each cheer sent to the signed-in member. Gives a function that stops. */
+export const onPush = (listener: (message: PushMessage) => void) => thisPhone().onPush(listener);

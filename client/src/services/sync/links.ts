@@ -1,0 +1,24 @@
+import type { FamilyEvent, SyncAnswer, SyncPage, SyncRequest } from "@family-trail/core";
+
+/** The two sync routes. They reject with a `ServerError`. */
+export interface Transport {
+  pull(since: string, signal: AbortSignal): Promise<SyncPage>;
+  push(request: SyncRequest, signal: AbortSignal): Promise<SyncAnswer>;
+}
+
+export interface SocketListener {
+  onConnect(): void;
+  onEvent(event: FamilyEvent): void;
+  /** The socket failed or was closed, and stays so. `code` is the server's reason, if it gave one. */
+  onClose(code?: string): void;
+}
+
+/** What the sync engine takes from the world, so that a simulation can supply its own. */
+export interface Links {
+  transport: Transport;
+  /** Makes one attempt to connect, and gives a function that hangs up. */
+  openSocket(listener: SocketListener): () => void;
+  /** Gives a function that cancels. */
+  setTimer(callback: () => void, delayMs: number): () => void;
+  random(): number;
+}

@@ -1,0 +1,173 @@
+import type { FamilyEvent, PushMessage } from "@family-trail/core";
+import { ServerError } from "@/src/services/http/serverError";
+import { accountWiped } from "@/src/store/accountSlice";
+import { offlineChanged } from "@/src/store/healthSlice";
+import { newsReceived } from "@/src/store/ledgerSlice";
+import { exchange, type ExchangeParts } from "./exchange";
+import type { Links } from "./links";
+import { isFarewell, sessionEndFor } from "./sessionEnd";
+
+export type SessionParts = ExchangeParts & Links;
+
+const FIRST_WAIT_MS = 1000;
+/** Also how often the phone pulls while it has no socket. */
+const LONGEST_WAIT_MS = 10_000;
+
+/** Keeps one signed-in member's ledger in step with the server, one request at a time. */
+export class SyncSession {
+  private isStopped = false;
+  private requests = new AbortController();
+  private running: Promise<boolean> | null = null;
+  private isWanted = false;
+  /** The server asked for a pause, which only the timer ends. */
+  private isPaused = false;
+  private tries = 0;
+  private cancelTimer?: () => void;
+  private socket: { isLive: boolean; hangUp(): void } | null = null;
+  /** Cursors cannot be ordered, so events wait for the request that they may have overtaken. */
+  private events: FamilyEvent[] = [];
+
+  constructor(private readonly parts: SessionParts) {}
+
+  /** Resolves to true when the queue has been sent and the phone is up to date. */
+  sync(): Promise<boolean> {
+    if (this.isStopped || this.isPaused) return Promise.resolve(false);
+    this.isWanted = true;
+    return (this.running ??= Promise.resolve().then(() => this.run()));
+  }
+
+  /** An exchange that is under way sends all that is queued, so only an idle session need start. */
+  send(): void {
+    if (!this.running) void this.sync();
+  }
+
+  /** Starts afresh at once. After a change of network, old connections hang without failing. */
+  reconnect(): Promise<boolean> {
+    this.disconnect();
+    this.requests = new AbortController();
+    this.tries = 0;
+    this.openSocket();
+    return this.sync();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.cancelTimer?.();
+    this.disconnect();
+  }
+
+  private disconnect(): void {
+    this.requests.abort();
+    this.closeSocket();
+  }
+
+  private async run(): Promise<boolean> {
+    let isCurrent = false;
+    while (this.isWanted && !this.isStopped && !this.isPaused) {
+      this.isWanted = false;
+      isCurrent = await this.attempt();
+      this.takeEvents();
+      if (isCurrent && this.parts.store.getState().ledger?.queue.length) this.isWanted = true;
+    }
+    this.running = null;
+    if (this.isStopped || this.isPaused) return false;
+    if (isCurrent && this.socket?.isLive) {
+      this.tries = 0;
+      this.cancelTimer?.();
+    } else this.retryLater();
+    return isCurrent;
+  }
+
+  private async attempt(): Promise<boolean> {
+    const { store } = this.parts;
+    const { signal } = this.requests;
+    try {
+      await exchange({ ...this.parts, announce: (pushes) => this.announce(pushes) }, signal);
+      this.reportOffline(false);
+      this.openSocket();
+      return true;
+    } catch (error) {
+      if (signal.aborted) return false;
+      const ending = sessionEndFor(error);
+      if (ending) store.dispatch(ending);
+      else if (error instanceof ServerError && error.status === 429) {
+        this.isPaused = true;
+        this.retryLater(error.retryAfterMs);
+      } else this.reportOffline(true);
+      return false;
+    }
+  }
+
+  private retryLater(atLeastMs = 0): void {
+    const { setTimer, random } = this.parts;
+    const longest = Math.min(FIRST_WAIT_MS * 2 ** this.tries++, LONGEST_WAIT_MS);
+    this.cancelTimer?.();
+    // The jitter keeps all phones from returning to a restarted server at one moment.
+    this.cancelTimer = setTimer(
+      () => {
+        this.isPaused = false;
+        void this.sync();
+      },
+      atLeastMs + (longest * (1 + random())) / 2,
+    );
+  }
+
+  private openSocket(): void {
+    if (this.socket || this.isStopped) return;
+    const socket = { isLive: false, hangUp: () => {} };
+    this.socket = socket;
+    socket.hangUp = this.parts.openSocket({
+      onConnect: () => {
+        if (this.socket !== socket) return;
+        socket.isLive = true;
+        // Events are delivered at most once, so whatever happened before now has to be pulled.
+        void this.sync();
+      },
+      onEvent: (event) => {
+        if (this.socket !== socket) return;
+        this.events.push(event);
+        if (this.running) return;
+        this.takeEvents();
+        if (this.isWanted) void this.sync();
+      },
+      onClose: (code) => {
+        if (this.socket !== socket) return;
+        this.closeSocket();
+        if (isFarewell(code)) this.parts.store.dispatch(accountWiped(code));
+        // The pull finds out whether the server is away or the session has ended.
+        else if (socket.isLive) void this.sync();
+      },
+    });
+  }
+
+  private closeSocket(): void {
+    const { socket } = this;
+    this.socket = null;
+    socket?.hangUp();
+  }
+
+  /** Applies the events that follow on from the phone's cursor, and asks for a pull after a gap. */
+  private takeEvents(): void {
+    const { store } = this.parts;
+    const cursor = () => store.getState().ledger?.cursor;
+    const events = this.events.splice(0);
+    for (const { from, changeIds, pushes, ...news } of events) {
+      if (this.isStopped || from !== cursor()) continue;
+      store.dispatch(newsReceived({ ...news, results: changeIds.map((id) => ({ id })) }));
+      this.announce(pushes);
+    }
+    if (events.length > 0 && events.at(-1)?.cursor !== cursor()) this.isWanted = true;
+  }
+
+  private announce(pushes: PushMessage[]): void {
+    const { memberId } = this.parts.store.getState().account;
+    this.parts.announce(pushes.filter(({ toId }) => toId === memberId));
+  }
+
+  private reportOffline(offline: boolean): void {
+    const { store } = this.parts;
+    if (!this.isStopped && store.getState().health.offline !== offline) {
+      store.dispatch(offlineChanged(offline));
+    }
+  }
+}
