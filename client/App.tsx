@@ -1,7 +1,10 @@
 import { StatusBar } from "expo-status-bar";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
+import { StoreGate } from "@/components/sync/StoreGate";
 import { ConfirmHost, ToastHost } from "@/components/ui";
 import { useAppFonts } from "@/hooks/useAppFonts";
+import { FamilyOverlays } from "@/src/navigation/FamilyOverlays";
 import { NavigationRoot } from "@/src/navigation/NavigationRoot";
 import { RootNavigator } from "@/src/navigation/RootNavigator";
 
@@ -11,9 +14,13 @@ export function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
       {fontsReady && (
-        <NavigationRoot>
-          <RootNavigator />
-        </NavigationRoot>
+        <StoreGate>
+          <NavigationRoot>
+            <RootNavigator />
+            <FamilyOverlays />
+            <OfflineBanner />
+          </NavigationRoot>
+        </StoreGate>
       )}
       <ToastHost />
       <ConfirmHost />

@@ -1,5 +1,39 @@
-import { Screen } from "@/components/ui";
+import { childrenOf } from "@family-trail/core";
+import { useTranslation } from "react-i18next";
+import { GoneScreen } from "@/components/editor/GoneScreen";
+import { NewGoalEditor } from "@/components/editor/NewGoalEditor";
+import { SavedGoalEditor } from "@/components/editor/SavedGoalEditor";
+import { EmptyState, Screen } from "@/components/ui";
+import { useFamily } from "@/hooks/useFamily";
+import type { RouteProps } from "@/src/navigation/routes";
 
-export function GoalEditorScreen() {
-  return <Screen title="GoalEditor">{null}</Screen>;
+export function GoalEditorScreen({ route, navigation }: RouteProps<"GoalEditor">) {
+  const { t } = useTranslation();
+  const { goalId, childId, draftStep } = route.params ?? {};
+  const goal = useFamily((data) => (goalId ? data.goals[goalId] : undefined));
+  const children = useFamily(childrenOf);
+  const consented = useFamily((data) => data.family.consentId !== null);
+
+  if (goalId) {
+    return goal && !goal.deletedOn ? (
+      <SavedGoalEditor key={goalId} goal={goal} />
+    ) : (
+      <GoneScreen kind="goal" />
+    );
+  }
+
+  const child = children.find(({ id }) => id === childId) ?? children[0];
+  if (child) return <NewGoalEditor childId={child.id} draftStep={draftStep} />;
+
+  const addChild = () => navigation.navigate(consented ? "MemberEditor" : "Consent");
+  return (
+    <Screen title={t("editor.goal.newTitle")}>
+      <EmptyState
+        icon="user-plus"
+        title={t("editor.goal.noChildTitle")}
+        message={t("editor.goal.noChildMessage")}
+        action={{ label: t("editor.goal.addChild"), onPress: addChild }}
+      />
+    </Screen>
+  );
 }

@@ -46,7 +46,7 @@ export function FieldError({ text }: { text: string }) {
 /** iOS has no live regions, so there new text is spoken by hand. */
 export function useAnnouncement(text: string): void {
   useEffect(() => {
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
+    if (Platform.OS === "ios" && text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }
 

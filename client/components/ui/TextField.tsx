@@ -6,8 +6,9 @@ import { enlarge } from "./AppText";
 import { Field, useFieldBox, type FieldText } from "./Field";
 
 interface TextFieldProps extends FieldText, TextInputProps {
-  /** A control beside the box, such as a picture button. */
+  /** Controls beside the box, such as a picture button. */
   start?: ReactNode;
+  end?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -16,6 +17,7 @@ export function TextField({
   hint,
   error,
   start,
+  end,
   style,
   onFocus,
   onBlur,
@@ -46,6 +48,7 @@ export function TextField({
           }}
           style={[box, { color: palette.text, outlineColor: box.borderColor }, look, enlarge(look)]}
         />
+        {end}
       </View>
     </Field>
   );

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useUnreadCheers } from "@/components/cheers/useUnreadCheers";
 import { AppText, IconButton, ListRow, Sheet } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useViewer } from "@/hooks/useFamily";
@@ -25,6 +26,7 @@ export function TabHeader({ title, pill }: TabHeaderProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const viewer = useViewer();
+  const unread = useUnreadCheers();
   const navigation = useNavigation();
   const [menuOpen, setMenuOpen] = useState(false);
 
@@ -46,7 +48,11 @@ export function TabHeader({ title, pill }: TabHeaderProps) {
       </View>
       <IconButton
         icon="heart"
-        label={t("common.header.cheers")}
+        label={t(unread > 0 ? "common.header.cheersUnread" : "common.header.cheers", {
+          count: unread,
+        })}
+        marked={unread > 0}
+        color={unread > 0 ? palette.heart : undefined}
         onPress={() => navigation.navigate("Cheers")}
       />
       <IconButton icon="menu" label={t("common.header.menu")} onPress={() => setMenuOpen(true)} />

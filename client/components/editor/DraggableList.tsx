@@ -1,0 +1,123 @@
+import { useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  type SharedValue,
+} from "react-native-reanimated";
+import { spacing, springs } from "@/constants/theme";
+import { haptic } from "@/src/services/haptics";
+import { landingIndex } from "./reorder";
+
+interface DraggableListProps<Item> {
+  items: Item[];
+  /** Spread `grip` on the view by which the row is dragged. */
+  renderItem: (item: Item, row: { index: number; lifted: boolean; grip: ViewProps }) => ReactNode;
+  onMove: (from: number, to: number) => void;
+  /** The page must hold still during a drag. */
+  onDragging: (dragging: boolean) => void;
+}
+
+interface Drag {
+  from: number;
+  to: number;
+  height: number;
+}
+
+export function DraggableList<Item extends { id: string }>({
+  items,
+  renderItem,
+  onMove,
+  onDragging,
+}: DraggableListProps<Item>) {
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const distance = useSharedValue(0);
+  const startY = useRef(0);
+  const heights = useRef(new Map<string, number>());
+
+  function follow({ nativeEvent }: GestureResponderEvent, from: number): number {
+    const moved = nativeEvent.pageY - startY.current;
+    distance.set(moved);
+    return landingIndex(
+      items.map(({ id }) => heights.current.get(id) ?? 0),
+      from,
+      moved,
+    );
+  }
+
+  function drop() {
+    setDrag(null);
+    onDragging(false);
+  }
+
+  const gripFor = ({ id }: Item, from: number): ViewProps => ({
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant({ nativeEvent }) {
+      startY.current = nativeEvent.pageY;
+      distance.set(0);
+      setDrag({ from, to: from, height: heights.current.get(id) ?? 0 });
+      onDragging(true);
+      haptic("select");
+      // Keeps Android's scroll view from taking the gesture.
+      return true;
+    },
+    onResponderMove(event) {
+      const to = follow(event, from);
+      if (!drag || to === drag.to) return;
+      haptic("select");
+      setDrag({ ...drag, to });
+    },
+    onResponderRelease(event) {
+      const to = follow(event, from);
+      drop();
+      if (to !== from) onMove(from, to);
+    },
+    onResponderTerminate: drop,
+  });
+
+  return (
+    <View role="list">
+      {items.map((item, index) => (
+        <Slot
+          key={item.id}
+          {...{ drag, index, distance }}
+          onLayout={({ nativeEvent }) => heights.current.set(item.id, nativeEvent.layout.height)}
+        >
+          {renderItem(item, { index, lifted: drag?.from === index, grip: gripFor(item, index) })}
+        </Slot>
+      ))}
+    </View>
+  );
+}
+
+interface SlotProps extends Pick<ViewProps, "children" | "onLayout"> {
+  drag: Drag | null;
+  index: number;
+  distance: SharedValue<number>;
+}
+
+/** Follows the finger when lifted, and steps aside for a row that is dragged past. */
+function Slot({ drag, index, distance, ...view }: SlotProps) {
+  const dragging = drag !== null;
+  const lifted = drag?.from === index;
+  const passed = drag && (index - drag.from) * (index - drag.to) <= 0;
+  const aside = passed ? Math.sign(drag.from - index) * drag.height : 0;
+  const shift = useAnimatedStyle(() => {
+    const resting = dragging ? withSpring(aside, springs.glide) : 0;
+    return { transform: [{ translateY: lifted ? distance.get() : resting }] };
+  });
+  return (
+    <Animated.View
+      {...view}
+      role="listitem"
+      style={[styles.slot, lifted && styles.lifted, shift]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { paddingBottom: spacing.sm },
+  lifted: { zIndex: 1 },
+});

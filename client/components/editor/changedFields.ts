@@ -1,0 +1,14 @@
+/** Only what was edited is sent, so that another phone's edit of a different field survives. */
+export function changedFields<Fields extends object>(
+  before: Fields,
+  after: Fields,
+): Partial<Fields> {
+  const changed: Partial<Fields> = {};
+  for (const field in after) {
+    if (JSON.stringify(before[field]) !== JSON.stringify(after[field]))
+      changed[field] = after[field];
+  }
+  return changed;
+}
+
+export const isEmpty = (fields: object): boolean => Object.keys(fields).length === 0;
