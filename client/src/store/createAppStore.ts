@@ -5,7 +5,7 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from "@reduxjs/toolkit";
-import { type PhoneState, rootReducer } from "./rootReducer";
+import type { PhoneState } from "./rootReducer";
 
 /** What the store takes from the world, so that a simulation can supply its own. */
 export interface Surroundings {
@@ -14,9 +14,9 @@ export interface Surroundings {
   newId(): string;
 }
 
-export const createAppStore = (
+export const createAppStore = <State extends PhoneState>(
   surroundings: Surroundings,
-  reducer: Reducer<PhoneState> = rootReducer,
+  reducer: Reducer<State>,
 ) =>
   configureStore({
     reducer,
@@ -30,6 +30,6 @@ export const createAppStore = (
       }),
   });
 
-export type AppStore = ReturnType<typeof createAppStore>;
+export type AppStore = ReturnType<typeof createAppStore<PhoneState>>;
 export type AppDispatch = AppStore["dispatch"];
 export type AppThunk<Result = void> = ThunkAction<Result, PhoneState, Surroundings, UnknownAction>;

@@ -5,6 +5,7 @@ import { type AppStore, createAppStore } from "./createAppStore";
 import { diskChanged } from "./healthSlice";
 import { newsReceived } from "./ledgerSlice";
 import { type Prefs, prefsChanged } from "./prefsSlice";
+import { rootReducer } from "./rootReducer";
 
 interface Preload {
   data: FamilyData;
@@ -15,7 +16,7 @@ interface Preload {
 
 /** The app's real store, already in a family, with no disk or server behind it. For tests. */
 export function createPreloadedStore({ data, memberId, prefs = {} }: Preload): AppStore {
-  const store = createAppStore(deviceSurroundings);
+  const store = createAppStore(deviceSurroundings, rootReducer);
   const { id: familyId, organizerId } = data.family;
   store.dispatch(diskChanged("ready"));
   store.dispatch(

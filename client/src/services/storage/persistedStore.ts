@@ -1,4 +1,3 @@
-import type { Reducer } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
 import { createAppStore, type Surroundings } from "@/src/store/createAppStore";
 import { diskChanged, type DiskStatus } from "@/src/store/healthSlice";
@@ -63,8 +62,7 @@ export function createPersistedStore(storage: KeyValueStore, surroundings: Surro
     },
     rootReducer,
   );
-  // redux-persist's types predate Redux 5's, and demand the `_persist` key that it adds itself.
-  const store = createAppStore(surroundings, reducer as Reducer<PhoneState>);
+  const store = createAppStore(surroundings, reducer);
 
   let markReady: () => void;
   const ready = new Promise<void>((resolve) => (markReady = resolve));
