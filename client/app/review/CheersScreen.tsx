@@ -1,5 +1,56 @@
-import { Screen } from "@/components/ui";
+import { cheerKey, inboxOf } from "@family-trail/core";
+import { useCallback, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+import { shallowEqual } from "react-redux";
+import { CheerRow } from "@/components/cheers/CheerRow";
+import { useCheerMarks } from "@/components/cheers/useUnreadCheers";
+import { EmptyState, Screen, useBottomClearance } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useFamily, useViewer } from "@/hooks/useFamily";
+import type { RouteProps } from "@/src/navigation/routes";
 
-export function CheersScreen() {
-  return <Screen title="Cheers">{null}</Screen>;
+export function CheersScreen({ navigation }: RouteProps<"Cheers">) {
+  const { t } = useTranslation();
+  const viewer = useViewer();
+  const clearance = useBottomClearance();
+  const cheers = useFamily(
+    useCallback((data) => inboxOf(data, viewer), [viewer]),
+    shallowEqual,
+  );
+  const { unreadKeys, markAllRead } = useCheerMarks();
+
+  // A cheer is read as soon as it is shown, but keeps its mark for the rest of this visit.
+  const [marked, setMarked] = useState(unreadKeys);
+  const arrived = unreadKeys.filter((key) => !marked.includes(key));
+  if (arrived.length > 0) setMarked([...marked, ...arrived]);
+  useEffect(markAllRead, [markAllRead]);
+
+  return (
+    <Screen title={t("cheers.title")} scroll={false} padded={false}>
+      <FlatList
+        tabIndex={0}
+        data={cheers}
+        extraData={marked}
+        keyExtractor={cheerKey}
+        windowSize={7}
+        renderItem={({ item }) => (
+          <CheerRow cheer={item} unread={marked.includes(cheerKey(item))} />
+        )}
+        contentContainerStyle={[styles.list, { paddingBottom: clearance }]}
+        ListEmptyComponent={
+          <EmptyState
+            icon="heart"
+            title={t("cheers.empty.title")}
+            message={t("cheers.empty.message")}
+            action={{ label: t("cheers.empty.action"), onPress: navigation.goBack }}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});

@@ -73,8 +73,8 @@ export const comingDays = (data: FamilyData, today: Day): { day: Day; rows: Occu
     .map((day) => ({ day, rows: dayList(data, day).filter((row) => !row.tick) }))
     .filter(({ rows }) => rows.length > 0);
 
-/** The Monday of the latest week to reach its Sunday, so a Sunday talk is about the week just lived. */
-export const weekToReview = (today: Day): Day => shiftDay(mondayOf(dayAfter(today)), -7);
+/** The Monday of the last whole week. */
+export const weekToReview = (today: Day): Day => shiftDay(mondayOf(today), -7);
 
 /** Saved "What went well" entries, newest week first. An emptied entry is gone. */
 export function reviewsByWeek(reviews: FamilyData["reviews"]) {

@@ -1,6 +1,6 @@
 import type { ChangeDraft } from "../model/changes";
 import type { FamilyData } from "../model/familyData";
-import type { Member } from "../model/records";
+import type { Member, Plan, StepFields } from "../model/records";
 import type { Day } from "../model/values";
 import { shiftDay } from "../rules/days";
 import { childrenOf } from "../rules/members";
@@ -26,6 +26,22 @@ export function suggestedChild(data: FamilyData, { ages }: Template): Member | u
 export const castOwner = (casting: TemplateCasting, step: TemplateStep, index: number): string =>
   casting.ownerIds?.[index] ?? (step.ownerKind === "child" ? casting.childId : casting.adultId);
 
+/** A template's step as it would be saved today. A once step without an offset stays undated. */
+export function datedStep(
+  step: TemplateStep,
+  ownerId: string,
+  today: Day,
+): { fields: StepFields; plan: Plan } {
+  const { title, picture, milestone, recurrence, targetCount, startOffset } = step;
+  const { timeOfDay = null, keepGoing = false } = step;
+  const firstDay = shiftDay(today, startOffset ?? 0);
+  const dueDate = recurrence === "once" && startOffset !== undefined ? firstDay : null;
+  return {
+    fields: { title, picture, milestone, dueDate, timeOfDay, reminder: false },
+    plan: { ownerId, recurrence, weekdays: [...step.weekdays], targetCount, keepGoing, firstDay },
+  };
+}
+
 /** The changes that save a template as a goal of the family's own, starting today. */
 export function copyTemplate(
   template: Template,
@@ -43,22 +59,9 @@ export function copyTemplate(
     notes: template.advice,
     stepOrder: steps.map(({ stepId }) => stepId),
   });
-  const stepDrafts = steps.map((step, index) => {
-    const { stepId, title, picture, milestone, recurrence, targetCount, startOffset } = step;
-    const firstDay = shiftDay(today, startOffset ?? 0);
-    const dueDate = recurrence === "once" && startOffset !== undefined ? firstDay : null;
-    return stepDraft(
-      { stepId, goalId },
-      { title, picture, milestone, dueDate, timeOfDay: step.timeOfDay ?? null },
-      {
-        ownerId: castOwner(casting, step, index),
-        recurrence,
-        weekdays: [...step.weekdays],
-        targetCount,
-        keepGoing: step.keepGoing ?? false,
-        firstDay,
-      },
-    );
+  const stepDrafts = steps.map(({ stepId, ...step }, index) => {
+    const { fields, plan } = datedStep(step, castOwner(casting, step, index), today);
+    return stepDraft({ stepId, goalId }, fields, plan);
   });
   return { goalId, drafts: [goal, ...stepDrafts] };
 }

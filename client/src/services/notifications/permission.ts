@@ -1,3 +1,6 @@
+import { AppState } from "react-native";
+import type { AppStore } from "@/src/store/createAppStore";
+import { prefsChanged } from "@/src/store/prefsSlice";
 import { notifier } from "./notifier";
 import type { NoticePermission } from "./notifier.types";
 
@@ -24,4 +27,15 @@ export const askForPermission = async () =>
 export function watchPermission(listener: () => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
+}
+
+/**
+ * For a phone whose first reminder or cheer comes from another, as a teen's does. It waits while
+ * the app is out of sight, on its tour or in a child's hands.
+ */
+export async function askOnce(store: AppStore): Promise<void> {
+  const { reminderAsked, tourDone, childViewMemberId } = store.getState().prefs;
+  if (reminderAsked || !tourDone || childViewMemberId || AppState.currentState !== "active") return;
+  store.dispatch(prefsChanged({ reminderAsked: true }));
+  await askForPermission();
 }

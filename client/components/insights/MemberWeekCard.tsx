@@ -1,0 +1,81 @@
+import type { MemberWeek } from "@family-trail/core";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { grid } from "@/components/schedule/WeekdayHeader";
+import { AppText, Emoji } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+import { weekdayName } from "@/src/i18n/dates";
+import { MemberCard } from "./MemberCard";
+
+const STEPS_SHOWN = 3;
+
+/** Only what was done: a look back lists nothing as missed. */
+export function MemberWeekCard({ member, completed, byDay, steps, cheers }: MemberWeek) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  if (completed === 0) return <MemberCard member={member} detail={t("review.quiet")} />;
+  const totals = [
+    t("review.done", { count: completed }),
+    cheers && t("review.cheers", { count: cheers }),
+  ];
+  const dayLabels = byDay.map((count, index) =>
+    t("review.dayLabel", { weekday: weekdayName(index + 1), count }),
+  );
+  return (
+    <MemberCard member={member} detail={totals.filter(Boolean).join(" · ")}>
+      <View accessible role="img" aria-label={dayLabels.join(", ")} style={grid.week}>
+        {byDay.map((count, index) => (
+          <View
+            key={index}
+            style={[
+              grid.cell,
+              styles.day,
+              { backgroundColor: count ? palette.tint : palette.muted },
+            ]}
+          >
+            <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
+              {weekdayName(index + 1, "narrow")}
+            </AppText>
+            <AppText
+              variant="label"
+              tone={count ? "accent" : "secondary"}
+              maxFontSizeMultiplier={1.3}
+            >
+              {count || "·"}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <View style={styles.steps}>
+        {steps.slice(0, STEPS_SHOWN).map(({ step, count }) => (
+          <View key={step.id} accessible style={styles.step}>
+            <Emoji size={16}>{step.picture}</Emoji>
+            <AppText variant="caption" style={styles.title}>
+              {step.title}
+            </AppText>
+            <AppText
+              variant="label"
+              tone={step.milestone ? "milestone" : "secondary"}
+              maxFontSizeMultiplier={1.3}
+            >
+              {step.milestone ? t("review.milestone") : t("review.times", { count })}
+            </AppText>
+          </View>
+        ))}
+        {steps.length > STEPS_SHOWN && (
+          <AppText variant="caption" tone="secondary">
+            {t("review.more", { count: steps.length - STEPS_SHOWN })}
+          </AppText>
+        )}
+      </View>
+    </MemberCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { height: "auto", paddingVertical: spacing.xs },
+  steps: { gap: spacing.xs },
+  step: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import { isPresent } from "@family-trail/core";
+import { useEffect } from "react";
+import { useAppStore } from "@/hooks/useAppStore";
+import { currentDay } from "@/hooks/useToday";
+import { navigationRef } from "@/src/navigation/navigationRef";
+import { readDeviceId } from "@/src/services/auth/deviceFacts";
+import { enrolBackgroundRefresh } from "@/src/services/notifications/backgroundRefresh";
+import { keepNotifying, noteFailure } from "@/src/services/notifications/keepNotifying";
+import { notifier } from "@/src/services/notifications/notifier";
+import type { NoticeTarget } from "@/src/services/notifications/notifier.types";
+import { createSyncPushChannel } from "@/src/services/push/pushChannel";
+import type { AppStore } from "@/src/store/createAppStore";
+import { selectFamily } from "@/src/store/selectors";
+import { dayShown, memberShown } from "@/src/store/shownListSlice";
+
+function openTarget(store: AppStore, target: NoticeTarget): void {
+  const state = store.getState();
+  // A tap on a notice is no way out of child view.
+  if (state.prefs.childViewMemberId || !navigationRef.isReady()) return;
+  if (target.opens === "cheers") return navigationRef.navigate("Cheers", undefined, { pop: true });
+  if (!isPresent(selectFamily(state), target.memberId)) return;
+  store.dispatch(memberShown(target.memberId));
+  store.dispatch(dayShown(target.date === currentDay() ? null : target.date));
+  navigationRef.navigate("Tabs", { screen: "Today" }, { pop: true });
+}
+
+/** Runs reminders and cheers while a family is open. It follows the navigator, which it needs ready. */
+export function NotificationsRunner() {
+  const store = useAppStore();
+  useEffect(() => {
+    const channel = createSyncPushChannel();
+    const stops = [
+      keepNotifying(store, channel),
+      notifier.onOpen((target) => openTarget(store, target)),
+    ];
+    readDeviceId().then(channel.register, noteFailure);
+    enrolBackgroundRefresh().catch(noteFailure);
+    return () => stops.forEach((stop) => stop());
+  }, [store]);
+  return null;
+}

@@ -1,0 +1,65 @@
+import {
+  dayOf,
+  type FamilyData,
+  planReminders,
+  remindableMembers,
+  type Reminder,
+  type ReminderNotice,
+} from "@family-trail/core";
+import { t } from "i18next";
+import { formatDay, formatTime } from "@/src/i18n/dates";
+import type { PhoneState } from "@/src/store/rootReducer";
+import { selectFamily, selectSignedInMember } from "@/src/store/selectors";
+import type { TimedNotice } from "./notifier.types";
+import { zoneDrift } from "./zoneDrift";
+
+function describe(data: FamilyData, selfId: string, { stepId, ownerId, date, at }: Reminder) {
+  const step = data.steps[stepId];
+  const name = data.members[ownerId]?.displayName ?? "";
+  const whose =
+    ownerId === selfId ? t("reminders.notice.yours") : t("reminders.notice.whose", { name });
+  const time = formatTime(step?.timeOfDay ?? at);
+  return {
+    name: t("reminders.notice.one", { picture: step?.picture, step: step?.title }),
+    detail:
+      date === dayOf(at)
+        ? t("reminders.notice.when", { whose, time })
+        : t("reminders.notice.movedFrom", { whose, time, day: formatDay(date) }),
+  };
+}
+
+/** It never says that a step is undone, because another phone may have ticked it meanwhile. */
+function word(data: FamilyData, selfId: string, { reminders }: ReminderNotice) {
+  const lines = reminders.map((reminder) => describe(data, selfId, reminder));
+  const [only] = lines;
+  if (only && lines.length === 1) return { title: only.name, body: only.detail };
+  return {
+    title: t("reminders.notice.several", { count: lines.length }),
+    body: lines
+      .map(({ name, detail }) => t("reminders.notice.line", { step: name, detail }))
+      .join("\n"),
+  };
+}
+
+/** The soonest notices that this phone owes after a moment. Child view does not change them. */
+export function reminderNotices(state: PhoneState, after: number): TimedNotice[] {
+  const data = selectFamily(state);
+  const self = selectSignedInMember(state);
+  const memberIds = remindableMembers(data, self)
+    .map((member) => member.id)
+    .filter((id) => !state.prefs.mutedMemberIds.includes(id));
+  if (memberIds.length === 0) return [];
+  const drift = zoneDrift();
+  const planned = planReminders(data, {
+    now: new Date(after + drift),
+    memberIds,
+    quiet: state.prefs,
+  });
+  return planned.flatMap((notice): TimedNotice[] => {
+    const [first] = notice.reminders;
+    if (!first) return [];
+    const at = notice.at - drift;
+    const target = { opens: "list", memberId: first.ownerId, date: first.date } as const;
+    return [{ id: `reminder:${at}`, at, target, ...word(data, self.id, notice) }];
+  });
+}
