@@ -1,4 +1,6 @@
+import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { StoreGate } from "@/components/sync/StoreGate";
@@ -10,6 +12,10 @@ import { RootNavigator } from "@/src/navigation/RootNavigator";
 
 export function App() {
   const fontsReady = useAppFonts();
+  useEffect(() => {
+    if (fontsReady) hideSplash();
+  }, [fontsReady]);
+
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />

@@ -1,5 +1,10 @@
 import "@/src/i18n";
 import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { thisPhone } from "@/src/services/sync";
 import { App } from "./App";
 
+void preventAutoHideAsync();
+// Starts reading the disk while the fonts load.
+thisPhone();
 registerRootComponent(App);

@@ -1,13 +1,12 @@
-import { isAdult } from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useUnreadCheers } from "@/components/cheers/useUnreadCheers";
-import { AppText, IconButton, ListRow, Sheet } from "@/components/ui";
+import { AppText, IconButton } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
-import { useViewer } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
+import { HeaderMenu } from "./HeaderMenu";
 
 interface TabHeaderProps {
   title: string;
@@ -15,20 +14,11 @@ interface TabHeaderProps {
   pill?: ReactNode;
 }
 
-const MENU = [
-  { route: "Insights", icon: "bar-chart-2" },
-  { route: "WeekReview", icon: "book-open" },
-  { route: "Family", icon: "users" },
-  { route: "Settings", icon: "settings" },
-] as const;
-
 export function TabHeader({ title, pill }: TabHeaderProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const viewer = useViewer();
   const unread = useUnreadCheers();
   const navigation = useNavigation();
-  const [menuOpen, setMenuOpen] = useState(false);
 
   return (
     <View style={styles.header}>
@@ -55,23 +45,7 @@ export function TabHeader({ title, pill }: TabHeaderProps) {
         color={unread > 0 ? palette.heart : undefined}
         onPress={() => navigation.navigate("Cheers")}
       />
-      <IconButton icon="menu" label={t("common.header.menu")} onPress={() => setMenuOpen(true)} />
-      <Sheet visible={menuOpen} title={t("common.header.menu")} onClose={() => setMenuOpen(false)}>
-        {MENU.filter(({ route }) => route !== "Family" || isAdult(viewer)).map(
-          ({ route, icon }) => (
-            <ListRow
-              key={route}
-              icon={icon}
-              title={t(`common.menu.${route}.title`)}
-              detail={t(`common.menu.${route}.detail`)}
-              onPress={() => {
-                setMenuOpen(false);
-                navigation.navigate(route);
-              }}
-            />
-          ),
-        )}
-      </Sheet>
+      <HeaderMenu />
     </View>
   );
 }
