@@ -37,6 +37,7 @@ export async function linkToPeers<Message>(
   io.adapter(createAdapter(pool, { errorHandler }));
   // The adapter's first connection falls idle when its LISTEN has been answered.
   await once((await listener)[0], "drain");
+  await sleep(0);
 
   io.on("batch", (batch: string) => {
     for (const message of JSON.parse(batch)) receive(message);
@@ -61,10 +62,11 @@ export async function linkToPeers<Message>(
     },
     async end() {
       flush();
-      // One connection is the listener. Any other that is busy is still publishing.
-      while (pool.totalCount - pool.idleCount > 1 || pool.waitingCount > 0) await sleep(5);
       await io.sockets.adapter.close();
-      await pool.end();
+      // Ending the pool at once would drop the messages that still wait for a connection.
+      const isBusy = () => pool.waitingCount > 0 || pool.idleCount < pool.totalCount;
+      for (let waited = 0; isBusy() && waited < 2000; waited += 5) await sleep(5);
+      if (!isBusy()) await pool.end();
     },
   };
 }
