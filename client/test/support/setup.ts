@@ -28,3 +28,23 @@ jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   getRandomValues: (bytes) => require("node:crypto").getRandomValues(bytes),
 }));
+// A phone that allows notices and holds none. Tests of scheduling bring a fuller one of their own.
+jest.mock("expo-notifications", () => {
+  const granted = async () => ({ status: "granted", granted: true, canAskAgain: true });
+  return {
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: "date" },
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+    cancelScheduledNotificationAsync: jest.fn(async () => {}),
+    clearLastNotificationResponse: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
+    getAllScheduledNotificationsAsync: jest.fn(async () => []),
+    getLastNotificationResponse: jest.fn(() => null),
+    getPermissionsAsync: jest.fn(granted),
+    requestPermissionsAsync: jest.fn(granted),
+    scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    setNotificationHandler: jest.fn(),
+  };
+});
