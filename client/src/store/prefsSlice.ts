@@ -12,12 +12,18 @@ const phonePrefsSchema = z.object({
   quietStart: timeSchema.catch("21:00"),
   quietEnd: timeSchema.catch("07:00"),
   reminderAsked: flag,
+  /** Welcome was left by "Join with a code". */
+  wantsToJoin: flag,
+  /** The server has not yet heard of the last sign-out. */
+  signOutUnsent: flag,
 });
 
 /** What this phone alone remembers. A value that is missing or unreadable takes its `catch`. */
 export const prefsSchema = z.object({
   ...phonePrefsSchema.shape,
   consentPutOff: flag,
+  /** Consent is given, and the family is not yet set up. */
+  consentPending: flag,
   childViewMemberId: z.string().nullable().catch(null),
   /** The adult's PIN, salted and hashed, and the wrong tries at it. */
   childViewLock: z

@@ -23,15 +23,22 @@ http.interceptors.request.use(async (config) => {
   return config;
 });
 
+const failureListeners = new Set<(error: ServerError, path: string | undefined) => void>();
+
+/** Hears of every failed call, before its caller does. */
+export const onFailedCall = failureListeners.add.bind(failureListeners);
+
 /** Gives the reply's checked data, or throws a `ServerError`. */
 export async function callServer<Data>(
   config: AxiosRequestConfig,
   schema: z.ZodType<Data>,
 ): Promise<Data> {
-  const { status, data, headers } = await http
-    .request({ ...config, validateStatus: null })
-    .catch((error: unknown) => {
-      throw error instanceof ServerError ? error : unreachable();
-    });
-  return readReply({ status, body: data, retryAfter: headers["retry-after"] }, schema);
+  try {
+    const { status, data, headers } = await http.request({ ...config, validateStatus: null });
+    return readReply({ status, body: data, retryAfter: headers["retry-after"] }, schema);
+  } catch (cause) {
+    const error = cause instanceof ServerError ? cause : unreachable();
+    failureListeners.forEach((listener) => listener(error, config.url));
+    throw error;
+  }
 }

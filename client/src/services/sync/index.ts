@@ -1,11 +1,13 @@
 import type { PushMessage } from "@family-trail/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { sessionToken } from "@/src/services/auth/sessionToken";
+import { onFailedCall } from "@/src/services/http";
 import { soleWriter } from "@/src/services/storage/soleWriter";
 import { deviceSurroundings } from "@/src/services/surroundings";
 import type { AppStore } from "@/src/store/createAppStore";
 import { deviceLinks } from "./deviceLinks";
 import { createPhone, type Phone } from "./phone";
+import { sessionEndFor } from "./sessionEnd";
 import { watchNetwork } from "./watchNetwork";
 
 let running: Phone | undefined;
@@ -18,6 +20,13 @@ function startPhone(): Phone {
   });
   void soleWriter.claim(phone.handOver).then(phone.open);
   phone.onWipe(() => void sessionToken.save(null).catch(() => undefined));
+  onFailedCall((error, path) => {
+    // Sync judges its own failures, and a 401 for a bad ID token says nothing about the session.
+    const isAboutSession =
+      path !== "/sync" && (error.status === 410 || error.code === "signed_out");
+    const ending = isAboutSession && sessionEndFor(error);
+    if (ending) phone.store.dispatch(ending);
+  });
   watchNetwork(phone.reconnect);
   return phone;
 }
