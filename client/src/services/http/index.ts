@@ -2,7 +2,7 @@ import axios, { type AxiosRequestConfig } from "axios";
 import type * as z from "zod";
 import { sessionToken } from "@/src/services/auth/sessionToken";
 import { mayTalkTo, serverUrl } from "./serverAddress";
-import { readReply, ServerError, unreachable } from "./serverError";
+import { readReply, type Reply, ServerError } from "./serverError";
 
 export { serverUrl, ServerError };
 
@@ -23,10 +23,18 @@ http.interceptors.request.use(async (config) => {
   return config;
 });
 
-const failureListeners = new Set<(error: ServerError, path: string | undefined) => void>();
+/** Gives whatever was answered. It rejects only when nothing was. */
+export async function fetchReply(config: AxiosRequestConfig): Promise<Reply> {
+  const { status, data, headers } = await http.request({ ...config, validateStatus: null });
+  return { status, body: data, retryAfter: headers["retry-after"] };
+}
 
-/** Hears of every failed call, before its caller does. */
-export const onFailedCall = failureListeners.add.bind(failureListeners);
+const failureListeners = new Set<(error: ServerError) => void>();
+
+/** Hears of each failure of `callServer`, before its caller does. */
+export function onFailedCall(listener: (error: ServerError) => void): void {
+  failureListeners.add(listener);
+}
 
 /** Gives the reply's checked data, or throws a `ServerError`. */
 export async function callServer<Data>(
@@ -34,11 +42,13 @@ export async function callServer<Data>(
   schema: z.ZodType<Data>,
 ): Promise<Data> {
   try {
-    const { status, data, headers } = await http.request({ ...config, validateStatus: null });
-    return readReply({ status, body: data, retryAfter: headers["retry-after"] }, schema);
+    return readReply(await fetchReply(config), schema);
   } catch (cause) {
-    const error = cause instanceof ServerError ? cause : unreachable();
-    failureListeners.forEach((listener) => listener(error, config.url));
+    const error =
+      cause instanceof ServerError
+        ? cause
+        : new ServerError(null, "unreachable", "The server could not be reached.");
+    failureListeners.forEach((listener) => listener(error));
     throw error;
   }
 }

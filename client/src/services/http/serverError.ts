@@ -12,9 +12,6 @@ export class ServerError extends Error {
   }
 }
 
-export const unreachable = () =>
-  new ServerError(null, "unreachable", "The server could not be reached.");
-
 const envelopeSchema = z.discriminatedUnion("success", [
   z.object({ success: z.literal(true), data: z.unknown().optional() }),
   z.object({

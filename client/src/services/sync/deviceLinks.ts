@@ -1,13 +1,8 @@
-import {
-  FAMILY_EVENTS,
-  familyEventSchema,
-  syncAnswerSchema,
-  syncPageSchema,
-} from "@family-trail/core";
+import { FAMILY_EVENTS, familyEventSchema } from "@family-trail/core";
 import { io } from "socket.io-client";
 import * as z from "zod";
 import { sessionToken } from "@/src/services/auth/sessionToken";
-import { callServer } from "@/src/services/http";
+import { fetchReply } from "@/src/services/http";
 import { mayTalkTo, serverUrl } from "@/src/services/http/serverAddress";
 import type { Links, SocketListener } from "./links";
 
@@ -42,10 +37,8 @@ function openSocket({ onConnect, onEvent, onClose }: SocketListener): () => void
 
 export const deviceLinks: Links = {
   transport: {
-    pull: (since, signal) =>
-      callServer({ url: "/sync", params: { since }, signal }, syncPageSchema),
-    push: (data, signal) =>
-      callServer({ url: "/sync", method: "POST", data, signal }, syncAnswerSchema),
+    pull: (since, signal) => fetchReply({ url: "/sync", params: { since }, signal }),
+    push: (data, signal) => fetchReply({ url: "/sync", method: "POST", data, signal }),
   },
   openSocket,
   setTimer(callback, delayMs) {

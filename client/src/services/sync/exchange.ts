@@ -6,9 +6,11 @@ import {
   offerBack,
   type PushMessage,
   type SyncAnswer,
+  syncAnswerSchema,
   type SyncPage,
+  syncPageSchema,
 } from "@family-trail/core";
-import { ServerError } from "@/src/services/http/serverError";
+import { readReply } from "@/src/services/http/serverError";
 import type { AppStore, Surroundings } from "@/src/store/createAppStore";
 import type { Ledger, News } from "@/src/store/ledger";
 import { ledgerRebased, newsReceived } from "@/src/store/ledgerSlice";
@@ -47,18 +49,16 @@ export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promi
     return held;
   }
 
-  const pull = (since: string) => transport.pull(since, signal);
+  const pull = async (since: string) =>
+    readReply(await transport.pull(since, signal), syncPageSchema);
 
   /** Sends as many of the changes as fit. A proxy may allow less than our server does. */
   async function push(since: string, changes: Change[]): Promise<SyncAnswer> {
-    try {
-      return await transport.push({ since, changes }, signal);
-    } catch (error) {
-      if (!(error instanceof ServerError && error.status === 413)) throw error;
-      if (changes.length > 1) return push(since, changes.slice(0, changes.length / 2));
-      const results = changes.map(({ id }) => ({ id, refusal: { code: "invalid" as const } }));
-      return { ...(await pull(since)), results };
-    }
+    const reply = await transport.push({ since, changes }, signal);
+    if (reply.status !== 413) return readReply(reply, syncAnswerSchema);
+    if (changes.length > 1) return push(since, changes.slice(0, changes.length / 2));
+    const results = changes.map(({ id }) => ({ id, refusal: { code: "invalid" as const } }));
+    return { ...(await pull(since)), results };
   }
 
   /** One answer made of all its pages, since only the whole is consistent and holds the results. */
@@ -67,7 +67,7 @@ export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promi
       ? await push(since, fitBatch(changes))
       : { ...(await pull(since)), results: [] };
     if (changes.length > 0 && !answer.behind && answer.results[0]?.id !== changes[0]?.id) {
-      throw new ServerError(null, "bad_reply", "The reply left out a change.");
+      throw new Error("The reply left out a change.");
     }
     while (answer.more) {
       const page = await pull(answer.cursor);

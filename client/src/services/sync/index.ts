@@ -20,10 +20,9 @@ function startPhone(): Phone {
   });
   void soleWriter.claim(phone.handOver).then(phone.open);
   phone.onWipe(() => void sessionToken.save(null).catch(() => undefined));
-  onFailedCall((error, path) => {
-    // Sync judges its own failures, and a 401 for a bad ID token says nothing about the session.
-    const isAboutSession =
-      path !== "/sync" && (error.status === 410 || error.code === "signed_out");
+  onFailedCall((error) => {
+    // A 401 for a bad ID token says nothing about the session.
+    const isAboutSession = error.status === 410 || error.code === "signed_out";
     const ending = isAboutSession && sessionEndFor(error);
     if (ending) phone.store.dispatch(ending);
   });

@@ -1,9 +1,10 @@
-import type { FamilyEvent, SyncAnswer, SyncPage, SyncRequest } from "@family-trail/core";
+import type { FamilyEvent, SyncRequest } from "@family-trail/core";
+import type { Reply } from "@/src/services/http/serverError";
 
-/** The two sync routes. They reject with a `ServerError`. */
+/** `GET /sync` and `POST /sync`. They reject only when nothing was answered. */
 export interface Transport {
-  pull(since: string, signal: AbortSignal): Promise<SyncPage>;
-  push(request: SyncRequest, signal: AbortSignal): Promise<SyncAnswer>;
+  pull(since: string, signal: AbortSignal): Promise<Reply>;
+  push(request: SyncRequest, signal: AbortSignal): Promise<Reply>;
 }
 
 export interface SocketListener {

@@ -1,0 +1,114 @@
+import { type ChangeDraft, dayOf, type FamilyData, type Refusal } from "@family-trail/core";
+import { createPhone, type Phone } from "@/src/services/sync/phone";
+import { accountOpened } from "@/src/store/accountSlice";
+import { commitDrafts } from "@/src/store/commitDrafts";
+import type { PhoneState } from "@/src/store/rootReducer";
+import { selectFamily } from "@/src/store/selectors";
+import { memoryStorage, type Obstacle } from "./memoryStorage";
+import { type Handset, simulatedLinks } from "./network";
+import type { World } from "./world";
+
+const never = new Promise<never>(() => undefined);
+
+/** A phone that runs the app's own store, storage and sync code. */
+export class SimulatedPhone implements Handset {
+  readonly disk = new Map<string, string>();
+  token = "";
+  isOnline = true;
+  clockErrorMs = 0;
+  /** The app is killed just before the storage write that brings this to zero. */
+  writesUntilKill = Infinity;
+  /** Lets a test watch or hinder the storage. */
+  obstacle?: Obstacle;
+  private launched: { app: Phone; cutSockets(): void } | null = null;
+
+  constructor(
+    private readonly world: World,
+    public memberId: string,
+  ) {}
+
+  get isRunning(): boolean {
+    return this.launched !== null;
+  }
+
+  get app(): Phone {
+    if (!this.launched) throw new Error("The app is not running.");
+    return this.launched.app;
+  }
+
+  get state(): PhoneState {
+    return this.app.store.getState();
+  }
+
+  get data(): FamilyData {
+    return selectFamily(this.state);
+  }
+
+  launch(): void {
+    this.kill();
+    const { timeline, dice, weather } = this.world;
+    const isAlive = () => this.launched?.app === app;
+    const storage = memoryStorage(this.disk, async (operation, key, value) => {
+      if (operation !== "read") {
+        if (dice.chance(0.3)) await timeline.sleep(dice.between(1, 10));
+        if (isAlive() && --this.writesUntilKill === 0) this.kill();
+      }
+      if (!isAlive()) await never;
+      if (operation !== "read" && dice.chance(weather.failedWrite)) throw new Error("Disk full");
+      await this.obstacle?.(operation, key, value);
+    });
+    const now = () => timeline.now + this.clockErrorMs;
+    const { links, cutSockets } = simulatedLinks(this.world, this, isAlive);
+    const surroundings = { now, today: () => dayOf(now()), newId: dice.id };
+    const app: Phone = createPhone({ ...links, storage, surroundings });
+    this.launched = { app, cutSockets };
+    void app.open();
+  }
+
+  kill(): void {
+    this.cutSockets();
+    this.launched = null;
+  }
+
+  cutSockets(): void {
+    this.launched?.cutSockets();
+  }
+
+  signInAs(memberId = this.memberId): void {
+    const seat = { familyId: this.world.familyId, memberId };
+    this.memberId = memberId;
+    this.token = this.world.server.openSession(seat);
+    this.app.store.dispatch(accountOpened({ ...seat, accountId: `account of ${memberId}` }));
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    if (!isOnline) this.cutSockets();
+    this.launched?.app.reconnect();
+  }
+
+  /** Makes changes as a screen does, and writes them into the logbook. */
+  commit(...drafts: ChangeDraft[]): Refusal | null {
+    const { app, data: seen, memberId } = this;
+    const { logbook } = this.world;
+    const refusal = app.store.dispatch(commitDrafts(drafts));
+    if (refusal) return refusal;
+    const made = this.state.ledger?.queue.slice(-drafts.length).map(({ change }) => change) ?? [];
+    made.forEach((change) => logbook.noteMade(change, memberId, seen));
+    void app.flush().then(() => {
+      if (app.store.getState().health.disk === "ready")
+        made.forEach(({ id }) => logbook.noteSaved(id));
+    });
+    return null;
+  }
+}
+
+/** A phone that has signed in and fetched its family. */
+export async function signedInPhone(world: World, memberId: string): Promise<SimulatedPhone> {
+  const phone = new SimulatedPhone(world, memberId);
+  phone.launch();
+  await phone.app.ready;
+  phone.signInAs();
+  await world.timeline.pass(30_000);
+  return phone;
+}
