@@ -1,5 +1,4 @@
 import "@/src/i18n";
-import "@/src/services/notifications/backgroundRefresh";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { thisPhone } from "@/src/services/sync";

@@ -1,4 +1,3 @@
-import { NotificationsRunner } from "@/components/reminders/NotificationsRunner";
 import { TourOverlay } from "@/components/tour/TourOverlay";
 import { useAppSelector } from "@/hooks/useAppStore";
 
@@ -8,7 +7,6 @@ export function FamilyOverlays() {
   if (!inFamily) return null;
   return (
     <>
-      <NotificationsRunner />
       <TourOverlay />
     </>
   );
