@@ -1,5 +1,17 @@
-import { Screen } from "@/components/ui";
+import { ConsentForm } from "@/components/auth/ConsentForm";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { usePref } from "@/hooks/usePref";
+import type { RouteProps } from "@/src/navigation/routes";
 
-export function ConsentScreen() {
-  return <Screen title="Consent">{null}</Screen>;
+export function ConsentScreen({ navigation }: RouteProps<"Consent">) {
+  const inFamily = useAppSelector(({ account }) => account.status === "inFamily");
+  const [, setPutOff] = usePref("consentPutOff");
+  const carryOn = () => (inFamily ? navigation.goBack() : navigation.popTo("FamilySetup"));
+
+  function putOff() {
+    setPutOff(true);
+    carryOn();
+  }
+
+  return <ConsentForm onGiven={carryOn} onPutOff={putOff} />;
 }

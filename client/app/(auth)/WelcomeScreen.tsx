@@ -1,5 +1,68 @@
-import { Screen } from "@/components/ui";
+import { FAREWELLS } from "@family-trail/core/accounts";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { TealScreen } from "@/components/auth/TealScreen";
+import { WelcomeTrail } from "@/components/auth/WelcomeTrail";
+import { AppText, Button, Notice, Touchable } from "@/components/ui";
+import { sizes, spacing } from "@/constants/theme";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { usePref } from "@/hooks/usePref";
+import type { RouteProps } from "@/src/navigation/routes";
 
-export function WelcomeScreen() {
-  return <Screen title="Welcome">{null}</Screen>;
+const ENDINGS = ["sealed", ...FAREWELLS] as const;
+/** About what the words and buttons take, so that the picture gives way on a short screen. */
+const WORDS_HEIGHT = 420;
+
+export function WelcomeScreen({ navigation }: RouteProps<"Welcome">) {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const [, setWantsToJoin] = usePref("wantsToJoin");
+  const ending = useAppSelector(({ account }) => ENDINGS.find((each) => each === account.endedBy));
+  const room = height - WORDS_HEIGHT - (ending ? 80 : 0);
+
+  function carryOn(wantsToJoin: boolean) {
+    setWantsToJoin(wantsToJoin);
+    navigation.navigate("ProviderSignIn");
+  }
+
+  return (
+    <TealScreen>
+      <View style={styles.hero}>
+        <WelcomeTrail side={Math.max(140, Math.min(width - 80, room, 320))} />
+        <View style={styles.words}>
+          <AppText
+            variant="display"
+            tone="onGradient"
+            role="heading"
+            center
+            maxFontSizeMultiplier={1.5}
+          >
+            {t("common.appName")}
+          </AppText>
+          <AppText tone="onGradient" center>
+            {t("auth.welcome.tagline")}
+          </AppText>
+        </View>
+      </View>
+      {ending && <Notice text={t(`auth.welcome.ended.${ending}`)} />}
+      <Button variant="light" label={t("auth.welcome.start")} onPress={() => carryOn(false)} />
+      <Button variant="outline" label={t("auth.welcome.join")} onPress={() => carryOn(true)} />
+      <Touchable
+        role="button"
+        aria-label={t("auth.welcome.returning")}
+        onPress={() => carryOn(false)}
+        style={styles.link}
+      >
+        <AppText variant="label" tone="onGradient" center>
+          {t("auth.welcome.returning")}
+        </AppText>
+      </Touchable>
+    </TealScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingVertical: spacing.lg },
+  words: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  link: { minHeight: sizes.touch, justifyContent: "center" },
+});

@@ -3,6 +3,7 @@ import {
   familyNameSchema,
   idSchema,
   instantSchema,
+  jpegSchema,
   lineSchema,
   memberNameSchema,
 } from "../model/values";
@@ -36,10 +37,19 @@ export const consentRecordSchema = z.object({
 });
 export type ConsentRecord = z.infer<typeof consentRecordSchema>;
 
+export const childSchema = z.object({
+  displayName: memberNameSchema,
+  ageBand: z.enum(["Kid", "Teen"]),
+  jpeg: jpegSchema.nullable().default(null),
+});
+
 export const familyStartSchema = z.object({
   familyName: familyNameSchema,
   displayName: memberNameSchema,
+  /** Refused unless consent was given first. */
+  firstChild: childSchema.optional(),
 });
+export type FamilyStartRequest = z.output<typeof familyStartSchema>;
 
 export const memberRefSchema = z.object({ memberId: idSchema });
 

@@ -38,15 +38,24 @@ export const providersSchema = z.object({
 });
 export type Providers = z.infer<typeof providersSchema>;
 
+export const signInOptionsSchema = providersSchema.extend({
+  /** The request carried a session token, which a browser's scripts cannot see for themselves. */
+  hasToken: z.boolean(),
+});
+export type SignInOptions = z.infer<typeof signInOptionsSchema>;
+
 /** An OAuth `state` is a random part, this mark, and the address to return to. */
 export const STATE_SEPARATOR = "~";
 
 export const idTokenSchema = z.object({ idToken: z.string().min(1).max(8192) });
 
+const secretSchema = z.string().min(32).max(200);
+
+/** The server derives the nonce here: a page on the home network has no SHA-256 of its own. */
 export const localTokenRequestSchema = z.object({
   key: z.string().max(200),
   name: memberNameSchema,
-  nonce: z.string().max(200),
+  secret: secretSchema,
 });
 
 export const codeExchangeSchema = z.object({
@@ -62,7 +71,7 @@ export type CodeExchange = z.output<typeof codeExchangeSchema>;
 export const identityProofSchema = z.object({
   provider: issuerNameSchema,
   ...idTokenSchema.shape,
-  secret: z.string().min(32).max(200),
+  secret: secretSchema,
 });
 export type IdentityProof = z.infer<typeof identityProofSchema>;
 

@@ -15,7 +15,7 @@ const answerSchema = z.object({
 
 /** Providers redirect only to an HTTPS address, so the server passes their answer on to the app. */
 export function callbackRoutes({ PUBLIC_URL, APP_RETURN_URLS }: Settings): Route[] {
-  const webReturnUrls = PUBLIC_URL ? [new URL("/", PUBLIC_URL).href] : [];
+  const webReturnUrls = PUBLIC_URL ? [new URL("/signed-in.html", PUBLIC_URL).href] : [];
   const allowed = [APP_RETURN_URL, ...webReturnUrls, ...APP_RETURN_URLS];
 
   function forward({ state, code, error }: z.infer<typeof answerSchema>, response: Response) {

@@ -5,9 +5,9 @@ import {
   identityProofSchema,
   idTokenSchema,
   localTokenRequestSchema,
-  providersSchema,
   sessionRequestSchema,
   sessionSchema,
+  signInOptionsSchema,
   type IdentityProof,
 } from "@family-trail/core/accounts";
 import * as z from "zod";
@@ -24,7 +24,7 @@ import {
   renewSession,
   type Caller,
 } from "../../services/accounts/sessions";
-import { sessionTokenOf } from "../../services/accounts/sessionToken";
+import { hashToken, sessionTokenOf } from "../../services/accounts/sessionToken";
 import { callbackRoutes } from "./callback";
 
 export function signInRoutes(context: ServerContext, identity: Identity): Route[] {
@@ -50,8 +50,11 @@ export function signInRoutes(context: ServerContext, identity: Identity): Route[
       path: "/auth/providers",
       summary: "Lists the ways to sign in",
       needsSession: false,
-      response: providersSchema,
-      handle: () => identity.providers(),
+      response: signInOptionsSchema,
+      handle: async ({ request }) => ({
+        ...(await identity.providers()),
+        hasToken: sessionTokenOf(request.headers) !== undefined,
+      }),
     }),
     declareRoute({
       method: "post",
@@ -62,7 +65,7 @@ export function signInRoutes(context: ServerContext, identity: Identity): Route[
       body: localTokenRequestSchema,
       response: idTokenSchema,
       handle: async ({ body }) => ({
-        idToken: await identity.issueLocalToken(body.key, body.name, body.nonce),
+        idToken: await identity.issueLocalToken(body.key, body.name, body.secret),
       }),
     }),
     ...callbackRoutes(context.settings),
@@ -108,12 +111,13 @@ export function signInRoutes(context: ServerContext, identity: Identity): Route[
     declareRoute({
       method: "delete",
       path: "/auth/session",
-      summary: "Signs this device out",
-      needsSession: true,
+      summary: "Signs this device out, whatever has become of its session",
+      needsSession: false,
       response: z.null(),
       async handle({ request, response }) {
-        await closeSession(context, (await callerOf(context, request)).sessionId);
-        clearSessionCookie(request, response);
+        const token = sessionTokenOf(request.headers);
+        if (token) await closeSession(context, hashToken(token));
+        if (token) clearSessionCookie(request, response);
         return null;
       },
     }),

@@ -1,9 +1,18 @@
-import { isAdult, newFamily } from "@family-trail/core";
+import {
+  applyChange,
+  applyPatch,
+  isAdult,
+  newFamily,
+  nextMemberColor,
+  type ChangeDraft,
+  type FamilyData,
+} from "@family-trail/core";
 import {
   mayBecomeOrganizer,
   organizerPatch,
   signInPatch,
   type Account,
+  type FamilyStartRequest,
 } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
 import { HttpError } from "../../lib/errors";
@@ -18,13 +27,36 @@ import {
 } from "./access";
 import { consentMethodOf } from "./consent";
 import { detachMembers } from "./departures";
+import { cleanChange, vetChange } from "./photos";
 import { accountOf, type Caller } from "./sessions";
+
+/** Goes through the same changes, and so the same consent gate, as a child added later. */
+function withChild(data: FamilyData, child: NonNullable<FamilyStartRequest["firstChild"]>) {
+  const { jpeg, ...fields } = child;
+  const { organizerId, createdAt: at } = data.family;
+  const memberId = randomId();
+  const drafts: ChangeDraft[] = [
+    { type: "member.add", memberId, fields: { ...fields, color: nextMemberColor(data) } },
+  ];
+  if (jpeg) drafts.push({ type: "photo.set", memberId, jpeg });
+  return drafts.reduce((before, draft) => {
+    const change = { ...draft, id: randomId(), at, day: new Date(at).toISOString().slice(0, 10) };
+    const outcome = applyChange(before, cleanChange(change), organizerId);
+    if (!outcome.ok) {
+      throw new HttpError(403, "consent_needed", "Give consent before adding a child.");
+    }
+    if (vetChange(change)) {
+      throw new HttpError(400, "bad_photo", "The photo must be a JPEG of at most 256 pixels.");
+    }
+    return applyPatch(before, outcome.patch);
+  }, data);
+}
 
 /** Makes the caller the Organizer of a new family, with the consent that they gave beforehand. */
 export async function startFamily(
   { families, clock }: ServerContext,
   caller: Caller,
-  { familyName, displayName }: { familyName: string; displayName: string },
+  { familyName, displayName, firstChild }: FamilyStartRequest,
 ): Promise<Account> {
   if (caller.membership) throw alreadyInFamily();
   const membership = { familyId: randomId(), memberId: randomId() };
@@ -47,7 +79,7 @@ export async function startFamily(
             },
           })
         : undefined;
-    return newFamily({
+    const family = newFamily({
       familyId,
       name: familyName,
       organizerId: memberId,
@@ -55,6 +87,7 @@ export async function startFamily(
       consentId: consent?.id ?? null,
       at: clock(),
     });
+    return firstChild ? withChild(family, firstChild) : family;
   });
   return { ...accountOf(caller), membership, consentPending: false };
 }

@@ -98,9 +98,9 @@ export function createIdentity({ settings, prisma, clock, logger }: ServerContex
       return { apple, google, local: issuers.local ? { people: settings.DEMO_PEOPLE } : null };
     },
 
-    issueLocalToken(key: string, name: string, nonce: string): Promise<string> {
+    issueLocalToken(key: string, name: string, secret: string): Promise<string> {
       const local = issuerNamed("local");
-      if (local.accepts(key)) return local.issue(name, nonce);
+      if (local.accepts(key)) return local.issue(name, hashToken(secret));
       throw new HttpError(403, "wrong_key", "Open the link that the server printed at start.");
     },
 

@@ -1,0 +1,34 @@
+import { useEffect, type ReactNode } from "react";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { readLocalKey } from "@/src/services/auth/localProof";
+import { clearTraces, resumeSession } from "@/src/services/auth/session";
+import { onWipe } from "@/src/services/sync";
+import { LocalSignInHost } from "./LocalSignInSheet";
+
+interface AccountGateProps {
+  children: ReactNode;
+}
+
+/** Once per store: the gate mounts again after a first sync. */
+const started = new WeakSet<object>();
+
+/** Checks the session behind the first screen, which never waits for the network. */
+export function AccountGate({ children }: AccountGateProps) {
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    if (started.has(dispatch)) return;
+    started.add(dispatch);
+    void readLocalKey();
+    onWipe(() => void dispatch(clearTraces()));
+    // Offline, the cache carries on. A dead session has already sealed or wiped the phone.
+    dispatch(resumeSession()).catch(() => undefined);
+  }, [dispatch]);
+
+  return (
+    <>
+      {children}
+      <LocalSignInHost />
+    </>
+  );
+}

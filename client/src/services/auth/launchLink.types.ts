@@ -1,0 +1,6 @@
+export interface LaunchLink {
+  /** Where the server sends a provider's answer. */
+  returnUrl(): string;
+  /** The local provider's key, if the app was opened with one. */
+  takeLocalKey(): string | undefined;
+}

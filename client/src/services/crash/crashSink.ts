@@ -1,0 +1,35 @@
+import { buildCrashReport, type CrashReport } from "@family-trail/core/accounts";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { http } from "@/src/services/http";
+
+export interface CrashSink {
+  send(report: CrashReport): Promise<unknown>;
+}
+
+export const serverCrashSink: CrashSink = {
+  send: (report) => http.post("/crash", report),
+};
+
+export const consoleCrashSink: CrashSink = {
+  send: async (report) => console.warn("Crash report", JSON.stringify(report)),
+};
+
+const MOST_REPORTS_PER_LAUNCH = 10;
+
+/** Gives a function that reports a thrown value, and never throws or floods in its turn. */
+export function crashReporter(sink: CrashSink) {
+  let sent = 0;
+  return async (thrown: unknown, source: CrashReport["source"]): Promise<void> => {
+    if (sent++ >= MOST_REPORTS_PER_LAUNCH) return;
+    const report = buildCrashReport(thrown, {
+      source,
+      platform: Platform.select({ ios: "ios", android: "android", default: "web" }),
+      appVersion: Constants.expoConfig?.version,
+      systemVersion: Platform.OS === "web" ? undefined : String(Platform.Version),
+    });
+    await sink.send(report).catch(() => undefined);
+  };
+}
+
+export const reportCrash = crashReporter(__DEV__ ? consoleCrashSink : serverCrashSink);

@@ -1,0 +1,56 @@
+import { LIMITS } from "@family-trail/core";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  PermissionStatus,
+  type ImagePickerAsset,
+} from "expo-image-picker";
+import { discardCopy } from "./discardCopy";
+
+export const MOST_PHOTO_MEGABYTES = 30;
+
+export type AvatarProblem = "denied" | "notAPhoto" | "tooLarge";
+export type PickedAvatar = { jpeg: string } | { problem: AvatarProblem };
+
+/** The system's picker asks for nothing, so this is true only after an explicit refusal. */
+export async function isPhotoAccessDenied(): Promise<boolean> {
+  const permission = await getMediaLibraryPermissionsAsync().catch(() => undefined);
+  return permission?.status === PermissionStatus.DENIED;
+}
+
+/** The middle square, encoded afresh, which leaves the place and time of the photo behind. */
+async function shrink(uri: string): Promise<PickedAvatar> {
+  // The picker's own width and height can be zero, or those from before rotation.
+  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  const side = Math.min(width, height);
+  const [originX, originY] = [Math.floor((width - side) / 2), Math.floor((height - side) / 2)];
+  const square = await ImageManipulator.manipulate(uri)
+    .crop({ originX, originY, width: side, height: side })
+    .resize({ width: LIMITS.photoPixels, height: LIMITS.photoPixels })
+    .renderAsync();
+  const saved = await square.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64: true });
+  discardCopy(saved.uri);
+  return saved.base64 ? { jpeg: saved.base64 } : { problem: "notAPhoto" };
+}
+
+function problemWith({ type, fileSize = 0 }: ImagePickerAsset): AvatarProblem | undefined {
+  if (type === "video") return "notAPhoto";
+  return fileSize > MOST_PHOTO_MEGABYTES * 1e6 ? "tooLarge" : undefined;
+}
+
+/** Null when the picker is closed without a choice. */
+export async function pickAvatar(): Promise<PickedAvatar | null> {
+  let asset: ImagePickerAsset | undefined;
+  try {
+    const picked = await launchImageLibraryAsync({ mediaTypes: ["images"], exif: false });
+    asset = picked.assets?.[0];
+    if (!asset) return null;
+    const problem = problemWith(asset);
+    return problem ? { problem } : await shrink(asset.uri);
+  } catch {
+    return { problem: !asset && (await isPhotoAccessDenied()) ? "denied" : "notAPhoto" };
+  } finally {
+    if (asset) discardCopy(asset.uri);
+  }
+}
