@@ -1,7 +1,8 @@
 import { applyPatch, purgePatch } from "@family-trail/core";
-import { familyActions, KID, ORGANIZER, playActions, TEEN } from "@family-trail/core/testing";
+import { KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { familyActions, playActions } from "../../core/test/support/randomFamily";
 import { realBackend } from "./support/backends";
 import { launchTestServer } from "./support/harness";
 import {

@@ -74,7 +74,7 @@ test.each([
 });
 
 test("a first sync of 50,000 completions is whole, never cached, and under 750 KB", async () => {
-  const { data } = benchFamily("large", { today: TODAY });
+  const data = benchFamily("large", { today: TODAY });
   await backend.addFamily(data);
   const token = await backend.openSession({
     familyId: data.family.id,

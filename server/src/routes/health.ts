@@ -7,7 +7,7 @@ export function healthRoute(runSql: RunSql): Route {
   return declareRoute({
     method: "get",
     path: "/health",
-    summary: "Says whether the server and its database answer.",
+    summary: "Says whether the server and its database answer",
     needsSession: false,
     response: z.object({ status: z.literal("ok") }),
     async handle() {

@@ -10,7 +10,7 @@ export function syncRoutes(sync: SyncService): Route[] {
     declareRoute({
       method: "post",
       path: "/sync",
-      summary: "Applies queued changes, answers for each, and gives what changed after `since`.",
+      summary: "Applies queued changes, answers for each, and gives what changed after `since`",
       needsSession: true,
       body: syncRequestSchema,
       response: syncAnswerSchema,
@@ -19,7 +19,7 @@ export function syncRoutes(sync: SyncService): Route[] {
     declareRoute({
       method: "get",
       path: "/sync",
-      summary: "Gives one page of what changed after `since`, or of everything without it.",
+      summary: "Gives one page of what changed after `since`, or of everything without it",
       needsSession: true,
       query: syncQuerySchema,
       response: syncPageSchema,

@@ -1,0 +1,32 @@
+import { readFileSync } from "node:fs";
+import { FAMILY_EVENTS } from "@family-trail/core";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { describeApi, OPEN_API_FILE } from "../scripts/openApi";
+import { settingsSchema } from "../src/settings";
+import { launchTestServer } from "./support/harness";
+
+const page = (name) => readFileSync(new URL(name, OPEN_API_FILE), "utf8");
+
+let server;
+beforeAll(async () => {
+  server = await launchTestServer();
+});
+afterAll(() => server.close());
+
+test("docs/openapi.json is what `npm run docs:api` writes", () => {
+  const described = JSON.parse(JSON.stringify(describeApi(server.routes)));
+  expect(JSON.parse(page("openapi.json"))).toEqual(described);
+});
+
+test("docs/api.md lists every route and event, and no route that is gone", () => {
+  const listed = [...page("api.md").matchAll(/^\| `((?:GET|POST|DELETE) \S+)`/gm)];
+  expect(listed.map(([, route]) => route).sort()).toEqual(
+    server.routes.map(({ method, path }) => `${method.toUpperCase()} ${path}`).sort(),
+  );
+  expect(FAMILY_EVENTS.filter((name) => !page("api.md").includes(name))).toEqual([]);
+});
+
+test("docs/hosting.md lists every setting, and no setting that is gone", () => {
+  const listed = [...page("hosting.md").matchAll(/^\| `([A-Z_]+)`/gm)];
+  expect(listed.map(([, name]) => name).sort()).toEqual(Object.keys(settingsSchema.shape).sort());
+});
