@@ -1,5 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { ReminderSettings } from "@/components/reminders/ReminderSettings";
+import { AccountSettings } from "@/components/settings/AccountSettings";
+import { DataSettings } from "@/components/settings/DataSettings";
 import { Screen } from "@/components/ui";
+import { useSignedInMember } from "@/hooks/useFamily";
 
 export function SettingsScreen() {
-  return <Screen title="Settings">{null}</Screen>;
+  const { t } = useTranslation();
+  const name = useSignedInMember().displayName;
+  return (
+    <Screen title={t("settings.title")} subtitle={t("settings.signedInAs", { name })}>
+      <ReminderSettings />
+      <DataSettings />
+      <AccountSettings />
+    </Screen>
+  );
 }

@@ -1,5 +1,7 @@
 export * from "./crashReport";
 export * from "./familyExport";
 export * from "./familyWire";
+export * from "./memberEdits";
+export * from "./memberRecords";
 export * from "./membership";
 export * from "./signInWire";

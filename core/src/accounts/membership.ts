@@ -13,6 +13,10 @@ export function codeKindFor(member: Member | undefined): JoinCode["kind"] | null
 export const mayBecomeOrganizer = (member: Member): boolean =>
   member.role === "guardian" && member.hasSignIn;
 
+/** Whether to offer removing or erasing a member. People leave by deleting their own account. */
+export const mayRemove = (actor: Member, member: Member): boolean =>
+  isAdult(actor) && member.id !== actor.id && member.role !== "organizer";
+
 export const signInPatch = (member: Member, hasSignIn: boolean): Patch => ({
   members: { [member.id]: { ...member, hasSignIn } },
 });

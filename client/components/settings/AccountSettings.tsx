@@ -1,0 +1,107 @@
+import { isAdult, type ChangeDraft } from "@family-trail/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useServerTask } from "@/components/auth/useServerTask";
+import { FarewellSheet } from "@/components/family/FarewellSheet";
+import { confirm, ListRow, Section } from "@/components/ui";
+import { useAppStore } from "@/hooks/useAppStore";
+import { useCommit } from "@/hooks/useCommit";
+import { useFamily, useSignedInMember } from "@/hooks/useFamily";
+import { accountApi } from "@/src/services/auth/accountApi";
+import { endSession } from "@/src/services/auth/session";
+import { syncNow } from "@/src/services/sync";
+import { accountWiped } from "@/src/store/accountSlice";
+import { selectQueuedCount, selectUnsentCount } from "@/src/store/selectors";
+import { OrganizerSheet } from "./OrganizerSheet";
+
+export function AccountSettings() {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const commit = useCommit();
+  const self = useSignedInMember();
+  const familyName = useFamily((data) => data.family.name);
+  const { busy, run } = useServerTask();
+  const [leaving, setLeaving] = useState(false);
+  const isOrganizer = self.role === "organizer";
+  const stay = () => setLeaving(false);
+
+  async function signOutOfPhone() {
+    const count = selectUnsentCount(store.getState());
+    const agreed =
+      count === 0 ||
+      (await confirm({
+        title: t("settings.signOut.title"),
+        message: t("settings.signOut.message", { count }),
+        confirmLabel: t("settings.signOut.confirm"),
+        cancelLabel: t("settings.signOut.stay"),
+        danger: true,
+      }));
+    if (agreed) await run(() => store.dispatch(endSession()));
+  }
+
+  const deleteAccount = (reassignments: ChangeDraft[]) =>
+    run(async () => {
+      // Fails while offline, before any step has changed hands.
+      await accountApi.account();
+      if (!commit(...reassignments)) return;
+      await syncNow();
+      if (selectQueuedCount(store.getState()) > 0) throw new Error("The queue was not sent.");
+      await accountApi.deleteAccount();
+      store.dispatch(accountWiped("account_deleted"));
+    });
+
+  async function deleteFamily() {
+    const agreed = await confirm({
+      title: t("settings.deleteFamily.title", { name: familyName }),
+      message: t("settings.deleteFamily.message"),
+      confirmLabel: t("settings.deleteFamily.confirm"),
+      danger: true,
+    });
+    if (!agreed) return;
+    await run(async () => {
+      await accountApi.deleteFamily();
+      store.dispatch(accountWiped("family_deleted"));
+    });
+  }
+
+  return (
+    <Section title={t("settings.account")}>
+      <ListRow
+        icon="log-out"
+        title={t("settings.signOut.action")}
+        detail={t("settings.signOut.detail")}
+        disabled={busy}
+        onPress={signOutOfPhone}
+      />
+      <ListRow
+        danger
+        icon="user-x"
+        title={t("settings.deleteAccount.action")}
+        disabled={busy}
+        onPress={() => setLeaving(true)}
+      />
+      {isOrganizer && (
+        <ListRow
+          danger
+          icon="trash-2"
+          title={t("settings.deleteFamily.action")}
+          detail={t("settings.deleteFamily.detail")}
+          disabled={busy}
+          onPress={deleteFamily}
+        />
+      )}
+      {leaving && isOrganizer && <OrganizerSheet onDeleteFamily={deleteFamily} onClose={stay} />}
+      {leaving && !isOrganizer && (
+        <FarewellSheet
+          member={self}
+          title={t("settings.deleteAccount.title")}
+          message={t(`settings.deleteAccount.${isAdult(self) ? "adult" : "teen"}`)}
+          confirmLabel={t("settings.deleteAccount.confirm")}
+          busy={busy}
+          onConfirm={deleteAccount}
+          onClose={stay}
+        />
+      )}
+    </Section>
+  );
+}
