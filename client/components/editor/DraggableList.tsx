@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -33,14 +33,14 @@ export function DraggableList<Item extends { id: string }>({
 }: DraggableListProps<Item>) {
   const [drag, setDrag] = useState<Drag | null>(null);
   const distance = useSharedValue(0);
-  const startY = useRef(0);
-  const heights = useRef(new Map<string, number>());
+  const startY = useSharedValue(0);
+  const [heights] = useState(() => new Map<string, number>());
 
   function follow({ nativeEvent }: GestureResponderEvent, from: number): number {
-    const moved = nativeEvent.pageY - startY.current;
+    const moved = nativeEvent.pageY - startY.get();
     distance.set(moved);
     return landingIndex(
-      items.map(({ id }) => heights.current.get(id) ?? 0),
+      items.map(({ id }) => heights.get(id) ?? 0),
       from,
       moved,
     );
@@ -55,9 +55,9 @@ export function DraggableList<Item extends { id: string }>({
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent }) {
-      startY.current = nativeEvent.pageY;
+      startY.set(nativeEvent.pageY);
       distance.set(0);
-      setDrag({ from, to: from, height: heights.current.get(id) ?? 0 });
+      setDrag({ from, to: from, height: heights.get(id) ?? 0 });
       onDragging(true);
       haptic("select");
       // Keeps Android's scroll view from taking the gesture.
@@ -83,7 +83,7 @@ export function DraggableList<Item extends { id: string }>({
         <Slot
           key={item.id}
           {...{ drag, index, distance }}
-          onLayout={({ nativeEvent }) => heights.current.set(item.id, nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => heights.set(item.id, nativeEvent.layout.height)}
         >
           {renderItem(item, { index, lifted: drag?.from === index, grip: gripFor(item, index) })}
         </Slot>
