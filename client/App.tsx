@@ -2,6 +2,8 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { AccountGate } from "@/components/auth/AccountGate";
+import { CrashGuard } from "@/components/auth/CrashGuard";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { StoreGate } from "@/components/sync/StoreGate";
 import { ConfirmHost, ToastHost } from "@/components/ui";
@@ -20,13 +22,17 @@ export function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
       {fontsReady && (
-        <StoreGate>
-          <NavigationRoot>
-            <RootNavigator />
-            <FamilyOverlays />
-            <OfflineBanner />
-          </NavigationRoot>
-        </StoreGate>
+        <CrashGuard>
+          <StoreGate>
+            <AccountGate>
+              <NavigationRoot>
+                <RootNavigator />
+                <FamilyOverlays />
+                <OfflineBanner />
+              </NavigationRoot>
+            </AccountGate>
+          </StoreGate>
+        </CrashGuard>
       )}
       <ToastHost />
       <ConfirmHost />

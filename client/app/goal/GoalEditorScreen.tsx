@@ -12,7 +12,6 @@ export function GoalEditorScreen({ route, navigation }: RouteProps<"GoalEditor">
   const { goalId, childId, draftStep } = route.params ?? {};
   const goal = useFamily((data) => (goalId ? data.goals[goalId] : undefined));
   const children = useFamily(childrenOf);
-  const consented = useFamily((data) => data.family.consentId !== null);
 
   if (goalId) {
     return goal && !goal.deletedOn ? (
@@ -25,7 +24,7 @@ export function GoalEditorScreen({ route, navigation }: RouteProps<"GoalEditor">
   const child = children.find(({ id }) => id === childId) ?? children[0];
   if (child) return <NewGoalEditor childId={child.id} draftStep={draftStep} />;
 
-  const addChild = () => navigation.navigate(consented ? "MemberEditor" : "Consent");
+  const addChild = () => navigation.navigate("MemberEditor");
   return (
     <Screen title={t("editor.goal.newTitle")}>
       <EmptyState

@@ -1,3 +1,4 @@
+import { NotificationsRunner } from "@/components/reminders/NotificationsRunner";
 import { TourOverlay } from "@/components/tour/TourOverlay";
 import { useAppSelector } from "@/hooks/useAppStore";
 
@@ -7,6 +8,7 @@ export function FamilyOverlays() {
   if (!inFamily) return null;
   return (
     <>
+      <NotificationsRunner />
       <TourOverlay />
     </>
   );

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
+import { firstSetupRoute } from "@/components/auth/firstSetupRoute";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { MOUNTED_ROUTES, selectVisitor } from "./mountedRoutes";
 import type { StackRoutes } from "./routes";
@@ -13,11 +14,15 @@ function screenFor<Name extends keyof StackRoutes>(name: Name) {
 
 export function RootNavigator() {
   const visitor = useAppSelector(selectVisitor);
+  const home = useAppSelector((state) =>
+    visitor === "noFamily" ? firstSetupRoute(state) : MOUNTED_ROUTES[visitor][0],
+  );
+  const names = [home, ...MOUNTED_ROUTES[visitor].filter((name) => name !== home)];
   const animation = useReducedMotion() ? "fade" : "default";
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {/* A new key empties the stack, so no screen of the last visitor stays underneath. */}
-      <Stack.Group navigationKey={visitor}>{MOUNTED_ROUTES[visitor].map(screenFor)}</Stack.Group>
+      <Stack.Group navigationKey={visitor}>{names.map(screenFor)}</Stack.Group>
     </Stack.Navigator>
   );
 }

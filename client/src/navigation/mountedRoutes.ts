@@ -32,7 +32,6 @@ export const MOUNTED_ROUTES = {
     "Family",
     "MemberEditor",
     "Consent",
-    "FamilySetup",
   ],
 } as const satisfies Record<string, readonly (keyof StackRoutes)[]>;
 

@@ -48,3 +48,4 @@ jest.mock("expo-notifications", () => {
     setNotificationHandler: jest.fn(),
   };
 });
+jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
