@@ -40,6 +40,7 @@ export function ScheduleScreen() {
       .filter(({ data }) => data.length > 0);
   }, [members, steps]);
   const picked = routines.find(({ key }) => key === pickedId);
+  const shown = picked ? [picked] : routines;
   const edit = useCallback(
     (stepId: string) => navigation.navigate("StepEditor", { stepId }),
     [navigation],
@@ -68,7 +69,7 @@ export function ScheduleScreen() {
 
   return (
     <Screen header={header} scroll={false} padded={false}>
-      <TourTarget id="schedule" style={styles.top}>
+      <View style={styles.top}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <View role="radiogroup" aria-label={t("schedule.filter")} style={styles.filter}>
             <Chip
@@ -89,11 +90,11 @@ export function ScheduleScreen() {
         <View style={styles.gutters}>
           <WeekdayHeader todaysWeekday={weekdayOf(today)} />
         </View>
-      </TourTarget>
+      </View>
       <SectionList
         key={picked?.key}
         tabIndex={0}
-        sections={picked ? [picked] : routines}
+        sections={shown}
         keyExtractor={(step) => step.id}
         stickySectionHeadersEnabled={false}
         windowSize={7}
@@ -106,9 +107,14 @@ export function ScheduleScreen() {
             </AppText>
           </View>
         )}
-        renderItem={({ item }) => (
-          <RoutineRow step={item} today={today} onEdit={mayEdit ? edit : undefined} />
-        )}
+        renderItem={({ item }) => {
+          const row = <RoutineRow step={item} today={today} onEdit={mayEdit ? edit : undefined} />;
+          return (
+            <View style={styles.row}>
+              {item === shown[0]?.data[0] ? <TourTarget id="schedule">{row}</TourTarget> : row}
+            </View>
+          );
+        }}
       />
     </Screen>
   );
@@ -124,5 +130,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
+  row: { paddingBottom: spacing.sm },
   name: { flex: 1 },
 });

@@ -9,9 +9,10 @@ import {
 } from "@family-trail/core";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ComingDay } from "@/components/insights/ComingDay";
 import { MemberFigures } from "@/components/insights/MemberFigures";
-import { AppText, EmptyState, Screen, Section } from "@/components/ui";
+import { AppText, EmptyState, Screen } from "@/components/ui";
 import { useFamily } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
@@ -63,7 +64,10 @@ export function InsightsScreen({ navigation }: RouteProps<"Insights">) {
       <AppText variant="caption" tone="secondary">
         {t("insights.streakHint")}
       </AppText>
-      <Section title={t("insights.nextDays")}>
+      <View>
+        <AppText variant="title" role="heading" aria-level={2}>
+          {t("insights.nextDays")}
+        </AppText>
         {days.length === 0 && <AppText tone="secondary">{t("insights.nothingComing")}</AppText>}
         {days.map(({ day, rows }, index) => (
           <ComingDay
@@ -73,7 +77,7 @@ export function InsightsScreen({ navigation }: RouteProps<"Insights">) {
             startsOpen={index === 0 && rows.length <= OPEN_UP_TO_ROWS}
           />
         ))}
-      </Section>
+      </View>
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { SavedEntries } from "@/components/insights/SavedEntries";
 import { REVIEW_DRAFT_PREFIX, weekRange } from "@/components/insights/weeks";
 import { WentWellForm } from "@/components/insights/WentWellForm";
 import { AppText, EmptyState, IconButton, Screen } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useFamily } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
@@ -77,5 +78,5 @@ export function WeekReviewScreen() {
 
 const styles = StyleSheet.create({
   weeks: { flexDirection: "row", alignItems: "center" },
-  week: { flex: 1 },
+  week: { flex: 1, paddingHorizontal: spacing.sm },
 });

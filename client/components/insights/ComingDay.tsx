@@ -38,5 +38,10 @@ export function ComingDay({ title, rows, startsOpen }: ComingDayProps) {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: 0, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  rows: {
+    gap: 0,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 });

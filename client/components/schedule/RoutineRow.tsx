@@ -89,7 +89,6 @@ export const RoutineRow = memo(function RoutineRow({ step, today, onEdit }: Rout
 const styles = StyleSheet.create({
   row: {
     gap: 6,
-    marginBottom: spacing.sm,
     paddingVertical: 10,
     borderWidth: 1,
     borderRadius: radii.md,

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { type LayoutRectangle, StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 import { shallowEqual } from "react-redux";
 import { radii } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -11,8 +12,19 @@ interface SpotlightProps {
 
 const MEASURE_EVERY_MS = 150;
 const MARGIN = 4;
-/** The shade is one very thick border around the hole. */
-const SHADE = 1600;
+
+function roundedBox({ x, y, width, height }: LayoutRectangle): string {
+  const r = Math.min(radii.lg, width / 2, height / 2);
+  const [across, down] = [width - 2 * r, height - 2 * r];
+  const corner = (dx: number, dy: number) => `a${r},${r} 0 0 1 ${dx * r},${dy * r}`;
+  return (
+    `M${x + r},${y}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}` +
+    `h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`
+  );
+}
+
+/** Larger than any screen. */
+const EVERYWHERE = "M0,0H9999V9999H0z";
 
 /** Dims all but the target. It takes no touches, so the screen beneath stays live. */
 export function Spotlight({ targetId }: SpotlightProps) {
@@ -42,31 +54,21 @@ export function Spotlight({ targetId }: SpotlightProps) {
   return (
     <View ref={frame} collapsable={false} aria-hidden style={styles.frame}>
       {hole && (
-        // Measured positions are physical, whatever the writing direction.
-        <View
-          testID="tour-spotlight"
-          style={[
-            styles.ring,
-            { left: hole.x, top: hole.y, width: hole.width, height: hole.height },
-            { borderColor: palette.barAccent },
-          ]}
-        >
-          <View style={[styles.shade, { borderColor: palette.scrim }]} />
-        </View>
+        <Svg width="100%" height="100%">
+          <Path d={EVERYWHERE + roundedBox(hole)} fillRule="evenodd" fill={palette.scrim} />
+          <Path
+            testID="tour-spotlight"
+            d={roundedBox(hole)}
+            fill="none"
+            stroke={palette.barAccent}
+            strokeWidth={3}
+          />
+        </Svg>
       )}
     </View>
   );
 }
 
-const RING = 3;
-
 const styles = StyleSheet.create({
   frame: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
-  ring: { position: "absolute", borderWidth: RING, borderRadius: radii.lg },
-  shade: {
-    position: "absolute",
-    inset: -SHADE - RING,
-    borderWidth: SHADE,
-    borderRadius: SHADE + radii.lg,
-  },
 });

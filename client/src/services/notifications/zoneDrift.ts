@@ -14,6 +14,7 @@ export function zoneDrift(): number {
     hour: "2-digit",
     minute: "2-digit",
   });
-  const drift = momentOf(currentDay(), time).getTime() - Date.now();
+  // Some engines call the first hour of the day 24.
+  const drift = momentOf(currentDay(), time.replace(/^24/, "00")).getTime() - Date.now();
   return Math.round(drift / QUARTER_HOUR_MS) * QUARTER_HOUR_MS || 0;
 }

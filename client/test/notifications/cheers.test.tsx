@@ -1,0 +1,163 @@
+import { cheersOn } from "@family-trail/core";
+import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { CheerButton } from "@/components/cheers/CheerButton";
+import { NotificationsRunner } from "@/components/reminders/NotificationsRunner";
+import { navigationRef } from "@/src/navigation/navigationRef";
+import { RootNavigator } from "@/src/navigation/RootNavigator";
+import { keepNotifying } from "@/src/services/notifications/keepNotifying";
+import { onPush, openStore, syncNow } from "@/src/services/sync";
+import { newsReceived } from "@/src/store/ledgerSlice";
+import { createPreloadedStore } from "@/src/store/preloadedStore";
+import { renderApp, renderPart, setToday } from "../support/render";
+import { system } from "./fakeSystem";
+import { createLocalPushChannel } from "./localPushChannel";
+
+jest.mock("expo-notifications", () => require("./fakeSystem").fakeNotifications);
+jest.mock("expo-task-manager", () => ({
+  defineTask: (name, run) => (globalThis.task = { name, run }),
+}));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock("@/src/services/sync", () => ({
+  onPush: jest.fn(() => () => {}),
+  openStore: jest.fn(),
+  syncNow: jest.fn(async () => true),
+}));
+jest.mock("@/src/services/auth/deviceFacts", () => ({ readDeviceId: async () => "this-device" }));
+
+const date = "2027-03-01";
+let family: TestFamily;
+let stepId: string;
+let push;
+
+const sendCheer = (toId, id = stepId) =>
+  family.do(
+    { type: "cheer.send", stepId: id, date, toId, emoji: "🎉" },
+    { by: GUARDIAN, at: Date.now() },
+  );
+
+beforeEach(() => {
+  setToday(date);
+  system.reset();
+  family = new TestFamily(date);
+  stepId = family.addStep("Run", { ownerId: TEEN });
+  family.tick(stepId, date, TEEN);
+  push = { stepId, date, fromId: GUARDIAN, toId: TEEN, emoji: "🎉" };
+});
+
+describe("the Cheer button (check 8)", () => {
+  const button = () => <CheerButton stepId={stepId} memberId={TEEN} date={date} />;
+  const sent = (data) =>
+    cheersOn(data, { stepId, memberId: TEEN, date }).map((c) => [c.fromId, c.emoji]);
+
+  it("sends with one tap, and then is disabled", () => {
+    const phone = renderPart(button(), { data: family.data });
+    fireEvent.press(screen.getByRole("button", { name: "Cheer Leo for Run" }));
+    expect(sent(phone.family())).toEqual([[ORGANIZER, "👏"]]);
+    expect(screen.getByRole("button", { name: "Cheered Leo with 👏 for Run" })).toBeDisabled();
+  });
+
+  it("offers a choice of emoji, and sends in the child's name in child view", () => {
+    const phone = renderPart(button(), { data: family.data, prefs: { childViewMemberId: KID } });
+    fireEvent.press(screen.getByRole("button", { name: "Choose an emoji for Run" }));
+    fireEvent.press(screen.getByRole("button", { name: "Superstar" }));
+    expect(sent(phone.family())).toEqual([[KID, "⭐"]]);
+  });
+
+  it("is absent from one's own step", () => {
+    renderPart(button(), { data: family.data, memberId: TEEN });
+    expect(screen.queryByRole("button")).toBeNull();
+  });
+});
+
+describe("a cheer's notification (check 8)", () => {
+  it("is shown once however often it is delivered, and only on its recipient's phone", async () => {
+    sendCheer(TEEN);
+    for (const memberId of [ORGANIZER, TEEN]) {
+      const channel = createLocalPushChannel();
+      const stop = keepNotifying(createPreloadedStore({ data: family.data, memberId }), channel);
+      channel.deliver(push);
+      channel.register("this-device");
+      channel.deliver(push);
+      await jest.advanceTimersByTimeAsync(1000);
+      stop();
+    }
+    expect(system.shown).toEqual([
+      {
+        identifier: `cheer:${stepId}:${date}:${TEEN}:${GUARDIAN}`,
+        content: {
+          title: "🎉 Alex cheered you",
+          body: "Run",
+          data: { opens: "cheers" },
+          sound: false,
+        },
+        trigger: { channelId: "cheers" },
+      },
+    ]);
+  });
+
+  it("comes from the background task, which also refills the reminders", async () => {
+    const store = createPreloadedStore({ data: family.data, memberId: TEEN });
+    jest.mocked(openStore).mockResolvedValue(store);
+    jest.mocked(syncNow).mockImplementationOnce(async () => {
+      sendCheer(TEEN).addStep("Pack", { ownerId: TEEN }, { reminder: true, timeOfDay: "18:00" });
+      store.dispatch(newsReceived({ patch: family.data, cursor: "1", serverTime: Date.now() }));
+      jest.mocked(onPush).mock.lastCall[0](push);
+      return true;
+    });
+    expect(await globalThis.task.run()).toBe(BackgroundTaskResult.Success);
+    expect(system.shown.map(({ content }) => content.title)).toEqual(["🎉 Alex cheered you"]);
+    expect(system.pending.size).toBe(60);
+  });
+});
+
+describe("a tap on a notification", () => {
+  const reminder = { content: { data: { opens: "list", memberId: KID, date: "2027-02-28" } } };
+  const cheer = { content: { data: { opens: "cheers" } } };
+  const launch = (prefs = {}) =>
+    renderPart(
+      <>
+        <RootNavigator />
+        <NotificationsRunner />
+      </>,
+      { data: family.data, prefs },
+    );
+  const route = () => navigationRef.getCurrentRoute()?.name;
+
+  it("opens the inbox from a cold start, and a reminder's person and day from there", async () => {
+    system.tap(cheer);
+    const { store } = launch();
+    await waitFor(() => expect(route()).toBe("Cheers"));
+    await act(async () => system.tap(reminder));
+    expect(route()).toBe("Today");
+    expect(store.getState().shownList).toEqual({ memberId: KID, day: "2027-02-28" });
+    expect(system.lastTap).toBeNull();
+    expect(registerTaskAsync).toHaveBeenCalledWith(globalThis.task.name, { minimumInterval: 15 });
+  });
+
+  it("stays in child view", async () => {
+    const { store } = launch({ childViewMemberId: KID });
+    await act(async () => [reminder, cheer].forEach(system.tap));
+    expect([route(), store.getState().shownList.memberId]).toEqual(["ChildHome", null]);
+  });
+});
+
+it("marks a kid's cheer as new once for the parent and once more for the kid", () => {
+  const kidsStep = family.addStep("Float");
+  family.tick(kidsStep);
+  sendCheer(KID, kidsStep);
+  function visit(prefs) {
+    const { store, unmount } = renderApp({ data: family.data, prefs }, { name: "Cheers" });
+    const label = screen.getByLabelText(/Float/).props["aria-label"];
+    unmount();
+    return { label, readCheers: store.getState().prefs.readCheers };
+  }
+  const { label, readCheers } = visit({});
+  expect(label).toBe("New, Alex cheered Mia, 🎉, Float, Mon 1 Mar");
+  expect(visit({ readCheers }).label).toBe("Alex cheered Mia, 🎉, Float, Mon 1 Mar");
+  expect(visit({ readCheers, childViewMemberId: KID }).label).toMatch(/^New, Alex cheered you/);
+});
