@@ -4,7 +4,6 @@ import {
   dayAfter,
   type FamilyData,
   listedSteps,
-  streakOf,
   weekSummary,
 } from "@family-trail/core";
 import { useCallback } from "react";
@@ -27,7 +26,6 @@ function insightsOn(data: FamilyData, today: Day) {
   const figures = weekSummary(data, today).map(({ member, completed }) => ({
     member,
     completed,
-    streak: streakOf(data, member.id, today),
     coming: comingRows.filter((row) => row.ownerId === member.id).length,
   }));
   return { figures, days, hasSteps: listedSteps(data).length > 0 };

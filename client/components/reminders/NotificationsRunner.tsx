@@ -1,13 +1,16 @@
 import { isPresent } from "@family-trail/core";
+import { t } from "i18next";
 import { useEffect } from "react";
+import { showToast } from "@/components/ui";
 import { useAppStore } from "@/hooks/useAppStore";
 import { currentDay } from "@/hooks/useToday";
 import { navigationRef } from "@/src/navigation/navigationRef";
 import { readDeviceId } from "@/src/services/auth/deviceFacts";
 import { enrolBackgroundRefresh } from "@/src/services/notifications/backgroundRefresh";
+import { presentInAppWith } from "@/src/services/notifications/inAppNotices";
 import { keepNotifying, noteFailure } from "@/src/services/notifications/keepNotifying";
 import { notifier } from "@/src/services/notifications/notifier";
-import type { NoticeTarget } from "@/src/services/notifications/notifier.types";
+import type { LocalNotice, NoticeTarget } from "@/src/services/notifications/notifier.types";
 import { createSyncPushChannel } from "@/src/services/push/pushChannel";
 import type { AppStore } from "@/src/store/createAppStore";
 import { selectFamily } from "@/src/store/selectors";
@@ -24,6 +27,12 @@ function openTarget(store: AppStore, target: NoticeTarget): void {
   navigationRef.navigate("Tabs", { screen: "Today" }, { pop: true });
 }
 
+function toastNotice(store: AppStore, { title, body, target }: LocalNotice): void {
+  if (store.getState().prefs.childViewMemberId) return;
+  const onPress = () => openTarget(store, target);
+  showToast(`${title}\n${body}`, { action: { label: t("reminders.notice.open"), onPress } });
+}
+
 /** Runs reminders and cheers while a family is open. It follows the navigator, which it needs ready. */
 export function NotificationsRunner() {
   const store = useAppStore();
@@ -31,6 +40,7 @@ export function NotificationsRunner() {
     const channel = createSyncPushChannel();
     const stops = [
       keepNotifying(store, channel),
+      presentInAppWith((notice) => toastNotice(store, notice)),
       notifier.onOpen((target) => openTarget(store, target)),
     ];
     readDeviceId().then(channel.register, noteFailure);

@@ -100,6 +100,16 @@ describe("a cheer's notification (check 8)", () => {
     ]);
   });
 
+  it("is a toast on a phone that refused notifications", async () => {
+    system.permission = { status: "denied", granted: false, canAskAgain: false };
+    sendCheer(TEEN);
+    renderPart(<NotificationsRunner />, { data: family.data, memberId: TEEN });
+    await act(async () => {});
+    await act(async () => jest.mocked(onPush).mock.lastCall[0](push));
+    expect(await screen.findByText(/Alex cheered you/)).toBeOnTheScreen();
+    expect([system.shown, system.calls]).toEqual([[], []]);
+  });
+
   it("comes from the background task, which also refills the reminders", async () => {
     const store = createPreloadedStore({ data: family.data, memberId: TEEN });
     jest.mocked(openStore).mockResolvedValue(store);

@@ -1,5 +1,4 @@
-import { t } from "i18next";
-import { showToast } from "@/components/ui/toast";
+import { showInApp } from "./inAppNotices";
 import type { LocalNotice, NoticeTarget, Notifier, TimedNotice } from "./notifier.types";
 
 /** Timers stand still while a computer sleeps, so none is trusted for longer than this. */
@@ -12,8 +11,8 @@ const shown = new Set<Notification>();
 const openListeners = new Set<(target: NoticeTarget) => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function display({ id, title, body, target }: LocalNotice): void {
-  const open = () => openListeners.forEach((listener) => listener(target));
+function display(notice: LocalNotice): void {
+  const { id, title, body, target } = notice;
   try {
     // The tag makes two tabs' copies one notification.
     const notification = new Notification(title, { body, tag: id, icon: "/icon.png" });
@@ -22,13 +21,11 @@ function display({ id, title, body, target }: LocalNotice): void {
     notification.onclick = () => {
       window.focus();
       notification.close();
-      open();
+      openListeners.forEach((listener) => listener(target));
     };
   } catch {
     // Chrome on Android has the permission but refuses the constructor.
-    showToast(`${title}\n${body}`, {
-      action: { label: t("reminders.notice.open"), onPress: open },
-    });
+    showInApp(notice);
   }
 }
 

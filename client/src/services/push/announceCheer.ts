@@ -1,6 +1,6 @@
 import { cheerKey, type PushMessage } from "@family-trail/core";
 import { t } from "i18next";
-import { showToast } from "@/components/ui/toast";
+import { showInApp } from "@/src/services/notifications/inAppNotices";
 import { notifier } from "@/src/services/notifications/notifier";
 import { askOnce, checkPermission } from "@/src/services/notifications/permission";
 import type { AppStore } from "@/src/store/createAppStore";
@@ -22,15 +22,13 @@ export async function announceCheer(store: AppStore, message: PushMessage): Prom
   store.dispatch(prefsChanged({ notifiedCheers: [...notifiedCheers, key].slice(-REMEMBERED) }));
 
   const title = t("cheers.noticeTitle", { emoji: message.emoji, from: from.displayName });
-  if ((await checkPermission()) === "granted") {
-    await notifier.show({
-      id: `cheer:${key}`,
-      title,
-      body: step.title,
-      target: { opens: "cheers" },
-    });
-  } else if (!state.prefs.childViewMemberId) {
-    showToast(`${title}\n${step.title}`);
-    await askOnce(store);
-  }
+  const notice = {
+    id: `cheer:${key}`,
+    title,
+    body: step.title,
+    target: { opens: "cheers" },
+  } as const;
+  if ((await checkPermission()) === "granted") return notifier.show(notice);
+  showInApp(notice);
+  await askOnce(store);
 }
