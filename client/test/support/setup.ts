@@ -49,3 +49,7 @@ jest.mock("expo-notifications", () => {
   };
 });
 jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
+// On Android the pickers ask for their native modules as soon as they are imported.
+for (const picker of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
+}
