@@ -18,8 +18,6 @@ async function eraseAccounts(
 ): Promise<Account[]> {
   const accounts = await tx.account.findMany({ where });
   await dismiss(tx, where, reason, now);
-  const keys = accounts.map(({ id }) => accountTriesKey(id));
-  await tx.joinMiss.deleteMany({ where: { who: { in: keys } } });
   await tx.account.deleteMany({ where });
   return accounts;
 }
@@ -35,6 +33,8 @@ export async function deleteFamily(
   await families.remove(familyId, async (data, tx) => {
     organizerOf(data, caller);
     erased = await eraseAccounts(tx, where, "family_deleted", clock());
+    const keys = erased.map(({ id }) => accountTriesKey(id));
+    await tx.joinMiss.deleteMany({ where: { who: { in: keys } } });
     await tx.joinCode.deleteMany({ where });
     await tx.consentRecord.deleteMany({ where });
     await tx.pendingPurge.deleteMany({ where });
