@@ -34,7 +34,6 @@ const BLANK: SetupValues = {
 export function FamilySetupScreen({ navigation }: RouteProps<"FamilySetup">) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const leave = useLeaveSetup();
   const [hasConsent] = usePref("consentPending");
 
   const requestOf = ({ familyName, displayName, childName, ...child }: SetupValues) => ({
@@ -55,6 +54,7 @@ export function FamilySetupScreen({ navigation }: RouteProps<"FamilySetup">) {
         showToast(wordFailure(error)),
       ),
   });
+  const leave = useLeaveSetup(form.dirty);
   const { childName, ageBand, jpeg } = form.values;
 
   return (
@@ -72,7 +72,7 @@ export function FamilySetupScreen({ navigation }: RouteProps<"FamilySetup">) {
       <TextField
         {...textProps(form, "familyName")}
         label={t("auth.setup.familyName")}
-        placeholder={t("auth.setup.familyNameExample")}
+        hint={t("auth.setup.familyNameHint")}
         autoCapitalize="words"
       />
       <TextField

@@ -7,15 +7,19 @@ import { AppText, Button, Notice, Touchable } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { usePref } from "@/hooks/usePref";
+import { useTextScale } from "@/hooks/useTextScale";
 import type { RouteProps } from "@/src/navigation/routes";
 
 const ENDINGS = ["sealed", ...FAREWELLS] as const;
 /** About what the words and buttons take, so that the picture gives way on a short screen. */
 const WORDS_HEIGHT = 420;
+/** Breaks the tagline at its second comma. */
+const TAGLINE_WIDTH = 220;
 
 export function WelcomeScreen({ navigation }: RouteProps<"Welcome">) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
   const [, setWantsToJoin] = usePref("wantsToJoin");
   const ending = useAppSelector(({ account }) => ENDINGS.find((each) => each === account.endedBy));
   const room = height - WORDS_HEIGHT - (ending ? 80 : 0);
@@ -39,7 +43,7 @@ export function WelcomeScreen({ navigation }: RouteProps<"Welcome">) {
           >
             {t("common.appName")}
           </AppText>
-          <AppText tone="onGradient" center>
+          <AppText tone="onGradient" center style={{ maxWidth: TAGLINE_WIDTH * textScale }}>
             {t("auth.welcome.tagline")}
           </AppText>
         </View>
@@ -63,6 +67,6 @@ export function WelcomeScreen({ navigation }: RouteProps<"Welcome">) {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingVertical: spacing.lg },
-  words: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  words: { alignItems: "center", gap: spacing.sm },
   link: { minHeight: sizes.touch, justifyContent: "center" },
 });

@@ -1,8 +1,6 @@
 import { consentFormSchema } from "@family-trail/core/accounts";
 import { useFormik } from "formik";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
 import {
   AppText,
   Button,
@@ -32,7 +30,6 @@ export function ConsentForm({ onGiven, onPutOff }: ConsentFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const leave = useLeaveSetup();
-  const scroll = useRef<ScrollView>(null);
   const form = useFormik({
     initialValues: { agreed: false, signatureName: "" },
     validate: (values) => fieldErrors(consentFormSchema.safeParse(values).error),
@@ -50,24 +47,8 @@ export function ConsentForm({ onGiven, onPutOff }: ConsentFormProps) {
     },
   });
 
-  async function submit() {
-    await form.submitForm();
-    // The fields, and so their messages, are below the notice.
-    scroll.current?.scrollToEnd();
-  }
-
   return (
-    <Screen
-      title={t("auth.consent.title")}
-      onBack={leave}
-      scrollRef={scroll}
-      footer={
-        <>
-          <Button label={t("auth.consent.submit")} loading={form.isSubmitting} onPress={submit} />
-          <Button label={t("auth.consent.notNow")} variant="quiet" compact onPress={onPutOff} />
-        </>
-      }
-    >
+    <Screen title={t("auth.consent.title")} onBack={leave}>
       <AppText tone="secondary">{t("auth.consent.lead")}</AppText>
       <ConsentNotice />
       <ChoiceCard
@@ -86,6 +67,12 @@ export function ConsentForm({ onGiven, onPutOff }: ConsentFormProps) {
         autoCapitalize="words"
         autoComplete="name"
       />
+      <Button
+        label={t("auth.consent.submit")}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <Button label={t("auth.consent.notNow")} variant="quiet" compact onPress={onPutOff} />
     </Screen>
   );
 }

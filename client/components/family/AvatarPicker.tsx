@@ -36,7 +36,7 @@ export function AvatarPicker({ name, color, jpeg, onChange }: AvatarPickerProps)
   return (
     <View style={styles.picker}>
       <View style={styles.row}>
-        <Avatar name={name} color={color} photo={jpeg} size={64} />
+        <Avatar name={name.trim() || "🙂"} color={color} photo={jpeg} size={64} />
         <Button
           compact
           variant="secondary"

@@ -36,7 +36,7 @@ export function AccountSettings() {
         cancelLabel: t("settings.signOut.stay"),
         danger: true,
       }));
-    if (agreed) await run(() => store.dispatch(endSession()));
+    if (agreed) await store.dispatch(endSession());
   }
 
   const deleteAccount = (reassignments: ChangeDraft[]) =>

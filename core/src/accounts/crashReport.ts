@@ -40,7 +40,7 @@ export interface CrashContext {
 /** Positions in the app's one bundle, which its source map turns back into functions. */
 function framesOf(error: Error): CrashReport["frames"] {
   // The stack starts with the message, and a line of a message can look like a frame.
-  const stack = (error.stack ?? "").replace(error.message, "");
+  const stack = (error.stack ?? "").replace(`: ${error.message}`, "");
   const positions = stack.matchAll(/\.(?:js|hbc|[a-z]*bundle)\S*?:(\d{1,9}):(\d{1,9})\)?$/gm);
   return [...positions]
     .slice(0, MOST_FRAMES)

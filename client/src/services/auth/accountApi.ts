@@ -18,7 +18,6 @@ import { sessionToken } from "./sessionToken";
 
 /** These calls use something up, so a slow answer is worth a longer wait than a second try. */
 const PATIENT_MS = 45_000;
-const SIGN_OUT_MS = 4000;
 
 const nothing = z.null();
 
@@ -37,8 +36,11 @@ export const accountApi = {
     const request = { ...proof, transport: sessionToken.transport };
     return withRetries(() => ask("post", "/auth/session", sessionSchema, request));
   },
-  closeSession: () =>
-    callServer({ method: "delete", url: "/auth/session", timeout: SIGN_OUT_MS }, nothing),
+  /** Takes the token, because the phone has already forgotten it. */
+  closeSession(token: string | null) {
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    return callServer({ method: "delete", url: "/auth/session", headers }, nothing);
+  },
 
   account: () => ask("get", "/auth/session", accountSchema),
   reauthenticate: (proof: IdentityProof) =>

@@ -6,7 +6,6 @@ import { prefsChanged } from "@/src/store/prefsSlice";
 import { accountApi } from "./accountApi";
 import { deviceFacts } from "./deviceFacts";
 import { hasCode } from "./failures";
-import { isUnreachable } from "./retry";
 import { sessionToken } from "./sessionToken";
 
 /** Brings the phone in line with what the server says of the account. */
@@ -44,14 +43,22 @@ export const enterFamily =
     dispatch(adoptAccount(account));
   };
 
-const tellServerOfSignOut = (): AppThunk<Promise<void>> => async (dispatch) => {
-  const signOutUnsent = await accountApi.closeSession().then(() => false, isUnreachable);
-  dispatch(prefsChanged({ signOutUnsent }));
-};
+const tellServerOfSignOut =
+  (token: string | null = null): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    dispatch(prefsChanged({ signOutUnsent: true }));
+    const isHeard = await accountApi.closeSession(token).then(
+      () => true,
+      () => false,
+    );
+    if (isHeard) dispatch(prefsChanged({ signOutUnsent: false }));
+  };
 
+/** The phone is wiped first, so signing out never waits for the network. */
 export const endSession = (): AppThunk<Promise<void>> => async (dispatch) => {
-  await dispatch(tellServerOfSignOut());
+  const token = await sessionToken.read().catch(() => null);
   dispatch(accountWiped(null));
+  await dispatch(tellServerOfSignOut(token));
 };
 
 /** What a wipe leaves outside the store. Only the server can take a cookie away. */

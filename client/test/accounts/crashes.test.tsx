@@ -1,0 +1,56 @@
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Platform, Text } from "react-native";
+import { CrashGuard } from "@/components/auth/CrashGuard";
+import { crashReporter, serverCrashSink } from "@/src/services/crash/crashSink";
+import { http } from "@/src/services/http";
+
+let logged;
+beforeEach(() => {
+  logged = jest.spyOn(console, "warn").mockImplementation(() => {});
+  jest.spyOn(console, "error").mockImplementation(() => {});
+});
+afterEach(() => jest.restoreAllMocks());
+
+const reports = () => logged.mock.calls.map(([, json]) => JSON.parse(json));
+
+test("a screen that throws is reported without its words, and can be tried again", () => {
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new RangeError("Mia cannot swim");
+    return <Text>Mended</Text>;
+  }
+  render(<Fragile />, { wrapper: CrashGuard });
+  expect(reports()).toMatchObject([
+    { errorType: "RangeError", source: "render", platform: Platform.OS },
+  ]);
+  expect(JSON.stringify(reports())).not.toContain("Mia");
+
+  broken = false;
+  fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+  expect(screen.getByText("Mended")).toBeVisible();
+});
+
+test("an uncaught error is reported, and then still reaches the system", async () => {
+  const system = jest.fn();
+  let handler = system;
+  global.ErrorUtils = {
+    ...global.ErrorUtils,
+    getGlobalHandler: () => handler,
+    setGlobalHandler: (next) => (handler = next),
+  };
+  const { unmount } = render(<CrashGuard>{null}</CrashGuard>);
+  const error = new TypeError("Mia");
+  handler(error, true);
+  await waitFor(() => expect(system).toHaveBeenCalledWith(error, true));
+  expect(reports()).toMatchObject([{ errorType: "TypeError", source: "global" }]);
+  unmount();
+  expect(handler).toBe(system);
+});
+
+test("a crash loop sends ten reports, and a failure to send throws nothing", async () => {
+  const post = jest.spyOn(http, "post").mockRejectedValue(new Error("Offline"));
+  const report = crashReporter(serverCrashSink);
+  for (let crash = 0; crash < 25; crash++) await report(new Error("Mia"), "global");
+  expect(post).toHaveBeenCalledTimes(10);
+  expect(post).toHaveBeenCalledWith("/crash", expect.objectContaining({ errorType: "Error" }));
+});

@@ -1,0 +1,106 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { planOn, shiftDay } from "../src";
+import {
+  buildCrashReport,
+  crashReportSchema,
+  exportOf,
+  memberDrafts,
+  reassignDrafts,
+  recordsOf,
+  stepsOwnedBy,
+} from "../src/accounts";
+import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "./support";
+
+describe("a crash report", () => {
+  const context = {
+    source: "render",
+    platform: "android",
+    appVersion: "1.2.0",
+    systemVersion: "35",
+  } as const;
+  const errorWith = (message: string, frames: string) =>
+    Object.assign(new TypeError(message), { stack: `TypeError: ${message}\n${frames}` });
+
+  test.each([
+    ["Hermes", "    at tick (address at index.android.bundle:1:4821)"],
+    ["Hermes on iOS", "    at tick (address at /private/App.app/main.jsbundle:1:4821)"],
+    ["V8", "    at tick (https://trail.example/_expo/static/js/web/index-ab86.js:1:4821)"],
+    ["JavaScriptCore", "tick@https://trail.example/_expo/static/js/web/index-ab86.js:1:4821"],
+  ])("keeps the positions from a stack of %s", (_engine, frame) => {
+    expect(buildCrashReport(errorWith("Mia", frame), context)).toEqual({
+      ...context,
+      errorType: "TypeError",
+      frames: [{ line: 1, column: 4821 }],
+    });
+  });
+
+  test("does not depend on the message, even one that looks like a frame", () => {
+    const frame = "    at tick (index.js:3:7)";
+    const plain = buildCrashReport(errorWith("x", frame), context);
+    const lines = fc.oneof(fc.string(), fc.constantFrom(frame, "at a.js:555:1234", "index", ":3"));
+    const messages = fc.array(lines, { maxLength: 4 }).map((parts) => parts.join("\n"));
+    fc.assert(
+      fc.property(messages, (message) => {
+        expect(buildCrashReport(errorWith(message, frame), context)).toEqual(plain);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  test.each([
+    "Mia",
+    { name: "Mia", stack: "at Mia (a.js:1:1)" },
+    Object.assign(new Error("Mia"), { name: "Mia", cause: "Mia" }),
+    null,
+  ])("of %o names nobody", (thrown) => {
+    const report = buildCrashReport(thrown, { ...context, systemVersion: "Mia's phone" });
+    expect(JSON.stringify(crashReportSchema.parse(report))).not.toContain("Mia");
+  });
+});
+
+test("editing a member sends only what changed", () => {
+  const before = { displayName: "Mia", ageBand: "Kid", color: "#c2410c", jpeg: "/9j/" } as const;
+  expect(memberDrafts(KID, before, before)).toEqual([]);
+  expect(memberDrafts(KID, { ...before, ageBand: "Teen", jpeg: null }, before)).toEqual([
+    { type: "member.edit", memberId: KID, fields: { ageBand: "Teen" } },
+    { type: "photo.set", memberId: KID, jpeg: null },
+  ]);
+});
+
+test("reassigning passes an adult's live steps on from today", () => {
+  const family = new TestFamily();
+  const firstDay = family.today;
+  const kept = family.addStep("Book lessons", { ownerId: GUARDIAN });
+  const stepId = family.addStep("Deleted", { ownerId: GUARDIAN });
+  family.do({ type: "step.delete", stepId, deleted: true });
+  family.today = shiftDay(firstDay, 3);
+
+  const drafts = reassignDrafts(stepsOwnedBy(family.data, GUARDIAN), ORGANIZER);
+  expect(drafts).toHaveLength(1);
+  family.do(drafts[0]);
+  const ownerOn = (day) => planOn(family.data.steps[kept], day).ownerId;
+  expect([ownerOn(firstDay), ownerOn(family.today)]).toEqual([GUARDIAN, ORGANIZER]);
+});
+
+test("review and export show what is deleted but still kept", () => {
+  const family = new TestFamily();
+  const stepId = family.addStep("Float");
+  family.tick(stepId).tick(family.addStep("Lifeguard", { ownerId: TEEN }), family.today, TEEN);
+  family.do({ type: "occurrence.skip", stepId, date: "2027-03-02", skipped: true });
+  family.do({ type: "step.delete", stepId, deleted: true });
+
+  expect(recordsOf(family.data, KID)).toMatchObject({
+    steps: [{ title: "Float" }],
+    ticks: [{ stepId }],
+  });
+  const exported = exportOf(family.data, { authUids: {}, consentRecords: [], joinCodes: [] }, 0);
+  expect(exported.steps).toMatchObject([
+    { title: "Lifeguard", order: 0, deletedAt: null },
+    { title: "Float", order: 1, deletedAt: expect.stringMatching(/^2027-/) },
+  ]);
+  expect(exported.completions).toHaveLength(2);
+  expect(exported.occurrenceChanges).toEqual([
+    { stepId, date: "2027-03-02", skipped: true, handedTo: null },
+  ]);
+});
