@@ -1,5 +1,110 @@
-import { Screen } from "@/components/ui";
+import { clampTo, type Size } from "@family-trail/core/trail";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GoalPanel, PANEL_CORNER } from "@/components/goals/GoalPanel";
+import { subtitleOf } from "@/components/goals/goalWords";
+import { useMayPlan } from "@/components/goals/useMayPlan";
+import { Celebration } from "@/components/trail/Celebration";
+import { FullTrail } from "@/components/trail/FullTrail";
+import { StoneSheet } from "@/components/trail/StoneSheet";
+import { useMeasuredSize } from "@/components/trail/useMeasuredSize";
+import { useTrail, type Trail } from "@/components/trail/useTrail";
+import { AppText, EmptyState, IconButton, Screen } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import type { RouteProps } from "@/src/navigation/routes";
 
-export function GoalDetailScreen() {
-  return <Screen title="GoalDetail">{null}</Screen>;
+/** The trail keeps this much of a small screen, so that five stones never need scrolling. */
+const LEAST_TRAIL = 344;
+
+function TrailAndPanel({ trail, width, height }: Size & { trail: Trail }) {
+  const { bottom } = useSafeAreaInsets();
+  // A new object for each tap, so that the sheet opens afresh.
+  const [opened, setOpened] = useState<{ place: number } | null>(null);
+  const onStone = useCallback((place: number) => setOpened({ place }), []);
+  const low = clampTo(height - LEAST_TRAIL, 120, Math.max(220 + bottom, height * 0.28));
+  const view = { width, height: height - low + PANEL_CORNER };
+  return (
+    <>
+      <FullTrail trail={trail} {...view} onStone={onStone} />
+      <Celebration trail={trail} {...view} />
+      <GoalPanel
+        trail={trail}
+        low={low}
+        high={height - spacing.xxl - spacing.xs}
+        onStone={onStone}
+      />
+      {opened && (
+        <StoneSheet
+          key={opened.place}
+          trail={trail}
+          place={opened.place}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </>
+  );
 }
+
+export function GoalDetailScreen({ route, navigation }: RouteProps<"GoalDetail">) {
+  const { t } = useTranslation();
+  const { goalId } = route.params;
+  const trail = useTrail(goalId);
+  const mayPlan = useMayPlan();
+  const [size, onLayout] = useMeasuredSize();
+
+  if (!trail) {
+    return (
+      <Screen title={t("goals.title")}>
+        <EmptyState
+          icon="map"
+          title={t("goals.detail.gone")}
+          message={t("goals.detail.goneMessage")}
+        />
+      </Screen>
+    );
+  }
+
+  const headerEnd = (
+    <>
+      <AppText
+        testID="goal-percent"
+        variant="title"
+        tone="accent"
+        maxFontSizeMultiplier={1.2}
+        style={!mayPlan && styles.last}
+      >
+        {t("goals.percent", { percent: trail.percent })}
+      </AppText>
+      {mayPlan && (
+        <IconButton
+          icon="edit-2"
+          label={t("goals.detail.edit")}
+          onPress={() => navigation.navigate("GoalEditor", { goalId })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={trail.title}
+      subtitle={subtitleOf(trail)}
+      headerEnd={headerEnd}
+      scroll={false}
+      padded={false}
+      contentStyle={styles.edgeToEdge}
+    >
+      <View testID="goal-detail" onLayout={onLayout} style={styles.fill}>
+        {size && <TrailAndPanel key={goalId} trail={trail} {...size} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { maxWidth: "100%" },
+  fill: { flex: 1 },
+  last: { paddingEnd: spacing.sm },
+});

@@ -30,13 +30,13 @@ export function placeFlags(milestones: readonly Milestone[], done: number, total
 
 export const BANNER_SIZE = { width: 104, height: 32 };
 
-export interface Banner extends Box {
-  flag: Flag;
+export interface Banner<Flying extends Flag = Flag> extends Box {
+  flag: Flying;
   /** The foot of the pole, at one end of the banner. */
   pole: Point;
 }
 
-function bannerChoices(stone: Stone, flag: Flag): Banner[] {
+function bannerChoices<Flying extends Flag>(stone: Stone, flag: Flying): Banner<Flying>[] {
   return [-58, -40, -76, -18, 6].flatMap((lift) =>
     [1, -1].map((side) => {
       const pole = { x: stone.x + side * (stone.radius + 2), y: stone.y + Math.max(2, lift + 44) };
@@ -47,8 +47,8 @@ function bannerChoices(stone: Stone, flag: Flag): Banner[] {
 }
 
 /** Each flag's name flies on the side of its stone where it covers least. */
-export function hangBanners(course: Course, flags: readonly Flag[]): Banner[] {
-  const hung: Banner[] = [];
+export function hangBanners<Flying extends Flag>(course: Course, flags: readonly Flying[]) {
+  const hung: Banner<Flying>[] = [];
   for (const flag of flags) {
     const stone = course.stones[flag.place - course.stretch.before - 1];
     if (!stone) continue;

@@ -95,15 +95,3 @@ export function windingCourse(frame: TrailFrame, index: number): Course {
     route: routeThrough([entry, ...waypoints, door]),
   };
 }
-
-/** The trail climbs, so the first stretch is the lowest. In drawing units from the top. */
-export function stretchTop(frame: TrailFrame, index: number): number {
-  return (stretchCount(frame.total) - 1 - index) * frame.height;
-}
-
-/** The stretches that show, or are about to, in a view scrolled to `top`. All in drawing units. */
-export function stretchesNear(frame: TrailFrame, top: number, viewHeight: number, margin: number) {
-  const last = stretchCount(frame.total) - 1;
-  const at = (y: number) => clampTo(last - Math.floor(y / frame.height), 0, last);
-  return { from: at(top + viewHeight + margin), to: at(top - margin) };
-}

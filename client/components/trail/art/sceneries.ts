@@ -37,7 +37,7 @@ export const SCENERIES = {
     lands: [farmland, orchard, meadow, autumnValley, snowfield],
   },
   helping: { destination: "clockTower", lands: [village, orchard, coast, blossomGarden, farmland] },
-  money: { destination: "palace", lands: [canyon, savanna, beach, jungle, village] },
+  money: { destination: "treasure", lands: [canyon, savanna, beach, jungle, village] },
   scratch: { destination: "castle", lands: [meadow, deepWoods, heath, highlands, coast] },
 } satisfies Record<string, Scenery>;
 

@@ -2,6 +2,7 @@
 import {
   between,
   cycled,
+  routeThrough,
   scatterScenery,
   seededDice,
   type Course,
@@ -14,8 +15,9 @@ import { DISTANCES, fireflies, skyline, treeLine } from "./distance";
 import { coat, floodlit, joined, placed, type Drawing } from "./drawing";
 import { LANDMARKS } from "./landmarks";
 import type { Land } from "./lands/land";
+import { paintEmptyStones } from "./markers";
 import { slope } from "./outline";
-import { paintPath } from "./path";
+import { paintPath, paintWalked } from "./path";
 import type { Setting } from "./sceneries";
 import { paintCloudBank, paintSky } from "./sky";
 
@@ -78,6 +80,7 @@ export function paintStretch(setting: Setting, seed: string, course: Course): Dr
   return [
     ...paintBackdrop(setting, own, course),
     ...paintPath(course.route, setting.land.ground[1]),
+    ...paintEmptyStones(course.stones),
     ...paintLandmark(setting, course.landmark),
     ...paintProps(setting.land, scatterScenery(seed, course)),
     ...fireflies(width, horizon, height, seededDice(own)),
@@ -113,5 +116,26 @@ export function paintVista(setting: Setting, seed: string, vista: Vista): Drawin
     ...paintProps(setting.land, row),
     ...paintLandmark(setting, landmark),
     ...fireflies(width, horizon - 10, height, dice),
+  ];
+}
+
+/** A vista with the last of the path curving up to its landmark. */
+export function paintPostcard(
+  setting: Setting,
+  seed: string,
+  { width, height }: Size,
+  finished: boolean,
+): Drawing {
+  const horizon = height - 50;
+  const landmark = { x: Math.max(width * 0.6, width - 96), y: horizon + 16, size: 0.8 };
+  const route = routeThrough([
+    { x: landmark.x - 150, y: height + 16, radius: 22 },
+    { x: landmark.x - 46, y: height - 15, radius: 12 },
+    { x: landmark.x, y: landmark.y + 2, radius: 6 },
+  ]);
+  return [
+    ...paintVista(setting, seed, { width, height, horizon, landmark }),
+    ...paintPath(route, setting.land.ground[1]),
+    ...(finished ? paintWalked(route) : []),
   ];
 }

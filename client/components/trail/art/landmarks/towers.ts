@@ -1,5 +1,5 @@
 /** Tall destinations. */
-import { INK, shaded } from "../colour";
+import { INK } from "../colour";
 import { bright, coat, glow, panes, placed, shadeOver, stroke, type Drawing } from "../drawing";
 import {
   archway,
@@ -16,6 +16,7 @@ import {
   spire,
 } from "../outline";
 import { boulder } from "../props/small";
+import { palm } from "../props/trees";
 import { bunting, footing, hedges, pennant } from "./parts";
 
 export const lighthouse = (): Drawing => [
@@ -177,33 +178,52 @@ export function pagoda(): Drawing {
   ];
 }
 
-export function palace(): Drawing {
-  const onion = "M-22 0C-38 -24 -8 -34 0 -50C8 -34 38 -24 22 0Z";
-  const gleam = "M-22 0C-38 -24 -8 -34 0 -50C-6 -32 -20 -22 -11 0Z";
-  const domes = (outline: string) =>
-    shifted(outline, 0, -72, 1.2) + each([-56, 56], (x) => shifted(outline, x, -84, 0.48));
-  return [
-    ...footing(68),
-    glow(0, -96, 66),
-    coat(
-      "#fff0d6",
-      block(0, 0, 110, 44) + block(0, 0, 56, 72) + each([-56, 56], (x) => block(x, 0, 19, 84, 16)),
+export const treasure = (): Drawing => [
+  ...footing(68),
+  ...placed(palm("#3f9f74"), -52, -8, 2),
+  bright("#ffe9a3", disc(6, -58, 84), { halo: true }),
+  coat(INK.bark, "M-34 -44L-40 -84Q6 -112 52 -84L46 -44Z"),
+  coat("#5e3b30", "M-28 -44L-33 -80Q6 -102 45 -80L40 -44Z"),
+  stroke(INK.gold, 4, "M-34 -46L-40 -84Q6 -112 52 -84L46 -46"),
+  bright("#f2ae30", dome(6, -42, 38, 24) + dome(54, 3, 20, 15) + dome(-36, 4, 15, 9)),
+  bright(
+    "#ffe07a",
+    discs(
+      -16,
+      -52,
+      5.5,
+      -3,
+      -61,
+      6,
+      13,
+      -62,
+      5.5,
+      6,
+      -50,
+      5.5,
+      28,
+      -52,
+      5.5,
+      52,
+      -7,
+      4.5,
+      62,
+      -1,
+      4,
     ),
-    shadeOver(block(32, 0, 8, 44) + each([-50, 62], (x) => block(x, 0, 6, 84)), 0.11),
-    coat("#f2ae30", domes(onion), { night: "#e2a23c" }),
-    coat("#ffd96e", domes(gleam), { night: "#ffd96e" }),
-    coat(
-      "#22a6a0",
-      block(0, -68, 62, 6) +
-        archway(0, 0, 36, 54) +
-        each([-56, 56], (x) => block(x, -80, 25, 5) + block(x, -52, 23, 4)),
-    ),
-    panes(
-      archway(0, 0, 24, 46) +
-        each([-38, 38], (x) => archway(x, -12, 9, 21)) +
-        each([-57, 55], (x) => archway(x, -62, 5, 11)),
-      shaded("#22a6a0", 0.55),
-    ),
-    bright(INK.gold, sparkle(0, -138, 8) + sparkle(36, -122, 4.5) + sparkle(-34, -128, 3.5)),
-  ];
-}
+  ),
+  coat(INK.wood, block(6, 0, 74, 44, 82)),
+  shadeOver(
+    block(6, -14, 76, 1.5) + block(6, -28, 79, 1.5) + polygon(34, 0, 37, -44, 47, -44, 43, 0),
+  ),
+  coat(
+    INK.gold,
+    block(6, -39, 86, 7) + block(-18, 0, 8, 40) + block(30, 0, 8, 40) + archway(6, -20, 16, 22),
+  ),
+  coat(INK.bark, disc(6, -32, 2.6) + spire(6, -24, 5, 8)),
+  bright("#4fd6cf", polygon(17, -62, 21, -69, 28, -69, 32, -62, 24.5, -53)),
+  bright(
+    "#fff6c9",
+    sparkle(4, -122, 9) + sparkle(54, -108, 6) + sparkle(-12, -74, 5) + sparkle(66, -40, 4.5),
+  ),
+];

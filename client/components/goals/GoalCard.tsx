@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Postcard } from "@/components/trail/Postcard";
+import { useTrail } from "@/components/trail/useTrail";
+import { headlineOf, spokenProgress } from "@/components/trail/words";
+import { AppText, ProgressBar, Touchable } from "@/components/ui";
+import { radii, shadows, spacing } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+export const GoalCard = memo(function GoalCard({ goalId }: { goalId: string }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const trail = useTrail(goalId);
+  if (!trail) return null;
+
+  const { title, done, total } = trail;
+  return (
+    <Touchable
+      role="button"
+      testID="goal-card"
+      aria-label={t("trail.open", { title, progress: spokenProgress(trail) })}
+      onPress={() => navigation.navigate("GoalDetail", { goalId })}
+      style={[styles.card, { backgroundColor: palette.raised, borderColor: palette.border }]}
+    >
+      <Postcard scenery={trail.scenery} seed={goalId} height={108} />
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <AppText variant="heading" style={styles.wide}>
+            {title}
+          </AppText>
+          <AppText variant="heading" tone="accent">
+            {t("goals.percent", trail)}
+          </AppText>
+        </View>
+        <ProgressBar value={total ? done / total : 0} label={t("goals.progressOf", { title })} />
+        <View style={[styles.line, styles.wrapping]}>
+          <AppText variant="caption" tone="secondary">
+            {headlineOf(trail)}
+          </AppText>
+          {total > 0 && (
+            <AppText variant="caption" tone="secondary">
+              {t("trail.count", { done, total })}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { ...shadows.soft, overflow: "hidden", borderWidth: 1, borderRadius: radii.lg },
+  body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  line: { flexDirection: "row", justifyContent: "space-between", columnGap: spacing.md },
+  wrapping: { flexWrap: "wrap" },
+  wide: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import { cheersOfGoal, storyOf } from "@family-trail/core/trail";
+import { memo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { shallowEqual } from "react-redux";
+import { useNameOf } from "@/components/trail/useNameOf";
+import { AppText, Button, Emoji, ListRow, MemberAvatar, Section } from "@/components/ui";
+import { useFamily } from "@/hooks/useFamily";
+import { formatDay } from "@/src/i18n/dates";
+import { dotted } from "@/components/today/rowWords";
+
+interface RecentProps {
+  title: string;
+  empty: string;
+  count: number;
+  /** Draws the nth newest. */
+  row: (nth: number) => ReactNode;
+}
+
+const FIRST_PAGE = 3;
+const NEXT_PAGE = 20;
+
+function Recent({ title, empty, count, row }: RecentProps) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(FIRST_PAGE);
+  return (
+    <Section title={title}>
+      {count === 0 && <AppText tone="secondary">{empty}</AppText>}
+      {Array.from({ length: Math.min(shown, count) }, (_, nth) => row(nth))}
+      {count > shown && (
+        <Button
+          compact
+          variant="quiet"
+          label={t("goals.detail.showMore")}
+          onPress={() => setShown(shown + NEXT_PAGE)}
+        />
+      )}
+    </Section>
+  );
+}
+
+interface GoalHistoryProps {
+  goalId: string;
+  onStone: (place: number) => void;
+}
+
+/** A goal's completions and the cheers that they received, newest first. */
+export const GoalHistory = memo(function GoalHistory({ goalId, onStone }: GoalHistoryProps) {
+  const { t } = useTranslation();
+  const nameOf = useNameOf();
+  const steps = useFamily((data) => data.steps);
+  const ticks = useFamily((data) => storyOf(data, goalId).ticks);
+  const cheers = useFamily((data) => cheersOfGoal(data, goalId), shallowEqual);
+
+  function completion(nth: number) {
+    const place = ticks.length - nth;
+    const tick = ticks[place - 1];
+    return (
+      tick && (
+        <ListRow
+          key={tick.stepId + tick.date}
+          start={<MemberAvatar memberId={tick.memberId} size={36} />}
+          title={steps[tick.stepId]?.title ?? ""}
+          detail={dotted(nameOf(tick.memberId), formatDay(tick.date))}
+          onPress={() => onStone(place)}
+        />
+      )
+    );
+  }
+
+  function cheer(nth: number) {
+    const sent = cheers[nth];
+    return (
+      sent && (
+        <ListRow
+          key={sent.stepId + sent.date + sent.toId + sent.fromId}
+          start={<Emoji size={28}>{sent.emoji}</Emoji>}
+          title={t("goals.detail.cheer", { from: nameOf(sent.fromId), to: nameOf(sent.toId) })}
+          detail={dotted(steps[sent.stepId]?.title, formatDay(sent.date))}
+        />
+      )
+    );
+  }
+
+  return (
+    <>
+      <Recent
+        title={t("goals.detail.completions")}
+        empty={t("goals.detail.noCompletions")}
+        count={ticks.length}
+        row={completion}
+      />
+      <Recent
+        title={t("goals.detail.cheers")}
+        empty={t("goals.detail.noCheers")}
+        count={cheers.length}
+        row={cheer}
+      />
+    </>
+  );
+});

@@ -1,0 +1,104 @@
+import { clampTo, stretchAt, stretchCount } from "@family-trail/core/trail";
+import type { KeyboardEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { radii, sizes, spacing } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+import { useMeasuredSize } from "./useMeasuredSize";
+
+interface OverviewProps {
+  done: number;
+  total: number;
+  /** The stretch in view. */
+  shown: number;
+  onJump: (index: number) => void;
+}
+
+/** Beyond this many, the landmarks' notches would run together. */
+const MOST_NOTCHES = 24;
+const KEY_STEPS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  PageUp: 10,
+  PageDown: -10,
+  End: Infinity,
+  Home: -Infinity,
+};
+const ADJUSTING = [{ name: "increment" }, { name: "decrement" }];
+
+/** The whole way as one strip. A tap, a drag, arrow keys or a screen reader's swipe jumps along it. */
+export function Overview({ done, total, shown, onJump }: OverviewProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [size, onLayout] = useMeasuredSize();
+  const stretches = stretchCount(total);
+  const { before, count } = stretchAt(total, shown);
+  const share = (stones: number) => `${(stones / total) * 100}%` as const;
+  const jump = (index: number) => onJump(clampTo(index, 0, stretches - 1));
+  const touch = ({ nativeEvent }: GestureResponderEvent) =>
+    size && jump(Math.floor((nativeEvent.locationX / size.width) * stretches));
+  const keyboard = Platform.OS === "web" && {
+    onKeyDown(event: KeyboardEvent) {
+      const by = KEY_STEPS[event.key];
+      if (by === undefined) return;
+      event.preventDefault();
+      jump(shown + by);
+    },
+  };
+  const notches = stretches > MOST_NOTCHES ? 0 : stretches - 1;
+
+  return (
+    <View
+      {...keyboard}
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={t("trail.overview")}
+      aria-valuemin={1}
+      aria-valuemax={stretches}
+      aria-valuenow={shown + 1}
+      aria-valuetext={t("trail.overviewValue", { from: before + 1, to: before + count, total })}
+      accessibilityActions={ADJUSTING}
+      onAccessibilityAction={({ nativeEvent }) =>
+        jump(shown + (nativeEvent.actionName === "increment" ? 1 : -1))
+      }
+      onLayout={onLayout}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={(event) => void touch(event)}
+      onResponderMove={touch}
+      style={styles.strip}
+    >
+      <View style={[styles.track, { backgroundColor: palette.border }]}>
+        <View style={[styles.fill, { width: share(done), backgroundColor: palette.accent }]} />
+        {Array.from({ length: notches }, (_, n) => (
+          <View
+            key={n}
+            style={[
+              styles.notch,
+              { start: share(stretchAt(total, n + 1).before), backgroundColor: palette.page },
+            ]}
+          />
+        ))}
+      </View>
+      <View style={[styles.span, { start: share(before), width: share(count) }]}>
+        <View style={[styles.lens, { borderColor: palette.text }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    height: sizes.touch,
+    justifyContent: "center",
+    marginHorizontal: spacing.gutter,
+    marginTop: -spacing.sm,
+  },
+  track: { height: 10, overflow: "hidden", borderRadius: radii.pill, pointerEvents: "none" },
+  fill: { height: "100%" },
+  notch: { position: "absolute", width: 3, height: "100%", marginStart: -1.5 },
+  span: { position: "absolute", alignItems: "center", pointerEvents: "none" },
+  lens: { width: "102%", minWidth: 18, height: 20, borderWidth: 2, borderRadius: radii.pill },
+});

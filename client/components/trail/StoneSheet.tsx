@@ -1,0 +1,74 @@
+import { cheersOn, type Tick } from "@family-trail/core";
+import { storyOf } from "@family-trail/core/trail";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { shallowEqual } from "react-redux";
+import { CheerButton } from "@/components/cheers/CheerButton";
+import { AppText, Emoji, ListRow, MemberAvatar, Notice, Sheet } from "@/components/ui";
+import { useFamily } from "@/hooks/useFamily";
+import { formatDay } from "@/src/i18n/dates";
+import { useNameOf } from "./useNameOf";
+import type { Trail } from "./useTrail";
+
+interface StoneSheetProps {
+  trail: Trail;
+  place: number;
+  onClose: () => void;
+}
+
+function StoneFacts({ tick }: { tick: Tick }) {
+  const { t } = useTranslation();
+  const nameOf = useNameOf();
+  const cheers = useFamily((data) => cheersOn(data, tick), shallowEqual);
+  const day = formatDay(tick.date, "long");
+  return (
+    <>
+      <ListRow
+        start={<MemberAvatar memberId={tick.memberId} />}
+        title={nameOf(tick.memberId)}
+        detail={
+          tick.byMemberId === tick.memberId
+            ? day
+            : t("trail.sheet.tickedBy", { day, name: nameOf(tick.byMemberId) })
+        }
+        end={<CheerButton stepId={tick.stepId} memberId={tick.memberId} date={tick.date} />}
+      />
+      {cheers.map(({ fromId, emoji }) => (
+        <ListRow
+          key={fromId}
+          start={<MemberAvatar memberId={fromId} />}
+          title={t("trail.sheet.cheerFrom", { name: nameOf(fromId) })}
+          end={<Emoji>{emoji}</Emoji>}
+        />
+      ))}
+      {cheers.length === 0 && <AppText tone="secondary">{t("trail.sheet.noCheers")}</AppText>}
+    </>
+  );
+}
+
+/** What a stone was, whose and when, with its cheers. */
+export function StoneSheet({ trail: { goalId, total }, place: tapped, onClose }: StoneSheetProps) {
+  const { t } = useTranslation();
+  const { ticks, flags } = useFamily((data) => storyOf(data, goalId));
+  // Follows the tick rather than the place: an untick elsewhere moves later stones back by one.
+  const [first] = useState(ticks[tapped - 1]);
+  const place =
+    ticks.findIndex(({ stepId, date }) => stepId === first?.stepId && date === first.date) + 1;
+  const tick = ticks[place - 1];
+  const step = useFamily((data) => tick && data.steps[tick.stepId]);
+  if (!tick || !step) return null;
+
+  return (
+    <Sheet
+      visible
+      title={`${step.picture} ${step.title}`.trim()}
+      subtitle={t("trail.sheet.place", { place, total })}
+      onClose={onClose}
+    >
+      {flags.some((flag) => flag.planted && flag.place === place) && (
+        <Notice icon="flag" text={t("trail.sheet.milestone")} />
+      )}
+      <StoneFacts tick={tick} />
+    </Sheet>
+  );
+}
