@@ -38,6 +38,7 @@ export function SavedGoalEditor({ goal }: { goal: Goal }) {
     navigation.dispatch(StackActions.popToTop());
   }
 
+  const archived = isArchived(goal);
   const restore = { label: t("editor.goal.restore"), onPress: () => restoreGoal(goal) };
   const movedChild = form.values.childId !== opened.childId && steps.length > 0;
   return (
@@ -55,21 +56,21 @@ export function SavedGoalEditor({ goal }: { goal: Goal }) {
           commit({ type: "goal.edit", goalId, fields: { stepOrder: order.map(({ id }) => id) } }),
       }}
       above={
-        isArchived(goal) && (
+        archived &&
+        isArchived(opened) && (
           <Notice icon="archive" text={t("editor.goal.archivedNotice")} action={restore} />
         )
       }
       below={
         <View>
-          {!isArchived(goal) && (
-            <ListRow
-              icon="archive"
-              title={t("editor.goal.archive")}
-              detail={t("editor.goal.archiveDetail")}
-              end={null}
-              onPress={() => archiveGoal(goal)}
-            />
-          )}
+          {/* One row for both, so that Delete never slides under the finger. */}
+          <ListRow
+            icon={archived ? "rotate-ccw" : "archive"}
+            title={t(archived ? "editor.goal.restore" : "editor.goal.archive")}
+            detail={t(archived ? "editor.goal.archivedNotice" : "editor.goal.archiveDetail")}
+            end={null}
+            onPress={() => (archived ? restoreGoal : archiveGoal)(goal)}
+          />
           <ListRow
             danger
             icon="trash-2"

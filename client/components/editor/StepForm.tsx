@@ -19,6 +19,7 @@ import {
 } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
+import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { usePalette } from "@/hooks/usePalette";
 import { useTextScale } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
@@ -63,7 +64,9 @@ export function StepForm({
   const palette = usePalette();
   const today = useToday();
   const data = useFamily((family) => family);
-  const largeText = useTextScale() > 1.3;
+  const keyboardOpen = useKeyboardOpen();
+  // Pinned over large text or the keyboard, the sentence would leave no room for the form.
+  const cramped = useTextScale() > 1.3 || keyboardOpen;
   const { values, scrollRef, set, setValues, errorOf, anchor, save, allowLeaving } = useEditorForm({
     initialValues,
     validate: (typed) => readStepValues(typed, today).errors,
@@ -101,7 +104,7 @@ export function StepForm({
       contentStyle={styles.form}
       footer={
         <>
-          {!largeText && sentence}
+          {!cramped && sentence}
           <Button label={t("editor.step.save")} onPress={save} />
         </>
       }
@@ -199,8 +202,7 @@ export function StepForm({
           onChange={(on) => set("milestone", on)}
         />
       </View>
-      {/* Pinned in large text, the sentence would leave no room for the form. */}
-      {largeText && sentence}
+      {cramped && sentence}
       {saved && (
         <AppText variant="caption" tone="secondary">
           {t("editor.step.fromToday")}

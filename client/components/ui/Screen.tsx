@@ -10,6 +10,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "@/constants/theme";
+import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { usePalette } from "@/hooks/usePalette";
 import { ScreenHeader } from "./ScreenHeader";
 
@@ -94,12 +95,22 @@ export function Screen({
         ) : (
           <View style={[content, styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer && (
-          <View style={[styles.column, styles.footer, { paddingBottom: clearance - spacing.md }]}>
-            {footer}
-          </View>
-        )}
+        {footer && <ScreenFooter ruled={!backdrop}>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function ScreenFooter({ ruled, children }: { ruled: boolean; children: ReactNode }) {
+  const palette = usePalette();
+  const clearance = useBottomClearance();
+  // The keyboard covers the home bar, so its room is given back to the form.
+  const paddingBottom = useKeyboardOpen() ? spacing.md : clearance - spacing.md;
+  return (
+    <View
+      style={ruled && { borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.border }}
+    >
+      <View style={[styles.column, styles.footer, { paddingBottom }]}>{children}</View>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shadows, sizes, spacing, springs } from "@/constants/theme";
+import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { usePalette } from "@/hooks/usePalette";
 import { AppText } from "./AppText";
 import { ConfirmHost } from "./confirm";
@@ -34,7 +35,8 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withSpring(0, { ...springs.glide, overshootClamping: true })), [drop]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  const ground = { backgroundColor: palette.page, paddingBottom: insets.bottom + spacing.md };
+  const homeBar = useKeyboardOpen() ? 0 : insets.bottom;
+  const ground = { backgroundColor: palette.page, paddingBottom: homeBar + spacing.md };
 
   // The modal itself does not animate: iOS drops one that opens while another is still closing.
   return (

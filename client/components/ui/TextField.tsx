@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: typeScale.body.fontSize,
   },
-  multiline: { minHeight: 104, textAlignVertical: "top" },
+  multiline: { minHeight: 124, textAlignVertical: "top" },
 });

@@ -71,6 +71,8 @@ export function ConfirmHost() {
     >
       <ScrollView style={{ backgroundColor: palette.scrim }} contentContainerStyle={styles.scrim}>
         <View
+          // Takes the first focus, so that a stray Enter confirms nothing.
+          tabIndex={-1}
           onAccessibilityEscape={() => answer(false)}
           style={[styles.dialog, { backgroundColor: palette.raised }]}
         >
@@ -108,6 +110,8 @@ const styles = StyleSheet.create({
     ...shadows.floating,
     width: "100%",
     maxWidth: 400,
+    outlineWidth: 0,
+    outlineStyle: "solid",
     padding: spacing.xl,
     paddingBottom: spacing.md,
     gap: spacing.sm,

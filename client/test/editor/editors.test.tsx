@@ -202,7 +202,7 @@ describe("the Goal editor", () => {
     await type("Notes (optional)", "Goggles are in the blue bag");
     await press(/^Archive goal/);
     expect(isArchived(app.family().goals[GOAL])).toBe(true);
-    await press("Restore goal");
+    await press(/^Restore goal/);
     expect(isArchived(app.family().goals[GOAL])).toBe(false);
     await press("Save goal");
     expect(sent(app).at(-1).fields).toEqual({ notes: "Goggles are in the blue bag" });
