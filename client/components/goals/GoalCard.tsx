@@ -32,7 +32,7 @@ export const GoalCard = memo(function GoalCard({ goalId }: { goalId: string }) {
             {title}
           </AppText>
           <AppText variant="heading" tone="accent">
-            {t("goals.percent", trail)}
+            {t("goals.percent", { percent: trail.percent })}
           </AppText>
         </View>
         <ProgressBar value={total ? done / total : 0} label={t("goals.progressOf", { title })} />

@@ -57,7 +57,7 @@ const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; co
           tone="secondary"
           style={[styles.headline, compact && styles.small]}
         >
-          {compact ? t("trail.count", trail) : headlineOf(trail)}
+          {compact ? t("trail.count", { done: trail.done, total: trail.total }) : headlineOf(trail)}
         </AppText>
       </View>
     </Touchable>

@@ -6,7 +6,7 @@ import { seededDice } from "./random";
 export const SPOT_KINDS = {
   patch: { width: 108, height: 50, most: 1 },
   grove: { width: 84, height: 78, most: 4 },
-  lamp: { width: 16, height: 40, most: 3 },
+  lamp: { width: 16, height: 40, most: 4 },
   tall: { width: 42, height: 66, most: 9 },
   low: { width: 30, height: 24, most: 11 },
   tuft: { width: 13, height: 10, most: 22 },
@@ -41,21 +41,23 @@ export function scatterScenery(seed: string, course: Course): Spot[] {
   const room = Math.max(0.6, (width * (height - horizon)) / PHONE_GROUND);
   const spots: Spot[] = [];
 
-  const footFor = (kind: SpotKind): Point => {
-    const beside = kind === "lamp" && route[Math.floor(dice(0, route.length))];
+  const footFor = (kind: SpotKind, share: [from: number, to: number]): Point => {
+    // Each lamp lights its own part of the path.
+    const beside = kind === "lamp" && route[Math.floor(dice(...share) * route.length)];
     if (beside) return { x: beside.x, y: beside.y - beside.radius - dice(6, 14) };
     const sunk = kind === "patch" ? 70 : 14;
-    return { x: dice(0, width), y: dice(horizon + sunk, height) };
+    const margin = kind === "patch" ? 56 : 0;
+    return { x: dice(margin, width - margin), y: dice(horizon + sunk, height - margin) };
   };
 
   for (const kind of LARGEST_FIRST) {
     const shape = SPOT_KINDS[kind];
     const wanted = Math.round(shape.most * room);
     let placed = 0;
-    for (let tries = wanted * TRIES_EACH + 40; tries > 0 && placed < wanted; tries--) {
-      const foot = footFor(kind);
+    for (let tries = wanted * TRIES_EACH + 90; tries > 0 && placed < wanted; tries--) {
+      const foot = footFor(kind, [(placed + 0.25) / wanted, (placed + 0.9) / wanted]);
       // Further away is smaller.
-      const size = between(0.62, 1.08, (foot.y - horizon) / 460) * dice(0.88, 1.12);
+      const size = between(0.72, 1.25, (foot.y - horizon) / 460) * dice(0.88, 1.12);
       const box = standingBox(foot, { width: shape.width * size, height: shape.height * size });
       if (foot.y < horizon + 14 || foot.y > height || foot.x < 0 || foot.x > width) continue;
       if (taken.some((other) => boxesMeet(box, other))) continue;

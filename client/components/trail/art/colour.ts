@@ -14,14 +14,11 @@ export function blend(from: string, to: string, share: number): string {
 export const shaded = (colour: string, by = 0.18) => blend(colour, "#23305e", by);
 export const sunlit = (colour: string, by = 0.25) => blend(colour, "#fffbe0", by);
 
-const MOON_FILTER = [0.27, 0.35, 0.5];
-const MOON_FLOOR = [8, 13, 40];
-
-/** A daytime colour as it looks under the moon. */
+/** A daytime colour as it looks under the moon. Yellows turn violet, where dimming gives mud. */
 export function moonlit(colour: string): string {
-  return toHex(
-    channels(colour).map((value, at) => value * (MOON_FILTER[at] ?? 1) + (MOON_FLOOR[at] ?? 0)),
-  );
+  const [red = 0, green = 0, blue = 0] = channels(colour);
+  const warmth = Math.max(0, (red + green) / 2 - blue);
+  return toHex([8 + red * 0.27, 13 + green * 0.34, 40 + (blue + warmth * 0.55) * 0.48]);
 }
 
 /** Colours that many drawings share. */

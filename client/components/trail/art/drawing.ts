@@ -79,7 +79,7 @@ export function joined(drawings: readonly Drawing[]): Drawing {
 /** Keeps some of a drawing's daytime colour after dark, as if its own lamps lit it. */
 export function floodlit(drawing: Drawing): Drawing {
   return drawing.map((part) => ({
-    night: blend(moonlit(part.colour), blend(part.colour, "#ff9d5c", 0.12), 0.3),
+    night: blend(moonlit(part.colour), blend(part.colour, "#ff9d5c", 0.2), 0.4),
     ...part,
   }));
 }

@@ -35,11 +35,11 @@ function paintGround(
   const depth = (height - horizon) / folds;
   return Array.from({ length: folds }, (_, fold) => {
     const colour = blend(far, near, fold / Math.max(2, folds - 1));
-    const swell = fold === 0 ? 14 : Math.min(44, depth * 0.45);
+    const swell = fold === 0 ? 14 : Math.min(56, depth * 0.5);
     const y = horizon + 6 + fold * depth + (fold === 0 ? 0 : swell / 2);
     const floor = horizon + (fold + 1) * depth + 32;
-    return coat(sunlit(colour, 0.14), slope(skyline(width, y, swell, 210, dice), floor), {
-      fade: shaded(blend(colour, near, 0.55), 0.06),
+    return coat(sunlit(colour, 0.24), slope(skyline(width, y, swell, 210, dice), floor), {
+      fade: shaded(blend(colour, near, 0.85), 0.1),
     });
   });
 }

@@ -23,8 +23,8 @@ export const lighthouse = (): Drawing => [
   ...footing(50),
   bright(
     INK.lamplight,
-    polygon(0, -120, -150, -146, -150, -104) + polygon(0, -120, 150, -146, 150, -104),
-    { only: "night", opacity: 0.16 },
+    polygon(0, -120, -190, -150, -190, -96) + polygon(0, -120, 190, -150, 190, -96),
+    { only: "night", halo: true },
   ),
   glow(0, -120, 62),
   coat(INK.cream, block(36, 0, 44, 28)),

@@ -1,0 +1,93 @@
+import {
+  type Category,
+  type ChangeDraft,
+  goalDraft,
+  shiftDay,
+  stepDraft,
+} from "@family-trail/core";
+import { GUARDIAN, idOf, KID, ORGANIZER, TestFamily } from "@family-trail/core/testing";
+import type { Page } from "@playwright/test";
+import { expect, TODAY } from "./support";
+
+interface MadeUpTrail {
+  title: string;
+  stones: number;
+  done: number;
+  category?: Category | null;
+}
+
+const PRACTICE = [
+  { title: "Practise together", picture: "🎯", ownerId: KID },
+  { title: "Weekly lesson", picture: "🎒", ownerId: KID },
+  { title: "Get things ready", picture: "🧺", ownerId: ORGANIZER },
+];
+const MILESTONES = [
+  { title: "First try without help", picture: "🌟" },
+  { title: "Show the family", picture: "🏅" },
+];
+
+/** Gives Mia a made-up goal of an exact length, part of it walked and some of that cheered. */
+export function addTrail(
+  family: TestFamily,
+  { title, stones, done, category = null }: MadeUpTrail,
+) {
+  const number = Object.keys(family.data.goals).length;
+  const goalId = idOf(`trail${number}x`);
+  const firstDay = shiftDay(TODAY, -Math.ceil(stones / 3) - 1);
+  family.do(goalDraft(goalId, { title, childId: KID, category }));
+
+  const milestones = MILESTONES.slice(0, stones >= 10 ? 2 : stones >= 5 ? 1 : 0);
+  const repeats = stones - milestones.length;
+  const stepId = (step: number) => idOf(`trail${number}x${step}x`);
+  PRACTICE.slice(0, repeats).forEach(({ ownerId, ...fields }, step) => {
+    const plan = { ownerId, firstDay, targetCount: Math.ceil((repeats - step) / 3) };
+    family.do(
+      stepDraft({ stepId: stepId(step), goalId }, fields, { ...plan, recurrence: "daily" }),
+    );
+  });
+  const order = Array.from({ length: repeats }, (_, n) => ({
+    step: n % 3,
+    day: Math.floor(n / 3),
+  }));
+  milestones.forEach((fields, n) => {
+    const plan = { ownerId: KID, firstDay, recurrence: "once" } as const;
+    family.do(stepDraft({ stepId: stepId(3 + n), goalId }, { ...fields, milestone: true }, plan));
+    const at = n === milestones.length - 1 ? stones - 1 : Math.floor(stones * 0.4);
+    order.splice(at, 0, { step: 3 + n, day: Math.floor(at / 3) });
+  });
+
+  const ticks = order.map(({ step, day }) => ({
+    type: "tick.set" as const,
+    stepId: stepId(step),
+    date: shiftDay(firstDay, day),
+    memberId: PRACTICE[step]?.ownerId ?? KID,
+  }));
+  ticks.slice(0, done).forEach((tick, n) => {
+    family.do(tick);
+    const cheer: ChangeDraft = {
+      type: "cheer.send",
+      stepId: tick.stepId,
+      date: tick.date,
+      toId: tick.memberId,
+      emoji: "👏",
+    };
+    if (n % 4 === 1) family.do(cheer, { by: GUARDIAN });
+  });
+  return { goalId, ticksAhead: ticks.slice(done) };
+}
+
+/** A made-up family without the empty goal that it starts with. */
+export function familyWithoutGoals(): TestFamily {
+  const family = new TestFamily(TODAY);
+  family.data = { ...family.data, goals: {} };
+  return family;
+}
+
+export async function openGoal(page: Page, title: string) {
+  await page.getByRole("tab", { name: "Goals" }).click();
+  await page
+    .getByRole("button", { name: new RegExp(`^${title},`) })
+    .last()
+    .click();
+  await expect(page.getByTestId("stretch").first()).toBeVisible();
+}
