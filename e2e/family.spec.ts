@@ -14,6 +14,9 @@ import {
   textbox,
 } from "./support/accountSteps";
 
+// The crash report that one test sends would be logged as a warning.
+test.use({ serverEnv: { LOG_LEVEL: "error" } });
+
 function familyWithSteps() {
   const family = new TestFamily(TODAY);
   family.tick(family.addStep("Blow bubbles"));

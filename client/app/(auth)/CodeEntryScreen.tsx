@@ -48,22 +48,13 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
       title={t("auth.code.title")}
       onBack={leave}
       footer={
-        <>
-          <Button
-            label={t("auth.code.submit")}
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-          <Button
-            compact
-            variant="quiet"
-            label={t("auth.code.start")}
-            onPress={() => navigation.navigate(hasConsent ? "FamilySetup" : "Consent")}
-          />
-        </>
+        <Button
+          label={t("auth.code.submit")}
+          loading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
       }
     >
-      <AppText tone="secondary">{t("auth.code.lead")}</AppText>
       <TextField
         {...textProps(form, "code")}
         label={t("auth.code.label")}
@@ -84,10 +75,17 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
           autoFocus
         />
       )}
+      <AppText tone="secondary">{t("auth.code.lead")}</AppText>
+      <Button
+        compact
+        variant="quiet"
+        label={t("auth.code.start")}
+        onPress={() => navigation.navigate(hasConsent ? "FamilySetup" : "Consent")}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: fonts.heavy, fontSize: 22, letterSpacing: 2, textAlign: "center" },
+  code: { fontFamily: fonts.heavy, fontSize: 19, letterSpacing: 1.5, textAlign: "center" },
 });
