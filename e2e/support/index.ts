@@ -8,6 +8,7 @@ import {
   test as base,
 } from "@playwright/test";
 import { randomBytes } from "node:crypto";
+import type { Prefs } from "@/src/store/prefsSlice";
 import { seedFamily } from "../../server/src/services/accounts/seeding";
 import { TestClock, TODAY } from "./clock";
 import { type TestServer, withServer } from "./server";
@@ -18,7 +19,7 @@ export { expect, TODAY };
 
 interface PhoneOptions extends BrowserContextOptions {
   /** The phone's own preferences. The tour counts as done unless these say otherwise. */
-  prefs?: object;
+  prefs?: Partial<Prefs>;
 }
 
 export interface SeededFamily {

@@ -11,6 +11,7 @@ import { tickDraft } from "../sync/drafts";
 import { newMember } from "../sync/familyChanges";
 import { newFamily } from "../sync/newFamily";
 import { applyPatch } from "../sync/patches";
+import { type Dice, seededDice } from "../trail/random";
 
 export interface SampleOptions {
   today: Day;
@@ -22,7 +23,7 @@ export interface SampleOptions {
 export class Chronicle {
   data: FamilyData;
   readonly organizerId: string;
-  private state: number;
+  readonly random: Dice;
   private stamp = 0;
 
   constructor(
@@ -31,16 +32,10 @@ export class Chronicle {
     public day: Day,
     seed = 1,
   ) {
-    this.state = seed;
+    this.random = seededDice(String(seed));
     this.organizerId = this.newId();
     const ids = { familyId: this.newId(), consentId: this.newId(), organizerId: this.organizerId };
     this.data = newFamily({ ...ids, name, organizerName, at: this.clock("00:00") });
-  }
-
-  /** From 0 up to 1: a linear congruential generator, of which only the high bits are used. */
-  random(): number {
-    this.state = (Math.imul(this.state, 1664525) + 1013904223) >>> 0;
-    return this.state / 2 ** 32;
   }
 
   pick<Item>(items: readonly Item[]): Item {
