@@ -23,7 +23,7 @@ function TrailAndPanel({ trail, width, height }: Size & { trail: Trail }) {
   // A new object for each tap, so that the sheet opens afresh.
   const [opened, setOpened] = useState<{ place: number } | null>(null);
   const onStone = useCallback((place: number) => setOpened({ place }), []);
-  const low = clampTo(height - LEAST_TRAIL, 120, Math.max(220 + bottom, height * 0.28));
+  const low = clampTo(height - LEAST_TRAIL, 120, Math.max(200 + bottom / 2, height * 0.25));
   const view = { width, height: height - low + PANEL_CORNER };
   return (
     <>

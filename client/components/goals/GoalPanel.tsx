@@ -71,7 +71,7 @@ export function GoalPanel({ trail, low, high, onStone }: GoalPanelProps) {
 
   return (
     <Animated.View style={[styles.panel, { backgroundColor: palette.page }, rising]}>
-      <View style={styles.head}>
+      <View style={[styles.column, styles.head]}>
         <View style={styles.words}>
           <AppText
             variant="heading"
@@ -102,7 +102,7 @@ export function GoalPanel({ trail, low, high, onStone }: GoalPanelProps) {
       </View>
       <ScrollView
         tabIndex={0}
-        contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
+        contentContainerStyle={[styles.column, styles.content, { paddingBottom: clearance }]}
       >
         {trail.status === "archived" && (
           <Notice
@@ -124,12 +124,12 @@ const styles = StyleSheet.create({
     ...shadows.floating,
     position: "absolute",
     bottom: 0,
-    width: "100%",
-    maxWidth: sizes.column,
-    alignSelf: "center",
+    start: 0,
+    end: 0,
     borderTopStartRadius: PANEL_CORNER,
     borderTopEndRadius: PANEL_CORNER,
   },
+  column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },
   head: {
     flexDirection: "row",
     alignItems: "center",

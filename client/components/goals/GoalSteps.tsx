@@ -18,9 +18,10 @@ import { dotted } from "@/components/today/rowWords";
 import { StepPicture } from "@/components/today/StepPicture";
 import { StepRow } from "@/components/today/StepRow";
 import { useNameOf } from "@/components/trail/useNameOf";
-import { Card, RowText } from "@/components/ui";
+import { Card, Icon, RowText } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
+import { usePalette } from "@/hooks/usePalette";
 import { useToday } from "@/hooks/useToday";
 
 /** The row that can be ticked now: today's, or a once step's only one. */
@@ -33,6 +34,7 @@ function rowOf(data: FamilyData, step: Step, today: Day) {
 
 const GoalStep = memo(function GoalStep({ step, today }: { step: Step; today: Day }) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const nameOf = useNameOf();
   const row = useFamily((data) => rowOf(data, step, today), shallowEqual);
   const count = useFamily((data) => stepProgress(data, step), shallowEqual);
@@ -46,8 +48,12 @@ const GoalStep = memo(function GoalStep({ step, today }: { step: Step; today: Da
       <StepPicture step={step} size={26} />
       <RowText
         title={step.title}
-        detail={dotted(rhythm, t("trail.count", { done: count.done, total: count.target }))}
+        detail={dotted(
+          rhythm,
+          t("trail.count", { done: count.done, total: count.target }).replaceAll(" ", "\u00a0"),
+        )}
       />
+      {count.done === count.target && <Icon name="check" color={palette.accentStrong} />}
     </Card>
   );
 });

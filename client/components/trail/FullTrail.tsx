@@ -53,8 +53,7 @@ export function FullTrail({ trail, width, height, onStone }: FullTrailProps) {
     <View style={{ height }}>
       {stretches > 1 && (
         <Overview
-          done={done}
-          total={total}
+          trail={trail}
           shown={Math.min(sight.middle, stretches - 1)}
           onJump={showStretch}
         />

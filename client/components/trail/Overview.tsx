@@ -1,14 +1,16 @@
-import { clampTo, stretchAt, stretchCount } from "@family-trail/core/trail";
+import { clampTo, storyOf, stretchAt, stretchCount } from "@family-trail/core/trail";
 import type { KeyboardEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { radii, sizes, spacing } from "@/constants/theme";
+import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
+import { INK } from "./art/colour";
 import { useMeasuredSize } from "./useMeasuredSize";
+import type { Trail } from "./useTrail";
 
 interface OverviewProps {
-  done: number;
-  total: number;
+  trail: Trail;
   /** The stretch in view. */
   shown: number;
   onJump: (index: number) => void;
@@ -29,10 +31,11 @@ const KEY_STEPS: Record<string, number> = {
 const ADJUSTING = [{ name: "increment" }, { name: "decrement" }];
 
 /** The whole way as one strip. A tap, a drag, arrow keys or a screen reader's swipe jumps along it. */
-export function Overview({ done, total, shown, onJump }: OverviewProps) {
+export function Overview({ trail: { goalId, done, total }, shown, onJump }: OverviewProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [size, onLayout] = useMeasuredSize();
+  const flags = useFamily((data) => storyOf(data, goalId).flags);
   const stretches = stretchCount(total);
   const { before, count } = stretchAt(total, shown);
   const share = (stones: number) => `${(stones / total) * 100}%` as const;
@@ -82,6 +85,19 @@ export function Overview({ done, total, shown, onJump }: OverviewProps) {
           />
         ))}
       </View>
+      {flags.map(({ stepId, place, planted }) => (
+        <View
+          key={stepId}
+          style={[
+            styles.milestone,
+            {
+              start: share(place - 0.5),
+              borderColor: palette.milestone,
+              backgroundColor: planted ? INK.gold : palette.page,
+            },
+          ]}
+        />
+      ))}
       <View style={[styles.span, { start: share(before), width: share(count) }]}>
         <View style={[styles.lens, { borderColor: palette.text }]} />
       </View>
@@ -99,6 +115,16 @@ const styles = StyleSheet.create({
   track: { height: 10, overflow: "hidden", borderRadius: radii.pill, pointerEvents: "none" },
   fill: { height: "100%" },
   notch: { position: "absolute", width: 3, height: "100%", marginStart: -1.5 },
+  milestone: {
+    position: "absolute",
+    width: 10,
+    height: 10,
+    marginStart: -5,
+    borderWidth: 1.5,
+    borderRadius: 2,
+    transform: [{ rotate: "45deg" }],
+    pointerEvents: "none",
+  },
   span: { position: "absolute", alignItems: "center", pointerEvents: "none" },
-  lens: { width: "102%", minWidth: 18, height: 20, borderWidth: 2, borderRadius: radii.pill },
+  lens: { width: "103%", minWidth: 22, height: 22, borderWidth: 1.5, borderRadius: radii.pill },
 });

@@ -40,9 +40,9 @@ const Landscape = memo(function Landscape({
 const Markers = memo(function Markers({ frame, course }: LayerProps) {
   const { t } = useTranslation();
   const night = usePalette().isDark;
-  const { markers, flags } = useMarkers(frame.seed, course);
+  const { markers, flags, done } = useMarkers(frame.seed, course);
   const seams = useMemo(() => paintSeams(frame.seed, course), [course, frame.seed]);
-  const banners = hangBanners(course, flags);
+  const banners = hangBanners(course, flags, done);
   const { scale } = frame;
   const waitingInk = night ? FLAG_INK.waitingAtNight : FLAG_INK.waiting;
   return (

@@ -2,7 +2,7 @@ import {
   cameraOn,
   stretchesNear,
   stretchHolding,
-  stretchTop,
+  skyTop,
   walkerOnTrail,
   type TrailFrame,
 } from "@family-trail/core/trail";
@@ -62,7 +62,7 @@ export function useCamera(frame: TrailFrame, viewPoints: number, done: number) {
   useLayoutEffect(() => settle(), [frame]);
 
   const follow = useEffectEvent(() => {
-    const landmarkTop = stretchTop(frame, stretchHolding(frame.total, done).index);
+    const landmarkTop = skyTop(frame, stretchHolding(frame.total, done).index);
     const fromTop = walkerY - top.current;
     const wantsLandmark =
       cameraOn(frame, viewHeight, done) === landmarkTop && top.current > landmarkTop;
@@ -73,7 +73,7 @@ export function useCamera(frame: TrailFrame, viewPoints: number, done: number) {
   const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
     look(event.nativeEvent.contentOffset.y / scale);
 
-  const showStretch = (index: number) => moveTo(stretchTop(frame, index), false);
+  const showStretch = (index: number) => moveTo(skyTop(frame, index), false);
 
   return { scrollRef, opening: opening * scale, sight, onScroll, showWalker, showStretch };
 }

@@ -1,20 +1,15 @@
 import { cheersOn } from "@family-trail/core";
-import { storyOf, walkedRoute, type Course, type Flag } from "@family-trail/core/trail";
+import { storyOf, walkedRoute, type Course } from "@family-trail/core/trail";
 import { useMemo } from "react";
 import { useFamily } from "@/hooks/useFamily";
-import type { Drawing } from "./art/drawing";
+
 import { paintFlowers, paintNextStone } from "./art/markers";
 import { paintWalked } from "./art/path";
 
 const sameValues = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
-export type NamedFlag = Flag & { title: string };
-
 /** What progress adds to one stretch. It changes only when something on that stretch does. */
-export function useMarkers(
-  goalId: string,
-  course: Course,
-): { markers: Drawing; flags: NamedFlag[] } {
+export function useMarkers(goalId: string, course: Course) {
   const { before, count } = course.stretch;
   const state = useFamily((data) => {
     const { ticks, flags } = storyOf(data, goalId);
@@ -34,6 +29,6 @@ export function useMarkers(
       ...(next ? paintNextStone(next) : []),
       ...paintFlowers(course.stones, state.cheers),
     ];
-    return { markers, flags: state.flags };
+    return { markers, flags: state.flags, done: state.done };
   }, [before, course, state]);
 }

@@ -22,11 +22,18 @@ export function walkerOnTrail(frame: TrailFrame, place: number): Point {
   return { x, y: y + stretchTop(frame, index) };
 }
 
-const ROOM_BELOW_WALKER = 104;
+const ROOM_BELOW_WALKER = 112;
+const CLOUD_BANK = 34;
+
+/** The top of the view that shows a stretch's sky, just under the clouds that lead to the next. */
+export function skyTop(frame: TrailFrame, index: number): number {
+  const top = stretchTop(frame, index);
+  return top === 0 ? 0 : top + CLOUD_BANK;
+}
 
 /** The top of the view that holds the walker and as much as fits of the way to its landmark. */
 export function cameraOn(frame: TrailFrame, viewHeight: number, place: number): number {
-  const landmarkTop = stretchTop(frame, stretchHolding(frame.total, place).index);
+  const landmarkTop = skyTop(frame, stretchHolding(frame.total, place).index);
   const lowest = walkerOnTrail(frame, place).y + ROOM_BELOW_WALKER - viewHeight;
   const end = stretchCount(frame.total) * frame.height - viewHeight;
   return clampTo(Math.max(landmarkTop, lowest), 0, Math.max(0, end));

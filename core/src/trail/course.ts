@@ -1,4 +1,4 @@
-import type { Disc, Point, Size } from "./geometry";
+import { standingBox, type Box, type Disc, type Point, type Size } from "./geometry";
 import { POINTS_PER_HOP } from "./route";
 import type { Stretch } from "./stretches";
 
@@ -21,6 +21,12 @@ export interface Course extends Size {
   /** From outside the picture, through the trailhead and every stone, to the landmark. */
   route: Disc[];
   landmark: Point & { size: number };
+}
+
+export function landmarkBox({ landmark }: Course): Box {
+  const { width, height } = LANDMARK_SIZE;
+  const foot = { x: landmark.x, y: landmark.y + 6 };
+  return standingBox(foot, { width: width * landmark.size, height: height * landmark.size + 6 });
 }
 
 /** The part of the route that lies behind a walker at `done`. */

@@ -1,4 +1,4 @@
-import { walkerAt, type Course, type Stone } from "./course";
+import { landmarkBox, walkerAt, type Course, type Stone } from "./course";
 import { boxesMeet, clampTo, discMeetsBox, type Box, type Point } from "./geometry";
 
 export interface Milestone {
@@ -37,7 +37,7 @@ export interface Banner<Flying extends Flag = Flag> extends Box {
 }
 
 function bannerChoices<Flying extends Flag>(stone: Stone, flag: Flying): Banner<Flying>[] {
-  return [-58, -40, -76, -18, 6].flatMap((lift) =>
+  return [-58, -40, -76, -18, -98, 6].flatMap((lift) =>
     [1, -1].map((side) => {
       const pole = { x: stone.x + side * (stone.radius + 2), y: stone.y + Math.max(2, lift + 44) };
       const x = side > 0 ? pole.x : pole.x - BANNER_SIZE.width;
@@ -47,7 +47,13 @@ function bannerChoices<Flying extends Flag>(stone: Stone, flag: Flying): Banner<
 }
 
 /** Each flag's name flies on the side of its stone where it covers least. */
-export function hangBanners<Flying extends Flag>(course: Course, flags: readonly Flying[]) {
+export function hangBanners<Flying extends Flag>(
+  course: Course,
+  flags: readonly Flying[],
+  done: number,
+) {
+  const walker = walkerAt(course, done);
+  const landmark = landmarkBox(course);
   const hung: Banner<Flying>[] = [];
   for (const flag of flags) {
     const stone = course.stones[flag.place - course.stretch.before - 1];
@@ -55,6 +61,8 @@ export function hangBanners<Flying extends Flag>(course: Course, flags: readonly
     const walkerBefore = walkerAt(course, flag.place - 1);
     const cost = (banner: Banner) =>
       (banner.x < 0 || banner.x + banner.width > course.width ? 100 : 0) +
+      (discMeetsBox(walker, banner) ? 3 : 0) +
+      (boxesMeet(landmark, banner) ? 2 : 0) +
       4 * course.stones.filter((other) => discMeetsBox(other, banner)).length +
       4 * hung.filter((other) => boxesMeet(other, banner)).length +
       (discMeetsBox(walkerBefore, banner) ? 1 : 0);

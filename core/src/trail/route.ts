@@ -12,7 +12,7 @@ function bezier(a: number, b: number, c: number, d: number, t: number): number {
 function handleAt(previous: Point, point: Point, next: Point): Point {
   const turns = (point.x - previous.x) * (next.x - point.x) < 0;
   return turns
-    ? { x: 0, y: (next.y - previous.y) / 3.4 }
+    ? { x: 0, y: (next.y - previous.y) / 2.9 }
     : { x: (next.x - previous.x) / 6, y: (next.y - previous.y) / 7.5 };
 }
 

@@ -1,4 +1,4 @@
-import { LANDMARK_SIZE, type Course } from "./course";
+import { landmarkBox, type Course } from "./course";
 import { between, boxesMeet, discMeetsBox, standingBox, type Box, type Point } from "./geometry";
 import { seededDice } from "./random";
 
@@ -29,15 +29,10 @@ const TRIES_EACH = 26;
 
 /** Scenery for a course: clear of the path, the stones, the landmark and each other. */
 export function scatterScenery(seed: string, course: Course): Spot[] {
-  const { width, height, horizon, landmark, route } = course;
+  const { width, height, horizon, route } = course;
   const dice = seededDice(`${seed}/scenery/${course.stretch.index}`);
   const keepOff = [...route, ...course.stones].map((at) => ({ ...at, radius: at.radius + VERGE }));
-  const taken = [
-    standingBox(
-      { x: landmark.x, y: landmark.y + 8 },
-      { width: LANDMARK_SIZE.width * landmark.size, height: LANDMARK_SIZE.height * landmark.size },
-    ),
-  ];
+  const taken = [landmarkBox(course)];
   const room = Math.max(0.6, (width * (height - horizon)) / PHONE_GROUND);
   const spots: Spot[] = [];
 

@@ -7,7 +7,7 @@ import { stretchAt, stretchCount } from "./stretches";
 const PHONE_WIDTH = 390;
 const LARGEST_SCALE = 1.4;
 const WIDEST_PATH = 520;
-const STRETCH_HEIGHT = 660;
+const STRETCH_HEIGHT = 620;
 const SHORTEST_SCENE = 390;
 const FEW_STONES = 5;
 
@@ -28,7 +28,9 @@ export interface TrailFrame extends Size {
 export function frameTrail(seed: string, total: number, view: Size): TrailFrame {
   const few = total <= FEW_STONES;
   const byWidth = Math.min(view.width / PHONE_WIDTH, LARGEST_SCALE);
-  const byHeight = Math.max(view.height / SHORTEST_SCENE, 320 / PHONE_WIDTH);
+  const byHeight = few
+    ? Math.max(view.height / SHORTEST_SCENE, 320 / PHONE_WIDTH)
+    : Math.max(view.height / STRETCH_HEIGHT, 1.15);
   const scale = Math.min(byWidth, byHeight);
   const fitted = Math.max(view.height / scale, few ? SHORTEST_SCENE : 280 + total * 30);
   const height = stretchCount(total) === 1 ? fitted : STRETCH_HEIGHT;

@@ -238,25 +238,25 @@ function rooftops(view: Distance): Drawing {
   return [
     ...hills({ ...view, rise: rise * 1.2 }),
     coat(
-      "#fdeedd",
+      "#eef0ee",
       all(({ x, height, wide }, n) => (n % 2 ? "" : block(x, base + 10, wide, height + 10))),
     ),
     coat(
-      "#f3d3c2",
+      "#e3dcdc",
       all(({ x, height, wide }, n) => (n % 2 ? block(x, base + 10, wide, height + 10) : "")),
     ),
     coat(
-      "#e08c78",
+      "#dbaaa2",
       all(({ x, height, wide }, n) => (n % 3 ? spire(x, base - height, wide + 4, 13 * small) : "")),
     ),
     coat(
-      "#7fa3bd",
+      "#9fbccb",
       all(({ x, height, wide }, n) =>
         n % 3 ? "" : block(x, base - height, wide + 4, 10 * small, wide / 2),
       ),
     ),
     coat(
-      "#a9a9c2",
+      "#bcc6d4",
       all(({ x, height }) =>
         repeated(4, (n) =>
           dice() < 0.25

@@ -174,8 +174,8 @@ export function bigWheel(): Drawing {
     ...footing(44),
     glow(0, -84, 88, "#ff9fd0"),
     stroke(
-      INK.white,
-      2,
+      "#5f7fdc",
+      2.5,
       around(0, spoke) + around(1, spoke) + disc(0, -84, 54) + disc(0, -84, 32),
       { night: "#ffe7b0" },
     ),

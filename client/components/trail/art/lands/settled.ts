@@ -111,11 +111,7 @@ export const village: Land = {
   landmarks: ["fountain", "marketStall", "bigWheel"],
   props: () => ({
     patch: [cottages("#d9604f", "#4f7fb8")],
-    grove: [
-      cottageRow("#e8915c"),
-      grove(broadleaf("#47ad7f"), poplar("#2c8f78")),
-      cottageRow("#5f8fc9"),
-    ],
+    grove: [grove(broadleaf("#47ad7f"), poplar("#2c8f78")), cottageRow("#e8915c")],
     lamp: [lampPost()],
     tall: [broadleaf("#47ad7f"), poplar("#2c8f78")],
     low: [fence(INK.white), blooms(INK.red, INK.gold), bush("#3fa37a", INK.white)],
