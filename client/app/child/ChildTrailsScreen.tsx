@@ -1,5 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { FamilyTrails } from "@/components/goals/FamilyTrails";
 import { Screen } from "@/components/ui";
 
 export function ChildTrailsScreen() {
-  return <Screen title="ChildTrails">{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("child.trails")} scroll={false} padded={false}>
+      <FamilyTrails />
+    </Screen>
+  );
 }

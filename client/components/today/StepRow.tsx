@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { CheerButton } from "@/components/cheers/CheerButton";
 import { AppText, Icon, TickBox, Touchable } from "@/components/ui";
 import { radii, shadows, sizes, spacing, typeScale } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -21,7 +22,7 @@ interface StepRowProps extends Row {
 }
 
 const TICK_SIZE = 30;
-const CHEER_WIDTH = { full: 80, iconOnly: sizes.touch };
+const CHEER_WIDTH = { full: 94, iconOnly: sizes.touch };
 /** Below this window width the Cheer button drops its word. */
 const WIDE_ENOUGH = 375;
 /** Above this text size the words get the row's full width, under the controls. */
@@ -111,7 +112,16 @@ export const StepRow = memo(function StepRow({ lead, detail, onMenu, ...row }: S
             { end: endPadding + TICK_SIZE + spacing.sm },
           ]}
         >
-          {isViewers ? <ReceivedCheers facts={facts} size={16} /> : null}
+          {isViewers ? (
+            <ReceivedCheers facts={facts} size={16} />
+          ) : (
+            <CheerButton
+              stepId={step.id}
+              memberId={facts.doneForId}
+              date={doneOn}
+              iconOnly={iconOnly}
+            />
+          )}
         </View>
       )}
       {onMenu && (

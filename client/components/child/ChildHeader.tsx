@@ -1,0 +1,56 @@
+import type { Member } from "@family-trail/core";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useUnreadCheers } from "@/components/cheers/useUnreadCheers";
+import { AppText, IconButton } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+interface ChildHeaderProps {
+  child: Member;
+}
+
+export function ChildHeader({ child }: ChildHeaderProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const count = useUnreadCheers();
+  return (
+    <View style={styles.header}>
+      <AppText
+        variant="display"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.1}
+        style={styles.hello}
+      >
+        {t("child.hello", { name: child.displayName })}
+      </AppText>
+      <IconButton
+        icon="heart"
+        color={palette.heart}
+        marked={count > 0}
+        label={count > 0 ? t("common.header.cheersUnread", { count }) : t("common.header.cheers")}
+        onPress={() => navigation.navigate("Cheers")}
+      />
+      <IconButton
+        icon="lock"
+        color={palette.secondary}
+        label={t("child.leave")}
+        onPress={() => navigation.navigate("ChildUnlock")}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingStart: spacing.gutter,
+    paddingEnd: 10,
+    paddingVertical: spacing.sm,
+  },
+  hello: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { type Day, dayAfter, dayBefore, momentOf, weekdayOf } from "@family-trail/core";
+import { format } from "date-fns/format";
+import { t } from "i18next";
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText, Icon, Touchable } from "@/components/ui";
+import { radii, sizes, spacing } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+import { useTextScale } from "@/hooks/useTextScale";
+import { useToday } from "@/hooks/useToday";
+import { formatDay, weekdayName } from "@/src/i18n/dates";
+import { TabHeader } from "@/src/navigation/TabHeader";
+import { CalendarSheet } from "./CalendarSheet";
+import type { ListScope } from "./useAgenda";
+
+interface DayHeaderProps extends ListScope {
+  onChoose: (day: Day) => void;
+}
+
+const ROOMY_FROM = 385;
+
+/** "Today", "Yesterday", "Tomorrow", or nothing for a day further off. */
+export function nearDayName(day: Day, today: Day): string | undefined {
+  if (day === today) return t("today.title");
+  if (day === dayBefore(today)) return t("today.yesterday");
+  return day === dayAfter(today) ? t("today.tomorrow") : undefined;
+}
+
+function wordsFor(day: Day, today: Day, isRoomy: boolean) {
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  const date = format(momentOf(day), t(isThisYear ? "today.days.pill" : "today.days.pillWithYear"));
+  if (day === today) return { title: t("today.title"), pill: isRoomy ? formatDay(day) : date };
+  const title =
+    isRoomy && isThisYear
+      ? (nearDayName(day, today) ?? weekdayName(weekdayOf(day)))
+      : weekdayName(weekdayOf(day), "short");
+  return { title, pill: date };
+}
+
+/** The title always names the day shown. Its date pill opens a calendar. */
+export function DayHeader({ memberId, day, onChoose }: DayHeaderProps) {
+  const palette = usePalette();
+  const today = useToday();
+  const isRoomy = useWindowDimensions().width / useTextScale() >= ROOMY_FROM;
+  const [choosing, setChoosing] = useState(false);
+  const { title, pill } = wordsFor(day, today, isRoomy);
+  return (
+    <>
+      <TabHeader
+        title={title}
+        pill={
+          <Touchable
+            role="button"
+            aria-label={t("today.days.choose", { day: formatDay(day, "long") })}
+            onPress={() => setChoosing(true)}
+            style={styles.target}
+          >
+            <View
+              style={[
+                styles.pill,
+                { backgroundColor: day === today ? palette.muted : palette.note },
+              ]}
+            >
+              <AppText variant="label" maxFontSizeMultiplier={1.2}>
+                {pill}
+              </AppText>
+              <Icon name="chevron-down" size={14} color={palette.secondary} />
+            </View>
+          </Touchable>
+        }
+      />
+      {choosing && (
+        <CalendarSheet {...{ memberId, day, onChoose }} onClose={() => setChoosing(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touch, justifyContent: "center", borderRadius: radii.pill },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.sm,
+    paddingVertical: 7,
+    borderRadius: radii.pill,
+  },
+});

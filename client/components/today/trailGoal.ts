@@ -1,0 +1,41 @@
+import {
+  type FamilyData,
+  type Goal,
+  goalsOf,
+  isArchived,
+  memoByIdentity,
+  planOf,
+  stepsOf,
+} from "@family-trail/core";
+import { listedRows, ownedBy } from "./agenda";
+import type { ListScope } from "./useAgenda";
+
+const unarchived = memoByIdentity((goals: Goal[]) => goals.filter((goal) => !isArchived(goal)));
+
+export const openGoals = (data: FamilyData): Goal[] => unarchived(goalsOf(data));
+
+/** The goal is this member's, or they own one of its steps. */
+export const hasPartIn = (data: FamilyData, goal: Goal, memberId: string): boolean =>
+  goal.childId === memberId ||
+  stepsOf(data, goal.id).some((step) => planOf(step).ownerId === memberId);
+
+/**
+ * The goal whose trail stands over a list: the one last ticked if it belongs there, else the first
+ * row's, else the member's newest. While the family has a goal there is always one.
+ */
+export function trailGoalId(
+  data: FamilyData,
+  { memberId, day }: ListScope,
+  lastTickedId: string | null,
+): string | undefined {
+  const goals = openGoals(data);
+  const open = (goalId?: string | null) => goals.find((goal) => goal.id === goalId);
+  const listed = ownedBy(listedRows(data, "day", day), memberId).map(
+    (row) => data.steps[row.stepId]?.goalId,
+  );
+  const belongs = (goal: Goal) =>
+    !memberId || listed.includes(goal.id) || hasPartIn(data, goal, memberId);
+  const last = open(lastTickedId);
+  if (last && belongs(last)) return last.id;
+  return listed.find(open) ?? (goals.filter(belongs).at(-1) ?? goals.at(-1))?.id;
+}

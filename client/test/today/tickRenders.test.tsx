@@ -1,0 +1,84 @@
+import { KID, TEEN, TestFamily } from "@family-trail/core/testing";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+import { renderApp, setToday } from "../support/render";
+
+// Each part is watched through something that it calls on every render.
+const mockRendered = [];
+const mockWatch = (path, name, describe) => {
+  const actual = jest.requireActual(path);
+  return {
+    ...actual,
+    [name]: (...given) => {
+      mockRendered.push(describe(...given));
+      return actual[name](...given);
+    },
+  };
+};
+jest.mock("@/components/today/useRowFacts", () =>
+  mockWatch(
+    "@/components/today/useRowFacts",
+    "useRowFacts",
+    (row) => `row ${row.stepId} ${row.date}`,
+  ),
+);
+jest.mock("@/components/today/useAgenda", () =>
+  mockWatch(
+    "@/components/today/useAgenda",
+    "useDayState",
+    (scope) => `ring ${scope.memberId} ${scope.day}`,
+  ),
+);
+jest.mock("@/components/today/listItems", () =>
+  mockWatch("@/components/today/listItems", "useFolds", () => "list"),
+);
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => {}),
+}));
+
+const TODAY = "2027-03-03";
+
+function familyWithChores(count) {
+  setToday(TODAY);
+  const family = new TestFamily(TODAY);
+  const steps = Array.from({ length: count }, (_, n) =>
+    family.addStep(`Chore ${n} x`, { ownerId: n % 2 ? TEEN : KID }),
+  );
+  return { data: family.data, steps };
+}
+
+async function rendersOfTick(name) {
+  await act(async () => void jest.advanceTimersByTime(1000));
+  mockRendered.length = 0;
+  await act(async () => fireEvent.press(screen.getAllByRole("checkbox", { name })[0]));
+  expect(screen.getAllByRole("checkbox", { name })[0]).toBeChecked();
+  return [...new Set(mockRendered)].sort();
+}
+
+test("a tick renders its row and the rings that count it, and not the list", async () => {
+  const { data, steps } = familyWithChores(6);
+  renderApp({ data, prefs: { tourDone: true } });
+  expect(await rendersOfTick(/^Chore 2 /)).toEqual([
+    `ring ${KID} ${TODAY}`,
+    `ring null ${TODAY}`,
+    `row ${steps[2]} ${TODAY}`,
+  ]);
+  expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test("in child view it renders its row alone", async () => {
+  const { data, steps } = familyWithChores(6);
+  renderApp({ data, prefs: { tourDone: true, childViewMemberId: KID } });
+  expect(await rendersOfTick(/^Chore 2 /)).toEqual([`row ${steps[2]} ${TODAY}`]);
+});
+
+test("a long list starts with a screenful of rows, and a closed fold with none", () => {
+  const { data } = familyWithChores(150);
+  mockRendered.length = 0;
+  renderApp({ data, prefs: { tourDone: true } });
+  const rows = new Set(mockRendered.filter((entry) => entry.startsWith("row")));
+  expect(rows.size).toBeGreaterThan(5);
+  expect(rows.size).toBeLessThan(12);
+  expect([...rows].every((entry) => entry.endsWith(TODAY))).toBe(true);
+});
