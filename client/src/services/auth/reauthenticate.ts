@@ -1,1 +1,0 @@
-export { reauthenticate } from "@/components/auth/reauthenticate";
