@@ -1,5 +1,4 @@
-import { createServer } from "node:http";
-import { buildApp } from "./app";
+import { createHttpServer } from "./app";
 import { assembleServices } from "./assemble";
 import type { ServerContext } from "./context";
 import type { Clock } from "./lib/clock";
@@ -33,8 +32,6 @@ export interface RunningServer {
 }
 
 const SHUTDOWN_GRACE_MS = 8000;
-/** Longer than the usual proxies' idle time-outs, so that they never reuse a closed connection. */
-const KEEP_ALIVE_MS = 125_000;
 
 /** Starts the whole server. What an operator can put right is thrown as a `LaunchError`. */
 export async function launchServer(
@@ -60,8 +57,7 @@ export async function launchServer(
     const { context, accounts, sync, routes } = await assembleServices(ground);
     closers.push(admitPhones(io, { sync, accounts, logger }));
 
-    const app = buildApp({ routes, accounts, settings, logger });
-    const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+    const http = createHttpServer({ routes, accounts, settings, logger });
     const host = chooseHost(settings.HOST, accounts.loopbackOnly);
     io.attach(http);
     const url = urlOf(host, await listenOn(http, settings.PORT, host));

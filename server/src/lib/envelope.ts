@@ -1,16 +1,33 @@
+import compression from "compression";
 import type { Response } from "express";
 import type * as z from "zod";
 import { HttpError } from "./errors";
 
-export function sendData(response: Response, data: unknown, status = 200): void {
-  response.status(status).json({ success: true, data });
+/** A smaller answer fits in a packet or two anyway. */
+const COMPRESS_FROM_BYTES = 2048;
+const compress = compression();
+
+// Ticks are most of the traffic, so an answer passes no middleware that it does not need.
+function sendJson(response: Response, status: number, value: object): void {
+  const text = JSON.stringify(value);
+  const length = Buffer.byteLength(text);
+  if (length >= COMPRESS_FROM_BYTES) compress(response.req, response, () => undefined);
+  response.statusCode = status;
+  response.setHeader("Content-Type", "application/json; charset=utf-8");
+  response.setHeader("Content-Length", length);
+  response.setHeader("Cache-Control", "no-store");
+  response.setHeader("X-Content-Type-Options", "nosniff");
+  response.end(text);
+}
+
+export function sendData(response: Response, data: unknown): void {
+  sendJson(response, 200, { success: true, data });
 }
 
 export function sendFailure(response: Response, error: HttpError): void {
-  if (error.retryAfterSeconds) response.set("Retry-After", String(error.retryAfterSeconds));
-  response
-    .status(error.status)
-    .json({ success: false, error: { code: error.code, message: error.message } });
+  const { status, code, message, retryAfterSeconds } = error;
+  if (retryAfterSeconds) response.setHeader("Retry-After", retryAfterSeconds);
+  sendJson(response, status, { success: false, error: { code, message } });
 }
 
 /** The first thing wrong with an input, as "path: reason". */

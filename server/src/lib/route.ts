@@ -1,4 +1,4 @@
-import { Router, type Request, type RequestHandler, type Response } from "express";
+import type { Request, RequestHandler, Response } from "express";
 import * as z from "zod";
 import { parseInput, sendData } from "./envelope";
 
@@ -38,7 +38,6 @@ export function declareRoute<Query = unknown, Body = unknown, Data = unknown>({
   ...facts
 }: RouteDeclaration<Query, Body, Data>): Route {
   const answer: RequestHandler = async (request, response) => {
-    response.set("Cache-Control", "no-store");
     const data = await handle({
       query: parseInput(facts.query ?? UNCHECKED, facts.query && request.query),
       body: parseInput(facts.body ?? UNCHECKED, request.body ?? {}),
@@ -48,10 +47,4 @@ export function declareRoute<Query = unknown, Body = unknown, Data = unknown>({
     if (!response.headersSent) sendData(response, data ?? null);
   };
   return { ...facts, handlers: [...before, answer] };
-}
-
-export function mountRoutes(routes: Route[]): Router {
-  const router = Router();
-  for (const { method, path, handlers } of routes) router[method](path, handlers);
-  return router;
 }

@@ -8,6 +8,9 @@ import type { Logger } from "../lib/logger";
 /** Under load, messages wait this long for company: one NOTIFY per tick would halve throughput. */
 const BATCH_MS = 20;
 
+/** PostgreSQL's limit. The adapter's default is one byte more, and loses a message of that size. */
+const MOST_NOTIFY_BYTES = 7999;
+
 export interface PeerLink<Message> {
   send(message: Message): void;
   /** Sends what is waiting, then lets go of the database. */
@@ -34,7 +37,7 @@ export async function linkToPeers<Message>(
   releaseDroppedClients(pool);
   const listener = once(pool, "acquire");
   const errorHandler = (error: Error) => logger.warn({ error }, "relay between processes failed");
-  io.adapter(createAdapter(pool, { errorHandler }));
+  io.adapter(createAdapter(pool, { errorHandler, payloadThreshold: MOST_NOTIFY_BYTES }));
   // The adapter's first connection falls idle when its LISTEN has been answered.
   await once((await listener)[0], "drain");
   await sleep(0);

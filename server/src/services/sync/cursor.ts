@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { randomUUID } from "node:crypto";
 
 /**
  * One commit of a family. The counter alone would not do: after a restore it passes the same
@@ -20,7 +20,8 @@ export const ORIGIN: Position = { seq: 0, mark: "" };
 
 export function advance(from: Position, recordCount: number): Position {
   if (recordCount === 0) return from;
-  return { seq: from.seq + recordCount, mark: randomBytes(6).toString("hex") };
+  // The last group of a UUID is 48 random bits, from a pool that is cheaper than `randomBytes`.
+  return { seq: from.seq + recordCount, mark: randomUUID().slice(-12) };
 }
 
 export function writeCursor(head: Position, after = head.seq): string {
