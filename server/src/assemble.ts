@@ -5,7 +5,7 @@ import type { Logger } from "./lib/logger";
 import { createRateLimits } from "./middleware/rateLimits";
 import { healthRoute } from "./routes/health";
 import { syncRoutes } from "./routes/sync";
-import { createAccounts } from "./services/accounts";
+import { createAccounts } from "./routes/accounts";
 import { createFamilies } from "./services/families";
 import { createSyncService } from "./services/sync";
 import type { Relay } from "./services/sync/announce";

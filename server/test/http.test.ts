@@ -96,12 +96,23 @@ test("a first sync of 50,000 completions is whole, never cached, and under 750 K
   expect(wireBytes).toBeLessThan(750_000);
 });
 
-test("a database fault is a plain 500, and its log line quotes nothing", async () => {
+test("a database fault is a plain 500 for that family alone, and its log line quotes nothing", async () => {
   const { organizer } = await seedFamily(backend);
   const { prisma } = server.context;
   await prisma.$executeRaw`ALTER TABLE family_records ADD CONSTRAINT fault CHECK (
     CASE WHEN body LIKE '%Private%' THEN body::integer > 0 ELSE true END)`;
   const change = asChange({ type: "family.rename", name: "Private name" });
+  const neighbours = await Promise.all([1, 2, 3].map(() => seedFamily(backend)));
+  for (const neighbour of neighbours) await neighbour.organizer.send();
+  await organizer.send();
+  // Started in one turn, so that they share a statement.
+  const together = await Promise.allSettled(
+    [...neighbours, { organizer }].map(({ organizer: { token, cursor: since } }) => {
+      const name = token === organizer.token ? "Private name" : "Neighbours";
+      return server.sync.push(token, { since, changes: [{ ...change, name }] });
+    }),
+  );
+  expect(together.map(({ status }) => status === "fulfilled")).toEqual([true, true, true, false]);
   const answer = await organizer.post([change]);
   await prisma.$executeRaw`ALTER TABLE family_records DROP CONSTRAINT fault`;
 

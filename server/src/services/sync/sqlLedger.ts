@@ -1,5 +1,6 @@
 import type { Database, RunSql, Transaction } from "../../lib/database";
 import type { FamilyHooks } from "../families/types";
+import { groupCommits } from "./groupCommit";
 import type { Ledger } from "./ledger";
 
 export interface SqlLedger extends Ledger {
@@ -9,14 +10,19 @@ export interface SqlLedger extends Ledger {
   ): Promise<Result>;
 }
 
-/** Calls the functions of prisma/migrations/0003_sync_functions.sql. */
+/** One of the functions in 0003_sync_functions.sql, called once for each argument, in order. */
+function sqlFunction(runSql: RunSql, name: string) {
+  const text = `SELECT ${name}(value)::text AS result FROM jsonb_array_elements($1::text::jsonb)`;
+  return async (calls: object[]) => {
+    const rows = await runSql<{ result: string }>(text, [JSON.stringify(calls)]);
+    return rows.map(({ result }) => JSON.parse(result));
+  };
+}
+
 function callsThrough(runSql: RunSql): Omit<Ledger, "exclusively"> {
   function call(name: string) {
-    const text = `SELECT ${name}($1::text::jsonb)::text AS result`;
-    return async (argument: object) => {
-      const [row] = await runSql<{ result: string }>(text, [JSON.stringify(argument)]);
-      return JSON.parse(row?.result ?? "");
-    };
+    const callEach = sqlFunction(runSql, name);
+    return async (argument: object) => (await callEach([argument]))[0];
   }
   return { admit: call("admit_visit"), read: call("read_page"), commit: call("commit_write") };
 }
@@ -39,14 +45,14 @@ export function createSqlLedger(
     return ledger;
   }
 
-  const direct = callsThrough(runSql);
+  const commitInGroup = groupCommits(sqlFunction(runSql, "commit_write"));
   return {
-    ...direct,
+    ...callsThrough(runSql),
     // Someone's sessions end in the same transaction that removes them.
     commit: (write) =>
       write.departure
         ? prisma.$transaction((tx) => inside(tx).commit(write))
-        : direct.commit(write),
+        : commitInGroup(write),
     exclusively: (familyId, work) =>
       prisma.$transaction(async (tx) => {
         await tx.$executeRaw`SELECT FROM families WHERE id = ${familyId} FOR NO KEY UPDATE`;
