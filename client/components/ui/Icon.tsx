@@ -3,14 +3,14 @@ import { usePalette } from "@/hooks/usePalette";
 
 export type IconName = keyof typeof Feather.glyphMap;
 
-interface IconProps {
+interface GlyphProps {
   name: IconName;
   size?: number;
   color?: string;
 }
 
 /** Decoration only: the control around an icon carries the label. */
-export function Icon({ name, size = 22, color }: IconProps) {
+export function Icon({ name, size = 22, color }: GlyphProps) {
   const palette = usePalette();
   return <Feather name={name} size={size} color={color ?? palette.text} aria-hidden />;
 }

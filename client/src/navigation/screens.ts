@@ -2,9 +2,9 @@
 import type { ComponentType } from "react";
 import type { RouteProps, StackRoutes } from "./routes";
 
-type StackScreens = { [Name in keyof StackRoutes]: () => ComponentType<RouteProps<Name>> };
+type ScreenLoaders = { [Name in keyof StackRoutes]: () => ComponentType<RouteProps<Name>> };
 
-export const stackScreens: StackScreens = {
+export const stackScreens: ScreenLoaders = {
   Tabs: () => require("./MainTabs").MainTabs,
   Welcome: () => require("@/app/(auth)/WelcomeScreen").WelcomeScreen,
   ProviderSignIn: () => require("@/app/(auth)/ProviderSignInScreen").ProviderSignInScreen,
