@@ -30,7 +30,7 @@ test.describe("the editors", { tag: "@daily" }, () => {
     const page = await family.open(ORGANIZER, { locale: "en-GB" });
     await page.getByRole("tab", { name: "Goals" }).click();
     await button(page, "Add a goal").click();
-    await page.getByRole("button", { name: /Write your own goal/ }).click();
+    await page.getByRole("button", { name: /^Write your own/ }).click();
     await page.getByLabel("Goal title").fill("Play the piano");
 
     await button(page, "Add a step").click();
@@ -58,10 +58,7 @@ test.describe("the editors", { tag: "@daily" }, () => {
     await expect(page.getByRole("heading", { name: "Play the piano" })).toBeVisible();
 
     const other = await family.open(GUARDIAN);
-    await other
-      .getByRole("radio", { name: /^Alex/ })
-      .or(other.getByRole("tab", { name: /^Alex/ }))
-      .click();
+    await other.getByRole("radio", { name: /^Alex/ }).click();
     await expect(other.getByRole("checkbox", { name: /Call the teacher/ })).toBeVisible();
     await expect(other.getByRole("checkbox", { name: /Piano lesson/ })).toHaveCount(0);
     const data = await family.read();
