@@ -68,6 +68,14 @@ describe("the Cheer button (check 8)", () => {
     expect(sent(phone.family())).toEqual([[KID, "⭐"]]);
   });
 
+  it("opens the choice with a long press where only its emoji fits", () => {
+    renderPart(<CheerButton iconOnly stepId={stepId} memberId={TEEN} date={date} />, {
+      data: family.data,
+    });
+    fireEvent(screen.getByRole("button", { name: "Cheer Leo for Run" }), "longPress");
+    expect(screen.getByRole("button", { name: "Big hug" })).toBeOnTheScreen();
+  });
+
   it("is absent from one's own step", () => {
     renderPart(button(), { data: family.data, memberId: TEEN });
     expect(screen.queryByRole("button")).toBeNull();
