@@ -1,5 +1,5 @@
 import { clampTo, type Size } from "@family-trail/core/trail";
-import { useCallback, useState } from "react";
+import { memo, useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,7 +18,7 @@ import type { RouteProps } from "@/src/navigation/routes";
 /** The trail keeps this much of a small screen, so that five stones never need scrolling. */
 const LEAST_TRAIL = 344;
 
-function TrailAndPanel({ trail, width, height }: Size & { trail: Trail }) {
+const TrailAndPanel = memo(function TrailAndPanel({ trail, width, height }: Size & { trail: Trail }) {
   const { bottom } = useSafeAreaInsets();
   // A new object for each tap, so that the sheet opens afresh.
   const [opened, setOpened] = useState<{ place: number } | null>(null);
@@ -43,14 +43,13 @@ function TrailAndPanel({ trail, width, height }: Size & { trail: Trail }) {
           onClose={() => setOpened(null)}
         />
       )}
-    </>
-  );
-}
+    </>);});
 
 export function GoalDetailScreen({ route, navigation }: RouteProps<"GoalDetail">) {
   const { t } = useTranslation();
   const { goalId } = route.params;
-  const trail = useTrail(goalId);
+  // Deferred, so that a ticked box is painted before the trail answers.
+const trail = useDeferredValue(useTrail(goalId));
   const mayPlan = useMayPlan();
   const [size, onLayout] = useMeasuredSize();
 

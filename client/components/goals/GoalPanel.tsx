@@ -1,5 +1,5 @@
 import { walkersOf } from "@family-trail/core/trail";
-import { useDeferredValue, useState } from "react";
+import {  useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -58,8 +58,8 @@ export function GoalPanel({ trail, low, high, onStone }: GoalPanelProps) {
   const { restoreGoal } = useUndoable();
   const mayPlan = useMayPlan();
   const [raised, setRaised] = useState(false);
-  // What lies below the fold waits for the trail to be drawn.
-  const settled = useDeferredValue(true, false);
+  // History lies below the fold, so ticks do not draw it until someone heads there.
+  const [scrolled, setScrolled] = useState(false);
   const rising = useAnimatedStyle(() => ({
     height: withTiming(raised ? high : low, { duration: 240 }),
   }));
@@ -100,8 +100,7 @@ export function GoalPanel({ trail, low, high, onStone }: GoalPanelProps) {
           onPress={() => setRaised(!raised)}
         />
       </View>
-      <ScrollView
-        tabIndex={0}
+      <ScrollView tabIndex={0} onScroll={() => setScrolled(true)} scrollEventThrottle={200}
         contentContainerStyle={[styles.column, styles.content, { paddingBottom: clearance }]}
       >
         {trail.status === "archived" && (
@@ -113,7 +112,7 @@ export function GoalPanel({ trail, low, high, onStone }: GoalPanelProps) {
         )}
         <GoalSteps goalId={goalId} />
         <GoalAbout trail={trail} />
-        {settled && <GoalHistory goalId={goalId} onStone={onStone} />}
+        {(raised || scrolled) && <GoalHistory goalId={goalId} onStone={onStone} />}
       </ScrollView>
     </Animated.View>
   );

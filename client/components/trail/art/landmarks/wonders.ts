@@ -17,7 +17,6 @@ import {
   disc,
   discs,
   dome,
-  each,
   oval,
   polygon,
   repeated,
