@@ -124,7 +124,10 @@ export class MemoryLedger implements Ledger {
     return { outcome: "done" };
   }
 
-  exclusively<Result>(_familyId: string, work: (ledger: Ledger) => Promise<Result>) {
+  exclusively<Result>(
+    _familyId: string,
+    work: (ledger: Ledger) => Promise<Result>,
+  ): Promise<Result> {
     return work(this);
   }
 
