@@ -61,6 +61,7 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Today");
     await peek(/^Options for/, "Row menu");
     await peek(/^Add a step/, "Quick add");
+    await press(/^Alex/, "radio");
     await peek(/^Rest days/, "Rest days");
     await peek("Menu", "Menu");
     await press("Schedule", "tab");
@@ -117,11 +118,11 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
   },
 
   async "child view"({ demo, options, look }) {
-    const page = await demo.open(demo.cast.organizer, {
-      ...options,
-      prefs: { childViewMemberId: demo.cast.kid },
-    });
+    const page = await demo.open(demo.cast.organizer, options);
     const { press, see } = guide(page, look);
+    await press("Child view for Mia");
+    await see("Choose a PIN", "Hand the phone to Mia");
+    for (const digit of "24682468") await press(digit);
     await see("Child home", "Hello, Mia!");
     await press("Our trails");
     await see("Child trails", "Our trails");

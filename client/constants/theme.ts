@@ -29,6 +29,8 @@ const light = {
   everyone: "#475569",
   onMember: "#ffffff",
   bar: "#04201a",
+  /** In the dark a shadow cannot lift the bar off the page, so an edge does. */
+  barEdge: "#04201a",
   onBar: "#f9fafb",
   barAccent: "#5eead4",
   gradientStart: "#0f766e",
@@ -61,7 +63,7 @@ const dark: Palette = {
   note: "#42330f",
   danger: "#fca5a5",
   dangerTint: "#3f1d22",
-  bar: "#0b332c",
+  barEdge: "#0f766e",
   gradientStart: "#134e4a",
   gradientEnd: "#042f2e",
   scrim: "rgba(0, 0, 0, 0.65)",

@@ -59,7 +59,15 @@ function ToastNote({ text, undo, action }: ToastOptions & { text: string }) {
   const button = undo ? { label: t("common.undo"), onPress: undo } : action;
   useAnnouncement(text);
   return (
-    <View role="alert" aria-live="polite" style={[styles.toast, { backgroundColor: palette.bar }]}>
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[
+        styles.toast,
+        !button && styles.untouchable,
+        { backgroundColor: palette.bar, borderColor: palette.barEdge },
+      ]}
+    >
       <AppText
         variant="label"
         tone="onBar"
@@ -101,8 +109,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: spacing.xs,
+    borderWidth: 1,
     borderRadius: radii.md,
   },
+  // With nothing to press, a toast lets taps through to what it covers.
+  untouchable: { pointerEvents: "none" },
   text: { flex: 1, padding: spacing.md },
   button: { minHeight: sizes.touch, justifyContent: "center", paddingHorizontal: spacing.md },
 });

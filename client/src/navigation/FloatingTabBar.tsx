@@ -27,7 +27,10 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View style={[styles.dock, { bottom: Math.max(insets.bottom, sizes.tabBar.margin) }]}>
-      <View role="tablist" style={[styles.bar, { backgroundColor: palette.bar }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, { backgroundColor: palette.bar, borderColor: palette.barEdge }]}
+      >
         {TABS.map(({ name, icon }, index) => {
           const selected = index === state.index;
           const color = selected ? palette.barAccent : palette.onBar;
@@ -72,7 +75,8 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     height: sizes.tabBar.height,
     flexDirection: "row",
-    padding: 6,
+    padding: 5,
+    borderWidth: 1,
     gap: spacing.xs,
     borderRadius: sizes.tabBar.radius,
   },
