@@ -41,6 +41,10 @@ export class Logbook {
     return this.accepted.length;
   }
 
+  isKnownToServer(id: string): boolean {
+    return this.knownToServer.has(id);
+  }
+
   noteMade(change: Change, senderId: string, seen: FamilyData): void {
     this.made.set(change.id, { change, senderId, seen, isSaved: false });
   }

@@ -6,6 +6,7 @@ import {
   syncAnswerSchema,
   syncRequestSchema,
 } from "@family-trail/core";
+import { deepStrictEqual } from "node:assert/strict";
 import { readReply } from "@/src/services/http/serverError";
 import { createMemoryServer, type MemoryRequest } from "../server/test/standIns/memoryServer";
 import { Dice } from "./dice";
@@ -89,10 +90,12 @@ export async function createWorld(start: FamilyData, options: WorldOptions = {})
     async receive(request: MemoryRequest, senderId: string) {
       this.requests.push(request);
       if (request.method !== "POST") return server.request(request);
+      const sent = changeSchema.array().parse(syncRequestSchema.parse(request.body).changes);
+      const before = sent.every(({ id }) => logbook.isKnownToServer(id)) && (await readFamily());
       const body = sabotage === "untick" ? await withBlindUnticks(request.body) : request.body;
       const reply = await server.request({ ...request, body });
+      if (before) deepStrictEqual(await readFamily(), before, "A repeated request changed data.");
       if (reply.status !== 200) return reply;
-      const sent = changeSchema.array().parse(syncRequestSchema.parse(request.body).changes);
       for (const [index, { refusal }] of readReply(reply, syncAnswerSchema).results.entries()) {
         const change = sent[index];
         if (change && !refusal) logbook.noteAccepted(change, senderId, timeline.now);
