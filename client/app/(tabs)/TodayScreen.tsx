@@ -11,6 +11,7 @@ import { QuickAdd } from "@/components/today/QuickAdd";
 import { RestSheet } from "@/components/today/RestSheet";
 import { RowMenu } from "@/components/today/RowMenu";
 import { type PlanActions, TodayList } from "@/components/today/TodayList";
+import type { ListScope } from "@/components/today/useAgenda";
 import type { Row } from "@/components/today/useTick";
 import { TourTarget } from "@/components/tour/TourTarget";
 import { Screen } from "@/components/ui";
@@ -30,7 +31,7 @@ export function TodayScreen() {
   const [menuRow, setMenuRow] = useState<Row | null>(null);
   const [addingFor, setAddingFor] = useState<Member | null>(null);
   const [lockingFor, setLockingFor] = useState<Member | null>(null);
-  const [restsOpen, setRestsOpen] = useState(false);
+  const [restsOf, setRestsOf] = useState<ListScope | null>(null);
 
   const canPlan = isAdult(viewer);
   // Adults start on Everyone; children see only themselves.
@@ -44,7 +45,7 @@ export function TodayScreen() {
   const actions: PlanActions = {
     onMenu: setMenuRow,
     onAdd: setAddingFor,
-    onRest: () => setRestsOpen(true),
+    onRest: () => setRestsOf(scope),
     onChildView: (child) => (lock.hasPin ? lock.enter(child.id) : setLockingFor(child)),
   };
   const top = (
@@ -58,9 +59,16 @@ export function TodayScreen() {
     <Screen scroll={false} padded={false} header={<DayHeader {...scope} onChoose={chooseDay} />}>
       <TodayList {...scope} top={top} actions={canPlan ? actions : undefined} />
       {scope.day !== today && <BackToToday onPress={() => showDay(null)} />}
-      {menuRow && <RowMenu row={menuRow} shownDay={scope.day} onClose={() => setMenuRow(null)} />}
+      {menuRow && (
+        <RowMenu
+          row={menuRow}
+          shownDay={scope.day}
+          onRest={(memberId) => setRestsOf({ ...scope, memberId })}
+          onClose={() => setMenuRow(null)}
+        />
+      )}
       <QuickAdd member={addingFor} day={scope.day} onClose={() => setAddingFor(null)} />
-      {restsOpen && <RestSheet {...scope} onClose={() => setRestsOpen(false)} />}
+      {restsOf && <RestSheet {...restsOf} onClose={() => setRestsOf(null)} />}
       {lockingFor && <PinSetup child={lockingFor} onClose={() => setLockingFor(null)} />}
     </Screen>
   );

@@ -13,11 +13,13 @@ import { useSteadyTap } from "./useSteadyTap";
 
 /** With less room than this, counted in text size, the title goes under the picture. */
 const BESIDE_FROM = 270;
+const BIG_TITLE_FROM = 360;
 
 /** A step for someone who may not read: a big picture and a big tick, and all of it one button. */
 export const ChildRow = memo(function ChildRow(row: Row) {
   const palette = usePalette();
-  const stacked = useWindowDimensions().width / useTextScale() < BESIDE_FROM;
+  const room = useWindowDimensions().width / useTextScale();
+  const stacked = room < BESIDE_FROM;
   const facts = useRowFacts(row);
   const toggle = useTick();
   const tap = useSteadyTap(() => toggle(row));
@@ -31,7 +33,10 @@ export const ChildRow = memo(function ChildRow(row: Row) {
         borderColor: palette.border,
       };
   const title = (
-    <AppText variant="heading" style={[styles.title, !stacked && styles.beside]}>
+    <AppText
+      variant="heading"
+      style={[room >= BIG_TITLE_FROM && styles.title, !stacked && styles.beside]}
+    >
       {facts.step.title}
     </AppText>
   );

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     start: 0,
     end: 0,
-    bottom: 0,
+    bottom: -10,
     alignItems: "center",
     pointerEvents: "none",
   },

@@ -17,11 +17,12 @@ interface RowMenuProps {
   row: Row;
   /** The day whose list is shown; a row from Still open is on no day's list. */
   shownDay: Day;
+  onRest: (memberId: string) => void;
   onClose: () => void;
 }
 
 /** What an adult can do with a row besides ticking it. */
-export function RowMenu({ row, shownDay, onClose }: RowMenuProps) {
+export function RowMenu({ row, shownDay, onRest, onClose }: RowMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -80,6 +81,11 @@ export function RowMenu({ row, shownDay, onClose }: RowMenuProps) {
               onPress={() => setHanding(true)}
             />
           )}
+          <ListRow
+            icon="moon"
+            title={t("today.menu.rest", { name: owner })}
+            onPress={leaving(() => onRest(row.ownerId))}
+          />
           <ListRow
             icon="edit-2"
             title={t("today.menu.edit")}

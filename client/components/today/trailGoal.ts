@@ -1,6 +1,7 @@
 import {
   type FamilyData,
   type Goal,
+  goalProgress,
   goalsOf,
   isArchived,
   memoByIdentity,
@@ -21,7 +22,7 @@ export const hasPartIn = (data: FamilyData, goal: Goal, memberId: string): boole
 
 /**
  * The goal whose trail stands over a list: the one last ticked if it belongs there, else the first
- * row's, else the member's newest. While the family has a goal there is always one.
+ * listed that is unfinished, else the member's newest. While the family has a goal there is always one.
  */
 export function trailGoalId(
   data: FamilyData,
@@ -37,5 +38,11 @@ export function trailGoalId(
     !memberId || listed.includes(goal.id) || hasPartIn(data, goal, memberId);
   const last = open(lastTickedId);
   if (last && belongs(last)) return last.id;
-  return listed.find(open) ?? (goals.filter(belongs).at(-1) ?? goals.at(-1))?.id;
+  const isUnderWay = (goalId?: string) =>
+    !!goalId && goalProgress(data, goalId).status === "active";
+  return (
+    listed.find(isUnderWay) ??
+    listed.find(open) ??
+    (goals.filter(belongs).at(-1) ?? goals.at(-1))?.id
+  );
 }
