@@ -25,12 +25,7 @@ export function OfflineBanner() {
       {!!text && (
         <View style={[styles.tab, top > 0 && styles.pill, { backgroundColor: palette.note }]}>
           <Icon name={isFull ? "hard-drive" : "cloud-off"} size={12} color={palette.milestone} />
-          <AppText
-            variant="label"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={styles.text}
-          >
+          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.text}>
             {text}
           </AppText>
         </View>
