@@ -1,5 +1,8 @@
 import { KID, TestFamily } from "@family-trail/core/testing";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+// Loaded here, so that compiling them does not count against a test's time.
+import "@/app/(tabs)/TodayScreen";
+import "@/app/child/ChildHomeScreen";
 import { afterWrongTry, heldToClock, lockWith, opens } from "@/components/child/pinLock";
 import { reauthenticate } from "@/components/auth/reauthenticate";
 import { renderApp, setToday } from "../support/render";

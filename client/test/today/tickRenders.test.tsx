@@ -1,11 +1,14 @@
 import { KID, TEEN, TestFamily } from "@family-trail/core/testing";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
+// Loaded here, so that compiling them does not count against a test's time.
+import "@/app/(tabs)/TodayScreen";
+import "@/app/child/ChildHomeScreen";
 import { renderApp, setToday } from "../support/render";
 
 // Each part is watched through something that it calls on every render.
 const mockRendered = [];
-const mockWatch = (path, name, describe) => {
+function mockWatch(path, name, describe) {
   const actual = jest.requireActual(path);
   return {
     ...actual,
@@ -14,7 +17,7 @@ const mockWatch = (path, name, describe) => {
       return actual[name](...given);
     },
   };
-};
+}
 jest.mock("@/components/today/useRowFacts", () =>
   mockWatch(
     "@/components/today/useRowFacts",
