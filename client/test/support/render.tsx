@@ -30,7 +30,7 @@ export const renderPart = (part: ReactNode, phone: Phone) => mount(part, phone);
 export const renderApp = (phone: Phone, ...routes: { name: string; params?: object }[]) =>
   mount(<RootNavigator />, phone, routes.length > 0 ? { routes } : undefined);
 
-/** Sets the date at noon; timers go on running. */
+/** Stops the clock at noon of a day, so that no animation fires outside a test’s own steps. */
 export function setToday(day: string) {
-  jest.useFakeTimers({ now: new Date(`${day}T12:00`), advanceTimers: true });
+  jest.useFakeTimers({ now: new Date(`${day}T12:00`) });
 }
