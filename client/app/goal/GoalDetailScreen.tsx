@@ -1,5 +1,6 @@
 import { clampTo, type Size } from "@family-trail/core/trail";
-import { memo, useCallback, useDeferredValue, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,7 +19,7 @@ import type { RouteProps } from "@/src/navigation/routes";
 /** The trail keeps this much of a small screen, so that five stones never need scrolling. */
 const LEAST_TRAIL = 344;
 
-const TrailAndPanel = memo(function TrailAndPanel({ trail, width, height }: Size & { trail: Trail }) {
+function TrailAndPanel({ trail, width, height }: Size & { trail: Trail }) {
   const { bottom } = useSafeAreaInsets();
   // A new object for each tap, so that the sheet opens afresh.
   const [opened, setOpened] = useState<{ place: number } | null>(null);
@@ -43,27 +44,16 @@ const TrailAndPanel = memo(function TrailAndPanel({ trail, width, height }: Size
           onClose={() => setOpened(null)}
         />
       )}
-    </>);});
+    </>
+  );
+}
 
-export function GoalDetailScreen({ route, navigation }: RouteProps<"GoalDetail">) {
+const GoalDetail = memo(function GoalDetail({ trail }: { trail: Trail }) {
   const { t } = useTranslation();
-  const { goalId } = route.params;
-  // Deferred, so that a ticked box is painted before the trail answers.
-const trail = useDeferredValue(useTrail(goalId));
+  const navigation = useNavigation();
   const mayPlan = useMayPlan();
   const [size, onLayout] = useMeasuredSize();
-
-  if (!trail) {
-    return (
-      <Screen title={t("goals.title")}>
-        <EmptyState
-          icon="map"
-          title={t("goals.detail.gone")}
-          message={t("goals.detail.goneMessage")}
-        />
-      </Screen>
-    );
-  }
+  const { goalId } = trail;
 
   const headerEnd = (
     <>
@@ -98,6 +88,21 @@ const trail = useDeferredValue(useTrail(goalId));
       <View testID="goal-detail" onLayout={onLayout} style={styles.fill}>
         {size && <TrailAndPanel key={goalId} trail={trail} {...size} />}
       </View>
+    </Screen>
+  );
+});
+
+export function GoalDetailScreen({ route }: RouteProps<"GoalDetail">) {
+  const { t } = useTranslation();
+  const trail = useTrail(route.params.goalId);
+  if (trail) return <GoalDetail trail={trail} />;
+  return (
+    <Screen title={t("goals.title")}>
+      <EmptyState
+        icon="map"
+        title={t("goals.detail.gone")}
+        message={t("goals.detail.goneMessage")}
+      />
     </Screen>
   );
 }

@@ -3,20 +3,17 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Postcard } from "@/components/trail/Postcard";
-import { useTrail } from "@/components/trail/useTrail";
+import { useTrail, type Trail } from "@/components/trail/useTrail";
 import { headlineOf, spokenProgress } from "@/components/trail/words";
 import { AppText, ProgressBar, Touchable } from "@/components/ui";
 import { radii, shadows, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-export const GoalCard = memo(function GoalCard({ goalId }: { goalId: string }) {
+const CardFace = memo(function CardFace({ trail }: { trail: Trail }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const trail = useTrail(goalId);
-  if (!trail) return null;
-
-  const { title, done, total } = trail;
+  const { goalId, title, done, total } = trail;
   return (
     <Touchable
       role="button"
@@ -49,6 +46,11 @@ export const GoalCard = memo(function GoalCard({ goalId }: { goalId: string }) {
       </View>
     </Touchable>
   );
+});
+
+export const GoalCard = memo(function GoalCard({ goalId }: { goalId: string }) {
+  const trail = useTrail(goalId);
+  return trail && <CardFace trail={trail} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { walkersOf } from "@family-trail/core/trail";
-import {  useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -100,7 +100,10 @@ export function GoalPanel({ trail, low, high, onStone }: GoalPanelProps) {
           onPress={() => setRaised(!raised)}
         />
       </View>
-      <ScrollView tabIndex={0} onScroll={() => setScrolled(true)} scrollEventThrottle={200}
+      <ScrollView
+        tabIndex={0}
+        onScroll={() => setScrolled(true)}
+        scrollEventThrottle={200}
         contentContainerStyle={[styles.column, styles.content, { paddingBottom: clearance }]}
       >
         {trail.status === "archived" && (

@@ -1,6 +1,6 @@
 import { stoneFace, type Stone } from "@family-trail/core/trail";
 import { t } from "i18next";
-import { memo, useEffect, useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   ReduceMotion,
@@ -57,7 +57,9 @@ export const FilledStone = memo(function FilledStone({
   scale,
   onPress,
 }: FilledStoneProps) {
-  const face = useFamily((data) => stoneFace(data, goalId, stone.place), shallowEqual);
+  const face = useDeferredValue(
+    useFamily((data) => stoneFace(data, goalId, stone.place), shallowEqual),
+  );
   const [seenEmpty, setSeenEmpty] = useState(!face);
   if (!face) {
     if (!seenEmpty) setSeenEmpty(true);

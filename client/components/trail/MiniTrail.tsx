@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Touchable } from "@/components/ui";
 import { radii, shadows, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { useTextScale } from "@/hooks/useTextScale";
 import { StripScene } from "./StripScene";
 import { useMeasuredSize } from "./useMeasuredSize";
 import { useTrail, type Trail } from "./useTrail";
@@ -18,13 +19,20 @@ interface MiniTrailProps {
 /** The same whatever the goal or the text size, so that rows below never jump. */
 export const MINI_TRAIL_HEIGHT = { full: 176, compact: 84 };
 
+/** The scene's height in drawing units. */
+const UNITS_HIGH = { full: 165, compact: 146 };
+/** In a narrower window the headline goes under the title, which would otherwise be cut short. */
+const ONE_LINE_WIDTH = 370;
+
 const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; compact: boolean }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
   const [size, onLayout] = useMeasuredSize();
+  const kind = compact ? "compact" : "full";
+  const stacked = useWindowDimensions().width / useTextScale() < ONE_LINE_WIDTH;
   const look = {
-    height: MINI_TRAIL_HEIGHT[compact ? "compact" : "full"],
+    height: MINI_TRAIL_HEIGHT[kind],
     backgroundColor: palette.raised,
     borderColor: palette.border,
   };
@@ -40,10 +48,23 @@ const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; co
     >
       <View onLayout={onLayout} style={styles.scene}>
         {size && (
-          <StripScene key={trail.goalId} trail={trail} {...size} scale={compact ? 0.56 : 0.8} />
+          <StripScene
+            key={trail.goalId}
+            trail={trail}
+            {...size}
+            scale={size.height / UNITS_HIGH[kind]}
+          />
         )}
       </View>
-      <View style={compact ? [styles.tag, { backgroundColor: palette.raised }] : styles.caption}>
+      <View
+        style={
+          compact
+            ? [styles.tag, { backgroundColor: palette.raised }]
+            : stacked
+              ? styles.stack
+              : styles.caption
+        }
+      >
         <AppText
           {...line}
           variant={compact ? "label" : "bodyStrong"}
@@ -55,7 +76,7 @@ const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; co
           {...line}
           variant="caption"
           tone="secondary"
-          style={[styles.headline, compact && styles.small]}
+          style={[(compact || !stacked) && styles.headline, compact && styles.small]}
         >
           {compact ? t("trail.count", { done: trail.done, total: trail.total }) : headlineOf(trail)}
         </AppText>
@@ -66,8 +87,7 @@ const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; co
 
 /** A goal's trail as a low card that opens Goal detail. */
 export const MiniTrail = memo(function MiniTrail({ goalId, compact = false }: MiniTrailProps) {
-  // Deferred, so that a tick is painted before any of the trail's work, even a change of goal.
-  const trail = useDeferredValue(useTrail(goalId));
+  const trail = useTrail(goalId);
   return trail && <TrailCard trail={trail} compact={compact} />;
 });
 
@@ -82,6 +102,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: 14,
   },
+  stack: { height: 52, justifyContent: "center", paddingHorizontal: 14 },
   tag: {
     position: "absolute",
     top: 5,

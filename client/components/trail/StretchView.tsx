@@ -42,16 +42,16 @@ const Markers = memo(function Markers({ frame, course }: LayerProps) {
   const night = usePalette().isDark;
   const { markers, flags, done } = useMarkers(frame.seed, course);
   const seams = useMemo(() => paintSeams(frame.seed, course), [course, frame.seed]);
-  const banners = hangBanners(course, flags, done);
+  const banners = useMemo(() => hangBanners(course, flags, done), [course, done, flags]);
+  const drawing = useMemo(
+    () => [...markers, ...seams, ...paintBanners(banners)],
+    [banners, markers, seams],
+  );
   const { scale } = frame;
   const waitingInk = night ? FLAG_INK.waitingAtNight : FLAG_INK.waiting;
   return (
     <>
-      <Painting
-        drawing={[...markers, ...seams, ...paintBanners(banners)]}
-        night={night}
-        {...frame}
-      />
+      <Painting drawing={drawing} night={night} {...frame} />
       {banners.map(({ flag, pole, x, y, width, height }) => (
         <View
           key={flag.stepId}

@@ -41,14 +41,17 @@ const Lane = memo(function Lane({ goalId, course, ground, scale }: LaneProps) {
     () => [...paintPath(course.route, ground), ...paintEmptyStones(course.stones)],
     [course, ground],
   );
-  const pennants = course.stones.flatMap((stone) =>
-    flags.flatMap((flag) => (flag.place === stone.place ? paintPennant(stone, flag.planted) : [])),
-  );
+  const progress = useMemo(() => {
+    const pennants = flags.flatMap(({ place, planted }) =>
+      course.stones.flatMap((stone) => (stone.place === place ? paintPennant(stone, planted) : [])),
+    );
+    return [...markers, ...pennants];
+  }, [course, flags, markers]);
   const sheet = { night, scale, width: course.width, height: course.height };
   return (
     <>
       <Painting drawing={path} {...sheet} />
-      <Painting drawing={[...markers, ...pennants]} {...sheet} />
+      <Painting drawing={progress} {...sheet} />
       {course.stones.map((stone) => (
         <FilledStone key={stone.place} goalId={goalId} stone={stone} scale={scale} />
       ))}

@@ -42,11 +42,15 @@ export function useCamera(frame: TrailFrame, viewPoints: number, done: number) {
   // The first frame draws only what shows.
   const [sight, setSight] = useState(() => sightFrom(opening, -1));
 
+  const asked = useRef(sight);
+
   function look(from: number) {
     top.current = from;
     const next = sightFrom(from);
+    if (shallowEqual(asked.current, next)) return;
+    asked.current = next;
     // In a transition, so that drawing a stretch gives way to the frames of a scroll.
-    startTransition(() => setSight((old) => (shallowEqual(old, next) ? old : next)));
+    startTransition(() => setSight(next));
   }
 
   function moveTo(to: number, glide: boolean) {

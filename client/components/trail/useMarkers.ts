@@ -1,6 +1,6 @@
 import { cheersOn } from "@family-trail/core";
 import { storyOf, walkedRoute, type Course } from "@family-trail/core/trail";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useFamily } from "@/hooks/useFamily";
 
 import { paintFlowers, paintNextStone } from "./art/markers";
@@ -11,7 +11,7 @@ const sameValues = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.string
 /** What progress adds to one stretch. It changes only when something on that stretch does. */
 export function useMarkers(goalId: string, course: Course) {
   const { before, count } = course.stretch;
-  const state = useFamily((data) => {
+  const latest = useFamily((data) => {
     const { ticks, flags } = storyOf(data, goalId);
     return {
       done: Math.max(before - 1, Math.min(ticks.length, before + count)),
@@ -21,6 +21,7 @@ export function useMarkers(goalId: string, course: Course) {
         .map((flag) => ({ ...flag, title: data.steps[flag.stepId]?.title ?? "" })),
     };
   }, sameValues);
+  const state = useDeferredValue(latest);
 
   return useMemo(() => {
     const next = course.stones[state.done - before];

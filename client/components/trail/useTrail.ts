@@ -1,5 +1,6 @@
 import { goalProgress, type FamilyData, type GoalStatus } from "@family-trail/core";
 import { nextMilestone } from "@family-trail/core/trail";
+import { useDeferredValue } from "react";
 import { shallowEqual } from "react-redux";
 import { useFamily } from "@/hooks/useFamily";
 import type { SceneryId } from "./art/sceneries";
@@ -33,6 +34,9 @@ function trailIn(data: FamilyData, goalId: string): Trail | null {
   };
 }
 
-/** Null once the goal is gone, as when another phone deletes it. */
+/**
+ * Null once the goal is gone, as when another phone deletes it. The value is deferred, so a tick
+ * is painted before any of the trail's work, even when it also changes which goal is shown.
+ */
 export const useTrail = (goalId: string) =>
-  useFamily((data) => trailIn(data, goalId), shallowEqual);
+  useDeferredValue(useFamily((data) => trailIn(data, goalId), shallowEqual));

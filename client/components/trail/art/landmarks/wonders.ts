@@ -11,17 +11,7 @@ import {
   stroke,
   type Drawing,
 } from "../drawing";
-import {
-  archway,
-  block,
-  disc,
-  discs,
-  dome,
-  oval,
-  polygon,
-  repeated,
-  spire,
-} from "../outline";
+import { archway, block, disc, discs, dome, oval, polygon, repeated, spire } from "../outline";
 import { crystals, fern } from "../props/small";
 import { palm, pine } from "../props/trees";
 import { bunting, campfire, footing, pennant } from "./parts";
