@@ -20,6 +20,7 @@
       }
       #root {
         display: flex;
+        overflow: clip;
       }
       @media (prefers-color-scheme: dark) {
         body {
