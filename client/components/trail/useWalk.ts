@@ -1,4 +1,4 @@
-import { clampTo, isAtLandmark } from "@family-trail/core/trail";
+import { clampTo, isAtLandmark, isFinishedByTick } from "@family-trail/core/trail";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import {
@@ -12,6 +12,7 @@ import {
 import { useAppStore } from "@/hooks/useAppStore";
 import { haptic } from "@/src/services/haptics";
 import { prefsChanged } from "@/src/store/prefsSlice";
+import { selectFamily } from "@/src/store/selectors";
 import type { Trail } from "./useTrail";
 
 /** However much happened while away, the walk shows only its last few stones. */
@@ -62,7 +63,8 @@ export function useWalk({ goalId, done, total }: Trail): Walk {
     }
 
     const landing = setTimeout(() => {
-      const arrives = done > from && isAtLandmark(total, done);
+      const cutShort = done === total && !isFinishedByTick(selectFamily(store.getState()), goalId);
+      const arrives = done > from && isAtLandmark(total, done) && !cutShort;
       if (arrives) haptic("celebrate");
       setArrivedAt(arrives ? done : null);
       const { seenProgress } = store.getState().prefs;
