@@ -1,16 +1,9 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- a tab is evaluated when it is first opened */
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ComponentType } from "react";
 import { FloatingTabBar, TABS } from "./FloatingTabBar";
+import { loadScreen } from "./loadScreen";
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-const tabScreens: Record<keyof TabRoutes, () => ComponentType> = {
-  Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,
-  Goals: () => require("@/app/(tabs)/GoalsScreen").GoalsScreen,
-  Schedule: () => require("@/app/(tabs)/ScheduleScreen").ScheduleScreen,
-};
 
 export function MainTabs() {
   return (
@@ -19,7 +12,7 @@ export function MainTabs() {
       screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name }) => (
-        <Tab.Screen key={name} name={name} getComponent={tabScreens[name]} />
+        <Tab.Screen key={name} name={name} getComponent={() => loadScreen(name)} />
       ))}
     </Tab.Navigator>
   );

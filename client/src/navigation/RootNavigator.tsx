@@ -1,15 +1,20 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, type ComponentType } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { firstSetupRoute } from "@/components/auth/firstSetupRoute";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { loadScreen, prefetchScreens } from "./loadScreen";
+import { MainTabs } from "./MainTabs";
 import { MOUNTED_ROUTES, selectVisitor } from "./mountedRoutes";
 import type { StackRoutes } from "./routes";
-import { stackScreens } from "./screens";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-function screenFor<Name extends keyof StackRoutes>(name: Name) {
-  return <Stack.Screen key={name} name={name} getComponent={stackScreens[name]} />;
+function screenFor(name: keyof StackRoutes) {
+  if (name === "Tabs") return <Stack.Screen key={name} name={name} component={MainTabs} />;
+  // `screens` checks each screen against its route; a loop over all names cannot restate that.
+  const load = () => loadScreen(name) as ComponentType<object>;
+  return <Stack.Screen key={name} name={name} getComponent={load} />;
 }
 
 export function RootNavigator() {
@@ -19,6 +24,7 @@ export function RootNavigator() {
   );
   const names = [home, ...MOUNTED_ROUTES[visitor].filter((name) => name !== home)];
   const animation = useReducedMotion() ? "fade" : "default";
+  useEffect(prefetchScreens, []);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {/* A new key empties the stack, so no screen of the last visitor stays underneath. */}

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
 import type { StepOutline } from "@/components/editor/stepValues";
 
 export type TabRoutes = {
@@ -39,6 +40,14 @@ export type StackRoutes = {
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** "Tabs" is not a screen, but the navigator of three. */
+export type ScreenName = Exclude<keyof StackRoutes, "Tabs"> | keyof TabRoutes;
+export type ScreenProps = { [Name in keyof StackRoutes]: RouteProps<Name> } & Record<
+  keyof TabRoutes,
+  object
+>;
+export type ScreenLoaders = { [Name in ScreenName]: () => ComponentType<ScreenProps[Name]> };
 
 declare global {
   // Types `useNavigation()` everywhere.

@@ -1,11 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a screen is evaluated when it is first opened, which keeps launch quick */
-import type { ComponentType } from "react";
-import type { RouteProps, StackRoutes } from "./routes";
+import type { ScreenLoaders } from "./routes";
 
-type ScreenLoaders = { [Name in keyof StackRoutes]: () => ComponentType<RouteProps<Name>> };
-
-export const stackScreens: ScreenLoaders = {
-  Tabs: () => require("./MainTabs").MainTabs,
+export const screens: ScreenLoaders = {
+  Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,
+  Goals: () => require("@/app/(tabs)/GoalsScreen").GoalsScreen,
+  Schedule: () => require("@/app/(tabs)/ScheduleScreen").ScheduleScreen,
   Welcome: () => require("@/app/(auth)/WelcomeScreen").WelcomeScreen,
   ProviderSignIn: () => require("@/app/(auth)/ProviderSignInScreen").ProviderSignInScreen,
   Consent: () => require("@/app/(auth)/ConsentScreen").ConsentScreen,

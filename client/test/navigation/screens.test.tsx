@@ -4,7 +4,7 @@ import { allTemplates } from "@family-trail/core/templates";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { MOUNTED_ROUTES, type Visitor } from "@/src/navigation/mountedRoutes";
 import { navigationRef } from "@/src/navigation/navigationRef";
-import { stackScreens } from "@/src/navigation/screens";
+import { screens } from "@/src/navigation/screens";
 import { accountOpened, accountSealed } from "@/src/store/accountSlice";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { createPreloadedStore } from "@/src/store/preloadedStore";
@@ -51,7 +51,11 @@ beforeEach(() => {
 afterEach(() => complaints.mockRestore());
 
 it("mounts every screen for someone", () => {
-  expect(new Set(Object.values(MOUNTED_ROUTES).flat())).toEqual(new Set(Object.keys(stackScreens)));
+  const tabs = PARAMS.Tabs.map((params) => params.screen);
+  const mounted = Object.values(MOUNTED_ROUTES)
+    .flat()
+    .flatMap((name) => (name === "Tabs" ? tabs : name));
+  expect(new Set(mounted)).toEqual(new Set(Object.keys(screens)));
 });
 
 describe.each(Object.keys(MOUNTED_ROUTES) as Visitor[])("for the visitor %s", (visitor) => {

@@ -1,0 +1,57 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a screen is evaluated when it is first opened */
+import { createElement, useEffect, useState, type ComponentType } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState, Screen } from "@/components/ui";
+import type * as Phone from "./loadScreen";
+import type { ScreenLoaders, ScreenName, ScreenProps } from "./routes";
+
+/** A browser starts with the screens that it can open on. The rest follow in one more file. */
+const loaders: Partial<ScreenLoaders> = {
+  Welcome: () => require("@/app/(auth)/WelcomeScreen").WelcomeScreen,
+  Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,
+  ChildHome: () => require("@/app/child/ChildHomeScreen").ChildHomeScreen,
+};
+
+const fetchScreens = (): Promise<boolean> =>
+  import("./screens").then(
+    ({ screens }) => !!Object.assign(loaders, screens),
+    () => false,
+  );
+
+export const prefetchScreens: typeof Phone.prefetchScreens = () => void fetchScreens();
+
+/** Stands in for a screen until its file has arrived. */
+function awaitedScreen<Name extends ScreenName>(name: Name): ComponentType<ScreenProps[Name]> {
+  return function AwaitedScreen(props) {
+    const { t } = useTranslation();
+    const [state, setState] = useState<"fetching" | "fetched" | "failed">("fetching");
+    useEffect(() => {
+      if (state === "fetching")
+        void fetchScreens().then((ok) => setState(ok ? "fetched" : "failed"));
+    }, [state]);
+
+    const loaded = loaders[name]?.();
+    if (loaded) return createElement(loaded, props);
+    if (state !== "failed") return null;
+    return (
+      <Screen title={t("common.appName")}>
+        <EmptyState
+          icon="cloud-off"
+          title={t("common.notFetched.title")}
+          message={t("common.notFetched.message")}
+          action={{ label: t("common.notFetched.retry"), onPress: () => setState("fetching") }}
+        />
+      </Screen>
+    );
+  };
+}
+
+// The navigator asks on every render, and a different answer would reset the screen.
+const given: { [Name in ScreenName]?: ComponentType<ScreenProps[Name]> } = {};
+
+export const loadScreen: typeof Phone.loadScreen = <Name extends ScreenName>(name: Name) => {
+  const screen: ComponentType<ScreenProps[Name]> =
+    given[name] ?? loaders[name]?.() ?? awaitedScreen(name);
+  Object.assign(given, { [name]: screen });
+  return screen;
+};
