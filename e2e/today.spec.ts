@@ -1,5 +1,5 @@
 import { allCheers, allTicks, stepDraft } from "@family-trail/core";
-import { GOAL, idOf, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
+import { idOf, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { boxesOf, choice, everydayFamily, heading, row } from "./dailySteps";
 import { expect, test, TODAY } from "./support";

@@ -4,7 +4,8 @@ import { ReceivedCheers } from "@/components/today/ReceivedCheers";
 import { spokenRow, timeWords } from "@/components/today/rowWords";
 import { StepPicture } from "@/components/today/StepPicture";
 import { useRowFacts } from "@/components/today/useRowFacts";
-import { type Row, useTick } from "@/components/today/useTick";
+import { useShownTick } from "@/components/today/useShownTick";
+import type { Row } from "@/components/today/useTick";
 import { AppText, TickBox, Touchable } from "@/components/ui";
 import { radii, shadows, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -21,11 +22,10 @@ export const ChildRow = memo(function ChildRow(row: Row) {
   const room = useWindowDimensions().width / useTextScale();
   const stacked = room < BESIDE_FROM;
   const facts = useRowFacts(row);
-  const toggle = useTick();
-  const tap = useSteadyTap(() => toggle(row));
+  const [isDone, toggle] = useShownTick(row, !!facts?.doneOn);
+  const tap = useSteadyTap(toggle);
   if (!facts) return null;
 
-  const isDone = facts.doneOn !== null;
   const ground = isDone
     ? { backgroundColor: palette.tintSoft, borderColor: palette.accent }
     : {

@@ -2,15 +2,16 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CheerButton } from "@/components/cheers/CheerButton";
-import { AppText, Icon, TickBox, Touchable } from "@/components/ui";
-import { radii, shadows, sizes, spacing, typeScale } from "@/constants/theme";
+import { AppText, Icon, Touchable } from "@/components/ui";
+import { radii, sizes, spacing, typeScale } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { useTextScale } from "@/hooks/useTextScale";
 import { ReceivedCheers } from "./ReceivedCheers";
 import { countWords, dotted, spokenRow, timeWords } from "./rowWords";
 import { StepPicture } from "./StepPicture";
+import { TICK_SIZE, TickTarget } from "./TickTarget";
 import { useRowFacts } from "./useRowFacts";
-import { type Row, useTick } from "./useTick";
+import type { Row } from "./useTick";
 
 interface StepRowProps extends Row {
   /** Said before the time, where the row's place does not tell whose or which day it is. */
@@ -21,7 +22,6 @@ interface StepRowProps extends Row {
   onMenu?: (row: Row) => void;
 }
 
-const TICK_SIZE = 30;
 const CHEER_WIDTH = { full: 94, iconOnly: sizes.touch };
 /** Below this window width the Cheer button drops its word. */
 const WIDE_ENOUGH = 375;
@@ -38,7 +38,6 @@ export const StepRow = memo(function StepRow({ lead, detail, onMenu, ...row }: S
   const textScale = useTextScale();
   const iconOnly = useWindowDimensions().width < WIDE_ENOUGH;
   const facts = useRowFacts(row);
-  const toggle = useTick();
   if (!facts) return null;
 
   const { step, doneOn, tickedBy, isViewers } = facts;
@@ -50,34 +49,22 @@ export const StepRow = memo(function StepRow({ lead, detail, onMenu, ...row }: S
   const hasCheer = isDone && (!isViewers || facts.cheerCount > 0);
   const cheerWidth = CHEER_WIDTH[iconOnly || isViewers ? "iconOnly" : "full"];
   const endPadding = onMenu ? sizes.touch - spacing.xs : 14;
-  const ground = isDone
-    ? { backgroundColor: palette.tintSoft, borderColor: palette.tintBorder }
-    : { backgroundColor: palette.raised, borderColor: palette.border };
 
   const picture = <StepPicture step={step} size={26} />;
   const title = <AppText variant="bodyStrong">{step.title}</AppText>;
-  const box = (
-    <View style={!facts.mayTick && styles.off}>
-      <TickBox checked={isDone} size={TICK_SIZE} />
-    </View>
-  );
 
   return (
-    <View testID="step-row" style={[styles.card, ground]}>
-      <Touchable
-        role="checkbox"
-        aria-label={spokenRow(facts, about)}
-        aria-checked={isDone}
-        disabled={!facts.mayTick}
-        onPress={() => toggle(row)}
+    <View testID="step-row">
+      <TickTarget
+        row={row}
+        facts={facts}
+        label={spokenRow(facts, about)}
+        boxStyle={stacked && [styles.stackedBox, { end: endPadding }]}
         style={stacked ? styles.stack : [styles.line, { paddingEnd: endPadding }]}
       >
         {stacked ? (
           <>
-            <View style={[styles.controls, { paddingEnd: endPadding }]}>
-              {picture}
-              {box}
-            </View>
+            <View style={styles.controls}>{picture}</View>
             <View style={styles.stackedWords}>
               {title}
               <AppText variant="caption" tone="secondary">
@@ -100,10 +87,9 @@ export const StepRow = memo(function StepRow({ lead, detail, onMenu, ...row }: S
                 />
               </View>
             </View>
-            {box}
           </>
         )}
-      </Touchable>
+      </TickTarget>
       {hasCheer && (
         <View
           style={[
@@ -172,7 +158,6 @@ function DetailLine({ about, tally, wholeOrNothing, height }: DetailLineProps) {
 const CONTROLS_HEIGHT = 52;
 
 const styles = StyleSheet.create({
-  card: { ...shadows.soft, borderWidth: 1, borderRadius: radii.md },
   line: {
     flexDirection: "row",
     alignItems: "center",
@@ -198,11 +183,11 @@ const styles = StyleSheet.create({
     height: CONTROLS_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
   },
+  stackedBox: { position: "absolute", top: (CONTROLS_HEIGHT - TICK_SIZE) / 2 },
   stackedWords: { paddingEnd: spacing.md },
   cheer: { position: "absolute", justifyContent: "center", pointerEvents: "box-none" },
-  onSecondLine: { bottom: -3, height: sizes.touch },
+  onSecondLine: { bottom: -2, height: sizes.touch },
   amongControls: { top: 0, height: CONTROLS_HEIGHT },
   fullHeight: { top: 0, bottom: 0 },
   menu: {
@@ -212,5 +197,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  off: { opacity: 0.35 },
 });

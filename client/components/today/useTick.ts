@@ -10,17 +10,18 @@ import { selectFamily } from "@/src/store/selectors";
 /** Which row this is. It leaves out the tick, so that it is the same before and after one. */
 export type Row = Omit<Occurrence, "tick">;
 
-/** Ticks an open row and unticks a finished one. It reads the store at the tap, so it is stable. */
-export function useTick(): (row: Row) => void {
+/** Ticks or unticks a row, unless another phone just did the same. The function is stable. */
+export function useTick(): (row: Row, ticked: boolean) => void {
   const store = useAppStore();
   const commit = useCommit();
   return useCallback(
-    (row) => {
+    (row, ticked) => {
       const state = store.getState();
       const data = selectFamily(state);
       const step = data.steps[row.stepId];
       if (!step) return;
       const isDone = ticksOf(data, step, row.date).length > 0;
+      if (isDone === ticked) return;
       if (!commit(isDone ? untickDraft(data, row) : tickDraft(row, currentDay()))) return;
       haptic(isDone ? "select" : "tick");
       if (state.prefs.lastTickedGoalId !== step.goalId) {

@@ -1,3 +1,4 @@
+import { allTicks } from "@family-trail/core";
 import { KID, TEEN, TestFamily } from "@family-trail/core/testing";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
@@ -56,6 +57,7 @@ async function rendersOfTick(name) {
   mockRendered.length = 0;
   await act(async () => fireEvent.press(screen.getAllByRole("checkbox", { name })[0]));
   expect(screen.getAllByRole("checkbox", { name })[0]).toBeChecked();
+  await act(async () => void jest.advanceTimersByTime(100));
   return [...new Set(mockRendered)].sort();
 }
 
@@ -84,4 +86,14 @@ test("a long list starts with a screenful of rows, and a closed fold with none",
   expect(rows.size).toBeGreaterThan(5);
   expect(rows.size).toBeLessThan(12);
   expect([...rows].every((entry) => entry.endsWith(TODAY))).toBe(true);
+});
+
+test("two taps within one frame leave the step open", async () => {
+  const { data } = familyWithChores(1);
+  const { family } = renderApp({ data, prefs: { tourDone: true } });
+  fireEvent.press(screen.getByRole("checkbox"));
+  fireEvent.press(screen.getByRole("checkbox"));
+  await act(async () => void jest.advanceTimersByTime(100));
+  expect(screen.getByRole("checkbox")).not.toBeChecked();
+  expect(allTicks(family())).toEqual([]);
 });
