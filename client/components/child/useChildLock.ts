@@ -1,3 +1,5 @@
+import { t } from "i18next";
+import { showToast } from "@/components/ui";
 import { useAppSelector, useAppStore } from "@/hooks/useAppStore";
 import { reauthenticate } from "@/components/auth/reauthenticate";
 import { type Prefs, prefsChanged } from "@/src/store/prefsSlice";
@@ -14,7 +16,12 @@ export function useChildLock() {
     enter: (childId: string) => save({ childViewMemberId: childId }),
 
     async enterWithNewPin(childId: string, pin: string) {
-      save({ childViewLock: await lockWith(pin), childViewMemberId: childId });
+      try {
+        save({ childViewLock: await lockWith(pin), childViewMemberId: childId });
+      } catch {
+        // A browser offers no hashing to a page served over plain HTTP.
+        showToast(t("child.pin.needsHttps"));
+      }
     },
 
     /** Gives false for a wrong PIN, and for any PIN while a wait is running. */
