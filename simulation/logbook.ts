@@ -82,17 +82,20 @@ export class Logbook {
       const isAccountedFor = !isSaved || acceptedIds.has(id) || parkedIds.has(id);
       ok(isAccountedFor, `A saved ${change.type} was neither accepted nor parked.`);
     }
-    this.auditHistory(server);
+    this.auditHistory(server, parkedIds);
     this.auditFields(server);
   }
 
-  private auditHistory(server: FamilyData): void {
-    const first = historyOf(this.start);
+  private auditHistory(server: FamilyData, parkedIds: Set<string>): void {
+    const [first, found] = [historyOf(this.start), historyOf(server)];
     const [ticks, cheers] = [new Set(first.ticks), new Set(first.cheers)];
     const unticks = new Set<string>();
     for (const { change, senderId } of this.accepted) {
       if (change.type === "tick.set") {
-        ticks.add(`${change.stepId} ${change.date} ${change.id.slice(0, TAG_LENGTH)}`);
+        const key = `${change.stepId} ${change.date} ${change.id.slice(0, TAG_LENGTH)}`;
+        // Its reply was lost, then the server lost it, then refused it: the phone lists it as unsent.
+        const isParked = parkedIds.has(change.id) && !this.knownToServer.has(change.id);
+        if (!isParked || found.ticks.includes(key)) ticks.add(key);
       } else if (change.type === "tick.unset") {
         for (const { date, tag } of change.seen) unticks.add(`${change.stepId} ${date} ${tag}`);
       } else if (change.type === "cheer.send") {
@@ -101,7 +104,6 @@ export class Logbook {
         ok(server.gone[change.memberId] && !server.members[change.memberId], "A purge was lost.");
       }
     }
-    const found = historyOf(server);
     const compare = (kind: string, held: string[], owed: string[]) => {
       const due = owed.filter((key) => !key.split(" ").some((id) => server.gone[id]));
       const lost = due.filter((key) => !held.includes(key));
