@@ -32,7 +32,8 @@ export function addTrail(
   { title, stones, done, category = null }: MadeUpTrail,
 ) {
   const number = Object.keys(family.data.goals).length;
-  const goalId = idOf(`trail${number}x`);
+  // The id seeds the scenery, so each group gets a path of its own.
+  const goalId = idOf(`t${number}${category ?? "scratch"}`);
   const firstDay = shiftDay(TODAY, -Math.ceil(stones / 3) - 1);
   family.do(goalDraft(goalId, { title, childId: KID, category }));
 

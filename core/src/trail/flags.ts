@@ -36,10 +36,19 @@ export interface Banner<Flying extends Flag = Flag> extends Box {
   pole: Point;
 }
 
+/** Heights of a banner's top, best first. */
+const LIFTS = [-58, -40, -76, -18, -98, 6];
+const CLEAR_OF_STONE = -76;
+
 function bannerChoices<Flying extends Flag>(stone: Stone, flag: Flying): Banner<Flying>[] {
-  return [-58, -40, -76, -18, -98, 6].flatMap((lift) =>
+  // Near the picture's edge there is room only for a tall pole behind the stone.
+  const poles = [
+    ...LIFTS.map((lift) => ({ lift, out: stone.radius + 2 })),
+    ...LIFTS.filter((lift) => lift <= CLEAR_OF_STONE).map((lift) => ({ lift, out: 0 })),
+  ];
+  return poles.flatMap(({ lift, out }) =>
     [1, -1].map((side) => {
-      const pole = { x: stone.x + side * (stone.radius + 2), y: stone.y + Math.max(2, lift + 44) };
+      const pole = { x: stone.x + side * out, y: stone.y + Math.max(2, lift + 44) };
       const x = side > 0 ? pole.x : pole.x - BANNER_SIZE.width;
       return { ...BANNER_SIZE, x, y: stone.y + lift, flag, pole };
     }),
@@ -61,7 +70,7 @@ export function hangBanners<Flying extends Flag>(
     const walkerBefore = walkerAt(course, flag.place - 1);
     const cost = (banner: Banner) =>
       (banner.x < 0 || banner.x + banner.width > course.width ? 100 : 0) +
-      (discMeetsBox(walker, banner) ? 3 : 0) +
+      (discMeetsBox(walker, banner) ? 5 : 0) +
       (boxesMeet(landmark, banner) ? 2 : 0) +
       4 * course.stones.filter((other) => discMeetsBox(other, banner)).length +
       4 * hung.filter((other) => boxesMeet(other, banner)).length +

@@ -186,6 +186,20 @@ describe("the full trail", () => {
     expect(scenery("swim", 390, 560)).not.toEqual(scenery("read", 390, 560));
   });
 
+  it("flies a flag clear of a walker who has just passed it", () => {
+    for (const seed of "abcdefgh") {
+      const course = windingCourse(frameTrail(seed, 30, { width: 390, height: 570 }), 0);
+      for (let place = 1; place < 10; place++) {
+        const [banner] = hangBanners(
+          course,
+          [{ stepId: "float", place, planted: true }],
+          place + 1,
+        );
+        expect(discMeetsBox(walkerAt(course, place + 1), banner), `${seed} ${place}`).toBe(false);
+      }
+    }
+  });
+
   it("flies a flag's name inside the picture", () => {
     fc.assert(
       fc.property(scenes, ({ course }) => {

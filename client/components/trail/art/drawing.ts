@@ -76,10 +76,10 @@ export function joined(drawings: readonly Drawing[]): Drawing {
   return layers.flatMap((layer) => [...layer.values()]);
 }
 
-/** Keeps some of a drawing's daytime colour after dark, as if its own lamps lit it. */
-export function floodlit(drawing: Drawing): Drawing {
+/** Keeps some of a drawing's daytime colour after dark, as if lamps lit it. */
+export function floodlit(drawing: Drawing, strength: number): Drawing {
   return drawing.map((part) => ({
-    night: blend(moonlit(part.colour), blend(part.colour, "#ff9d5c", 0.2), 0.4),
+    night: blend(moonlit(part.colour), blend(part.colour, "#ff9d5c", 0.2), strength),
     ...part,
   }));
 }

@@ -24,6 +24,7 @@ import { paintCloudBank, paintSky } from "./sky";
 export type Vista = Size & Pick<Course, "horizon" | "landmark">;
 
 const FOLD_DEPTH = 105;
+const LAMPLIGHT = { landmark: 0.45, props: 0.12 };
 
 /** The ground in folds, each lit along its crest and darker where the next one hides it. */
 function paintGround(
@@ -60,7 +61,7 @@ export function paintBackdrop({ land, sky }: Setting, seed: string, vista: Vista
 }
 
 export function paintLandmark({ landmark }: Setting, { x, y, size }: Course["landmark"]): Drawing {
-  return placed(floodlit(LANDMARKS[landmark]()), x, y, size);
+  return placed(floodlit(LANDMARKS[landmark](), LAMPLIGHT.landmark), x, y, size);
 }
 
 const propsByLand = new Map<Land, ReturnType<Land["props"]>>();
@@ -68,9 +69,10 @@ const propsByLand = new Map<Land, ReturnType<Land["props"]>>();
 export function paintProps(land: Land, spots: readonly Omit<Spot, "box">[]): Drawing {
   const props = propsByLand.get(land) ?? land.props();
   propsByLand.set(land, props);
-  return joined(
-    spots.map(({ kind, pick, x, y, size }) => placed(cycled(props[kind], pick), x, y, size)),
+  const standing = spots.map(({ kind, pick, x, y, size }) =>
+    placed(cycled(props[kind], pick), x, y, size),
   );
+  return floodlit(joined(standing), LAMPLIGHT.props);
 }
 
 /** One stretch of the full trail, without anything that a tick changes. */
