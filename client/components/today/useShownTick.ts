@@ -1,11 +1,13 @@
 import { useState } from "react";
 import { type Row, useTick } from "./useTick";
 
-const afterPaint = (work: () => void) => requestAnimationFrame(() => setTimeout(work, 0));
+/** The first frame colours the row; the tick box starts to fill in the second. */
+const afterPaint = (work: () => void) =>
+  requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(work, 0)));
 
 /**
- * Whether a row looks ticked, and its tap. The look changes at once and the change is made one
- * frame later, so that the tick never waits for the rings, the trail or the disk. A refused change
+ * Whether a row looks ticked, and its tap. The look changes at once and the change is made two
+ * frames later, so that the tick never waits for the rings, the trail or the disk. A refused change
  * takes the look back.
  */
 export function useShownTick(row: Row, isDone: boolean): [boolean, () => void] {
