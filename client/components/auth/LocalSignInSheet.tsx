@@ -1,6 +1,5 @@
 import { memberNameSchema } from "@family-trail/core";
 import type { IdentityProof } from "@family-trail/core/accounts";
-import { useFormik } from "formik";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
@@ -9,7 +8,6 @@ import { fieldErrors } from "@/src/i18n/problems";
 import { deviceFacts } from "@/src/services/auth/deviceFacts";
 import { hasCode, wordFailure } from "@/src/services/auth/failures";
 import { hostLocalSheet, localProof, readLocalKey } from "@/src/services/auth/localProof";
-import { textProps } from "./formFields";
 
 interface LocalSignInSheetProps {
   known: { name: string; key: string };
@@ -18,21 +16,37 @@ interface LocalSignInSheetProps {
 
 const formSchema = z.object({ name: memberNameSchema, key: z.string().trim().min(1, "required") });
 
+/** It loads with the first screen, so it does without formik, which later screens bring. */
 function LocalSignInSheet({ known, onDone }: LocalSignInSheetProps) {
   const { t } = useTranslation();
   const [needsKey, setNeedsKey] = useState(!known.key);
-  const form = useFormik({
-    initialValues: known,
-    validate: (values) => fieldErrors(formSchema.safeParse(values).error),
-    async onSubmit({ name, key }, { setFieldError }) {
-      try {
-        onDone(await localProof(name, key));
-      } catch (error) {
-        const isKeysFault = hasCode(error, "wrong_key");
-        if (isKeysFault) setNeedsKey(true);
-        setFieldError(isKeysFault ? "key" : "name", wordFailure(error));
-      }
+  const [values, setValues] = useState(known);
+  const [errors, setErrors] = useState<Partial<typeof known>>({});
+  const [busy, setBusy] = useState(false);
+
+  async function submit() {
+    const problems = fieldErrors(formSchema.safeParse(values).error);
+    setErrors(problems);
+    if (busy || Object.keys(problems).length > 0) return;
+    setBusy(true);
+    try {
+      onDone(await localProof(values.name, values.key));
+    } catch (error) {
+      const isKeysFault = hasCode(error, "wrong_key");
+      if (isKeysFault) setNeedsKey(true);
+      setErrors({ [isKeysFault ? "key" : "name"]: wordFailure(error) });
+    }
+    setBusy(false);
+  }
+
+  const fieldProps = (field: keyof typeof known) => ({
+    value: values[field],
+    error: errors[field],
+    onChangeText(text: string) {
+      setValues({ ...values, [field]: text });
+      setErrors({});
     },
+    onSubmitEditing: submit,
   });
 
   return (
@@ -41,16 +55,10 @@ function LocalSignInSheet({ known, onDone }: LocalSignInSheetProps) {
       title={t("auth.local.title")}
       subtitle={t("auth.local.subtitle")}
       onClose={() => onDone(null)}
-      footer={
-        <Button
-          label={t("auth.local.submit")}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+      footer={<Button label={t("auth.local.submit")} loading={busy} onPress={submit} />}
     >
       <TextField
-        {...textProps(form, "name")}
+        {...fieldProps("name")}
         label={t("auth.local.name")}
         hint={t("auth.local.nameHint")}
         autoFocus
@@ -58,7 +66,7 @@ function LocalSignInSheet({ known, onDone }: LocalSignInSheetProps) {
       />
       {needsKey && (
         <TextField
-          {...textProps(form, "key")}
+          {...fieldProps("key")}
           label={t("auth.local.key")}
           hint={t("auth.local.keyHint")}
           autoCapitalize="none"

@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { radii } from "@/constants/theme";
 import { AppText } from "./AppText";
+import { Photo } from "./Photo";
 
 interface AvatarProps {
   name: string;
@@ -26,12 +26,7 @@ export function Avatar({ name, color, photo, size = 40 }: AvatarProps) {
       style={[styles.circle, { width: size, height: size, backgroundColor: color }]}
     >
       {photo ? (
-        <Image
-          source={{ uri: `data:image/jpeg;base64,${photo}` }}
-          alt=""
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-        />
+        <Photo uri={`data:image/jpeg;base64,${photo}`} />
       ) : (
         <AppText
           variant="heading"
