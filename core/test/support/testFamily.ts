@@ -33,7 +33,7 @@ export class TestFamily {
 
   constructor(public today = "2027-03-01") {
     const signedIn = (id: string, displayName: string, ageBand: "Adult" | "Teen", at: number) => ({
-      ...newMember(id, { displayName, ageBand, color: MEMBER_COLORS[at] }, at),
+      ...newMember(id, { displayName, ageBand, color: MEMBER_COLORS[at] ?? MEMBER_COLORS[0] }, at),
       hasSignIn: true,
     });
     this.data = applyPatch(
