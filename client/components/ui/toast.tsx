@@ -15,6 +15,9 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+/** A press on a button that is still sliding in can miss it. */
+const AT_ONCE = { type: "timing", duration: 0 } as const;
+
 let showing: ToastShowParams | null = null;
 
 export function showToast(text: string, options: ToastOptions = {}): void {
@@ -42,6 +45,7 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
   return (
     <Toast
       config={toastLooks}
+      animationConfig={AT_ONCE}
       position={inSheet ? "top" : "bottom"}
       topOffset={insets.top + spacing.lg}
       bottomOffset={insets.bottom + sizes.tabBar.height + sizes.tabBar.margin + spacing.md}
