@@ -91,6 +91,10 @@ test("sign-in waits for the server, retries, and cancels back to Welcome", async
 }) => {
   const page = await newPhone();
   await expectWelcome(page);
+  // The sign-in screen comes in a second file, which must arrive before the server goes.
+  await page.waitForFunction(() =>
+    performance.getEntriesByType("resource").some(({ name }) => name.includes("/screens-")),
+  );
   await server.close();
   await button(page, "Start a family").click();
   await expect(page.getByText("Waiting for the server…")).toBeVisible();
