@@ -92,9 +92,9 @@ test("sign-in waits for the server, retries, and cancels back to Welcome", async
   const page = await newPhone();
   await expectWelcome(page);
   // The sign-in screen comes in a second file, which must arrive before the server goes.
-  await page.waitForFunction(() =>
-    performance.getEntriesByType("resource").some(({ name }) => name.includes("/screens-")),
-  );
+  await page.reload({ waitUntil: "commit" });
+  await page.waitForEvent("requestfinished", (request) => request.url().includes("/screens-"));
+  await expectWelcome(page);
   await server.close();
   await button(page, "Start a family").click();
   await expect(page.getByText("Waiting for the server…")).toBeVisible();
