@@ -2,7 +2,7 @@ import type { Member } from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useUnreadCheers } from "@/components/cheers/useUnreadCheers";
+import { InboxButton } from "@/components/cheers/InboxButton";
 import { AppText, IconButton } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -15,7 +15,6 @@ export function ChildHeader({ child }: ChildHeaderProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const count = useUnreadCheers();
   return (
     <View style={styles.header}>
       <AppText
@@ -27,13 +26,7 @@ export function ChildHeader({ child }: ChildHeaderProps) {
       >
         {t("child.hello", { name: child.displayName })}
       </AppText>
-      <IconButton
-        icon="heart"
-        color={palette.heart}
-        marked={count > 0}
-        label={count > 0 ? t("common.header.cheersUnread", { count }) : t("common.header.cheers")}
-        onPress={() => navigation.navigate("Cheers")}
-      />
+      <InboxButton alwaysColored />
       <IconButton
         icon="lock"
         color={palette.secondary}

@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useUnreadCheers } from "@/components/cheers/useUnreadCheers";
-import { AppText, IconButton } from "@/components/ui";
+import { InboxButton } from "@/components/cheers/InboxButton";
+import { AppText } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { HeaderMenu } from "./HeaderMenu";
@@ -15,10 +13,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, pill }: TabHeaderProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
-  const unread = useUnreadCheers();
-  const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
@@ -36,15 +31,7 @@ export function TabHeader({ title, pill }: TabHeaderProps) {
           pill
         )}
       </View>
-      <IconButton
-        icon="heart"
-        label={t(unread > 0 ? "common.header.cheersUnread" : "common.header.cheers", {
-          count: unread,
-        })}
-        marked={unread > 0}
-        color={unread > 0 ? palette.heart : undefined}
-        onPress={() => navigation.navigate("Cheers")}
-      />
+      <InboxButton />
       <HeaderMenu />
     </View>
   );
