@@ -15,6 +15,7 @@ export { logOf } from "./history/stepLog";
 
 export * from "./rules/completions";
 export * from "./rules/days";
+export * from "./rules/dueRange";
 export * from "./rules/forecast";
 export * from "./rules/goals";
 export * from "./rules/inbox";

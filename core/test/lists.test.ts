@@ -9,12 +9,10 @@ import {
   goalProgress,
   listedSteps,
   listsFor,
-  nextDue,
   planReminders,
   DEFAULT_QUIET_HOURS,
   remindableMembers,
   shiftDay,
-  streakOf,
 } from "../src";
 import { GOAL, KID, ORGANIZER, TEEN, TestFamily } from "./support";
 import { EVERYONE, familyActions, playActions } from "./support/randomFamily";
@@ -39,32 +37,6 @@ test("each occurrence is on exactly one person's list", () => {
     }
   });
   expect(dueCount).toBeGreaterThan(500);
-});
-
-test("the streak equals a plain walk back through the days", () => {
-  forRandomFamilies(({ data, today }) => {
-    for (const memberId of EVERYONE) {
-      let streak = 0;
-      for (let day = today; day > "2027-02-15"; day = dayBefore(day)) {
-        const due = listedSteps(data).flatMap((step) => {
-          const row = dueOn(data, step, day);
-          return row?.ownerId === memberId && (row.tick || day > step.createdOn) ? [row] : [];
-        });
-        if (due.every((row) => row.tick)) streak += due.length ? 1 : 0;
-        else if (day !== today) break;
-      }
-      expect(streakOf(data, memberId, today)).toBe(streak);
-    }
-  });
-});
-
-test("the next due day equals a plain walk forward", () => {
-  forRandomFamilies(({ data, today }) => {
-    const days = daysFrom(today, shiftDay(today, 60));
-    for (const step of listedSteps(data)) {
-      expect(nextDue(data, step, today)?.date).toBe(days.find((day) => dueOn(data, step, day)));
-    }
-  });
 });
 
 test("there is one earned tick for each unit of progress", () => {

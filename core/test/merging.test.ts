@@ -4,7 +4,7 @@ import {
   allTicks,
   applyChange,
   applyPatch,
-  cheersFor,
+  inboxOf,
   dayList,
   FORMER_MEMBER,
   goalProgress,
@@ -111,9 +111,11 @@ describe("completions are a set", () => {
       .do({ ...cheer, emoji: "❤️" })
       .do({ ...cheer, emoji: "🎉" });
     family.do(untickDraft(family.data, row));
-    expect(cheersFor(family.data, KID)).toEqual([]);
+    expect(inboxOf(family.data, family.data.members[KID])).toEqual([]);
     family.tick(stepId);
-    expect(cheersFor(family.data, KID)).toMatchObject([{ fromId: ORGANIZER, emoji: "❤️" }]);
+    expect(inboxOf(family.data, family.data.members[KID])).toMatchObject([
+      { fromId: ORGANIZER, emoji: "❤️" },
+    ]);
   });
 
   test("a patch that repeats known history keeps its identity", () => {

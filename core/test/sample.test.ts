@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import {
   allTicks,
-  cheersFor,
+  inboxOf,
   daysFrom,
   familyDataSchema,
   goalProgress,
@@ -29,7 +29,7 @@ describe("the demo family", () => {
     );
     for (const child of [cast.kid, cast.teen]) {
       expect(listsFor(data, child, day).today.some((row) => !row.tick)).toBe(true);
-      expect(cheersFor(data, child).length).toBeGreaterThan(0);
+      expect(inboxOf(data, data.members[child]).length).toBeGreaterThan(0);
       expect(streakOf(data, child, day)).toBeGreaterThanOrEqual(3);
     }
     expect(Object.keys(data.reviews).length).toBeGreaterThan(0);

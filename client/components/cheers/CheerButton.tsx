@@ -39,9 +39,7 @@ export function CheerButton({ stepId, memberId, date, large, iconOnly }: CheerBu
       cheerable:
         memberId !== viewerId &&
         isPresent(data, memberId) &&
-        logOf(data, stepId)
-          .ticksOn(date)
-          .some((tick) => tick.memberId === memberId),
+        logOf(data, stepId).isTickedFor(memberId, date),
       sent: cheersOn(data, { stepId, memberId, date }).find((c) => c.fromId === viewerId)?.emoji,
       name: data.members[memberId]?.displayName ?? "",
       step: data.steps[stepId]?.title ?? "",

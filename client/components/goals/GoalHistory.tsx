@@ -53,7 +53,7 @@ export const GoalHistory = memo(function GoalHistory({ goalId, onStone }: GoalHi
 
   function completion(nth: number) {
     const place = ticks.length - nth;
-    const tick = ticks[place - 1];
+    const tick = ticks.at(place - 1);
     return (
       tick && (
         <ListRow

@@ -51,10 +51,9 @@ export function StoneSheet({ trail: { goalId, total }, place: tapped, onClose }:
   const { t } = useTranslation();
   const { ticks, flags } = useFamily((data) => storyOf(data, goalId));
   // Follows the tick rather than the place: an untick elsewhere moves later stones back by one.
-  const [first] = useState(ticks[tapped - 1]);
-  const place =
-    ticks.findIndex(({ stepId, date }) => stepId === first?.stepId && date === first.date) + 1;
-  const tick = ticks[place - 1];
+  const [first] = useState(ticks.at(tapped - 1));
+  const place = first ? ticks.indexOf(first) + 1 : 0;
+  const tick = place > 0 ? ticks.at(place - 1) : undefined;
   const step = useFamily((data) => tick && data.steps[tick.stepId]);
   if (!tick || !step) return null;
 

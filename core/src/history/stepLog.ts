@@ -1,99 +1,137 @@
-import { compareText } from "../collections";
 import type { FamilyData, StepHistory } from "../model/familyData";
+import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { dateInMonth, dayInMonth, monthOf } from "../rules/days";
+import { countDays, dayBit, nthDateIn } from "./dayMask";
+import { MonthLog } from "./monthLog";
 import {
   type Cheer,
-  dayBit,
-  decodePage,
   type Exception,
-  hasCheers,
   hasExceptions,
+  inOrderMade,
   mentions,
   type Page,
   type Tick,
   tickedDaysOf,
 } from "./page";
+import { Timeline } from "./timeline";
 
-export const inOrderMade = (a: Tick, b: Tick): number =>
-  a.completedAt - b.completedAt || compareText(a.date, b.date) || compareText(a.tag, b.tag);
-
-function countBits(mask: number): number {
-  let count = 0;
-  for (let rest = mask; rest; rest &= rest - 1) count++;
-  return count;
+interface Known {
+  months?: string[];
+  count?: number;
+  ticks?: Tick[];
+  timeline?: Timeline;
+  nthDays?: Map<number, Day | null>;
 }
 
-/** Answers questions about one step's history, decoding only the pages that a question needs. */
+/** Answers questions about one step's history, reading only the pages that a question needs. */
 export class StepLog {
-  /** How many distinct dates have a tick. */
-  readonly count: number = 0;
-  readonly months: string[];
-  private readonly pages = new Map<string, Page>();
-  private readonly nthDays = new Map<number, Day | null>();
+  private readonly known: Known = {};
+  private readonly monthLogs = new Map<string, MonthLog>();
 
+  /** It takes over what an earlier log of the step has decoded of pages that are still the same. */
   constructor(
     private readonly stepId: string,
     private readonly history: StepHistory,
+    earlier?: StepLog,
   ) {
-    this.months = Object.keys(history).sort();
-    for (const month of this.months) this.count += countBits(tickedDaysOf(history[month]));
+    earlier?.monthLogs.forEach((monthLog, month) => {
+      if (monthLog.text === history[month]) this.monthLogs.set(month, monthLog);
+    });
+  }
+
+  /** The months that have a page, in order. */
+  get months(): string[] {
+    return (this.known.months ??= Object.keys(this.history).sort());
+  }
+
+  /** How many distinct dates have a tick. */
+  get count(): number {
+    return (this.known.count ??= Object.values(this.history).reduce(
+      (count, page) => count + countDays(tickedDaysOf(page)),
+      0,
+    ));
+  }
+
+  month(month: string): MonthLog {
+    let monthLog = this.monthLogs.get(month);
+    if (!monthLog) {
+      monthLog = new MonthLog(this.stepId, month, this.history[month] ?? "");
+      this.monthLogs.set(month, monthLog);
+    }
+    return monthLog;
   }
 
   page(month: string): Page {
-    let page = this.pages.get(month);
-    if (!page) this.pages.set(month, (page = decodePage(this.stepId, month, this.history[month])));
-    return page;
+    return this.month(month).page();
+  }
+
+  tickedDaysIn(month: string): number {
+    return tickedDaysOf(this.history[month]);
   }
 
   isTicked(day: Day): boolean {
-    return (tickedDaysOf(this.history[monthOf(day)]) & dayBit(dateInMonth(day))) !== 0;
+    return (this.tickedDaysIn(monthOf(day)) & dayBit(dateInMonth(day))) !== 0;
+  }
+
+  isTickedFor(memberId: string, day: Day): boolean {
+    return this.month(monthOf(day)).isTickedFor(memberId, day);
   }
 
   /** More than one when phones ticked the same day without seeing each other. The first counts. */
   ticksOn(day: Day): Tick[] {
-    return this.isTicked(day) ? this.page(monthOf(day)).ticks.filter((t) => t.date === day) : [];
+    if (!this.isTicked(day)) return [];
+    return this.month(monthOf(day))
+      .ticks()
+      .filter((tick) => tick.date === day);
   }
 
+  /** Every tick, in the order they were made. */
   ticks(): Tick[] {
-    return this.months.flatMap((month) => this.page(month).ticks).sort(inOrderMade);
+    return (this.known.ticks ??= this.months
+      .flatMap((month) => this.month(month).ticks())
+      .sort(inOrderMade));
+  }
+
+  /** Each date's first tick. */
+  timeline(): Timeline {
+    return (this.known.timeline ??= new Timeline(
+      this.months.map((month) => this.month(month).run()),
+    ));
   }
 
   /** The date that brought the count to `n`, or null while there are fewer. */
   nthDay(n: number): Day | null {
-    if (n > this.count) return null;
-    let day = this.nthDays.get(n);
-    if (day === undefined) this.nthDays.set(n, (day = this.findNthDay(n)));
+    const nthDays = (this.known.nthDays ??= new Map<number, Day | null>());
+    let day = nthDays.get(n);
+    if (day === undefined) nthDays.set(n, (day = this.findNthDay(n)));
     return day;
   }
 
   exceptionOn(day: Day): Exception | undefined {
     const month = monthOf(day);
-    const page = this.history[month];
-    if (!page || !hasExceptions(page)) return undefined;
-    return this.page(month).exceptions.find((exception) => exception.date === day);
+    if (!hasExceptions(this.history[month] ?? "")) return undefined;
+    return this.month(month)
+      .exceptions()
+      .find((exception) => exception.date === day);
   }
 
   /** Hidden ones too. */
   cheers(): Cheer[] {
-    return this.monthsWhere(hasCheers).flatMap((month) => this.page(month).cheers);
+    return this.months.flatMap((month) => this.month(month).cheers());
   }
 
-  monthsMentioning(memberId: string): string[] {
-    return this.monthsWhere((page) => mentions(page, memberId));
-  }
-
-  private monthsWhere(test: (page: string) => boolean): string[] {
-    return this.months.filter((month) => test(this.history[month] ?? ""));
+  mentionsIn(month: string, memberId: string): boolean {
+    return mentions(this.history[month] ?? "", memberId);
   }
 
   private findNthDay(n: number): Day | null {
     let left = n;
     for (const month of this.months) {
-      const mask = tickedDaysOf(this.history[month]);
-      for (let date = 1; date <= 31; date++) {
-        if (mask & dayBit(date) && --left === 0) return dayInMonth(month, date);
-      }
+      const days = this.tickedDaysIn(month);
+      const count = countDays(days);
+      if (left <= count) return dayInMonth(month, nthDateIn(days, left));
+      left -= count;
     }
     return null;
   }
@@ -101,12 +139,18 @@ export class StepLog {
 
 const EMPTY_LOG = new StepLog("", {});
 const logs = new WeakMap<StepHistory, StepLog>();
+const latestLogs = new WeakMap<Step, StepLog>();
 
 /** The same log for as long as the step's history is unchanged. */
 export function logOf(data: FamilyData, stepId: string): StepLog {
   const history = data.history[stepId];
   if (!history) return EMPTY_LOG;
   let log = logs.get(history);
-  if (!log) logs.set(history, (log = new StepLog(stepId, history)));
+  if (!log) {
+    const step = data.steps[stepId];
+    log = new StepLog(stepId, history, step && latestLogs.get(step));
+    logs.set(history, log);
+    if (step) latestLogs.set(step, log);
+  }
   return log;
 }

@@ -1,10 +1,10 @@
+import { distinctBy } from "../collections";
 import type { Cheer, Tick } from "../history/page";
 import { logOf, type StepLog } from "../history/stepLog";
-import { memoByIdentity } from "../memo";
+import { memoByIdentity, memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Day } from "../model/values";
 import { monthOf } from "./days";
-import { listedSteps } from "./goals";
 import { isPresent } from "./members";
 
 /** What a tick and its cheers are keyed by. A `Tick` is one. */
@@ -14,38 +14,29 @@ export interface CompletionKey {
   date: Day;
 }
 
-const isCompleted = (log: StepLog, memberId: string, date: Day) =>
-  log.ticksOn(date).some((tick) => tick.memberId === memberId);
+/** Cheers hide while their completion is unticked, and with a removed sender. */
+export const isShownCheer = (data: FamilyData, { stepId, date, toId, fromId }: Cheer): boolean =>
+  isPresent(data, fromId) && logOf(data, stepId).isTickedFor(toId, date);
 
-/** A completion's cheers. They hide while it is unticked. */
-export function cheersOn(data: FamilyData, { stepId, memberId, date }: CompletionKey): Cheer[] {
-  const log = logOf(data, stepId);
-  if (!isCompleted(log, memberId, date)) return [];
-  return log
-    .page(monthOf(date))
-    .cheers.filter((c) => c.date === date && c.toId === memberId && isPresent(data, c.fromId));
-}
+export const cheersOn = (data: FamilyData, { stepId, memberId, date }: CompletionKey): Cheer[] =>
+  logOf(data, stepId)
+    .month(monthOf(date))
+    .cheers()
+    .filter((cheer) => cheer.date === date && cheer.toId === memberId && isShownCheer(data, cheer));
 
-const shownCheers = memoByIdentity((log: StepLog) =>
-  log.cheers().filter((cheer) => isCompleted(log, cheer.toId, cheer.date)),
-);
+const shownCheers = memoBySources<StepLog, Cheer[]>();
 
 /** The cheers shown on one step's completions. */
-export const cheersOfStep = (data: FamilyData, stepId: string): Cheer[] =>
-  shownCheers(logOf(data, stepId)).filter((cheer) => isPresent(data, cheer.fromId));
+export function cheersOfStep(data: FamilyData, stepId: string): Cheer[] {
+  const log = logOf(data, stepId);
+  return shownCheers(log, [data.members], () =>
+    log.cheers().filter((cheer) => isShownCheer(data, cheer)),
+  );
+}
 
-/** A member's inbox, newest first. */
-export const cheersFor = (data: FamilyData, memberId: string): Cheer[] =>
-  listedSteps(data)
-    .flatMap((step) => cheersOfStep(data, step.id).filter((cheer) => cheer.toId === memberId))
-    .sort((a, b) => b.createdAt - a.createdAt);
-
-const completionsIn = memoByIdentity((log: StepLog) => {
-  const seen = new Set<string>();
-  return log
-    .ticks()
-    .filter(({ memberId, date }) => !seen.has(memberId + date) && seen.add(memberId + date));
-});
+const completionsIn = memoByIdentity((log: StepLog) =>
+  distinctBy(log.ticks(), ({ memberId, date }) => memberId + date),
+);
 
 /** Every completion, one per step, member and date. It decodes all history: for export and review. */
 export const allTicks = (data: FamilyData): Tick[] =>

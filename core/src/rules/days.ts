@@ -38,7 +38,8 @@ export function daysFrom(from: Day, to: Day): Day[] {
 export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 
-export const monthOf = (day: Day): string => day.slice(0, 7);
+/** Remembered, because a fresh string has to be hashed before it can look up a page. */
+export const monthOf = memoByKey((day: Day) => day.slice(0, 7));
 export const dateInMonth = (day: Day): number => Number(day.slice(8));
 export const dayInMonth = (month: string, date: number): Day =>
   `${month}-${date < 10 ? "0" : ""}${date}`;

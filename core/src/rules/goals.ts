@@ -1,19 +1,16 @@
 import { groupBy, oldestFirst } from "../collections";
-import { memoByIdentity } from "../memo";
+import { memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Goal, Step } from "../model/records";
 import { isPresent } from "./members";
 import { planOf } from "./plans";
 
 interface Outline {
-  sources: [FamilyData["goals"], FamilyData["members"]];
   goals: Goal[];
   stepsByGoal: Map<string, Step[]>;
   /** Deleted steps too, since their earlier days still count. */
   listedSteps: Step[];
 }
-
-const outlineSlot = memoByIdentity((_steps: FamilyData["steps"]): { outline?: Outline } => ({}));
 
 function inGoalOrder(goal: Goal, steps: Step[]): Step[] {
   const rank = (step: Step) => {
@@ -31,7 +28,6 @@ function buildOutline(data: FamilyData): Outline {
   const unordered = groupBy(owned, (step) => step.goalId);
   const listedSteps = goals.flatMap((goal) => inGoalOrder(goal, unordered.get(goal.id) ?? []));
   return {
-    sources: [data.goals, data.members],
     goals: goals.filter((goal) => !goal.deletedOn),
     stepsByGoal: groupBy(
       listedSteps.filter((step) => !step.deletedOn),
@@ -41,14 +37,11 @@ function buildOutline(data: FamilyData): Outline {
   };
 }
 
+const outlines = memoBySources<FamilyData["steps"], Outline>();
+
 /** Survives ticks, which change none of its sources, so the arrays below keep their identity. */
-function outlineOf(data: FamilyData): Outline {
-  const slot = outlineSlot(data.steps);
-  if (slot.outline?.sources[0] !== data.goals || slot.outline.sources[1] !== data.members) {
-    slot.outline = buildOutline(data);
-  }
-  return slot.outline;
-}
+const outlineOf = (data: FamilyData): Outline =>
+  outlines(data.steps, [data.goals, data.members], () => buildOutline(data));
 
 /** Goals that are neither deleted nor a removed child's, oldest first. Archived ones too. */
 export const goalsOf = (data: FamilyData): Goal[] => outlineOf(data).goals;

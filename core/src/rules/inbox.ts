@@ -1,12 +1,12 @@
 import type { Cheer } from "../history/page";
 import { logOf } from "../history/stepLog";
-import type { FamilyData } from "../model/familyData";
-import type { Member } from "../model/records";
+import { memoBySources } from "../memo";
+import type { FamilyData, StepHistory } from "../model/familyData";
+import type { Member, Step } from "../model/records";
 import type { Day } from "../model/values";
-import { cheersOfStep } from "./completions";
+import { cheersOfStep, isShownCheer } from "./completions";
 import { momentOf, monthOf, shiftDay } from "./days";
 import { listedSteps } from "./goals";
-import { isPresent } from "./members";
 import { isOnce, planOf } from "./plans";
 import { remindableMembers } from "./reminders";
 
@@ -27,27 +27,32 @@ export function inboxOf(data: FamilyData, reader: Member): Cheer[] {
     .sort((a, b) => b.createdAt - a.createdAt);
 }
 
+const newsOfSteps = memoBySources<StepHistory, Cheer[]>();
+
 /**
- * The keys of the inbox's recent cheers from other people. The badge asks after every tick, so this
- * decodes recent pages only.
+ * The keys of the inbox's recent cheers from other people. The badge asks at launch and after every
+ * tick, so this reads recent pages only, and again only those of a step whose history has changed.
  */
 export function recentCheerKeys(data: FamilyData, reader: Member, today: Day): string[] {
   const recipients = readableBy(data, reader);
   const firstDay = shiftDay(today, -NEW_FOR_DAYS);
   const since = momentOf(firstDay, "00:00").getTime();
   const firstMonth = monthOf(firstDay);
-  const isNews = ({ stepId, date, toId, fromId, createdAt }: Cheer) =>
-    createdAt >= since &&
-    recipients.has(toId) &&
-    fromId !== reader.id &&
-    isPresent(data, fromId) &&
-    logOf(data, stepId)
-      .ticksOn(date)
-      .some((tick) => tick.memberId === toId);
-  return listedSteps(data).flatMap((step) => {
-    const log = logOf(data, step.id);
-    // A once step can be ticked, and so cheered, long after its own date.
-    const months = isOnce(planOf(step)) ? log.months : log.months.filter((m) => m >= firstMonth);
-    return months.flatMap((month) => log.page(month).cheers.filter(isNews).map(cheerKey));
-  });
+  const newsOf = (step: Step, history: StepHistory) =>
+    Object.keys(history)
+      // A once step can be ticked, and so cheered, long after its own date.
+      .filter((month) => month >= firstMonth || isOnce(planOf(step)))
+      .flatMap((month) => logOf(data, step.id).month(month).cheers())
+      .filter((cheer) => cheer.createdAt >= since && isShownCheer(data, cheer));
+  const keys: string[] = [];
+  for (const step of listedSteps(data)) {
+    const history = data.history[step.id];
+    if (!history) continue;
+    for (const cheer of newsOfSteps(history, [step, data.members, since], () =>
+      newsOf(step, history),
+    )) {
+      if (recipients.has(cheer.toId) && cheer.fromId !== reader.id) keys.push(cheerKey(cheer));
+    }
+  }
+  return keys;
 }

@@ -2,14 +2,13 @@ import { compareText } from "../collections";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
 import type { Day } from "../model/values";
-import { dayAfter, daysFrom, sundayOf } from "./days";
-import { listedSteps } from "./goals";
+import { dayAfter, daysFrom, monthOf, sundayOf } from "./days";
+import { nextDue, stepsFrom, stepsInMonth } from "./dueRange";
 import { isPresent } from "./members";
 import {
   isClosedOn,
   isPlannedOn,
   isSkippedOn,
-  nextDue,
   type Occurrence,
   occurrenceOf,
   occurrenceOn,
@@ -20,26 +19,27 @@ import {
 const ANY_TIME = "~";
 
 /** Ordered by date, time and then the goals' own order. None of these changes with a tick. */
-function rowsOf(data: FamilyData, rowOf: (step: Step) => Occurrence | null): Occurrence[] {
-  const timeOf = (row: Occurrence) => data.steps[row.stepId]?.timeOfDay ?? ANY_TIME;
-  const rows: Occurrence[] = [];
-  for (const step of listedSteps(data)) {
+function rowsOf(
+  data: FamilyData,
+  steps: Step[],
+  rowOf: (step: Step) => Occurrence | null,
+): Occurrence[] {
+  const rows: { row: Occurrence; when: string }[] = [];
+  for (const step of steps) {
     const row = rowOf(step);
-    if (row && isPresent(data, row.ownerId)) rows.push(row);
+    if (!row || !isPresent(data, row.ownerId)) continue;
+    rows.push({ row, when: (row.date ?? ANY_TIME) + (step.timeOfDay ?? ANY_TIME) });
   }
-  return rows.sort(
-    (a, b) =>
-      compareText(a.date ?? ANY_TIME, b.date ?? ANY_TIME) || compareText(timeOf(a), timeOf(b)),
-  );
+  return rows.sort((a, b) => compareText(a.when, b.when)).map(({ row }) => row);
 }
 
 /** Everyone's rows on one day. */
 export const dayList = (data: FamilyData, day: Day): Occurrence[] =>
-  rowsOf(data, (step) => occurrenceOn(data, step, day));
+  rowsOf(data, stepsInMonth(data, monthOf(day)), (step) => occurrenceOn(data, step, day));
 
 /** What "Not today" took off that day's lists, so that it can be put back. */
 export const skippedList = (data: FamilyData, day: Day): Occurrence[] =>
-  rowsOf(data, (step) =>
+  rowsOf(data, stepsInMonth(data, monthOf(day)), (step) =>
     isSkippedOn(data, step, day) && isPlannedOn(data, step, day) && !occurrenceOn(data, step, day)
       ? occurrenceOf(data, step, day, day)
       : null,
@@ -53,7 +53,7 @@ function waitingRow(data: FamilyData, step: Step, today: Day): Occurrence | null
 }
 
 export const stillOpenList = (data: FamilyData, today: Day): Occurrence[] =>
-  rowsOf(data, (step) =>
+  rowsOf(data, stepsFrom(data, today), (step) =>
     step.dueDate && step.dueDate < today ? waitingRow(data, step, today) : null,
   );
 
@@ -64,6 +64,7 @@ export function laterList(data: FamilyData, today: Day): Occurrence[] {
   const nextMonday = dayAfter(sundayOf(today));
   return rowsOf(
     data,
+    stepsFrom(data, today),
     (step) =>
       nextDue(data, step, nextMonday) ?? (step.dueDate ? null : waitingRow(data, step, today)),
   );

@@ -3,9 +3,9 @@ import { logOf } from "../history/stepLog";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
 import type { Day } from "../model/values";
-import { dayAfter, earlierDay, laterDay } from "./days";
+import { laterDay } from "./days";
 import { isPresent, restOn } from "./members";
-import { isArchived, isArchivedOn, isOnce, planOf, planOn, recursOn } from "./plans";
+import { isArchivedOn, isOnce, planOf, planOn, recursOn } from "./plans";
 
 /** One step on one day, and so one row on one person's list. */
 export interface Occurrence {
@@ -75,44 +75,6 @@ export function occurrenceOn(data: FamilyData, step: Step, day: Day): Occurrence
   if (due || !logOf(data, step.id).isTicked(day)) return due;
   if (isOnce(planOn(step, day)) || isDeletedOn(data, step, day)) return null;
   return occurrenceOf(data, step, day, day);
-}
-
-/** False only if no occurrence of the step was ever the member's, which spares walking its days. */
-export const everInvolves = (data: FamilyData, step: Step, memberId: string): boolean =>
-  step.plans.some(({ plan }) => plan.ownerId === memberId) ||
-  logOf(data, step.id).monthsMentioning(memberId).length > 0;
-
-const LAST_DAY = "2099-12-31";
-
-/** Days outside this range are never due, which bounds every walk over a step's days. */
-export function dueRangeOf(data: FamilyData, step: Step): { first: Day; last: Day } {
-  const log = logOf(data, step.id);
-  let first = LAST_DAY;
-  let last = "";
-  step.plans.forEach(({ plan }, index) => {
-    const start = isOnce(plan) ? step.dueDate : plan.firstDay;
-    if (!start) return;
-    const replacedOn = step.plans[index + 1]?.from ?? LAST_DAY;
-    const reached = plan.keepGoing ? null : log.nthDay(plan.targetCount);
-    first = earlierDay(first, start);
-    last = laterDay(last, earlierDay(replacedOn, isOnce(plan) ? start : (reached ?? LAST_DAY)));
-  });
-  const goal = data.goals[step.goalId];
-  const archivedOn = goal && isArchived(goal) ? goal.archiving.at(-1)?.from : null;
-  for (const end of [step.deletedOn, goal?.deletedOn, archivedOn]) {
-    if (end) last = earlierDay(last, end);
-  }
-  return { first, last };
-}
-
-/** The step's first due occurrence on or after a day. */
-export function nextDue(data: FamilyData, step: Step, from: Day): Occurrence | null {
-  const { first, last } = dueRangeOf(data, step);
-  for (let day = laterDay(from, first); day <= last; day = dayAfter(day)) {
-    const due = dueOn(data, step, day);
-    if (due) return due;
-  }
-  return null;
 }
 
 /** A once step's only occurrence, wherever its date lies. Null for a recurring step. */

@@ -1,6 +1,5 @@
-import type { Tick } from "../history/page";
-import { inOrderMade, logOf, type StepLog } from "../history/stepLog";
-import { memoByIdentity } from "../memo";
+import { logOf } from "../history/stepLog";
+import { Timeline } from "../history/timeline";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
 import { stepsOf } from "./goals";
@@ -41,13 +40,12 @@ export function goalProgress(data: FamilyData, goalId: string): Progress {
   return { done, total, percent, status };
 }
 
-const firstTickPerDate = memoByIdentity((log: StepLog) => {
-  const dates = new Set<string>();
-  return log.ticks().filter((tick) => !dates.has(tick.date) && dates.add(tick.date));
-});
+/** A step's ticks that count towards its goal, in the order they were earned. */
+export const earnedByStep = (data: FamilyData, step: Step): Timeline =>
+  logOf(data, step.id)
+    .timeline()
+    .upTo(targetOf(planOf(step)));
 
 /** The ticks that count towards a goal, in the order they were earned: one per stone. */
-export const earnedTicks = (data: FamilyData, goalId: string): Tick[] =>
-  stepsOf(data, goalId)
-    .flatMap((step) => firstTickPerDate(logOf(data, step.id)).slice(0, targetOf(planOf(step))))
-    .sort(inOrderMade);
+export const earnedTicks = (data: FamilyData, goalId: string): Timeline =>
+  Timeline.merge(stepsOf(data, goalId).map((step) => earnedByStep(data, step)));

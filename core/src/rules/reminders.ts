@@ -1,12 +1,14 @@
 import * as z from "zod";
 import { groupBy } from "../collections";
+import { logOf } from "../history/stepLog";
+import { memoByKey } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Member, Step } from "../model/records";
 import { type Day, timeSchema } from "../model/values";
 import { dayAfter, dayBefore, dayOf, earlierDay, momentOf, shiftDay } from "./days";
-import { listedSteps } from "./goals";
+import { mayOwnIn, nextDue, stepsFrom } from "./dueRange";
 import { isAdult, membersOf } from "./members";
-import { everInvolves, nextDue } from "./occurrences";
+import type { Occurrence } from "./occurrences";
 
 export const quietHoursSchema = z.object({ quietStart: timeSchema, quietEnd: timeSchema });
 export type QuietHours = z.infer<typeof quietHoursSchema>;
@@ -58,35 +60,43 @@ const DEFAULT_LIMIT = 60;
 /** Ends the search among steps that recur for ever but for other people. */
 const HORIZON_DAYS = 400;
 
+/** A step that may still remind, with its next due occurrence. */
+interface Pending {
+  step: Step;
+  time: string;
+  due: Occurrence | null;
+}
+
 /** The soonest notices after `now`, in order. */
 export function planReminders(data: FamilyData, request: ReminderRequest): ReminderNotice[] {
   const { now, memberIds, quiet, limit = DEFAULT_LIMIT } = request;
-  const upcoming = (step: Step, from: Day) => {
-    const due = step.timeOfDay ? nextDue(data, step, from) : null;
-    return due?.date && step.timeOfDay ? [{ step, due, date: due.date, time: step.timeOfDay }] : [];
-  };
   const horizon = shiftDay(dayOf(now), HORIZON_DAYS);
   // Yesterday evening's reminders may still wait for the end of quiet hours.
-  let pending = listedSteps(data)
-    .filter((step) => step.reminder && memberIds.some((id) => everInvolves(data, step, id)))
-    .flatMap((step) => upcoming(step, dayBefore(dayOf(now))));
+  const yesterday = dayBefore(dayOf(now));
+  const pending = stepsFrom(data, yesterday).flatMap((step): Pending[] => {
+    const due = step.reminder ? nextDue(data, step, yesterday) : null;
+    if (!due || !step.timeOfDay) return [];
+    const mayOwn = (id: string) => mayOwnIn(data, step, id, logOf(data, step.id).months);
+    return memberIds.some(mayOwn) ? [{ step, time: step.timeOfDay, due }] : [];
+  });
   const reminders: Reminder[] = [];
   const moments = new Set<number>();
   // One day past the limit, because that day's first notice may merge with the evening before.
-  for (let isFull = false; pending.length > 0 && !isFull;) {
+  for (let isFull = false; !isFull;) {
     isFull = moments.size >= limit;
-    const day = pending.map(({ date }) => date).reduce(earlierDay);
-    pending = pending.flatMap((entry) => {
-      if (entry.date !== day) return [entry];
-      const { step, due, time } = entry;
-      const at =
-        due.tick || !memberIds.includes(due.ownerId) ? 0 : reminderMoment(day, time, quiet);
-      if (at > now.getTime()) {
-        reminders.push({ stepId: step.id, date: day, ownerId: due.ownerId, at });
-        moments.add(at);
-      }
-      return day < horizon ? upcoming(step, dayAfter(day)) : [];
-    });
+    const dates = pending.flatMap(({ due }) => due?.date ?? []);
+    if (dates.length === 0) break;
+    const date = dates.reduce(earlierDay);
+    const momentFor = memoByKey((time: string) => reminderMoment(date, time, quiet));
+    for (const entry of pending) {
+      const { step, time, due } = entry;
+      if (due?.date !== date) continue;
+      entry.due = date < horizon ? nextDue(data, step, dayAfter(date)) : null;
+      const at = momentFor(time);
+      if (due.tick || !memberIds.includes(due.ownerId) || at <= now.getTime()) continue;
+      reminders.push({ stepId: step.id, date, ownerId: due.ownerId, at });
+      moments.add(at);
+    }
   }
   return [...groupBy(reminders, (reminder) => reminder.at)]
     .map(([at, together]) => ({ at, reminders: together }))

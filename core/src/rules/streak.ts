@@ -1,30 +1,90 @@
+import { countDays, dayBit, daysUpTo, lastDateIn } from "../history/dayMask";
+import { logOf } from "../history/stepLog";
+import { memoByIdentity } from "../memo";
 import type { FamilyData } from "../model/familyData";
+import type { Step } from "../model/records";
 import type { Day } from "../model/values";
-import { dayBefore, earlierDay } from "./days";
+import { dateInMonth, dayBefore, dayInMonth, earlierDay, monthOf } from "./days";
+import { dueRangeOf, mayOwnIn, stepsInMonth } from "./dueRange";
 import { listedSteps } from "./goals";
-import { dueOn, dueRangeOf, everInvolves } from "./occurrences";
+import { dueOn } from "./occurrences";
+
+const endOfMonthBefore = (day: Day): Day => dayBefore(dayInMonth(monthOf(day), 1));
 
 /**
- * Days in a row, back from today, on which the member did everything that was due.
- * It walks each step over its own days only, and never past the latest miss found so far.
+ * The walk from `end` back to the first of its month. A ticked day cannot be a miss, so once a day
+ * is known to count, only the steps that left it unticked are asked about it.
  */
-export function streakOf(data: FamilyData, memberId: string, today: Day): number {
-  const doneDays = new Set<Day>();
-  let lastMiss = "";
-  let todayIsOpen = false;
-  // Newest steps first: they hold the latest miss, which shortens every other walk.
-  for (const step of [...listedSteps(data)].reverse()) {
-    const { first, last } = dueRangeOf(data, step);
-    if (last <= lastMiss || !everInvolves(data, step, memberId)) continue;
-    for (let day = earlierDay(last, today); day >= first && day > lastMiss; day = dayBefore(day)) {
+function walkMonth(data: FamilyData, memberId: string, end: Day, today: Day) {
+  const month = monthOf(end);
+  let walked = daysUpTo(dateInMonth(end));
+  let done = 0;
+  let isBroken = false;
+  for (const step of stepsInMonth(data, month)) {
+    if (!mayOwnIn(data, step, memberId, [month])) continue;
+    let toAsk = walked & ~(done & logOf(data, step.id).tickedDaysIn(month));
+    while (toAsk) {
+      const date = lastDateIn(toAsk);
+      toAsk ^= dayBit(date);
+      const day = dayInMonth(month, date);
       const due = dueOn(data, step, day);
       if (due?.ownerId !== memberId) continue;
-      if (due.tick) doneDays.add(day);
+      if (due.tick) done |= dayBit(date);
       else if (day <= step.createdOn) continue;
-      else if (day === today) todayIsOpen = true;
-      else lastMiss = day;
+      else if (day === today) walked ^= dayBit(date);
+      else [walked, toAsk, isBroken] = [walked & ~daysUpTo(date), 0, true];
     }
   }
-  if (todayIsOpen) doneDays.delete(today);
-  return [...doneDays].filter((day) => day > lastMiss).length;
+  return { days: countDays(done & walked), isBroken };
+}
+
+function walkBack(data: FamilyData, memberId: string, from: Day, today: Day): number {
+  const firstDue = listedSteps(data).reduce(
+    (day, step) => earlierDay(day, dueRangeOf(data, step).first),
+    today,
+  );
+  let streak = 0;
+  for (let end = from; end >= firstDue; end = endOfMonthBefore(end)) {
+    const { days, isBroken } = walkMonth(data, memberId, end, today);
+    streak += days;
+    if (isBroken) break;
+  }
+  return streak;
+}
+
+/** Whether two states of the same steps, goals and members agree on every day up to a month's end. */
+function haveSamePast(before: FamilyData, data: FamilyData, end: Day): boolean {
+  const isUnchanged = (step: Step) => {
+    const [was, is] = [before.history[step.id], data.history[step.id]];
+    if (was === is) return true;
+    // A tick of any date makes a once step's own day done.
+    if (step.dueDate && step.dueDate <= end) return false;
+    return Object.keys({ ...was, ...is }).every(
+      (month) => month > end || was?.[month] === is?.[month],
+    );
+  };
+  return before.rests === data.rests && listedSteps(data).every(isUnchanged);
+}
+
+const pastStreaks = memoByIdentity(
+  (_steps: Step[]) => new Map<string, { data: FamilyData; end: Day; streak: number }>(),
+);
+
+/** The streak as it stood at the end of last month, which this month's ticks leave alone. */
+function pastStreakOf(data: FamilyData, memberId: string, today: Day): number {
+  const end = endOfMonthBefore(today);
+  const byMember = pastStreaks(listedSteps(data));
+  const known = byMember.get(memberId);
+  const streak =
+    known?.end === end && haveSamePast(known.data, data, end)
+      ? known.streak
+      : walkBack(data, memberId, end, today);
+  byMember.set(memberId, { data, end, streak });
+  return streak;
+}
+
+/** Days in a row, back from today, on which the member did everything that was due. */
+export function streakOf(data: FamilyData, memberId: string, today: Day): number {
+  const { days, isBroken } = walkMonth(data, memberId, today, today);
+  return isBroken ? days : days + pastStreakOf(data, memberId, today);
 }

@@ -1,15 +1,15 @@
 import { compareText, groupBy } from "../collections";
-import type { Tick } from "../history/page";
 import { logOf } from "../history/stepLog";
 import type { FamilyData } from "../model/familyData";
 import type { Member, Step } from "../model/records";
 import type { Day } from "../model/values";
 import { cheersOn } from "./completions";
-import { dayAfter, daysFrom, mondayOf, shiftDay, sundayOf } from "./days";
+import { dayAfter, daysFrom, mondayOf, monthOf, shiftDay, sundayOf } from "./days";
+import { dueRangeOf, stepsFrom } from "./dueRange";
 import { listedSteps } from "./goals";
 import { dayList } from "./lists";
 import { membersOf } from "./members";
-import { dueRangeOf, isClosedOn, type Occurrence } from "./occurrences";
+import { isClosedOn, type Occurrence } from "./occurrences";
 import { isOnce, planOf } from "./plans";
 
 /** The recurring steps that still have days to come, by time of day and then in goal order. */
@@ -17,7 +17,7 @@ export function routineSteps(data: FamilyData, today: Day): Step[] {
   const isRunning = (step: Step) =>
     !isOnce(planOf(step)) && !isClosedOn(data, step, today) && dueRangeOf(data, step).last >= today;
   const timeOf = (step: Step) => step.timeOfDay ?? "24:00";
-  return listedSteps(data)
+  return stepsFrom(data, today)
     .filter(isRunning)
     .sort((a, b) => compareText(timeOf(a), timeOf(b)));
 }
@@ -33,15 +33,15 @@ export interface MemberWeek {
 }
 
 /** A once step belongs to the day it was ticked, however early or late; any other to its row's day. */
-function doneDuring(data: FamilyData, step: Step, days: Day[]) {
+function doneDuring(data: FamilyData, step: Step, days: Day[], months: string[]) {
   const log = logOf(data, step.id);
-  const onceTick = isOnce(planOf(step)) ? (log.ticks()[0] ?? null) : undefined;
-  const tickOn = (day: Day): Tick | undefined => {
-    if (onceTick === undefined) return log.ticksOn(day)[0];
-    return onceTick?.tickedOn === day ? onceTick : undefined;
-  };
+  if (isOnce(planOf(step))) {
+    const [tick] = log.ticks();
+    return tick && days.includes(tick.tickedOn) ? [{ step, day: tick.tickedOn, tick }] : [];
+  }
+  if (!months.some((month) => log.tickedDaysIn(month))) return [];
   return days.flatMap((day) => {
-    const tick = tickOn(day);
+    const tick = log.ticksOn(day)[0];
     return tick ? [{ step, day, tick }] : [];
   });
 }
@@ -49,8 +49,9 @@ function doneDuring(data: FamilyData, step: Step, days: Day[]) {
 /** What each member did in the Monday-to-Sunday week that holds a day. */
 export function weekSummary(data: FamilyData, dayInWeek: Day): MemberWeek[] {
   const days = daysFrom(mondayOf(dayInWeek), sundayOf(dayInWeek));
+  const months = [...new Set(days.map(monthOf))];
   const doneByMember = groupBy(
-    listedSteps(data).flatMap((step) => doneDuring(data, step, days)),
+    listedSteps(data).flatMap((step) => doneDuring(data, step, days, months)),
     ({ tick }) => tick.memberId,
   );
   return membersOf(data).map((member) => {

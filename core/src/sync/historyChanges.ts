@@ -1,6 +1,6 @@
 import { groupBy } from "../collections";
-import { encodePage, type Exception, type Page, type Untick } from "../history/page";
-import { inOrderMade, logOf } from "../history/stepLog";
+import { encodePage, type Exception, inOrderMade, type Page, type Untick } from "../history/page";
+import { logOf } from "../history/stepLog";
 import type { ChangeOf } from "../model/changes";
 import type { FamilyData, Patch, StepHistory } from "../model/familyData";
 import { type Day, TAG_LENGTH } from "../model/values";

@@ -47,7 +47,7 @@ export function purgePatch(data: FamilyData, memberId: string): Patch {
       steps[step.id] = { ...step, plans: [unnameVersion(first), ...later.map(unnameVersion)] };
     }
     const log = logOf(data, step.id);
-    for (const month of log.monthsMentioning(memberId)) {
+    for (const month of log.months.filter((each) => log.mentionsIn(each, memberId))) {
       (history[step.id] ??= {})[month] = encodePage(unnamePage(log.page(month)));
     }
   }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import {
   type ChangeDraft,
+  dayList,
   occurrenceOf,
   planOf,
   RECURRENCES,
@@ -34,6 +35,17 @@ type Action = typeof action extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** Some days in a family's life: edits, ticks, hand-overs and rest days in any order. */
 export const familyActions = fc.array(action, { minLength: 10, maxLength: 70, size: "max" });
+
+/** Months in which every due row is ticked, with actions in between that reach weeks back. */
+export const longLife = fc.array(
+  fc.record({
+    act: action,
+    reach: fc.constantFrom(1, 1, 4, 15),
+    goodDays: fc.constantFrom(0, 0, 0, 0, 1, 5, 20),
+  }),
+  { minLength: 10, maxLength: 30, size: "max" },
+);
+type Stretch = typeof longLife extends fc.Arbitrary<(infer Value)[]> ? Value : never;
 
 function draftOf({ data, today }: TestFamily, act: Action): ChangeDraft | null {
   const { member, flag, recurrence, weekdays, count } = act;
@@ -72,4 +84,19 @@ export function playActions(actions: Action[], family = new TestFamily("2027-02-
     if (draft) family.try(draft, { by: act.by });
   }
   return family;
+}
+
+/** Checks after every stretch, so that each check also meets what earlier ones left in caches. */
+export function playLongLife(stretches: Stretch[], check: (family: TestFamily) => void): void {
+  const family = new TestFamily("2027-01-25");
+  for (const { act, reach, goodDays } of stretches) {
+    playActions([{ ...act, offset: act.offset * reach }], family);
+    for (let left = goodDays; left > 0; left--) {
+      for (const row of dayList(family.data, family.today)) {
+        if (!row.tick) family.try(tickDraft(row, family.today));
+      }
+      family.today = shiftDay(family.today, 1);
+    }
+    check(family);
+  }
 }

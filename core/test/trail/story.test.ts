@@ -100,3 +100,12 @@ describe("finishing", () => {
     expect(isFinishedByTick(family.tick(float).data, GOAL)).toBe(true);
   });
 });
+
+it("stays finished by its tick through a later edit that lowers no target", () => {
+  const family = new TestFamily();
+  const stepId = family.addStep("Lesson", { targetCount: 1 });
+  family.tick(stepId).today = "2027-03-02";
+  const plan = { ...family.data.steps[stepId].plans[0].plan, keepGoing: true };
+  family.do({ type: "step.edit", stepId, fields: {}, plan });
+  expect(isFinishedByTick(family.data, GOAL)).toBe(true);
+});

@@ -1,0 +1,102 @@
+import { inOrderMade, type Tick, type TickOutline } from "./page";
+
+/** Ticks that are not decoded yet. All were made between `firstAt` and `lastAt`. */
+export interface Run extends TickOutline {
+  length: number;
+  /** In the order they were made. */
+  decode(): Tick[];
+  decoded?: Tick[];
+}
+
+const ticksIn = (run: Run) => (run.decoded ??= run.decode());
+
+const lengthOf = (runs: Run[]) => runs.reduce((sum, run) => sum + run.length, 0);
+
+function joined(runs: Run[]): Run {
+  const [first, second] = runs;
+  if (first && !second) return first;
+  const soleMemberId = first?.soleMemberId ?? null;
+  return {
+    firstAt: Math.min(...runs.map((run) => run.firstAt)),
+    lastAt: Math.max(...runs.map((run) => run.lastAt)),
+    soleMemberId: runs.every((run) => run.soleMemberId === soleMemberId) ? soleMemberId : null,
+    length: lengthOf(runs),
+    decode: () => runs.flatMap(ticksIn).sort(inOrderMade),
+  };
+}
+
+function groupOverlapping(runs: Run[]): Run[][] {
+  const groups: Run[][] = [];
+  let lastAt = -1;
+  for (const run of [...runs].sort((a, b) => a.firstAt - b.firstAt)) {
+    if (run.firstAt > lastAt) groups.push([]);
+    groups.at(-1)?.push(run);
+    lastAt = Math.max(lastAt, run.lastAt);
+  }
+  return groups;
+}
+
+/**
+ * Ticks in the order they were made, read like an array. Runs that overlap in time are joined, so
+ * each run has a fixed range of places and reading one place decodes only its own run.
+ */
+export class Timeline {
+  readonly length: number;
+  private readonly runs: Run[];
+
+  constructor(runs: Run[]) {
+    this.runs = groupOverlapping(runs.filter((run) => run.length > 0)).map(joined);
+    this.length = lengthOf(runs);
+  }
+
+  static merge(timelines: Timeline[]): Timeline {
+    return new Timeline(timelines.flatMap(({ runs }) => runs));
+  }
+
+  /** A negative index counts from the end. */
+  at(index: number): Tick | undefined {
+    const start = index < 0 ? this.length + index : index;
+    return this.slice(start, start + 1)[0];
+  }
+
+  slice(start = 0, end = this.length): Tick[] {
+    let ticks: Tick[] = [];
+    let before = 0;
+    for (const run of this.runs) {
+      if (before < end && start < before + run.length) {
+        ticks = ticks.concat(ticksIn(run).slice(Math.max(0, start - before), end - before));
+      }
+      before += run.length;
+    }
+    return ticks;
+  }
+
+  /** -1 if the step has no tick of that date here. */
+  indexOf({ stepId, date, completedAt }: Tick): number {
+    const isSame = (tick: Tick) => tick.stepId === stepId && tick.date === date;
+    const at = this.runs.findIndex((run) => completedAt <= run.lastAt);
+    const run = this.runs[at];
+    const inRun = run ? ticksIn(run).findIndex(isSame) : -1;
+    // A day that was unticked and ticked again lies in a later run.
+    return inRun < 0 ? this.slice().findIndex(isSame) : lengthOf(this.runs.slice(0, at)) + inRun;
+  }
+
+  /** The first `limit` ticks. */
+  upTo(limit: number): Timeline {
+    if (limit >= this.length) return this;
+    let left = limit;
+    return new Timeline(
+      this.runs.map((run) => {
+        const length = Math.min(run.length, left);
+        left -= length;
+        if (length === run.length) return run;
+        return { ...run, length, decoded: undefined, decode: () => ticksIn(run).slice(0, length) };
+      }),
+    );
+  }
+
+  /** Whom the ticks were made for, with repeats. */
+  memberIds(): string[] {
+    return this.runs.flatMap((run) => run.soleMemberId ?? ticksIn(run).map((t) => t.memberId));
+  }
+}
