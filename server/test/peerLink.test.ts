@@ -10,9 +10,10 @@ test.runIf(TEST_DATABASE_URL)("messages of every size around NOTIFY's limit arri
   const database = await openTestDatabase(place.env);
   const heard = [];
   const link = () =>
-    linkToPeers(new Server(), database.openPool(3), createLogger("silent"), (text) =>
-      heard.push(text.length),
-    );
+    linkToPeers(new Server(), database.openPool(3), createLogger("silent"), {
+      receive: (text) => heard.push(text.length),
+      afterGap: () => heard.push("gap"),
+    });
   const [sender, receiver] = [await link(), await link()];
   onTestFinished(async () => {
     await Promise.all([sender.end(), receiver.end(), database.close()]);

@@ -1,8 +1,8 @@
 import { goalDraft } from "@family-trail/core";
 import { KID, TEEN } from "@family-trail/core/testing";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { networkAccess } from "./support/backends";
-import { administerPostgres, TEST_DATABASE_URL } from "./support/databases";
+import { administerPostgres, openTestDatabase, TEST_DATABASE_URL } from "./support/databases";
 import { asChange, BarePhone, eventually, newTestId, tickOf } from "./support/phones";
 import { spawnServer } from "./support/processes";
 import { seededDatabase } from "./support/seededDatabase";
@@ -17,14 +17,23 @@ async function splitFamily(env = {}) {
   return { ...family, first, second };
 }
 
+/** Together they are too large for a NOTIFY. */
+const longGoals = () =>
+  Array.from({ length: 20 }, () =>
+    asChange(goalDraft(newTestId(), { title: "Long", childId: KID, notes: "n".repeat(2000) })),
+  );
+
+const dropConnections = ({ env }, which = "true") =>
+  administerPostgres(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+    WHERE datname = '${new URL(env.DATABASE_URL).pathname.slice(1)}' AND ${which}`);
+
+const RECONNECT = { name: "disconnect", reason: "transport close" };
+
 describe.runIf(TEST_DATABASE_URL)("two processes on one PostgreSQL", () => {
   test("relay small and large commits, and lose no write in a race", async () => {
     const { organizer, guardian, teen, kidStep } = await splitFamily();
     const heard = await teen.listen();
-    const goals = Array.from({ length: 20 }, () =>
-      asChange(goalDraft(newTestId(), { title: "Long", childId: KID, notes: "n".repeat(2000) })),
-    );
-    const large = await organizer.send(...goals);
+    const large = await organizer.send(...longGoals());
     await eventually(() =>
       expect(heard).toMatchObject([{ name: "goal:changed", patch: large.patch }]),
     );
@@ -73,19 +82,33 @@ describe.runIf(TEST_DATABASE_URL)("two processes on one PostgreSQL", () => {
 
   test("outlive the loss of every database connection", async () => {
     const { database, organizer, teen, kidStep } = await splitFamily();
-    const heard = await teen.listen();
     let day = 0;
     // More rounds than the relay has connections, in case it leaks one each time.
     for (let round = 0; round < 4; round++) {
-      await administerPostgres(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-        WHERE datname = '${new URL(database.env.DATABASE_URL).pathname.slice(1)}'`);
-      const sentSince = [];
+      await dropConnections(database);
       await eventually(async () => {
+        const heard = await teen.listen();
         const tick = tickOf(kidStep, day++);
-        sentSince.push(tick.id);
         await organizer.send(tick);
-        expect(sentSince).toContain(heard.at(-1)?.changeIds[0]);
+        await vi.waitFor(() => expect(heard[0]?.changeIds).toEqual([tick.id]));
       });
     }
+  });
+
+  test("have phones reconnect, and so pull, after a time without listening", async () => {
+    const { database, teen } = await splitFamily();
+    const heard = await teen.listen();
+    await dropConnections(database, "query LIKE 'LISTEN%'");
+    await eventually(() => expect(heard).toEqual([RECONNECT]));
+  });
+
+  test("have the other's phones reconnect when an event could not be passed on", async () => {
+    const { database, organizer, teen } = await splitFamily();
+    const heard = await teen.listen();
+    const direct = await openTestDatabase(database.env);
+    await direct.runScript("ALTER TABLE socket_io_attachments ADD CHECK (false)");
+    await direct.close();
+    await organizer.send(...longGoals());
+    await eventually(() => expect(heard).toEqual([RECONNECT]));
   });
 });

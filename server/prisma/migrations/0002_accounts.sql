@@ -64,3 +64,9 @@ CREATE TABLE pending_purges (
   due_at timestamptz(3) NOT NULL,
   PRIMARY KEY (family_id, member_id)
 );
+
+CREATE TABLE pending_revocations (
+  token text PRIMARY KEY,
+  client_id text NOT NULL,
+  expires_at timestamptz(3) NOT NULL
+);

@@ -92,3 +92,12 @@ model PendingPurge {
   @@id([familyId, memberId])
   @@map("pending_purges")
 }
+
+/// The refresh token of a deleted account, until Apple has confirmed that it is revoked.
+model PendingRevocation {
+  token     String   @id
+  clientId  String   @map("client_id")
+  expiresAt DateTime @map("expires_at") @db.Timestamptz(3)
+
+  @@map("pending_revocations")
+}

@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import type { ClientRateLimitInfo, Store } from "express-rate-limit";
 import type { Clock } from "./clock";
 import type { RunSql } from "./database";
@@ -38,6 +38,6 @@ export class RateWindowStore implements Store {
 
   // Keys are addresses, device ids and tokens, none of which belong in the database.
   private storedKey(key: string): string {
-    return `${this.prefix}:${createHash("sha256").update(key).digest("hex")}`;
+    return `${this.prefix}:${hash("sha256", key)}`;
   }
 }

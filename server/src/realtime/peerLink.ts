@@ -17,6 +17,12 @@ export interface PeerLink<Message> {
   end(): Promise<void>;
 }
 
+export interface PeerListener<Message> {
+  receive(message: Message): void;
+  /** Messages to this process may have been lost, and the link works again. */
+  afterGap(): void;
+}
+
 /** The adapter replaces a listening connection that drops, but never gives the old one back. */
 function releaseDroppedClients(pool: Pool): void {
   const held = new Set<PoolClient>();
@@ -27,16 +33,45 @@ function releaseDroppedClients(pool: Pool): void {
   });
 }
 
+/**
+ * Calls back at the first notification after a fault, which shows that the link works again: the
+ * adapter's own heartbeat comes back every five seconds. Gives a function that reports a fault.
+ */
+function watchForGaps(pool: Pool, onMended: () => void): () => void {
+  let isInDoubt = false;
+  const doubt = () => void (isInDoubt = true);
+  // The adapter reports neither a dropped listener nor a large message that it failed to store.
+  pool.on("release", (error) => error && doubt());
+  pool.on("connect", (client) => {
+    client.on("notification", () => {
+      if (!isInDoubt) return;
+      isInDoubt = false;
+      onMended();
+    });
+  });
+  return doubt;
+}
+
 /** Carries messages to the other processes on this database, at most once. */
 export async function linkToPeers<Message>(
   io: Server,
   pool: Pool,
   logger: Logger,
-  receive: (message: Message) => void,
+  { receive, afterGap }: PeerListener<Message>,
 ): Promise<PeerLink<Message>> {
   releaseDroppedClients(pool);
+  const doubt = watchForGaps(pool, () => {
+    afterGap();
+    // What this process failed to send is missing from the others.
+    io.serverSideEmit("gap");
+  });
+  io.on("gap", afterGap);
+
   const listener = once(pool, "acquire");
-  const errorHandler = (error: Error) => logger.warn({ error }, "relay between processes failed");
+  function errorHandler(error: Error): void {
+    doubt();
+    logger.warn({ error }, "relay between processes failed");
+  }
   io.adapter(createAdapter(pool, { errorHandler, payloadThreshold: MOST_NOTIFY_BYTES }));
   // The adapter's first connection falls idle when its LISTEN has been answered.
   await once((await listener)[0], "drain");

@@ -8,6 +8,8 @@ import { CLOSED_EVENT, roomOf } from "./rooms";
 
 type Order = { room: string } & ({ name: FamilyEventName; event: FamilyEvent } | { code: string });
 
+const RECONNECT_SPREAD_MS = 3000;
+
 export function dismissSocket(socket: Socket, code: string): void {
   socket.emit(CLOSED_EVENT, { code });
   socket.disconnect(true);
@@ -29,8 +31,15 @@ export async function openRelay(io: Server, database: Database, logger: Logger) 
     }
   }
 
+  /** A phone whose connection closes pulls and connects again, which also checks its session. */
+  function reconnectPhones(): void {
+    for (const { conn } of io.sockets.sockets.values()) {
+      setTimeout(() => conn.close(), Math.random() * RECONNECT_SPREAD_MS).unref();
+    }
+  }
+
   const pool = database.openPool?.(3);
-  const peers = pool && (await linkToPeers(io, pool, logger, carryOut));
+  const peers = pool && (await linkToPeers(io, pool, logger, { receive: carryOut, afterGap: reconnectPhones }));
   function give(order: Order): void {
     carryOut(order);
     peers?.send(order);

@@ -4,7 +4,7 @@ import { decodeJwt, jwtVerify, SignJWT, UnsecuredJWT } from "jose";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { hashToken } from "../../src/services/accounts/sessionToken";
 import { launchTestServer } from "../support/harness";
-import { dataOf, launchWorld, LOCAL_KEY, newSecret, outcomeOf } from "../support/households";
+import { dataOf, DAY, launchWorld, LOCAL_KEY, newSecret, outcomeOf } from "../support/households";
 import {
   APPLE_BUNDLE_ID,
   APPLE_SERVICES_ID,
@@ -167,14 +167,40 @@ describe("the code flow", () => {
     },
   );
 
-  test("deletes a family although Apple fails to revoke", async () => {
+  async function deleteFamilyWhileAppleFails() {
+    const fail = (response) => (response.statusCode = 500);
+    const recover = () => void mocks.apple.server.service.off("beforeRevoke", fail);
     mocks.apple.subject = "organizer";
     const person = world.personWith((await signInByCode("apple")).token);
     dataOf(await person.call("POST /family", { familyName: "Made-up", displayName: "Sam" }));
-    const asked = mocks.apple.revocations.length;
-    mocks.apple.server.service.once("beforeRevoke", (response) => (response.statusCode = 500));
+    mocks.apple.revocations.length = 0;
+    mocks.apple.server.service.on("beforeRevoke", fail);
+    onTestFinished(recover);
     expect(outcomeOf(await person.call("DELETE /family"))).toBe("200");
-    expect(mocks.apple.revocations).toHaveLength(asked + 1);
+    return recover;
+  }
+
+  test("deletes a family although Apple fails to revoke, and asks again until it does", async () => {
+    const recover = await deleteFamilyWhileAppleFails();
+    await world.server.housekeep();
+    recover();
+    await world.server.housekeep();
+    await world.server.housekeep();
+
+    const asked = (await Promise.all(mocks.apple.revocations)).map((form) => form.get("token"));
+    expect(asked).toEqual([expect.any(String), asked[0], asked[0]]);
+    expect(JSON.stringify(await world.tableRows())).not.toContain(asked[0]);
+  });
+
+  test("keeps a token that Apple never revokes for 30 days", async () => {
+    await deleteFamilyWhileAppleFails();
+    onTestFinished(() => world.advance(-30 * DAY));
+    world.advance(29 * DAY);
+    await world.server.housekeep();
+    expect((await world.tableRows()).pending_revocations).toHaveLength(1);
+    world.advance(DAY);
+    await world.server.housekeep();
+    expect((await world.tableRows()).pending_revocations).toBeUndefined();
   });
 });
 

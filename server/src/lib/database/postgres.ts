@@ -6,7 +6,15 @@ import type { Logger } from "../logger";
 import { TRANSACTION_OPTIONS, type Database } from "./types";
 
 function poolFor(url: string, size: number, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString: url, max: size, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: 10_000,
+    // A connection holds the compiled sync functions and their plans, so idle ones are kept.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 60_000,
+  });
   // A connection that drops, idle or checked out, would otherwise end the process.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => {

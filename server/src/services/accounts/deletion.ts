@@ -1,13 +1,14 @@
 import { isAdult, purgePatch } from "@family-trail/core";
 import { signInPatch, type Farewell } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
-import type { Account, Prisma } from "../../generated/prisma/client";
+import type { PendingRevocation, Prisma } from "../../generated/prisma/client";
 import type { Transaction } from "../../lib/database";
 import { HttpError } from "../../lib/errors";
 import { familyIdOf, memberOf, organizerOf } from "./access";
 import { detachMembers } from "./departures";
 import type { Identity } from "./identity";
 import { accountTriesKey } from "./joinTries";
+import { queueRevocations, revoke } from "./revocations";
 import { dismiss, type Caller } from "./sessions";
 
 async function eraseAccounts(
@@ -15,45 +16,44 @@ async function eraseAccounts(
   where: Prisma.AccountWhereInput,
   reason: Farewell,
   now: number,
-): Promise<Account[]> {
+): Promise<PendingRevocation[]> {
   const accounts = await tx.account.findMany({ where });
   await dismiss(tx, where, reason, now);
   await tx.account.deleteMany({ where });
-  return accounts;
+  return queueRevocations(tx, accounts, now);
 }
 
 export async function deleteFamily(
-  { families, clock }: ServerContext,
+  context: ServerContext,
   identity: Identity,
   caller: Caller,
 ): Promise<null> {
-  const familyId = familyIdOf(caller);
-  const where = { familyId };
-  let erased: Account[] = [];
-  await families.remove(familyId, async (data, tx) => {
+  const where = { familyId: familyIdOf(caller) };
+  const pending = await context.families.remove(where.familyId, async (data, tx) => {
     organizerOf(data, caller);
-    erased = await eraseAccounts(tx, where, "family_deleted", clock());
-    const keys = erased.map(({ id }) => accountTriesKey(id));
+    const keys = (await tx.account.findMany({ where })).map(({ id }) => accountTriesKey(id));
     await tx.joinMiss.deleteMany({ where: { who: { in: keys } } });
     await tx.joinCode.deleteMany({ where });
     await tx.consentRecord.deleteMany({ where });
     await tx.pendingPurge.deleteMany({ where });
+    return eraseAccounts(tx, where, "family_deleted", context.clock());
   });
-  await identity.revokeGrants(erased);
+  await revoke(context, identity, pending);
   return null;
 }
 
 /** An adult's own records go with their account. A teen's stay, since the adults manage them. */
 export async function deleteAccount(
-  { prisma, families, sockets, clock }: ServerContext,
+  context: ServerContext,
   identity: Identity,
   caller: Caller,
 ): Promise<null> {
+  const { prisma, families, sockets, clock } = context;
   const { accountId: id, membership } = caller;
   const erase = (tx: Transaction, familyId: string | null) =>
     eraseAccounts(tx, { id, familyId }, "account_deleted", clock());
 
-  const erased = membership
+  const pending = membership
     ? await families.update(membership.familyId, async (data, tx) => {
         const member = memberOf(data, caller);
         if (member.id === data.family.organizerId) {
@@ -68,6 +68,6 @@ export async function deleteAccount(
     : await prisma.$transaction((tx) => erase(tx, null));
 
   if (membership) sockets.close(membership, "account_deleted");
-  await identity.revokeGrants(erased);
+  await revoke(context, identity, pending);
   return null;
 }

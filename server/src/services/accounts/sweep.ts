@@ -2,6 +2,7 @@ import { purgePatch } from "@family-trail/core";
 import { PURGE_AFTER_DAYS } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
 import type { Identity } from "./identity";
+import { queueRevocations, revoke } from "./revocations";
 import { DAY_MS, HOUR_MS } from "./time";
 
 async function purgeRemovedMembers({ prisma, families, clock, logger }: ServerContext) {
@@ -18,7 +19,7 @@ async function purgeRemovedMembers({ prisma, families, clock, logger }: ServerCo
 }
 
 /** Accounts without a family: soon once signed out, and in any case after the purge period. */
-async function deleteIdleAccounts({ prisma, clock }: ServerContext, identity: Identity) {
+async function deleteIdleAccounts({ prisma, clock }: ServerContext) {
   const before = (ms: number) => ({ lt: new Date(clock() - ms) });
   const where = {
     familyId: null,
@@ -27,9 +28,11 @@ async function deleteIdleAccounts({ prisma, clock }: ServerContext, identity: Id
       { signedInAt: before(PURGE_AFTER_DAYS * DAY_MS) },
     ],
   };
-  const idle = await prisma.account.findMany({ where });
-  await prisma.account.deleteMany({ where: { ...where, id: { in: idle.map(({ id }) => id) } } });
-  await identity.revokeGrants(idle);
+  await prisma.$transaction(async (tx) => {
+    const idle = await tx.account.findMany({ where });
+    await tx.account.deleteMany({ where: { ...where, id: { in: idle.map(({ id }) => id) } } });
+    await queueRevocations(tx, idle, clock());
+  });
 }
 
 export async function sweep(context: ServerContext, identity: Identity): Promise<void> {
@@ -39,7 +42,9 @@ export async function sweep(context: ServerContext, identity: Identity): Promise
   await prisma.farewell.deleteMany({ where });
   await prisma.usedNonce.deleteMany({ where });
   await prisma.joinCode.deleteMany({ where });
+  await prisma.pendingRevocation.deleteMany({ where });
   await prisma.joinMiss.deleteMany({ where: { missedAt: { lte: new Date(clock() - HOUR_MS) } } });
   await purgeRemovedMembers(context);
-  await deleteIdleAccounts(context, identity);
+  await deleteIdleAccounts(context);
+  await revoke(context, identity, await prisma.pendingRevocation.findMany());
 }

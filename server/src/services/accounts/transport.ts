@@ -10,7 +10,8 @@ function networks(...ranges: [address: string, prefix: number][]): (address: str
   return (address) => list.check(address, familyOf(address));
 }
 
-const isLoopback = networks(["127.0.0.0", 8], ["::1", 128]);
+// Asked of every request, so it spares the native object that a `BlockList` makes for each check.
+const isLoopback = (address: string) => /^(::1$|(::ffff:)?127\.)/.test(address);
 const isHomeNetwork = networks(
   ["10.0.0.0", 8],
   ["172.16.0.0", 12],

@@ -48,12 +48,14 @@ export function createFamilies(
 
     remove: (familyId, alongside) =>
       snapshots.inTurn(familyId, async () => {
-        await ledger.exclusively(familyId, async (locked, tx) => {
-          await alongside((await snapshots.catchUp(locked, familyId)).data, tx);
+        const result = await ledger.exclusively(familyId, async (locked, tx) => {
+          const outcome = await alongside((await snapshots.catchUp(locked, familyId)).data, tx);
           await tx.familyCounter.delete({ where: { id: familyId } });
+          return outcome;
         });
         snapshots.forget(familyId);
         announcer.relay.close({ familyId }, "family_deleted");
+        return result;
       }),
   };
 }

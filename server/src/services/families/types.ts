@@ -15,10 +15,10 @@ export interface Families {
     edit: (data: FamilyData, tx: Transaction) => Promise<{ patch?: Patch; result: Result }>,
   ): Promise<Result>;
   /** Deletes every record of the family, with whatever `alongside` deletes. */
-  remove(
+  remove<Result>(
     familyId: string,
-    alongside: (data: FamilyData, tx: Transaction) => Promise<void>,
-  ): Promise<void>;
+    alongside: (data: FamilyData, tx: Transaction) => Promise<Result>,
+  ): Promise<Result>;
 }
 
 export interface Departure {

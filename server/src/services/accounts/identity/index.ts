@@ -8,7 +8,6 @@ import type {
 import { errors, jwtVerify } from "jose";
 import * as z from "zod";
 import type { ServerContext } from "../../../context";
-import type { Account } from "../../../generated/prisma/client";
 import { HttpError, LaunchError } from "../../../lib/errors";
 import { hashToken } from "../sessionToken";
 import { localProvider, storedLocalKey } from "./localProvider";
@@ -138,15 +137,7 @@ export function createIdentity({ settings, prisma, clock, logger }: ServerContex
       return accountIdOf(provider, sub);
     },
 
-    /** A deletion never waits on Apple's good health: a failure is logged and left. */
-    async revokeGrants(accounts: Account[]): Promise<void> {
-      const revoking = accounts.map(async ({ appleClientId, appleRefreshToken }) => {
-        if (!appleClientId || !appleRefreshToken) return;
-        await issuers.apple
-          ?.revoke(appleClientId, appleRefreshToken)
-          .catch((error: unknown) => logger.warn({ error }, "an Apple token was not revoked"));
-      });
-      await Promise.all(revoking);
-    },
+    revokeAppleToken: (clientId: string, token: string): Promise<void> =>
+      issuerNamed("apple").revoke(clientId, token),
   };
 }
