@@ -11,7 +11,9 @@ async function connectedPhones() {
   const readmit = vi.spyOn(world.server.sync, "readmit");
   const checksDone = (count) =>
     eventually(() =>
-      expect(readmit.mock.settledResults.filter(({ type }) => type !== "incomplete")).toHaveLength(count),
+      expect(readmit.mock.settledResults.filter(({ type }) => type !== "incomplete")).toHaveLength(
+        count,
+      ),
     );
   const { organizer, teen } = await world.household();
   const sockets = [await organizer.connect(), await teen.connect()];

@@ -39,7 +39,8 @@ export async function openRelay(io: Server, database: Database, logger: Logger) 
   }
 
   const pool = database.openPool?.(3);
-  const peers = pool && (await linkToPeers(io, pool, logger, { receive: carryOut, afterGap: reconnectPhones }));
+  const peers =
+    pool && (await linkToPeers(io, pool, logger, { receive: carryOut, afterGap: reconnectPhones }));
   function give(order: Order): void {
     carryOut(order);
     peers?.send(order);
