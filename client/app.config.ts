@@ -81,7 +81,8 @@ const config: ExpoConfig = {
   plugins: [
     "expo-apple-authentication",
     "expo-background-task",
-    "expo-localization",
+    // The app speaks English only. Mirrored, a trail's stones would leave their painted path.
+    ["expo-localization", { supportsRTL: false }],
     "expo-web-browser",
     "@react-native-community/datetimepicker",
     ["expo-build-properties", { android: { usesCleartextTraffic: false } }],

@@ -1,4 +1,5 @@
 import "@/src/i18n";
+import "@/src/services/notifications/backgroundRefresh";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { thisPhone } from "@/src/services/sync";

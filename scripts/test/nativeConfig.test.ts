@@ -82,3 +82,13 @@ describe("the Android app", () => {
     ]);
   });
 });
+
+it("is laid out left to right on a phone that is set to Arabic or Hebrew", () => {
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(config._internal.modResults.android.strings.resources.string).toContainEqual(
+    expect.objectContaining({
+      $: expect.objectContaining({ name: "ExpoLocalization_supportsRTL" }),
+      _: "false",
+    }),
+  );
+});

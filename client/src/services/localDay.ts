@@ -1,23 +1,14 @@
 import { type Day, dayAfter, dayOf, momentOf } from "@family-trail/core";
-import { getCalendars } from "expo-localization";
 import { AppState } from "react-native";
+import { wallClock } from "./wallClock";
 
 /** Nothing tells an app that the clock was set, so an open screen also looks this often. */
 const LOOK_EVERY_MS = 30_000;
 
-const systemZone = () => getCalendars()[0].timeZone;
-const zoneAtLaunch = systemZone();
+const wallTimeNow = () => wallClock().wallTimeOf(Date.now());
 
 /** The phone's local date, now. */
-export function currentDay(): Day {
-  const timeZone = systemZone();
-  if (!timeZone || timeZone === zoneAtLaunch) return dayOf(Date.now());
-  // Hermes keeps the zone that it started in, so after a journey `Date` would give the old one.
-  const [month, date, year] = new Date()
-    .toLocaleDateString("en-US", { timeZone, year: "numeric", month: "2-digit", day: "2-digit" })
-    .split("/");
-  return `${year}-${month}-${date}`;
-}
+export const currentDay = (): Day => dayOf(wallTimeNow());
 
 const listeners = new Set<() => void>();
 let watchedDay: Day | null = null;
@@ -25,9 +16,10 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 let resumes: { remove(): void } | undefined;
 
 function look(): void {
-  const [before, day] = [watchedDay, currentDay()];
+  const now = wallTimeNow();
+  const [before, day] = [watchedDay, dayOf(now)];
   watchedDay = day;
-  const untilMidnight = momentOf(dayAfter(day), "00:00").getTime() - Date.now();
+  const untilMidnight = momentOf(dayAfter(day), "00:00").getTime() - now;
   clearTimeout(timer);
   timer = setTimeout(
     look,

@@ -2,6 +2,7 @@ import { fireEvent, render, screen, waitFor } from "@testing-library/react-nativ
 import { Platform, Text } from "react-native";
 import { CrashGuard } from "@/components/auth/CrashGuard";
 import { crashReporter, serverCrashSink } from "@/src/services/crash/crashSink";
+import { watchUncaught } from "@/src/services/crash/uncaught";
 import { http } from "@/src/services/http";
 
 let logged;
@@ -45,6 +46,21 @@ test("an uncaught error is reported, and then still reaches the system", async (
   expect(reports()).toMatchObject([{ errorType: "TypeError", source: "global" }]);
   unmount();
   expect(handler).toBe(system);
+});
+
+test("a release build reports a promise that nobody caught", () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  global.HermesInternal = { enablePromiseRejectionTracker };
+  jest.replaceProperty(global, "__DEV__", false);
+  const report = jest.fn();
+  const stop = watchUncaught(report);
+  const error = new TypeError("Mia");
+  const reject = () => enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, error);
+  reject();
+  stop();
+  reject();
+  expect(report.mock.calls).toEqual([[error, "promise"]]);
+  delete global.HermesInternal;
 });
 
 test("a crash loop sends ten reports, and a failure to send throws nothing", async () => {

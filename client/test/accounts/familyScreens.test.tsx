@@ -23,10 +23,12 @@ jest.mock("expo-image-picker", () => ({
 }));
 jest.mock("expo-image-manipulator", () => {
   const saveAsync = async () => ({ uri: "cache/small.jpg", base64: "/9j/AAAA" });
+  const release = jest.fn();
   const context = {
     crop: jest.fn().mockReturnThis(),
     resize: jest.fn().mockReturnThis(),
-    renderAsync: async () => ({ width: 3000, height: 4001, saveAsync }),
+    release,
+    renderAsync: async () => ({ width: 3000, height: 4001, saveAsync, release }),
   };
   return { SaveFormat: {}, ImageManipulator: { manipulate: () => context } };
 });
@@ -128,7 +130,8 @@ test("a photo is cut to its middle square of 256 px, and its copies are removed"
   await press("Choose photo");
   await press("Save");
 
-  const { crop, resize } = ImageManipulator.manipulate();
+  const { crop, resize, release } = ImageManipulator.manipulate();
+  expect(release).toHaveBeenCalledTimes(3);
   expect(crop).toHaveBeenCalledWith({ originX: 0, originY: 500, width: 3000, height: 3000 });
   expect(resize).toHaveBeenCalledWith({ width: 256, height: 256 });
   expect(family().photos[KID].jpeg).toBe("/9j/AAAA");

@@ -201,6 +201,17 @@ it("follows the phone to another zone while the engine stays in the old one", as
   expect([...system.pending.keys()]).toContain(`reminder:${Date.parse(`${TUESDAY}T18:00+05:30`)}`);
 });
 
+it("follows that zone's own clock change, which the old zone does not share", async () => {
+  remind("Read", "18:00", { recurrence: "daily", keepGoing: true });
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone: "Australia/Adelaide" }]);
+  await launch();
+  jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock: true }]);
+  const moments = ["2027-04-03T18:00+10:30", "2027-04-04T18:00+09:30"];
+  expect([...system.pending.keys()]).toEqual(
+    expect.arrayContaining(moments.map((moment) => `reminder:${Date.parse(moment)}`)),
+  );
+});
+
 describe("permission", () => {
   const notYetAsked = { status: "denied", granted: false, canAskAgain: true };
 

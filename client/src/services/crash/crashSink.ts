@@ -11,7 +11,7 @@ export const serverCrashSink: CrashSink = {
   send: (report) => http.post("/crash", report),
 };
 
-export const consoleCrashSink: CrashSink = {
+const consoleCrashSink: CrashSink = {
   send: async (report) => console.warn("Crash report", JSON.stringify(report)),
 };
 

@@ -8,10 +8,10 @@ import {
 } from "@family-trail/core";
 import { t } from "i18next";
 import { formatDay, formatTime } from "@/src/i18n/dates";
+import { wallClock } from "@/src/services/wallClock";
 import type { PhoneState } from "@/src/store/rootReducer";
 import { selectFamily, selectSignedInMember } from "@/src/store/selectors";
 import type { TimedNotice } from "./notifier.types";
-import { zoneDrift } from "./zoneDrift";
 
 function describe(data: FamilyData, selfId: string, { stepId, ownerId, date, at }: Reminder) {
   const step = data.steps[stepId];
@@ -49,16 +49,16 @@ export function reminderNotices(state: PhoneState, after: number): TimedNotice[]
     .map((member) => member.id)
     .filter((id) => !state.prefs.mutedMemberIds.includes(id));
   if (memberIds.length === 0) return [];
-  const drift = zoneDrift();
+  const clock = wallClock();
   const planned = planReminders(data, {
-    now: new Date(after + drift),
+    now: new Date(clock.wallTimeOf(after)),
     memberIds,
     quiet: state.prefs,
   });
   return planned.flatMap((notice): TimedNotice[] => {
     const [first] = notice.reminders;
     if (!first) return [];
-    const at = notice.at - drift;
+    const at = clock.instantOf(notice.at);
     const target = { opens: "list", memberId: first.ownerId, date: first.date } as const;
     return [{ id: `reminder:${at}`, at, target, ...word(data, self.id, notice) }];
   });

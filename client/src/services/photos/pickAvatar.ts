@@ -21,15 +21,19 @@ export async function isPhotoAccessDenied(): Promise<boolean> {
 
 /** The middle square, encoded afresh, which leaves the place and time of the photo behind. */
 async function shrink(uri: string): Promise<PickedAvatar> {
+  const photo = ImageManipulator.manipulate(uri);
   // The picker's own width and height can be zero, or those from before rotation.
-  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  const whole = await photo.renderAsync();
+  const { width, height } = whole;
   const side = Math.min(width, height);
   const [originX, originY] = [Math.floor((width - side) / 2), Math.floor((height - side) / 2)];
-  const square = await ImageManipulator.manipulate(uri)
+  const square = await photo
     .crop({ originX, originY, width: side, height: side })
     .resize({ width: LIMITS.photoPixels, height: LIMITS.photoPixels })
     .renderAsync();
   const saved = await square.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64: true });
+  // A camera's photo takes up to 200 MB as a bitmap, which should not wait for the collector.
+  for (const bitmap of [whole, square, photo]) bitmap.release();
   discardCopy(saved.uri);
   return saved.base64 ? { jpeg: saved.base64 } : { problem: "notAPhoto" };
 }
