@@ -37,7 +37,7 @@ export const consentRecordSchema = z.object({
 });
 export type ConsentRecord = z.infer<typeof consentRecordSchema>;
 
-export const childSchema = z.object({
+const childSchema = z.object({
   displayName: memberNameSchema,
   ageBand: z.enum(["Kid", "Teen"]),
   jpeg: jpegSchema.nullable().default(null),

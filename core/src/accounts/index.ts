@@ -1,4 +1,5 @@
 export * from "./crashReport";
+export * from "./exportWire";
 export * from "./familyExport";
 export * from "./familyWire";
 export * from "./memberEdits";

@@ -21,7 +21,6 @@ export const tryOutPersonSchema = z.object({
   name: memberNameSchema,
   role: z.enum(["parent", "guardian", "teen"]),
 });
-export type TryOutPerson = z.infer<typeof tryOutPersonSchema>;
 
 const browserFlowSchema = z.object({
   clientId: z.string(),
@@ -31,7 +30,7 @@ const browserFlowSchema = z.object({
 export type BrowserFlow = z.infer<typeof browserFlowSchema>;
 
 /** A provider is null when it is not set up or does not answer. */
-export const providersSchema = z.object({
+const providersSchema = z.object({
   apple: browserFlowSchema.nullable(),
   google: browserFlowSchema.nullable(),
   local: z.object({ people: z.array(tryOutPersonSchema) }).nullable(),

@@ -44,7 +44,6 @@ export const TABLES = [
   "rests",
   "reviews",
 ] as const;
-export type Table = (typeof TABLES)[number];
 
 export function emptyFamilyData(family: Family): FamilyData {
   return {

@@ -130,7 +130,6 @@ export const restFieldsSchema = z
     path: ["to"],
     params: { max: LIMITS.restDays },
   });
-export type RestFields = z.infer<typeof restFieldsSchema>;
 
 export const restSchema = z.object({ id: idSchema, ...restFieldsSchema.shape, at: instantSchema });
 export type Rest = z.infer<typeof restSchema>;

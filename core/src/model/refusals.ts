@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { PROBLEM_CODES } from "./problems";
 
-export const REFUSAL_CODES = [
+const REFUSAL_CODES = [
   /** The change is malformed; `problem` says how. */
   "invalid",
   "notAMember",

@@ -39,7 +39,7 @@ export const syncRequestSchema = z.object({
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
-export const changeResultSchema = z.object({ id: z.string(), refusal: refusalSchema.optional() });
+const changeResultSchema = z.object({ id: z.string(), refusal: refusalSchema.optional() });
 export type ChangeResult = z.infer<typeof changeResultSchema>;
 
 /** The answer to `POST /sync`. When the server is `behind`, it applies nothing and has no results. */

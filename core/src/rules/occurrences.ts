@@ -40,7 +40,7 @@ export function occurrenceOf(
   return { stepId: step.id, date, ownerId, tick };
 }
 
-export function isDeletedOn(data: FamilyData, step: Step, day: Day): boolean {
+function isDeletedOn(data: FamilyData, step: Step, day: Day): boolean {
   const goalDeletedOn = data.goals[step.goalId]?.deletedOn;
   return (!!step.deletedOn && step.deletedOn <= day) || (!!goalDeletedOn && goalDeletedOn <= day);
 }

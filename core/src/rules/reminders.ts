@@ -1,17 +1,18 @@
-import * as z from "zod";
 import { groupBy } from "../collections";
 import { logOf } from "../history/stepLog";
 import { memoByKey } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Member, Step } from "../model/records";
-import { type Day, timeSchema } from "../model/values";
+import type { Day } from "../model/values";
 import { dayAfter, dayBefore, dayOf, earlierDay, momentOf, shiftDay } from "./days";
 import { mayOwnIn, nextDue, stepsFrom } from "./dueRange";
 import { isAdult, membersOf } from "./members";
 import type { Occurrence } from "./occurrences";
 
-export const quietHoursSchema = z.object({ quietStart: timeSchema, quietEnd: timeSchema });
-export type QuietHours = z.infer<typeof quietHoursSchema>;
+export interface QuietHours {
+  quietStart: string;
+  quietEnd: string;
+}
 
 export const DEFAULT_QUIET_HOURS: QuietHours = { quietStart: "21:00", quietEnd: "07:00" };
 

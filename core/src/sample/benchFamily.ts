@@ -9,7 +9,7 @@ import { Chronicle, type SampleOptions } from "./chronicle";
  * Small and large have the same six members and the same fifty steps a day, so that only their
  * past differs. Each round of goals is archived when the next one starts.
  */
-export const BENCH_SIZES = {
+const BENCH_SIZES = {
   small: { days: 11, rounds: 1, stepsPerDay: 50, completions: 500 },
   large: { days: 1096, rounds: 4, stepsPerDay: 50, completions: 50_000 },
   tenfold: { days: 1096, rounds: 4, stepsPerDay: 500, completions: 500_000 },
