@@ -102,7 +102,7 @@ export function benchFamily(size: BenchSize, { today, seed }: SampleOptions): Fa
       return !missed;
     });
     family.tick(done);
-    for (const row of done) if (family.random() < CHEERED_SHARE) family.cheer(row);
+    family.cheer(...done.filter(() => family.random() < CHEERED_SHARE));
   });
   return family.data;
 }

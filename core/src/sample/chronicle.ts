@@ -65,21 +65,31 @@ export class Chronicle {
     this.data = applyPatch(this.data, this.patchOf(draft, byId));
   }
 
-  /** Ticks rows of different steps, each at its step's time, as one patch. */
+  /** Ticks rows of different steps, each at its step's time. */
   tick(rows: Occurrence[]): void {
-    const history: FamilyData["history"] = {};
-    for (const row of rows) {
+    this.changeEach(rows, (row) => {
       this.clock(this.data.steps[row.stepId]?.timeOfDay ?? "00:00");
-      Object.assign(history, this.patchOf(tickDraft(row, this.day), row.ownerId).history);
-    }
-    this.data = applyPatch(this.data, { history });
+      return this.patchOf(tickDraft(row, this.day), row.ownerId);
+    });
   }
 
-  /** Somebody else cheers a row that was just ticked. */
-  cheer({ stepId, date, ownerId: toId }: Occurrence): void {
-    const fromId = this.pick(Object.keys(this.data.members).filter((id) => id !== toId));
-    const emoji = this.pick(CHEER_EMOJI);
-    this.make({ type: "cheer.send", stepId, date: date ?? this.day, toId, emoji }, fromId);
+  /** Somebody else cheers rows of different steps that were just ticked. */
+  cheer(...rows: Occurrence[]): void {
+    this.changeEach(rows, ({ stepId, date, ownerId: toId }) => {
+      const fromId = this.pick(Object.keys(this.data.members).filter((id) => id !== toId));
+      const emoji = this.pick(CHEER_EMOJI);
+      return this.patchOf(
+        { type: "cheer.send", stepId, date: date ?? this.day, toId, emoji },
+        fromId,
+      );
+    });
+  }
+
+  /** As one patch, since applying each would copy the table of histories each time. */
+  private changeEach(rows: Occurrence[], patchFor: (row: Occurrence) => Patch): void {
+    const history: FamilyData["history"] = {};
+    for (const row of rows) Object.assign(history, patchFor(row).history);
+    this.data = applyPatch(this.data, { history });
   }
 
   private patchOf(draft: ChangeDraft, byId: string): Patch {
