@@ -1,7 +1,7 @@
 import { blankLedger } from "@/src/store/ledger";
 import { changedShards, joinShards, type Sections } from "./sections";
 import { type KeyValueStore, openShards, StoreRefusal } from "./shardStore";
-import { fromSections, revived, type StoredState, toSections } from "./storedForm";
+import { fromSections, ledgerIn, revived, type StoredState, toSections } from "./storedForm";
 
 export interface Disk {
   /** What was there at opening. If `damaged`, what could be rescued of it. */
@@ -18,8 +18,7 @@ function withSavedData(state: StoredState, saved: StoredState): StoredState {
   if (!state.ledger) return state;
   const { accountId, memberId } = state.ledger;
   const { confirmed, cursor, whole } =
-    [saved.ledger, ...saved.shelf].find((each) => each?.memberId === memberId) ??
-    blankLedger(accountId, memberId);
+    ledgerIn(saved, memberId) ?? blankLedger(accountId, memberId);
   return { ...state, ledger: { ...state.ledger, confirmed, cursor, whole } };
 }
 
@@ -31,20 +30,22 @@ export async function openDisk(storage: KeyValueStore): Promise<Disk> {
   const damaged = !intact || garbled.length > 0 || !found.isWhole;
 
   let saved = damaged ? fromSections(sections, true).state : found.state;
-  let onDisk: Sections = damaged ? sections : toSections(saved);
+  /** What is on disk, while that is not `saved`. */
+  let onDisk: Sections | undefined = damaged ? sections : undefined;
   /** Shards that a failed commit may or may not have changed, or that could not be read. */
   let doubtful = new Set(garbled);
 
   async function write(state: StoredState): Promise<void> {
-    const wanted = toSections(state);
-    const changes = changedShards(onDisk, wanted);
+    const changes = onDisk
+      ? changedShards(onDisk, toSections(state))
+      : changedShards(toSections(saved, state), toSections(state, saved));
     if (doubtful.size > 0) {
-      const everything = changedShards(new Map(), wanted);
+      const everything = changedShards(new Map(), toSections(state));
       for (const name of doubtful) changes.set(name, everything.get(name) ?? null);
     }
     doubtful = new Set(changes.keys());
     if (changes.size > 0) await writer.commit(changes);
-    [saved, onDisk, doubtful] = [state, wanted, new Set()];
+    [saved, onDisk, doubtful] = [state, undefined, new Set()];
   }
 
   return {

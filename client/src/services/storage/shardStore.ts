@@ -95,7 +95,7 @@ export async function openShards(storage: KeyValueStore) {
 }
 
 /** Its methods must not overlap. */
-export class ShardWriter {
+class ShardWriter {
   /** A commit whose head was sent to storage without a reply. It may have landed. */
   private unsure: Commit | null = null;
 

@@ -36,7 +36,12 @@ const byChangeId = memoByIdentity((entries: Queued[]) =>
   Object.fromEntries(entries.map((entry) => [entry.change.id, entry])),
 );
 
-export function toSections({ account, prefs, ledger, shelf }: StoredState): Sections {
+export const ledgerIn = ({ ledger, shelf }: StoredState, memberId: string) =>
+  [ledger, ...shelf].find((each) => each?.memberId === memberId);
+
+/** Leaves out the histories that `other` shares, so that a tick need not compare every step. */
+export function toSections(state: StoredState, other?: StoredState): Sections {
+  const { account, prefs, ledger, shelf } = state;
   const sections: Sections = new Map<string, Records>([
     ["account", account],
     ["prefs", prefs],
@@ -48,8 +53,10 @@ export function toSections({ account, prefs, ledger, shelf }: StoredState): Sect
     sections.set(`${memberId}/parked`, byChangeId(parked));
     if (!confirmed) continue;
     for (const table of FLAT_TABLES) sections.set(`${memberId}/${table}`, confirmed[table]);
+    const shared = other && ledgerIn(other, memberId)?.confirmed?.history;
+    if (shared === confirmed.history) continue;
     for (const [stepId, pages] of Object.entries(confirmed.history)) {
-      sections.set(`${memberId}/history/${stepId}`, pages);
+      if (pages !== shared?.[stepId]) sections.set(`${memberId}/history/${stepId}`, pages);
     }
   }
   return sections;
