@@ -128,6 +128,7 @@ DECLARE
   family text := query->>'familyId';
   after_seq integer := query->>'after';
   head jsonb;
+  last_seq integer;
   records text;
   pushes jsonb;
 BEGIN
@@ -138,17 +139,22 @@ BEGIN
     RETURN '{"outcome": "behind"}';
   END IF;
 
+  -- Reads no further than the record that fills the page.
+  SELECT seq INTO last_seq FROM (
+    SELECT seq, count(*) OVER so_far AS records_read, sum(octet_length(body)) OVER so_far AS bytes
+    FROM family_records WHERE family_id = family AND seq > after_seq
+    WINDOW so_far AS (ORDER BY seq ROWS UNBOUNDED PRECEDING)
+  ) AS oldest WHERE bytes >= (query->>'pageBytes')::integer OR records_read = 5000 LIMIT 1;
+
   SELECT string_agg(format('[%s,%s,%s,%s]', to_json(kind), to_json(id), seq, body), ','
     ORDER BY place, seq) INTO records
   FROM (
     SELECT 1 AS place, kind, id, seq, body FROM family_records
     WHERE after_seq = 0 AND family_id = family AND kind = 'family' AND id = family
     UNION ALL
-    SELECT 2, kind, id, seq, body FROM (
-      SELECT *, sum(octet_length(body)) OVER (ORDER BY seq) - octet_length(body) AS bytes_before
-      FROM family_records WHERE family_id = family AND seq > after_seq
-      ORDER BY seq LIMIT 5000
-    ) AS oldest WHERE bytes_before < (query->>'pageBytes')::integer
+    SELECT 2, kind, id, seq, body FROM family_records
+    WHERE family_id = family AND seq > after_seq
+      AND seq <= coalesce(last_seq, (head->>'seq')::integer)
   ) AS page;
 
   SELECT coalesce(jsonb_agg(jsonb_build_object(
