@@ -4,7 +4,8 @@ import { planOn, shiftDay } from "../src";
 import {
   buildCrashReport,
   crashReportSchema,
-  exportOf,
+  exportJsonOf,
+  familyExportSchema,
   memberDrafts,
   reassignDrafts,
   recordsOf,
@@ -94,7 +95,9 @@ test("review and export show what is deleted but still kept", () => {
     steps: [{ title: "Float" }],
     ticks: [{ stepId }],
   });
-  const exported = exportOf(family.data, { authUids: {}, consentRecords: [], joinCodes: [] }, 0);
+  const accounts = { authUids: {}, consentRecords: [], joinCodes: [] };
+  const exported = JSON.parse([...exportJsonOf(family.data, accounts, 0)].join(""));
+  expect(familyExportSchema.parse(exported)).toEqual(exported);
   expect(exported.steps).toMatchObject([
     { title: "Lifeguard", order: 0, deletedAt: null },
     { title: "Float", order: 1, deletedAt: expect.stringMatching(/^2027-/) },

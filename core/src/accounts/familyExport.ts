@@ -1,6 +1,7 @@
+import type * as z from "zod";
 import { groupBy, oldestFirst } from "../collections";
 import { logOf } from "../history/stepLog";
-import type { FamilyData } from "../model/familyData";
+import { emptyFamilyData, type FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { allCheers, allTicks } from "../rules/completions";
@@ -41,22 +42,45 @@ function exportSteps(data: FamilyData): FamilyExport["steps"] {
   });
 }
 
-function exportOccurrenceChanges(data: FamilyData): FamilyExport["occurrenceChanges"] {
-  return Object.keys(data.history).flatMap((stepId) => {
-    const log = logOf(data, stepId);
-    return log.months
-      .flatMap((month) => log.month(month).exceptions())
-      .filter(({ skipped, handedTo }) => skipped || handedTo)
-      .map((exception) => ({ stepId, ...exception }));
-  });
-}
+/** The lists that grow with the years, each made from one step's history. */
+const HISTORY_LISTS = {
+  completions: (data: FamilyData) =>
+    allTicks(data).map(({ stepId, memberId, date, completedAt, byMemberId }) => ({
+      id: completionIdOf(stepId, memberId, date),
+      stepId,
+      memberId,
+      occurrenceDate: date,
+      completedAt: iso(completedAt),
+      byMemberId,
+    })),
+  cheers: (data: FamilyData) =>
+    allCheers(data).map(({ stepId, date, fromId, toId, emoji, createdAt }) => {
+      const completionId = completionIdOf(stepId, toId, date);
+      const id = `${completionId}:${fromId}`;
+      const familyId = data.family.id;
+      return { id, familyId, fromId, toId, completionId, emoji, createdAt: iso(createdAt) };
+    }),
+  occurrenceChanges: (data: FamilyData) =>
+    Object.keys(data.history).flatMap((stepId) => {
+      const log = logOf(data, stepId);
+      return log.months
+        .flatMap((month) => log.month(month).exceptions())
+        .filter(({ skipped, handedTo }) => skipped || handedTo)
+        .map(({ date, skipped, handedTo }) => ({ stepId, date, skipped, handedTo }));
+    }),
+} satisfies { [List in keyof FamilyExport]?: (data: FamilyData) => FamilyExport[List] };
 
-/** Everything that is kept about a family, deleted and removed records included. */
-export function exportOf(data: FamilyData, accounts: AccountRecords, now: number): FamilyExport {
+const recordsSchema = familyExportSchema.omit({
+  completions: true,
+  cheers: true,
+  occurrenceChanges: true,
+});
+
+function exportRecords(data: FamilyData, accounts: AccountRecords, now: number) {
   const familyId = data.family.id;
   const photos = Object.entries(data.photos).filter(([, { jpeg }]) => jpeg);
   // Parsing drops the fields that serve only merging.
-  return familyExportSchema.parse({
+  return recordsSchema.parse({
     format: "family-trail-export",
     version: 1,
     exportedAt: iso(now),
@@ -88,23 +112,32 @@ export function exportOf(data: FamilyData, accounts: AccountRecords, now: number
       deletedAt: deletedAtOf(goal),
     })),
     steps: exportSteps(data),
-    completions: allTicks(data).map((tick) => ({
-      ...tick,
-      id: completionIdOf(tick.stepId, tick.memberId, tick.date),
-      occurrenceDate: tick.date,
-      completedAt: iso(tick.completedAt),
-    })),
-    cheers: allCheers(data).map((cheer) => {
-      const completionId = completionIdOf(cheer.stepId, cheer.toId, cheer.date);
-      const id = `${completionId}:${cheer.fromId}`;
-      return { ...cheer, id, familyId, completionId, createdAt: iso(cheer.createdAt) };
-    }),
     weekReviews: Object.values(data.reviews).map((review) => ({
       ...review,
       familyId,
       updatedAt: iso(review.updatedAt),
     })),
     restDays: Object.values(data.rests).filter((rest) => !rest.cancelled),
-    occurrenceChanges: exportOccurrenceChanges(data),
-  } satisfies FamilyExport);
+  } satisfies z.input<typeof recordsSchema>);
+}
+
+/**
+ * Everything that is kept about a family, deleted and removed records included, as the JSON of a
+ * `FamilyExport`. It comes in pieces, so that years of history are never in memory at once.
+ */
+export function* exportJsonOf(data: FamilyData, accounts: AccountRecords, now: number) {
+  yield JSON.stringify(exportRecords(data, accounts, now)).slice(0, -1);
+  for (const [name, rowsOf] of Object.entries(HISTORY_LISTS)) {
+    yield `,"${name}":[`;
+    let comma = "";
+    for (const [stepId, pages] of Object.entries(data.history)) {
+      // A copy, because rules keep what they have decoded for as long as the pages live.
+      const rows = rowsOf({ ...emptyFamilyData(data.family), history: { [stepId]: { ...pages } } });
+      if (rows.length === 0) continue;
+      yield comma + JSON.stringify(rows).slice(1, -1);
+      comma = ",";
+    }
+    yield "]";
+  }
+  yield "}";
 }

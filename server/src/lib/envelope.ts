@@ -1,27 +1,49 @@
+import { pipeline } from "node:stream/promises";
+import { setImmediate } from "node:timers/promises";
 import compression from "compression";
 import type { Response } from "express";
 import type * as z from "zod";
-import { HttpError } from "./errors";
+import { errorCodeOf, HttpError } from "./errors";
 
 /** A smaller answer fits in a packet or two anyway. */
 const COMPRESS_FROM_BYTES = 2048;
 const compress = compression();
 
-// Ticks are most of the traffic, so an answer passes no middleware that it does not need.
+function startJson(response: Response, status: number, isLarge: boolean): void {
+  // Ticks are most of the traffic, so an answer passes no middleware that it does not need.
+  if (isLarge) compress(response.req, response, () => undefined);
+  response.statusCode = status;
+  response.setHeader("Content-Type", "application/json; charset=utf-8");
+  response.setHeader("Cache-Control", "no-store");
+  response.setHeader("X-Content-Type-Options", "nosniff");
+}
+
 function sendJson(response: Response, status: number, value: object): void {
   const text = JSON.stringify(value);
   const length = Buffer.byteLength(text);
-  if (length >= COMPRESS_FROM_BYTES) compress(response.req, response, () => undefined);
-  response.statusCode = status;
-  response.setHeader("Content-Type", "application/json; charset=utf-8");
+  startJson(response, status, length >= COMPRESS_FROM_BYTES);
   response.setHeader("Content-Length", length);
-  response.setHeader("Cache-Control", "no-store");
-  response.setHeader("X-Content-Type-Options", "nosniff");
   response.end(text);
 }
 
-export function sendData(response: Response, data: unknown): void {
-  sendJson(response, 200, { success: true, data });
+/** Data that is JSON already, and too long to make in one go while other requests wait. */
+export class JsonPieces {
+  constructor(readonly pieces: Iterable<string>) {}
+}
+
+async function* enveloped({ pieces }: JsonPieces) {
+  yield '{"success":true,"data":';
+  for (const piece of pieces) yield await setImmediate(piece);
+  yield "}";
+}
+
+export async function sendData(response: Response, data: unknown): Promise<void> {
+  if (!(data instanceof JsonPieces)) return sendJson(response, 200, { success: true, data });
+  startJson(response, 200, true);
+  await pipeline(enveloped(data), response).catch((error: unknown) => {
+    // A caller who hangs up is no fault of the server's.
+    if (errorCodeOf(error) !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+  });
 }
 
 export function sendFailure(response: Response, error: HttpError): void {

@@ -1,6 +1,6 @@
 import type { Request, RequestHandler, Response } from "express";
 import * as z from "zod";
-import { parseInput, sendData } from "./envelope";
+import { type JsonPieces, parseInput, sendData } from "./envelope";
 
 /** What the API reference says about a route. */
 interface RouteFacts<Query = unknown, Body = unknown, Data = unknown> {
@@ -22,7 +22,7 @@ interface RouteDeclaration<Query, Body, Data> extends RouteFacts<Query, Body, Da
     body: Body;
     request: Request;
     response: Response;
-  }): NoInfer<Data> | Promise<NoInfer<Data>>;
+  }): NoInfer<Data> | Promise<NoInfer<Data> | JsonPieces>;
 }
 
 export interface Route extends RouteFacts {
@@ -44,7 +44,7 @@ export function declareRoute<Query = unknown, Body = unknown, Data = unknown>({
       request,
       response,
     });
-    if (!response.headersSent) sendData(response, data ?? null);
+    if (!response.headersSent) await sendData(response, data ?? null);
   };
   return { ...facts, handlers: [...before, answer] };
 }

@@ -11,6 +11,7 @@ import {
 import type { Request } from "express";
 import * as z from "zod";
 import type { ServerContext } from "../../context";
+import { JsonPieces } from "../../lib/envelope";
 import { declareRoute, type Route } from "../../lib/route";
 import { callerOf } from "../../middleware/session";
 import { deleteAccount, deleteFamily } from "../../services/accounts/deletion";
@@ -92,7 +93,8 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       summary: "Gives every record of the family (adults)",
       needsSession: true,
       response: familyExportSchema,
-      handle: async ({ request }) => exportFamily(context, await caller(request)),
+      handle: async ({ request }) =>
+        new JsonPieces(await exportFamily(context, await caller(request))),
     }),
     declareRoute({
       method: "delete",

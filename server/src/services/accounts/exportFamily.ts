@@ -1,10 +1,14 @@
-import { exportOf, type FamilyExport } from "@family-trail/core/accounts";
+import { exportJsonOf } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
 import { adultOf, familyIdOf } from "./access";
 import { codesOf } from "./joinCodes";
 import type { Caller } from "./sessions";
 
-export async function exportFamily(context: ServerContext, caller: Caller): Promise<FamilyExport> {
+/** The export as JSON, in pieces. */
+export async function exportFamily(
+  context: ServerContext,
+  caller: Caller,
+): Promise<Iterable<string>> {
   const { prisma, families, clock } = context;
   const familyId = familyIdOf(caller);
   const data = await families.read(familyId);
@@ -16,5 +20,5 @@ export async function exportFamily(context: ServerContext, caller: Caller): Prom
     consentRecords: consents.map((row) => ({ ...row, grantedAt: row.grantedAt.getTime() })),
     joinCodes: await codesOf(context, familyId),
   };
-  return exportOf(data, records, clock());
+  return exportJsonOf(data, records, clock());
 }
