@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: true,
       // Plain HTTP is left to a development build that talks to a computer on the home network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },

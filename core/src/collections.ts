@@ -23,3 +23,5 @@ export function distinctBy<Item>(items: Item[], keyOf: (item: Item) => string): 
   const seen = new Set<string>();
   return items.filter((item) => seen.size < seen.add(keyOf(item)).size);
 }
+
+export const isEmpty = (fields: object): boolean => Object.keys(fields).length === 0;

@@ -30,6 +30,7 @@ export * from "./rules/streak";
 export * from "./rules/summaries";
 
 export * from "./sync/applyChange";
+export * from "./sync/changedFields";
 export * from "./sync/clock";
 export * from "./sync/drafts";
 export * from "./sync/events";

@@ -43,6 +43,10 @@ describe("the iOS app", () => {
     expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
 
+  it("keeps the family's data out of backups", () => {
+    expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+  });
+
   it("opens our links", () => {
     expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("familytrail");
   });

@@ -22,9 +22,9 @@ import {
 } from "@/components/ui";
 import { useCommit } from "@/hooks/useCommit";
 import { useFamily, useViewer } from "@/hooks/useFamily";
-import { currentDay } from "@/hooks/useToday";
 import type { RouteProps } from "@/src/navigation/routes";
 import { newId } from "@/src/services/ids";
+import { currentDay } from "@/src/services/localDay";
 
 export function TemplatePreviewScreen({ navigation, route }: RouteProps<"TemplatePreview">) {
   const { t } = useTranslation();

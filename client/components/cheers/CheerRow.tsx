@@ -7,6 +7,7 @@ import { radii, spacing } from "@/constants/theme";
 import { useFamily, useViewer } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { formatDay } from "@/src/i18n/dates";
+import { spoken } from "@/src/i18n/lists";
 
 interface CheerRowProps {
   cheer: Cheer;
@@ -29,15 +30,9 @@ export function CheerRow({ cheer, unread }: CheerRowProps) {
     cheer.toId === viewerId ? "toYou" : cheer.fromId === viewerId ? "fromYou" : "toChild";
   const title = t(`cheers.${wording}`, names);
   const day = formatDay(dayOf(cheer.createdAt));
-  const label = [unread && t("cheers.new"), title, cheer.emoji, step?.title, day];
+  const label = spoken(unread && t("cheers.new"), title, cheer.emoji, step?.title, day);
   return (
-    <Card
-      accessible
-      role="group"
-      aria-label={label.filter(Boolean).join(", ")}
-      tinted={unread}
-      style={styles.row}
-    >
+    <Card accessible role="group" aria-label={label} tinted={unread} style={styles.row}>
       <MemberAvatar memberId={cheer.fromId} />
       <View style={styles.words}>
         <AppText variant="bodyStrong">{title}</AppText>

@@ -1,12 +1,13 @@
 import {
+  changedFields,
   type ChangeDraft,
   type Goal,
   goalDraft,
   type GoalFields,
   goalFieldsSchema,
+  isEmpty,
 } from "@family-trail/core";
 import { fieldErrors } from "@/src/i18n/problems";
-import { changedFields, isEmpty } from "./changedFields";
 import type { StepOutline } from "./stepValues";
 
 const typedFieldsSchema = goalFieldsSchema.omit({ templateId: true, stepOrder: true });

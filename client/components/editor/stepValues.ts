@@ -1,6 +1,8 @@
 import {
+  changedFields,
   type ChangeDraft,
   type Day,
+  isEmpty,
   isOnce,
   type Plan,
   planOf,
@@ -10,7 +12,6 @@ import {
   stepFieldsSchema,
 } from "@family-trail/core";
 import { fieldErrors } from "@/src/i18n/problems";
-import { changedFields, isEmpty } from "./changedFields";
 import { suggestPicture } from "./pictures";
 
 /** A step as the editors handle it, saved or not. */

@@ -1,20 +1,15 @@
 import type { ChangeDraft } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
-import { showToast } from "@/components/ui";
-import { useCommit } from "@/hooks/useCommit";
+import { useEditWithUndo } from "@/components/today/useEditWithUndo";
 
 type Titled = { id: string; title: string };
 
 /** Deleting and archiving act at once and offer Undo. Each returns whether it went through. */
 export function useUndoable() {
   const { t } = useTranslation();
-  const commit = useCommit();
-
-  function act(message: string, draftFor: (done: boolean) => ChangeDraft): boolean {
-    const made = commit(draftFor(true));
-    if (made) showToast(message, { undo: () => commit(draftFor(false)) });
-    return made;
-  }
+  const make = useEditWithUndo();
+  const act = (message: string, draftFor: (done: boolean) => ChangeDraft) =>
+    make({ drafts: [draftFor(true)], undo: [draftFor(false)] }, message);
 
   return {
     deleteStep: ({ id, title }: Titled) =>

@@ -6,7 +6,7 @@ import { useNameOf } from "@/components/trail/useNameOf";
 import { AppText, Button, Emoji, ListRow, MemberAvatar, Section } from "@/components/ui";
 import { useFamily } from "@/hooks/useFamily";
 import { formatDay } from "@/src/i18n/dates";
-import { dotted } from "@/components/today/rowWords";
+import { dotted } from "@/src/i18n/lists";
 
 interface RecentProps {
   title: string;

@@ -14,7 +14,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { planSummary } from "@/components/editor/planWords";
-import { dotted } from "@/components/today/rowWords";
 import { StepPicture } from "@/components/today/StepPicture";
 import { StepRow } from "@/components/today/StepRow";
 import { useNameOf } from "@/components/trail/useNameOf";
@@ -23,6 +22,7 @@ import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { useToday } from "@/hooks/useToday";
+import { dotted } from "@/src/i18n/lists";
 
 /** The row that can be ticked now: today's, or a once step's only one. */
 function rowOf(data: FamilyData, step: Step, today: Day) {

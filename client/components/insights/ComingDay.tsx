@@ -5,6 +5,7 @@ import { Card, Emoji, Fold, ListRow, MemberAvatar } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { formatTime } from "@/src/i18n/dates";
+import { dotted } from "@/src/i18n/lists";
 
 interface ComingDayProps {
   title: string;
@@ -25,7 +26,7 @@ export function ComingDay({ title, rows, startsOpen }: ComingDayProps) {
         key={stepId}
         start={<Emoji size={22}>{step.picture}</Emoji>}
         title={step.title}
-        detail={details.filter(Boolean).join(" · ")}
+        detail={dotted(...details)}
         end={<MemberAvatar memberId={ownerId} size={28} />}
       />
     );

@@ -2,6 +2,7 @@ import { dayOf, goalProgress, type FamilyData } from "@family-trail/core";
 import { recordsOf } from "@family-trail/core/accounts";
 import { t } from "i18next";
 import { formatDay } from "@/src/i18n/dates";
+import { dotted } from "@/src/i18n/lists";
 
 export interface RecordList {
   title: string;
@@ -11,11 +12,14 @@ export interface RecordList {
 }
 
 const fullDay = (day: string) => formatDay(day, "full");
-const joined = (...parts: (string | null | undefined)[]) => parts.filter(Boolean).join(" · ");
 
 function listOf<Item>(title: string, items: Item[], word: (item: Item) => [string, string]) {
-  const line = (item: Item) => ({ title: word(item)[0], detail: word(item)[1] });
-  return { title, count: items.length, lines: (most: number) => items.slice(0, most).map(line) };
+  const line = ([title, detail]: [string, string]) => ({ title, detail });
+  return {
+    title,
+    count: items.length,
+    lines: (most: number) => items.slice(0, most).map(word).map(line),
+  };
 }
 
 /** Everything kept about a member, in words. */
@@ -27,7 +31,7 @@ export function wordRecords(data: FamilyData, memberId: string): RecordList[] {
   return [
     listOf(t("settings.review.goals"), goals, (goal) => [
       goal.title,
-      joined(
+      dotted(
         goal.deletedOn
           ? deleted
           : t(`settings.review.status.${goalProgress(data, goal.id).status}`),
@@ -36,15 +40,15 @@ export function wordRecords(data: FamilyData, memberId: string): RecordList[] {
     ]),
     listOf(t("settings.review.steps"), steps, (step) => [
       step.title,
-      joined(data.goals[step.goalId]?.title, step.deletedOn && deleted),
+      dotted(data.goals[step.goalId]?.title, step.deletedOn && deleted),
     ]),
     listOf(t("settings.review.ticks"), ticks, ({ stepId, date, byMemberId }) => [
       stepTitle(stepId),
-      joined(fullDay(date), t("settings.review.tickedBy", { name: nameOf(byMemberId) })),
+      dotted(fullDay(date), t("settings.review.tickedBy", { name: nameOf(byMemberId) })),
     ]),
     listOf(t("settings.review.cheers"), cheers, ({ emoji, fromId, toId, stepId, createdAt }) => [
       t("settings.review.cheer", { emoji, from: nameOf(fromId), to: nameOf(toId) }),
-      joined(stepTitle(stepId), fullDay(dayOf(createdAt))),
+      dotted(stepTitle(stepId), fullDay(dayOf(createdAt))),
     ]),
     listOf(t("settings.review.rests"), rests, ({ from, to }) => [
       t("settings.review.range", { from: fullDay(from), to: fullDay(to) }),

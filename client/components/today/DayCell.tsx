@@ -7,8 +7,8 @@ import { radii, sizes } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { useToday } from "@/hooks/useToday";
 import { formatDay, weekdayName } from "@/src/i18n/dates";
+import { spoken } from "@/src/i18n/lists";
 import { isAllDone } from "./agenda";
-import { spoken } from "./rowWords";
 import { dayStateWords, type ListScope, useDayState } from "./useAgenda";
 
 interface DayCellProps extends ListScope {

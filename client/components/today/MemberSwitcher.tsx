@@ -7,9 +7,9 @@ import { radii, sizes, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { useTextScale } from "@/hooks/useTextScale";
+import { spoken } from "@/src/i18n/lists";
 import { haptic } from "@/src/services/haptics";
 import { DayRing, RING_INSET } from "./DayRing";
-import { spoken } from "./rowWords";
 import { dayStateWords, type ListScope, useDayState } from "./useAgenda";
 
 interface MemberSwitcherProps extends ListScope {

@@ -5,8 +5,8 @@ import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { useTextScale } from "@/hooks/useTextScale";
+import { dotted } from "@/src/i18n/lists";
 import { setSkipped } from "./planEdits";
-import { dotted } from "./rowWords";
 import type { Row } from "./useTick";
 import { useEditWithUndo } from "./useEditWithUndo";
 

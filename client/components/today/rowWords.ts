@@ -1,13 +1,7 @@
 import { t } from "i18next";
 import { formatTime } from "@/src/i18n/dates";
+import { spoken } from "@/src/i18n/lists";
 import type { RowFacts } from "./useRowFacts";
-
-type Part = string | null | undefined | false;
-
-export const dotted = (...parts: Part[]): string => parts.filter(Boolean).join(" · ");
-
-export const spoken = (...parts: Part[]): string =>
-  parts.filter(Boolean).join(t("common.listSeparator"));
 
 export const timeWords = ({ step }: RowFacts): string =>
   step.timeOfDay ? formatTime(step.timeOfDay) : "";

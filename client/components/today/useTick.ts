@@ -2,8 +2,8 @@ import { type Occurrence, tickDraft, ticksOf, untickDraft } from "@family-trail/
 import { useCallback } from "react";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useCommit } from "@/hooks/useCommit";
-import { currentDay } from "@/hooks/useToday";
 import { haptic } from "@/src/services/haptics";
+import { currentDay } from "@/src/services/localDay";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectFamily } from "@/src/store/selectors";
 

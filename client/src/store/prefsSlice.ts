@@ -1,4 +1,4 @@
-import { timeSchema } from "@family-trail/core";
+import { DEFAULT_QUIET_HOURS, timeSchema } from "@family-trail/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod";
 
@@ -9,8 +9,8 @@ const byName = <Value extends z.ZodType>(value: Value) => z.record(z.string(), v
 /** These belong to the phone, and outlast a sign-out. */
 const phonePrefsSchema = z.object({
   tourDone: flag,
-  quietStart: timeSchema.catch("21:00"),
-  quietEnd: timeSchema.catch("07:00"),
+  quietStart: timeSchema.catch(DEFAULT_QUIET_HOURS.quietStart),
+  quietEnd: timeSchema.catch(DEFAULT_QUIET_HOURS.quietEnd),
   reminderAsked: flag,
   /** Welcome was left by "Join with a code". */
   wantsToJoin: flag,

@@ -9,7 +9,7 @@ import { endSession, resumeSession } from "@/src/services/auth/session";
 import { sessionToken } from "@/src/services/auth/sessionToken";
 import { http } from "@/src/services/http";
 import { accountSealed, accountWiped } from "@/src/store/accountSlice";
-import { createPreloadedStore } from "@/src/store/preloadedStore";
+import { createPreloadedStore } from "../support/preloadedStore";
 import { renderApp } from "../support/render";
 
 jest.mock("expo-secure-store", () => {

@@ -7,8 +7,8 @@ import { navigationRef } from "@/src/navigation/navigationRef";
 import { screens } from "@/src/navigation/screens";
 import { accountOpened, accountSealed } from "@/src/store/accountSlice";
 import { prefsChanged } from "@/src/store/prefsSlice";
-import { createPreloadedStore } from "@/src/store/preloadedStore";
 import { http } from "@/src/services/http";
+import { createPreloadedStore } from "../support/preloadedStore";
 import { renderApp, setToday } from "../support/render";
 
 const TODAY = "2027-03-03";
@@ -105,6 +105,17 @@ describe("the stack", () => {
     act(() => void app.store.dispatch(accountSealed()));
     await settle();
     expect(stack()).toEqual(["Welcome"]);
+  });
+
+  it("asks before the system's back button drops a half-typed family", async () => {
+    renderApp(phoneOf("noFamily"), { name: "CodeEntry" }, { name: "FamilySetup" });
+    fireEvent.changeText(screen.getByLabelText("Family name"), "Rivers");
+    act(() => navigationRef.goBack());
+    await settle();
+    expect(stack()).toEqual(["CodeEntry", "FamilySetup"]);
+    fireEvent.press(screen.getByRole("button", { name: /^Discard/ }));
+    await settle();
+    expect(stack()).toEqual(["CodeEntry"]);
   });
 
   it.each([

@@ -9,7 +9,7 @@ import { RootNavigator } from "@/src/navigation/RootNavigator";
 import { keepNotifying } from "@/src/services/notifications/keepNotifying";
 import { onPush, openStore, syncNow } from "@/src/services/sync";
 import { newsReceived } from "@/src/store/ledgerSlice";
-import { createPreloadedStore } from "@/src/store/preloadedStore";
+import { createPreloadedStore } from "../support/preloadedStore";
 import { renderApp, renderPart, setToday } from "../support/render";
 import { system } from "./fakeSystem";
 import { createLocalPushChannel } from "./localPushChannel";

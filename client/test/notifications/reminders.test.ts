@@ -6,8 +6,8 @@ import { keepNotifying, PLAN_AFTER_MS } from "@/src/services/notifications/keepN
 import { accountSealed, accountWiped } from "@/src/store/accountSlice";
 import { commitDrafts } from "@/src/store/commitDrafts";
 import { prefsChanged } from "@/src/store/prefsSlice";
-import { createPreloadedStore } from "@/src/store/preloadedStore";
 import { selectFamily } from "@/src/store/selectors";
+import { createPreloadedStore } from "../support/preloadedStore";
 import { fakeNotifications, system } from "./fakeSystem";
 import { createLocalPushChannel } from "./localPushChannel";
 

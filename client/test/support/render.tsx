@@ -5,8 +5,8 @@ import { ConfirmHost, ToastHost } from "@/components/ui";
 import { NavigationRoot } from "@/src/navigation/NavigationRoot";
 import { RootNavigator } from "@/src/navigation/RootNavigator";
 import type { AppStore } from "@/src/store/createAppStore";
-import { createPreloadedStore } from "@/src/store/preloadedStore";
 import { selectFamily } from "@/src/store/selectors";
+import { createPreloadedStore } from "./preloadedStore";
 
 /** A store, or what to preload one with: `{ data, memberId?, prefs? }`. */
 type Phone = { store: AppStore } | Parameters<typeof createPreloadedStore>[0];

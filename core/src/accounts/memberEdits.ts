@@ -1,8 +1,10 @@
+import { isEmpty } from "../collections";
 import type { ChangeDraft } from "../model/changes";
 import type { FamilyData } from "../model/familyData";
 import type { MemberFields, Step } from "../model/records";
 import { listedSteps } from "../rules/goals";
 import { planOf } from "../rules/plans";
+import { changedFields } from "../sync/changedFields";
 
 export interface MemberValues extends MemberFields {
   jpeg: string | null;
@@ -17,12 +19,8 @@ export function memberDrafts(
   const photo: ChangeDraft[] =
     jpeg === (before?.jpeg ?? null) ? [] : [{ type: "photo.set", memberId, jpeg }];
   if (!before) return [{ type: "member.add", memberId, fields }, ...photo];
-  const changed = {
-    ...(fields.displayName !== before.displayName && { displayName: fields.displayName }),
-    ...(fields.ageBand !== before.ageBand && { ageBand: fields.ageBand }),
-    ...(fields.color !== before.color && { color: fields.color }),
-  };
-  if (Object.keys(changed).length === 0) return photo;
+  const changed = changedFields<MemberFields>(before, fields);
+  if (isEmpty(changed)) return photo;
   return [{ type: "member.edit", memberId, fields: changed }, ...photo];
 }
 

@@ -1,4 +1,4 @@
-import { groupBy } from "../collections";
+import { groupBy, isEmpty } from "../collections";
 import { encodePage, type Exception, inOrderMade, type Page, type Untick } from "../history/page";
 import { logOf } from "../history/stepLog";
 import type { ChangeOf } from "../model/changes";
@@ -74,7 +74,7 @@ export const historyChanges: Handlers<
         unticks: [...page.unticks, ...fresh],
       });
     }
-    return Object.keys(pages).length ? { history: { [stepId]: pages } } : {};
+    return isEmpty(pages) ? {} : { history: { [stepId]: pages } };
   },
 
   "occurrence.skip": (data, change) =>

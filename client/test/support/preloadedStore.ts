@@ -1,11 +1,11 @@
 import type { FamilyData } from "@family-trail/core";
 import { deviceSurroundings } from "@/src/services/surroundings";
-import { accountOpened } from "./accountSlice";
-import { type AppStore, createAppStore } from "./createAppStore";
-import { diskChanged } from "./healthSlice";
-import { newsReceived } from "./ledgerSlice";
-import { type Prefs, prefsChanged } from "./prefsSlice";
-import { rootReducer } from "./rootReducer";
+import { accountOpened } from "@/src/store/accountSlice";
+import { type AppStore, createAppStore } from "@/src/store/createAppStore";
+import { diskChanged } from "@/src/store/healthSlice";
+import { newsReceived } from "@/src/store/ledgerSlice";
+import { type Prefs, prefsChanged } from "@/src/store/prefsSlice";
+import { rootReducer } from "@/src/store/rootReducer";
 
 interface Preload {
   data: FamilyData;
@@ -14,7 +14,7 @@ interface Preload {
   prefs?: Partial<Prefs>;
 }
 
-/** The app's real store, already in a family, with no disk or server behind it. For tests. */
+/** The app's real store, already in a family, with no disk or server behind it. */
 export function createPreloadedStore({ data, memberId, prefs = {} }: Preload): AppStore {
   const store = createAppStore(deviceSurroundings, rootReducer);
   const { id: familyId, organizerId } = data.family;

@@ -10,5 +10,3 @@ export function changedFields<Fields extends object>(
   }
   return changed;
 }
-
-export const isEmpty = (fields: object): boolean => Object.keys(fields).length === 0;
