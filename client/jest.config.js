@@ -9,6 +9,7 @@ const transformed = [
   "react-redux",
   "@reduxjs",
   "immer",
+  "@noble",
 ];
 
 const project = (platform) => ({

@@ -44,7 +44,7 @@ export function ChildUnlockScreen() {
               : "child.unlock.prompt",
         )}
         disabled={wait > 0 || !lock.hasPin}
-        onEntered={async (pin) => setWasWrong(!(await lock.leaveWithPin(pin)))}
+        onEntered={(pin) => setWasWrong(!lock.leaveWithPin(pin))}
       />
       {/* Outside the prompt, so that a screen reader does not speak every second. */}
       <AppText tone="secondary" center>

@@ -21,7 +21,7 @@ export function PinSetup({ child, onClose }: PinSetupProps) {
     if (pin === first) {
       // The sheet goes first: iOS keeps a modal on screen when the screen beneath it is removed.
       onClose();
-      void lock.enterWithNewPin(child.id, pin);
+      lock.enterWithNewPin(child.id, pin);
     } else {
       setDiffered(first !== null);
       setFirst(first === null ? pin : null);

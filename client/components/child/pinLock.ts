@@ -1,5 +1,5 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { newId } from "@/src/services/ids";
+import { sha256Hex } from "@/src/services/sha256";
 import type { Prefs } from "@/src/store/prefsSlice";
 
 export type PinLock = NonNullable<Prefs["childViewLock"]>;
@@ -10,16 +10,13 @@ const FREE_TRIES = 2;
 const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
 
-const hashOf = (salt: string, pin: string) =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, salt + pin);
-
-export async function lockWith(pin: string): Promise<PinLock> {
+export function lockWith(pin: string): PinLock {
   const salt = newId();
-  return { salt, hash: await hashOf(salt, pin), wrongTries: 0, waitUntil: 0 };
+  return { salt, hash: sha256Hex(salt + pin), wrongTries: 0, waitUntil: 0 };
 }
 
-export const opens = async (lock: PinLock, pin: string): Promise<boolean> =>
-  (await hashOf(lock.salt, pin)) === lock.hash;
+export const opens = (lock: PinLock, pin: string): boolean =>
+  sha256Hex(lock.salt + pin) === lock.hash;
 
 /** Two slips cost nothing. Then the wait starts at half a minute and doubles. */
 const waitAfter = (wrongTries: number): number =>

@@ -1,5 +1,3 @@
-import { t } from "i18next";
-import { showToast } from "@/components/ui";
 import { useAppSelector, useAppStore } from "@/hooks/useAppStore";
 import { reauthenticate } from "@/components/auth/reauthenticate";
 import { type Prefs, prefsChanged } from "@/src/store/prefsSlice";
@@ -14,21 +12,14 @@ export function useChildLock() {
   return {
     hasPin,
     enter: (childId: string) => save({ childViewMemberId: childId }),
-
-    async enterWithNewPin(childId: string, pin: string) {
-      try {
-        save({ childViewLock: await lockWith(pin), childViewMemberId: childId });
-      } catch {
-        // A browser offers no hashing to a page served over plain HTTP.
-        showToast(t("child.pin.needsHttps"));
-      }
-    },
+    enterWithNewPin: (childId: string, pin: string) =>
+      save({ childViewLock: lockWith(pin), childViewMemberId: childId }),
 
     /** Gives false for a wrong PIN, and for any PIN while a wait is running. */
-    async leaveWithPin(pin: string): Promise<boolean> {
+    leaveWithPin(pin: string): boolean {
       const lock = store.getState().prefs.childViewLock;
       if (!lock || Date.now() < lock.waitUntil) return false;
-      const isRight = await opens(lock, pin);
+      const isRight = opens(lock, pin);
       save(
         isRight
           ? { childViewMemberId: null, childViewLock: { ...lock, wrongTries: 0, waitUntil: 0 } }

@@ -8,33 +8,25 @@ import { reauthenticate } from "@/components/auth/reauthenticate";
 import { renderApp, setToday } from "../support/render";
 
 jest.mock("@/components/auth/reauthenticate", () => ({ reauthenticate: jest.fn() }));
-jest.mock("expo-crypto", () => {
-  const { createHash, randomFillSync } = require("node:crypto");
-  return {
-    CryptoDigestAlgorithm: { SHA256: "sha256" },
-    getRandomValues: randomFillSync,
-    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest("hex"),
-  };
-});
 
 const TODAY = "2027-03-03";
 const press = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function inChildView(family = new TestFamily(TODAY)) {
   setToday(TODAY);
-  const prefs = { tourDone: true, childViewMemberId: KID, childViewLock: await lockWith("2468") };
+  const prefs = { tourDone: true, childViewMemberId: KID, childViewLock: lockWith("2468") };
   return renderApp({ data: family.data, prefs });
 }
 
-test("a PIN is kept only as a salted hash", async () => {
-  const [lock, again] = [await lockWith("2468"), await lockWith("2468")];
+test("a PIN is kept only as a salted hash", () => {
+  const [lock, again] = [lockWith("2468"), lockWith("2468")];
   expect(lock.hash).not.toBe(again.hash);
   expect(Object.values(lock)).not.toContain("2468");
-  expect([await opens(lock, "2468"), await opens(lock, "2469")]).toEqual([true, false]);
+  expect([opens(lock, "2468"), opens(lock, "2469")]).toEqual([true, false]);
 });
 
-test("two slips are free; then the wait doubles up to a quarter of an hour", async () => {
-  let lock = await lockWith("2468");
+test("two slips are free; then the wait doubles up to a quarter of an hour", () => {
+  let lock = lockWith("2468");
   const waits = Array.from({ length: 9 }, () => (lock = afterWrongTry(lock, 0)).waitUntil / 1000);
   expect(waits).toEqual([0, 0, 30, 60, 120, 240, 480, 900, 900]);
 });

@@ -1,8 +1,7 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { newId } from "@/src/services/ids";
+import { sha256Hex } from "@/src/services/sha256";
 
 export const freshSecret = (): string => newId() + newId() + newId();
 
 /** The provider sees only the nonce. The secret behind it is shown to our server alone. */
-export const nonceOf = (secret: string): Promise<string> =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, secret);
+export const nonceOf = (secret: string): string => sha256Hex(secret);

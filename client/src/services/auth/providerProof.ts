@@ -58,7 +58,7 @@ export async function providerProof(
   flow: BrowserFlow,
 ): Promise<IdentityProof | null> {
   const secret = freshSecret();
-  const nonce = await nonceOf(secret);
+  const nonce = nonceOf(secret);
   const idToken =
     provider === "apple" && (await appleSheet.isAvailable())
       ? await tokenFromAppleSheet(nonce)
