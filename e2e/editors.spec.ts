@@ -90,6 +90,30 @@ test.describe("the editors", { tag: "@daily" }, () => {
     await titlesOn(family).toEqual(["Dive", "Float", "Kick"]);
   });
 
+  test("a step held at the screen's edge travels the length of a long list", async ({ seed }) => {
+    const [first, ...others] = [..."ABCDEFGHIJKLMNOP"].map((letter) => `Step ${letter}`);
+    const family = await seed(familyWith(first, ...others));
+    const page = await family.open(ORGANIZER);
+    await openGoalEditor(page);
+    async function hold(grip, y, untilPassed) {
+      await grip.hover();
+      await page.mouse.down();
+      await page.mouse.move(40, y, { steps: 5 });
+      // It has stepped aside, so it is passed.
+      const passed = page.getByRole("listitem").filter({ has: button(page, untilPassed) });
+      await expect(passed).toHaveCSS("transform", /[1-9]\d(\.\d+)?\)$/);
+      await expect(passed).toBeInViewport();
+    }
+    const grips = page.getByTestId("step-grip");
+
+    await hold(grips.first(), 840, /^Edit Step P,/);
+    await page.mouse.up();
+    await titlesOn(family).toEqual([...others, first]);
+    await hold(grips.last(), 2, /^Edit Step B,/);
+    await page.mouse.up();
+    await titlesOn(family).toEqual([first, ...others]);
+  });
+
   test("ask before edits are lost, and keep another phone's edit", async ({ seed }) => {
     const family = await seed(familyWith("Float"));
     const page = await family.open(ORGANIZER, { locale: "en-US" });

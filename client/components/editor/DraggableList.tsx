@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from "react";
-import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from "react-native";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,14 +9,14 @@ import Animated, {
 import { spacing, springs } from "@/constants/theme";
 import { haptic } from "@/src/services/haptics";
 import { landingIndex } from "./reorder";
+import type { DragPage } from "./useDragScroll";
 
 interface DraggableListProps<Item> {
   items: Item[];
   /** Spread `grip` on the view by which the row is dragged. */
   renderItem: (item: Item, row: { index: number; lifted: boolean; grip: ViewProps }) => ReactNode;
   onMove: (from: number, to: number) => void;
-  /** The page must hold still during a drag. */
-  onDragging: (dragging: boolean) => void;
+  page: DragPage;
 }
 
 interface Drag {
@@ -25,52 +25,69 @@ interface Drag {
   height: number;
 }
 
+const FRAME_MS = 16;
+
 export function DraggableList<Item extends { id: string }>({
   items,
   renderItem,
   onMove,
-  onDragging,
+  page,
 }: DraggableListProps<Item>) {
   const [drag, setDrag] = useState<Drag | null>(null);
   const distance = useSharedValue(0);
-  const startY = useSharedValue(0);
   const [heights] = useState(() => new Map<string, number>());
 
-  function follow({ nativeEvent }: GestureResponderEvent, from: number): number {
-    const moved = nativeEvent.pageY - startY.get();
+  /** Puts the lifted row under the finger, and gives the place where it would land. */
+  function follow(from: number): number {
+    const moved = page.distance();
     distance.set(moved);
-    return landingIndex(
+    const to = landingIndex(
       items.map(({ id }) => heights.get(id) ?? 0),
       from,
       moved,
     );
+    if (drag && to !== drag.to) {
+      haptic("select");
+      setDrag({ ...drag, to });
+    }
+    return to;
   }
+
+  const creep = useEffectEvent(() => {
+    if (!drag) return;
+    const to = follow(drag.from);
+    page.creep((direction) => items[to + direction] !== undefined);
+  });
+  const dragging = drag !== null;
+  useEffect(() => {
+    if (!dragging) return;
+    const frames = setInterval(creep, FRAME_MS);
+    return () => clearInterval(frames);
+  }, [dragging]);
 
   function drop() {
     setDrag(null);
-    onDragging(false);
+    page.release();
   }
 
   const gripFor = ({ id }: Item, from: number): ViewProps => ({
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
-    onResponderGrant({ nativeEvent }) {
-      startY.set(nativeEvent.pageY);
+    onResponderGrant({ nativeEvent: { pageY } }) {
+      page.hold(pageY);
       distance.set(0);
       setDrag({ from, to: from, height: heights.get(id) ?? 0 });
-      onDragging(true);
       haptic("select");
       // Keeps Android's scroll view from taking the gesture.
       return true;
     },
-    onResponderMove(event) {
-      const to = follow(event, from);
-      if (!drag || to === drag.to) return;
-      haptic("select");
-      setDrag({ ...drag, to });
+    onResponderMove({ nativeEvent }) {
+      page.moveFinger(nativeEvent.pageY);
+      follow(from);
     },
-    onResponderRelease(event) {
-      const to = follow(event, from);
+    onResponderRelease({ nativeEvent }) {
+      page.moveFinger(nativeEvent.pageY);
+      const to = follow(from);
       drop();
       if (to !== from) onMove(from, to);
     },

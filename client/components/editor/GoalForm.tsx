@@ -1,5 +1,5 @@
 import { CATEGORIES, childrenOf } from "@family-trail/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Chip, DateField, Field, Screen, TextField } from "@/components/ui";
@@ -8,12 +8,13 @@ import { useFamily } from "@/hooks/useFamily";
 import { withChild, type GoalValues } from "./goalValues";
 import { OwnerPicker } from "./OwnerPicker";
 import { StepList, type StepListProps } from "./StepList";
+import { useDragScroll } from "./useDragScroll";
 import type { EditorFormOf } from "./useEditorForm";
 
 interface GoalFormProps {
   title: string;
   form: EditorFormOf<GoalValues>;
-  steps: Omit<StepListProps, "onDragging">;
+  steps: Omit<StepListProps, "page">;
   isNew?: boolean;
   childHint?: string;
   above?: ReactNode;
@@ -23,14 +24,15 @@ interface GoalFormProps {
 export function GoalForm({ title, form, steps, isNew, childHint, above, below }: GoalFormProps) {
   const { t } = useTranslation();
   const children = useFamily(childrenOf);
-  const [dragging, setDragging] = useState(false);
   const { values, scrollRef, set, setValues, errorOf, anchor, save } = form;
+  const { page, scrollLocked, onScroll } = useDragScroll(scrollRef);
 
   return (
     <Screen
       title={title}
       scrollRef={scrollRef}
-      scrollLocked={dragging}
+      scrollLocked={scrollLocked}
+      onScroll={onScroll}
       contentStyle={styles.form}
       footer={<Button label={t("editor.goal.save")} onPress={save} />}
     >
@@ -52,7 +54,7 @@ export function GoalForm({ title, form, steps, isNew, childHint, above, below }:
         error={errorOf("childId")}
         onChange={(childId) => setValues(withChild(values, childId))}
       />
-      <StepList {...steps} onDragging={setDragging} />
+      <StepList {...steps} page={page} />
       <View {...anchor("targetDate", "notes")} style={styles.form}>
         <DateField
           clearable

@@ -7,6 +7,7 @@ import { DraggableList } from "./DraggableList";
 import { moveItem } from "./reorder";
 import { StepListRow } from "./StepListRow";
 import type { StepOutline } from "./stepValues";
+import type { DragPage } from "./useDragScroll";
 
 export interface StepListProps {
   steps: StepOutline[];
@@ -15,18 +16,10 @@ export interface StepListProps {
   onEdit: (step: StepOutline) => void;
   onDelete: (step: StepOutline) => void;
   onReorder: (steps: StepOutline[]) => void;
-  onDragging: (dragging: boolean) => void;
+  page: DragPage;
 }
 
-export function StepList({
-  steps,
-  hint,
-  onAdd,
-  onEdit,
-  onDelete,
-  onReorder,
-  onDragging,
-}: StepListProps) {
+export function StepList({ steps, hint, onAdd, onEdit, onDelete, onReorder, page }: StepListProps) {
   const { t } = useTranslation();
   const [showArrows, setShowArrows] = useState(false);
   const [lastMove, setLastMove] = useState("");
@@ -63,7 +56,7 @@ export function StepList({
           <DraggableList
             items={steps}
             onMove={move}
-            onDragging={onDragging}
+            page={page}
             renderItem={(step, { index, lifted, grip }) => (
               <StepListRow
                 {...{ step, lifted }}

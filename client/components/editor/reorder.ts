@@ -19,3 +19,15 @@ export function landingIndex(heights: number[], from: number, distance: number):
   }
   return index;
 }
+
+const EDGE = 72;
+const FASTEST = 12;
+
+/** How far a page scrolls in a frame for a finger near its top (negative) or its bottom. */
+export function edgePull(
+  fingerY: number,
+  { top, bottom }: { top: number; bottom: number },
+): number {
+  const within = (gap: number) => Math.min(Math.max(EDGE - gap, 0), EDGE) / EDGE;
+  return Math.round(FASTEST * (within(bottom - fingerY) - within(fingerY - top)));
+}

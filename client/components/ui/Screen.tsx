@@ -5,6 +5,7 @@ import {
   ScrollView,
   StyleSheet,
   View,
+  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
@@ -32,6 +33,7 @@ interface ScreenProps {
   /** Holds the page still, as during a drag. */
   scrollLocked?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps["onScroll"];
   padded?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
@@ -56,6 +58,7 @@ export function Screen({
   scroll = true,
   scrollLocked = false,
   scrollRef,
+  onScroll,
   padded = true,
   contentStyle,
   testID,
@@ -82,6 +85,8 @@ export function Screen({
             ref={scrollRef}
             tabIndex={0}
             scrollEnabled={!scrollLocked}
+            onScroll={onScroll}
+            scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               content,
