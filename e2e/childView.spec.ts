@@ -54,6 +54,22 @@ test.describe("child view", { tag: "@daily" }, () => {
     await expect(page.getByText("Calm days").filter({ visible: true })).toBeVisible();
   });
 
+  test("keeps an adult's Undo and the browser's Back from the child", async ({ seed }) => {
+    const page = await (await seed(everydayFamily().data)).open(ORGANIZER);
+    await button(page, "Options for Pack lunch").click();
+    await button(page, /^Not today/).click();
+    await expect(button(page, "Undo")).toBeVisible();
+    await handOver(page);
+    expect(await button(page, "Undo").count()).toBe(0);
+
+    await button(page, "Our trails").click();
+    for (let press = 0; press < 4; press++) {
+      await page.goBack();
+      await expect(heading(page, "Hello, Mia!")).toBeVisible();
+      await page.waitForFunction(() => history.state?.depth > 0);
+    }
+  });
+
   test("stays locked across a restart, and wrong guesses wait across one too", async ({
     seed,
     clock,

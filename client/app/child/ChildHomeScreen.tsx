@@ -1,13 +1,16 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ChildHeader } from "@/components/child/ChildHeader";
 import { ChildList } from "@/components/child/ChildList";
-import { EmptyState, Screen } from "@/components/ui";
+import { EmptyState, hideToast, Screen } from "@/components/ui";
 import { useActor } from "@/hooks/useFamily";
 import type { RouteProps } from "@/src/navigation/routes";
 
 export function ChildHomeScreen({ navigation }: RouteProps<"ChildHome">) {
   const { t } = useTranslation();
   const { member, inChildView } = useActor();
+  // An adult's Undo must not go over with the phone.
+  useEffect(hideToast, []);
 
   // Another phone can remove the child meanwhile. This one stays locked, and shows nobody's list.
   if (!inChildView || member.removedAt !== null) {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shadows, sizes, spacing, springs } from "@/constants/theme";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { usePalette } from "@/hooks/usePalette";
+import { useBackCloses } from "@/src/navigation/backButton";
 import { AppText } from "./AppText";
 import { ConfirmHost } from "./confirm";
 import { IconButton } from "./IconButton";
@@ -15,7 +16,7 @@ interface SheetProps {
   visible: boolean;
   title: string;
   subtitle?: string;
-  /** Called by the close button, a tap outside, Escape and Android's back button. */
+  /** Called by the close button, a tap outside, Escape and the back button. */
   onClose: () => void;
   /** Pinned below the scrolling content, above the keyboard. */
   footer?: ReactNode;
@@ -32,6 +33,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  useBackCloses(onClose);
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withSpring(0, { ...springs.glide, overshootClamping: true })), [drop]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));

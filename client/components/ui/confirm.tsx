@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { radii, shadows, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { useBackCloses } from "@/src/navigation/backButton";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 
@@ -14,8 +15,10 @@ interface Question {
   danger?: boolean;
 }
 
+type OpenQuestion = Question & { answer: (yes: boolean) => void };
+
 interface Asking {
-  question: (Question & { answer: (yes: boolean) => void }) | null;
+  question: OpenQuestion | null;
   /** iOS presents a modal only from the topmost one, so the newest host asks. */
   hosts: string[];
 }
@@ -33,7 +36,7 @@ function subscribe(listener: () => void) {
   return () => listeners.delete(listener);
 }
 
-/** Asks a yes-or-no question. Escape and Android's back button answer no. */
+/** Asks a yes-or-no question. Escape and the back button answer no. */
 export function confirm(question: Question): Promise<boolean> {
   asking.question?.answer(false);
   return new Promise((resolve) => {
@@ -46,8 +49,6 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function ConfirmHost() {
-  const { t } = useTranslation();
-  const palette = usePalette();
   const id = useId();
   const { question, hosts } = useSyncExternalStore(subscribe, () => asking);
 
@@ -59,8 +60,13 @@ export function ConfirmHost() {
     };
   }, [id]);
 
-  if (!question || hosts.at(-1) !== id) return null;
-  const { title, message, confirmLabel, cancelLabel, danger, answer } = question;
+  return question && hosts.at(-1) === id ? <Dialog {...question} /> : null;
+}
+
+function Dialog({ title, message, confirmLabel, cancelLabel, danger, answer }: OpenQuestion) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  useBackCloses(() => answer(false));
   return (
     <Modal
       transparent

@@ -24,5 +24,5 @@ export { Sheet } from "./Sheet";
 export { SwitchRow } from "./SwitchRow";
 export { TextField } from "./TextField";
 export { TickBox } from "./TickBox";
-export { showToast, ToastHost } from "./toast";
+export { hideToast, showToast, ToastHost } from "./toast";
 export { Touchable } from "./Touchable";

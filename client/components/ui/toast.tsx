@@ -31,6 +31,8 @@ export function showToast(text: string, options: ToastOptions = {}): void {
   Toast.show(showing);
 }
 
+export const hideToast = (): void => Toast.hide();
+
 /** Mounted at the root and in each sheet, because nothing else can draw above a native modal. */
 export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
   const insets = useSafeAreaInsets();
@@ -86,7 +88,7 @@ function ToastNote({ text, undo, action }: ToastOptions & { text: string }) {
           role="button"
           aria-label={button.label}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             button.onPress();
           }}
           style={styles.button}

@@ -3,6 +3,7 @@ import { useEffect, type ComponentType } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { firstSetupRoute } from "@/components/auth/firstSetupRoute";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useBackButton } from "./backButton";
 import { loadScreen, prefetchScreens } from "./loadScreen";
 import { MainTabs } from "./MainTabs";
 import { MOUNTED_ROUTES, selectVisitor } from "./mountedRoutes";
@@ -25,6 +26,7 @@ export function RootNavigator() {
   const names = [home, ...MOUNTED_ROUTES[visitor].filter((name) => name !== home)];
   const animation = useReducedMotion() ? "fade" : "default";
   useEffect(prefetchScreens, []);
+  useBackButton(visitor === "childView");
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {/* A new key empties the stack, so no screen of the last visitor stays underneath. */}
