@@ -44,17 +44,21 @@ function recurringWords({ recurrence, weekdays }: Plan): string {
   );
 }
 
+/** The first day on which a recurring step is due, when its plan has not begun. Otherwise null. */
+export function comingStart(plan: Plan, today: Day): Day | null {
+  if (isOnce(plan) || plan.firstDay <= today) return null;
+  return expectedLastDay({ ...plan, targetCount: 1 }, today) ?? plan.firstDay;
+}
+
 /** "Mia, Mondays and Thursdays at 17:00, 8 times". */
 export function planSummary({ ownerName, plan, dueDate, timeOfDay, today }: PlanFacts): string {
   const rhythm = isOnce(plan) ? onceWords(dueDate, today) : recurringWords(plan);
-  const recurs = !isOnce(plan);
+  const start = comingStart(plan, today);
   return sentenceOf([
     ownerName,
     timeOfDay ? t("editor.plan.atTime", { rhythm, time: formatTime(timeOfDay) }) : rhythm,
-    recurs &&
-      plan.firstDay > today &&
-      t("editor.plan.from", { day: dayWords(plan.firstDay, today) }),
-    recurs && plan.targetCount > 0 && t("editor.plan.times", { count: plan.targetCount }),
+    !!start && t("editor.plan.from", { day: dayWords(start, today) }),
+    !isOnce(plan) && plan.targetCount > 0 && t("editor.plan.times", { count: plan.targetCount }),
   ]);
 }
 

@@ -2,6 +2,7 @@ import { type Day, planOf, type Step, weekdayOf } from "@family-trail/core";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { comingStart } from "@/components/editor/planWords";
 import { AppText, Emoji, Icon, Touchable } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
@@ -24,9 +25,10 @@ export const RoutineRow = memo(function RoutineRow({ step, today, onEdit }: Rout
   const goalTitle = useFamily((data) => data.goals[step.goalId]?.title);
   const plan = planOf(step);
   const weekdays = plan.recurrence === "daily" ? WEEKDAYS : plan.weekdays;
+  const start = comingStart(plan, today);
   const details = [
     step.timeOfDay && formatTime(step.timeOfDay),
-    plan.firstDay > today && t("schedule.from", { day: formatDay(plan.firstDay) }),
+    start && t("schedule.from", { day: formatDay(start) }),
     goalTitle,
   ].filter(Boolean);
   const days =

@@ -3,7 +3,7 @@ import { KID } from "@family-trail/core/testing";
 import { getCalendars } from "expo-localization";
 import { PICTURE_GROUPS, picturesIn, suggestPicture } from "@/components/editor/pictures";
 import { planSentence } from "@/components/editor/planWords";
-import { landingIndex, moveItem } from "@/components/editor/reorder";
+import { edgePull, landingIndex, moveItem } from "@/components/editor/reorder";
 
 const today = "2027-03-01";
 const lessons: Plan = {
@@ -37,6 +37,11 @@ describe("the plan sentence", () => {
       "Mia, Mondays, Wednesdays and Fridays, 1 time, until about 1 March",
     ],
     [{ weekdays: [6, 7], keepGoing: true }, {}, "Mia, at weekends, 8 times, then keeps going"],
+    [
+      { weekdays: [3], targetCount: 2, firstDay: "2027-03-04" },
+      {},
+      "Mia, Wednesdays, from 10 March, 2 times, until about 17 March",
+    ],
     [{ weekdays: [] }, {}, "Mia, weekly, 8 times"],
     [
       { recurrence: "daily", targetCount: 365, firstDay: "2027-04-01" },
@@ -91,6 +96,13 @@ describe("reordering", () => {
       0, 0, 1, 1, 2, 2, 0,
     ]);
     expect(landingIndex(heights, 2, -51)).toBe(1);
+  });
+
+  it("scrolls only near an edge, faster towards it and no faster beyond it", () => {
+    const pulls = [0, 100, 136, 172, 400, 628, 664, 700, 900].map((y) =>
+      edgePull(y, { top: 100, bottom: 700 }),
+    );
+    expect(pulls).toEqual([-12, -12, -6, 0, 0, 0, 6, 12, 12]);
   });
 
   it("moves one item and keeps the rest in order", () => {
