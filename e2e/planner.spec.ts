@@ -1,4 +1,4 @@
-import { daysFrom, goalsOf, planOf, stepsOf } from "@family-trail/core";
+import { daysFrom, goalsOf, momentOf, planOf, stepsOf } from "@family-trail/core";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { expect, test, TODAY } from "./support";
@@ -110,6 +110,16 @@ test("a week review's draft outlasts a restart and a new week", async ({ seed, c
   await expect
     .poll(async () => Object.values((await family.read()).reviews))
     .toMatchObject([{ weekStart: "2027-02-22", text: "Mia read to the cat" }]);
+});
+
+test("a family's first week review opens on the week that it has lived", async ({ seed }) => {
+  const plan = new TestFamily(TODAY);
+  for (const title of ["Read", "Swim", "Tidy", "Draw"]) plan.tick(plan.addStep(title));
+  const family = { ...plan.data.family, createdAt: momentOf(TODAY, "08:00").getTime() };
+  const page = await (await seed({ ...plan.data, family })).open(ORGANIZER);
+  await openFromMenu(page, "Week review");
+  await expect(page.getByText("This week so far")).toBeVisible();
+  await expect(page.getByText("× 1")).toHaveCount(4);
 });
 
 test("the tour covers three tabs for a teen, can be skipped and shows once", async ({ demo }) => {

@@ -1,5 +1,7 @@
 import {
+  dayOf,
   daysBetween,
+  earlierDay,
   laterDay,
   mondayOf,
   shiftDay,
@@ -23,12 +25,13 @@ export function WeekReviewScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
   const today = useToday();
+  const firstWeek = useFamily((data) => mondayOf(earlierDay(dayOf(data.family.createdAt), today)));
   // It opens on an unsaved draft's week, so that a new Monday does not hide the draft.
   const [weekStart, setWeekStart] = useState(() => {
     const draftWeeks = Object.keys(store.getState().prefs.drafts)
       .filter((key) => key.startsWith(REVIEW_DRAFT_PREFIX))
       .map((key) => key.slice(REVIEW_DRAFT_PREFIX.length));
-    return draftWeeks.reduce(laterDay, "") || weekToReview(today);
+    return draftWeeks.reduce(laterDay, "") || laterDay(weekToReview(today), firstWeek);
   });
   const summary = useFamily(useCallback((data) => weekSummary(data, weekStart), [weekStart]));
   const weeksAgo = daysBetween(weekStart, mondayOf(today)) / 7;

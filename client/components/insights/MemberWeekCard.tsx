@@ -19,6 +19,8 @@ export function MemberWeekCard({ member, completed, byDay, steps, cheers }: Memb
     t("review.done", { count: completed }),
     cheers && t("review.cheers", { count: cheers }),
   ];
+  // "and 1 more" would take the room of the step that it hides.
+  const shown = steps.length > STEPS_SHOWN + 1 ? steps.slice(0, STEPS_SHOWN) : steps;
   const dayLabels = byDay.map((count, index) =>
     t("review.dayLabel", { weekday: weekdayName(index + 1), count }),
   );
@@ -48,7 +50,7 @@ export function MemberWeekCard({ member, completed, byDay, steps, cheers }: Memb
         ))}
       </View>
       <View style={styles.steps}>
-        {steps.slice(0, STEPS_SHOWN).map(({ step, count }) => (
+        {shown.map(({ step, count }) => (
           <View key={step.id} accessible style={styles.step}>
             <Emoji size={16}>{step.picture}</Emoji>
             <AppText variant="caption" style={styles.title}>
@@ -63,9 +65,9 @@ export function MemberWeekCard({ member, completed, byDay, steps, cheers }: Memb
             </AppText>
           </View>
         ))}
-        {steps.length > STEPS_SHOWN && (
+        {steps.length > shown.length && (
           <AppText variant="caption" tone="secondary">
-            {t("review.more", { count: steps.length - STEPS_SHOWN })}
+            {t("review.more", { count: steps.length - shown.length })}
           </AppText>
         )}
       </View>
