@@ -134,14 +134,14 @@ test.describe("Today", { tag: "@daily" }, () => {
     await button(page, "Add").click();
     await expect(row(page, "Find a towel, Learn to swim")).toBeVisible();
 
-    await expect(row(page, "Buy goggles")).toHaveCount(0);
-    await button(page, "Still open, 1").click();
     await row(page, "Buy goggles").click();
+    await button(page, "Still open, 1").click();
+    await expect(row(page, "Buy goggles")).toHaveCount(0);
     await expect
       .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
       .toContain("today.stillOpen");
     await page.reload();
-    await expect(button(page, "Still open, 1")).toHaveAttribute("aria-expanded", "true");
+    await expect(button(page, "Still open, 1")).toHaveAttribute("aria-expanded", "false");
   });
 
   test("works by keyboard, and says each row in full", async ({ seed }) => {

@@ -6,6 +6,7 @@ import { spacing } from "@/constants/theme";
 import { useFamily, useViewer } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
+import { useRows } from "./useAgenda";
 
 interface QuietDayProps {
   memberId: string;
@@ -19,6 +20,7 @@ export function QuietDay({ memberId, day }: QuietDayProps) {
   const isViewer = useViewer().id === memberId;
   const name = useFamily((data) => data.members[memberId]?.displayName);
   const rest = useFamily((data) => restOn(data, memberId, day));
+  const hasStillOpen = useRows("stillOpen", { memberId, day: today }).length > 0;
   const words = rest
     ? {
         title:
@@ -30,7 +32,7 @@ export function QuietDay({ memberId, day }: QuietDayProps) {
       }
     : {
         title: t(day === today ? "today.empty.freeToday" : "today.empty.freeDay"),
-        detail: day < today ? undefined : t("today.empty.freeMessage"),
+        detail: day < today || hasStillOpen ? undefined : t("today.empty.freeMessage"),
       };
   return (
     <Card style={styles.card}>

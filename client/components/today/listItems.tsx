@@ -39,6 +39,9 @@ function underDays(rows: Row[], today: Day, drawRow: DrawRow): ReactElement[] {
   ]);
 }
 
+/** So few start unfolded, lest they be forgotten. A longer pile stays out of sight. */
+const FEW_STILL_OPEN = 3;
+
 /** Still open, This week and Later. A closed fold adds only its own line to the list. */
 export function useFolds(
   memberId: string | null,
@@ -57,7 +60,7 @@ export function useFolds(
   return folds.flatMap(({ name, rows }) => {
     if (name === "stillOpen" && rows.length === 0) return [];
     const key = `${prefix}.${name}`;
-    const open = opened[key] ?? false;
+    const open = opened[key] ?? (name === "stillOpen" && rows.length <= FEW_STILL_OPEN);
     const fold = (
       <Fold
         key={key}
