@@ -66,7 +66,7 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
         maxLength={30}
         style={styles.code}
       />
-      {needsName && (
+      {needsName ? (
         <TextField
           {...textProps(form, "displayName")}
           label={t("auth.setup.yourName")}
@@ -74,14 +74,17 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
           autoCapitalize="words"
           autoFocus
         />
+      ) : (
+        <>
+          <AppText tone="secondary">{t("auth.code.lead")}</AppText>
+          <Button
+            compact
+            variant="quiet"
+            label={t("auth.code.start")}
+            onPress={() => navigation.navigate(hasConsent ? "FamilySetup" : "Consent")}
+          />
+        </>
       )}
-      <AppText tone="secondary">{t("auth.code.lead")}</AppText>
-      <Button
-        compact
-        variant="quiet"
-        label={t("auth.code.start")}
-        onPress={() => navigation.navigate(hasConsent ? "FamilySetup" : "Consent")}
-      />
     </Screen>
   );
 }

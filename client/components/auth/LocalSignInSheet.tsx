@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { Button, Sheet, TextField } from "@/components/ui";
+import { useAppSelector } from "@/hooks/useAppStore";
 import { fieldErrors } from "@/src/i18n/problems";
 import { deviceFacts } from "@/src/services/auth/deviceFacts";
 import { hasCode, wordFailure } from "@/src/services/auth/failures";
@@ -19,6 +20,7 @@ const formSchema = z.object({ name: memberNameSchema, key: z.string().trim().min
 /** It loads with the first screen, so it does without formik, which later screens bring. */
 function LocalSignInSheet({ known, onDone }: LocalSignInSheetProps) {
   const { t } = useTranslation();
+  const isSignedIn = useAppSelector((state) => state.account.status !== "signedOut");
   const [needsKey, setNeedsKey] = useState(!known.key);
   const [values, setValues] = useState(known);
   const [errors, setErrors] = useState<Partial<typeof known>>({});
@@ -60,7 +62,7 @@ function LocalSignInSheet({ known, onDone }: LocalSignInSheetProps) {
       <TextField
         {...fieldProps("name")}
         label={t("auth.local.name")}
-        hint={t("auth.local.nameHint")}
+        hint={t(isSignedIn ? "auth.local.againHint" : "auth.local.nameHint")}
         autoFocus
         autoCorrect={false}
       />
