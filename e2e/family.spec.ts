@@ -39,6 +39,17 @@ async function enterCode(page: Page, name: string, code: string) {
   await button(page, "Join family").click();
 }
 
+async function takeTour(page: Page, firstWords: string) {
+  const card = page.getByRole("dialog", { name: "Tour" });
+  await expect(card).toContainText(firstWords);
+  for (const [index, next] of ["Next", "Next", "Got it"].entries()) {
+    await expect(card).toContainText(`${index + 1} of 3`);
+    await expect(page.getByTestId("tour-spotlight")).toBeInViewport();
+    await button(page, next).click();
+  }
+  await expect(card).toBeHidden();
+}
+
 test(
   "a teen joins with a code, which then works for nobody else",
   { tag: ["@check4", "@check5"] },
@@ -50,8 +61,9 @@ test(
     await button(parent, "Issue teen code for Leo").click();
     const code = await shownCode(parent);
 
-    const teen = await newPhone();
+    const teen = await newPhone({ prefs: { tourDone: false } });
     await enterCode(teen, "Leo", code.toLowerCase());
+    await takeTour(teen, "today's steps below");
     await expect(teen.getByRole("checkbox", { name: /Swim a length/ }).first()).toBeVisible();
     await expect(teen.getByRole("checkbox", { name: /Blow bubbles|Book lessons/ })).toHaveCount(0);
     await expect(teen.getByRole("radio", { name: /^Mia/ })).toHaveCount(0);
@@ -94,11 +106,11 @@ test("an invited adult joins and takes over as Organizer", async ({ seed, newPho
   const sam = await family.open(ORGANIZER);
   await openFromMenu(sam, "Family");
   await button(sam, "Invite adult").click();
-  const jo = await newPhone();
+  const jo = await newPhone({ prefs: { tourDone: false } });
   await enterCode(jo, "Jo", await shownCode(sam));
   await textbox(jo, "Your name").fill("Jo");
   await button(jo, "Join family").click();
-  await expectToday(jo);
+  await takeTour(jo, "Tap a face");
 
   await button(sam, "Back").click();
   await openFromMenu(sam, "Settings");
@@ -208,12 +220,16 @@ test("export, then deletion reaches every phone", { tag: "@check11" }, async ({ 
     await expect.poll(() => savedOn(page)).not.toMatch(/Mia|Learn to swim/);
   }
   const { prisma } = server.context;
-  const tables = [
-    prisma.familyRecord.count(),
-    prisma.account.count(),
-    prisma.consentRecord.count(),
-  ];
-  expect(await Promise.all(tables)).toEqual([0, 0, 0]);
+  const tables = await prisma.$queryRaw<{ name: string }[]>`
+    SELECT table_name::text AS name FROM information_schema.tables
+    WHERE table_schema = current_schema() ORDER BY 1`;
+  const filled: string[] = [];
+  for (const { name } of tables) {
+    const rows = await prisma.$queryRawUnsafe<unknown[]>(`SELECT 1 AS one FROM "${name}"`);
+    if (rows.length > 0) filled.push(name);
+  }
+  // What stays names nobody: why a token died, and short-lived counts of requests under a hash.
+  expect(filled).toEqual(["applied_migrations", "farewells", "rate_windows"]);
 });
 
 test("an uncaught error is reported without its message", async ({ seed, faults }) => {

@@ -57,6 +57,9 @@ test(
     await button(page, "Not now").click();
     await setUpFamily(page);
 
+    await button(page, "Add child").click();
+    await expect(consentHeading).toBeVisible();
+    await button(page, "Back").click();
     await openFromMenu(page, "Family");
     await button(page, "Add child").click();
     await expect(consentHeading).toBeVisible();
