@@ -10,16 +10,13 @@ import {
 } from "@family-trail/core";
 import { t } from "i18next";
 import { formatDay, formatTime, weekdayName } from "@/src/i18n/dates";
-import { formatList } from "@/src/i18n/lists";
+import { formatList, spoken } from "@/src/i18n/lists";
 
 interface PlanFacts extends Pick<StepFields, "dueDate" | "timeOfDay"> {
   ownerName: string;
   plan: Plan;
   today: Day;
 }
-
-const sentenceOf = (parts: (string | false)[]) =>
-  parts.filter(Boolean).join(t("common.listSeparator"));
 
 /** The year is named only when it is not this one. */
 const dayWords = (day: Day, today: Day) =>
@@ -54,12 +51,12 @@ export function comingStart(plan: Plan, today: Day): Day | null {
 export function planSummary({ ownerName, plan, dueDate, timeOfDay, today }: PlanFacts): string {
   const rhythm = isOnce(plan) ? onceWords(dueDate, today) : recurringWords(plan);
   const start = comingStart(plan, today);
-  return sentenceOf([
+  return spoken(
     ownerName,
     timeOfDay ? t("editor.plan.atTime", { rhythm, time: formatTime(timeOfDay) }) : rhythm,
     !!start && t("editor.plan.from", { day: dayWords(start, today) }),
     !isOnce(plan) && plan.targetCount > 0 && t("editor.plan.times", { count: plan.targetCount }),
-  ]);
+  );
 }
 
 /** The summary and how it ends: "…, until about 25 March". The log holds the ticks so far. */
@@ -67,10 +64,10 @@ export function planSentence(facts: PlanFacts, log?: ReturnType<typeof logOf>): 
   const { plan, today } = facts;
   const summary = planSummary(facts);
   if (isOnce(plan) || !planSchema.safeParse(plan).success) return summary;
-  if (plan.keepGoing) return sentenceOf([summary, t("editor.plan.keepGoing")]);
+  if (plan.keepGoing) return spoken(summary, t("editor.plan.keepGoing"));
   const last = expectedLastDay(plan, today, log);
-  return sentenceOf([
+  return spoken(
     summary,
     last ? t("editor.plan.until", { day: dayWords(last, today) }) : t("editor.plan.reached"),
-  ]);
+  );
 }

@@ -6,6 +6,7 @@ import { AppText, Emoji } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { weekdayName } from "@/src/i18n/dates";
+import { dotted, spoken } from "@/src/i18n/lists";
 import { MemberCard } from "./MemberCard";
 
 const STEPS_SHOWN = 3;
@@ -17,7 +18,7 @@ export function MemberWeekCard({ member, completed, byDay, steps, cheers }: Memb
   if (completed === 0) return <MemberCard member={member} detail={t("review.quiet")} />;
   const totals = [
     t("review.done", { count: completed }),
-    cheers && t("review.cheers", { count: cheers }),
+    cheers > 0 && t("review.cheers", { count: cheers }),
   ];
   // "and 1 more" would take the room of the step that it hides.
   const shown = steps.length > STEPS_SHOWN + 1 ? steps.slice(0, STEPS_SHOWN) : steps;
@@ -25,8 +26,8 @@ export function MemberWeekCard({ member, completed, byDay, steps, cheers }: Memb
     t("review.dayLabel", { weekday: weekdayName(index + 1), count }),
   );
   return (
-    <MemberCard member={member} detail={totals.filter(Boolean).join(" · ")}>
-      <View accessible role="img" aria-label={dayLabels.join(", ")} style={grid.week}>
+    <MemberCard member={member} detail={dotted(...totals)}>
+      <View accessible role="img" aria-label={spoken(...dayLabels)} style={grid.week}>
         {byDay.map((count, index) => (
           <View
             key={index}

@@ -8,7 +8,7 @@ import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { formatDay, formatTime, weekdayName } from "@/src/i18n/dates";
-import { formatList } from "@/src/i18n/lists";
+import { dotted, formatList, spoken } from "@/src/i18n/lists";
 import { grid, WEEKDAYS } from "./WeekdayHeader";
 
 interface RoutineRowProps {
@@ -30,12 +30,12 @@ export const RoutineRow = memo(function RoutineRow({ step, today, onEdit }: Rout
     step.timeOfDay && formatTime(step.timeOfDay),
     start && t("schedule.from", { day: formatDay(start) }),
     goalTitle,
-  ].filter(Boolean);
+  ];
   const days =
     weekdays.length === WEEKDAYS.length
       ? t("schedule.everyDay")
       : formatList(weekdays.map((weekday) => weekdayName(weekday)));
-  const label = [step.title, days, ...details].join(", ");
+  const label = spoken(step.title, days, ...details);
   const look = [
     styles.row,
     grid.inset,
@@ -48,7 +48,7 @@ export const RoutineRow = memo(function RoutineRow({ step, today, onEdit }: Rout
         <View style={styles.words}>
           <AppText variant="bodyStrong">{step.title}</AppText>
           <AppText variant="caption" tone="secondary">
-            {details.join(" · ")}
+            {dotted(...details)}
           </AppText>
         </View>
         {onEdit && <Icon name="chevron-right" size={18} color={palette.secondary} />}

@@ -1,15 +1,15 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shadows, sizes, spacing, springs } from "@/constants/theme";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { usePalette } from "@/hooks/usePalette";
-import { useBackCloses } from "@/src/navigation/backButton";
 import { AppText } from "./AppText";
 import { ConfirmHost } from "./confirm";
 import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
 import { ToastHost } from "./toast";
 
 interface SheetProps {
@@ -33,22 +33,14 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  useBackCloses(onClose);
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withSpring(0, { ...springs.glide, overshootClamping: true })), [drop]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const homeBar = useKeyboardOpen() ? 0 : insets.bottom;
   const ground = { backgroundColor: palette.page, paddingBottom: homeBar + spacing.md };
 
-  // The modal itself does not animate: iOS drops one that opens while another is still closing.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { backgroundColor: palette.scrim }]}
@@ -91,7 +83,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
       </KeyboardAvoidingView>
       <ToastHost inSheet />
       <ConfirmHost />
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,11 +1,11 @@
 import { useEffect, useId, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { radii, shadows, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { useBackCloses } from "@/src/navigation/backButton";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { Overlay } from "./Overlay";
 
 interface Question {
   title: string;
@@ -66,15 +66,8 @@ export function ConfirmHost() {
 function Dialog({ title, message, confirmLabel, cancelLabel, danger, answer }: OpenQuestion) {
   const { t } = useTranslation();
   const palette = usePalette();
-  useBackCloses(() => answer(false));
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay label={title} onClose={() => answer(false)}>
       <ScrollView style={{ backgroundColor: palette.scrim }} contentContainerStyle={styles.scrim}>
         <View
           // Takes the first focus, so that a stray Enter confirms nothing.
@@ -100,7 +93,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, danger, answer }: O
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

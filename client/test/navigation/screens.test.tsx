@@ -2,6 +2,7 @@ import { goalsOf, stepsOf } from "@family-trail/core";
 import { demoFamily } from "@family-trail/core/sample";
 import { allTemplates } from "@family-trail/core/templates";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
 import { MOUNTED_ROUTES, type Visitor } from "@/src/navigation/mountedRoutes";
 import { navigationRef } from "@/src/navigation/navigationRef";
 import { screens } from "@/src/navigation/screens";
@@ -81,6 +82,13 @@ describe.each(Object.keys(MOUNTED_ROUTES) as Visitor[])("for the visitor %s", (v
       expect(complaints.mock.calls).toEqual([]);
     },
   );
+});
+
+it("opens a sheet without turning a sideways phone upright", async () => {
+  renderApp(phoneOf("adult"));
+  await settle();
+  fireEvent.press(screen.getByRole("button", { name: "Menu" }));
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain("landscape");
 });
 
 describe("the stack", () => {

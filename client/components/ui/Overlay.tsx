@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { Modal, type ModalProps } from "react-native";
+import { useBackCloses } from "@/src/navigation/backButton";
+
+interface OverlayProps {
+  label: string;
+  /** Called by Escape and the back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Unless told, an iPhone turns the screen upright to show a modal. */
+const ORIENTATIONS: ModalProps["supportedOrientations"] = ["portrait", "landscape"];
+
+/** Covers the whole screen. It does not animate: iOS drops a modal that opens while another closes. */
+export function Overlay({ label, onClose, children }: OverlayProps) {
+  useBackCloses(onClose);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
