@@ -98,6 +98,7 @@ export function withNews(ledger: Ledger, news: News): Ledger {
     (!news.replaces && ledger.confirmed) || (patch.family && emptyFamilyData(patch.family));
   if (!base) return ledger;
 
+  const patched = applyPatch(base, patch);
   const refusals = new Map(results.map(({ id, refusal }) => [id, refusal]));
   const queue = ledger.queue.filter(({ change }) => !refusals.has(change.id));
   const refused = ledger.queue.flatMap(({ change }) => {
@@ -106,7 +107,7 @@ export function withNews(ledger: Ledger, news: News): Ledger {
   });
   return {
     ...ledger,
-    confirmed: keepIdentities(ledger.confirmed, applyPatch(base, patch)),
+    confirmed: news.replaces ? keepIdentities(ledger.confirmed, patched) : patched,
     cursor: news.cursor,
     whole: !news.partial,
     queue: results.length ? queue : ledger.queue,
