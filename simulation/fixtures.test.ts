@@ -3,6 +3,7 @@ import { idOf, KID, ORGANIZER } from "@family-trail/core/testing";
 import { readdirSync, readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { openDisk } from "@/src/services/storage/disk";
+import { sizeOfJpeg } from "../server/test/support/pictures";
 import { memoryStorage } from "./memoryStorage";
 
 const folder = new URL("fixtures/", import.meta.url);
@@ -22,7 +23,7 @@ test.each(readdirSync(folder))("%s opens whole", async (name) => {
   expect(Object.values(visible.goals)).toMatchObject([{ title: "Learn to swim" }]);
   expect(Object.values(visible.reviews)).toMatchObject([{ text: "We all went swimming." }]);
   expect(visible.steps[idOf("read")].title).toBe("Read aloud");
-  expect(visible.photos[KID].jpeg).toBe("/9j/AAAA");
+  expect(sizeOfJpeg(visible.photos[KID].jpeg)).toEqual({ width: 8, height: 8 });
   expect(swimming.ticks().map(({ date }) => date)).toEqual([
     "2027-02-28",
     "2026-12-21",

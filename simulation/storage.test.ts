@@ -6,6 +6,7 @@ import { HEAD_KEY } from "@/src/services/storage/shardStore";
 import { accountWiped } from "@/src/store/accountSlice";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectQueuedCount } from "@/src/store/selectors";
+import { TINY_JPEG } from "../server/test/support/pictures";
 import { countTicks, scene, tickOf } from "./scene";
 import { signedInPhone, SimulatedPhone } from "./simulatedPhone";
 import { createWorld, FIRST_DAY, type World } from "./world";
@@ -209,7 +210,7 @@ test("with no room for the server's data, unsent changes are still saved", async
   const { phone, swim, pass } = await scene();
   phone.obstacle = (operation, key) =>
     key.includes("/photos/") ? failing("write")(operation) : undefined;
-  phone.commit({ type: "photo.set", memberId: KID, jpeg: "/9j/AAAA" });
+  phone.commit({ type: "photo.set", memberId: KID, jpeg: TINY_JPEG });
   await pass();
   phone.setOnline(false);
   phone.commit(tickOf(swim));

@@ -3,6 +3,7 @@ import { GUARDIAN, KID, TEEN } from "@family-trail/core/testing";
 import { writeFileSync } from "node:fs";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import project from "../package.json" with { type: "json" };
+import { TINY_JPEG } from "../server/test/support/pictures";
 import { scene, tickOf } from "./scene";
 import { signedInPhone } from "./simulatedPhone";
 import { FIRST_DAY } from "./world";
@@ -14,7 +15,7 @@ phone.commit(
   tickOf(swim, 70),
   { type: "cheer.send", stepId: swim, date: "2027-02-28", toId: KID, emoji: "👏" },
   { type: "review.write", weekStart: "2027-02-22", text: "We all went swimming." },
-  { type: "photo.set", memberId: KID, jpeg: "/9j/AAAA" },
+  { type: "photo.set", memberId: KID, jpeg: TINY_JPEG },
 );
 await pass();
 

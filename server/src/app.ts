@@ -2,17 +2,16 @@ import { createServer, IncomingMessage, ServerResponse, type Server } from "node
 import { LIMITS } from "@family-trail/core";
 import compression from "compression";
 import express, { type Express, type RequestHandler } from "express";
-import type { AccountsService } from "./context";
 import type { Logger } from "./lib/logger";
 import type { Route } from "./lib/route";
 import { answerFailures, refuseUnknownRoute } from "./middleware/failures";
 import { securityHeaders } from "./middleware/securityHeaders";
+import { checkTransport } from "./middleware/transport";
 import { webAppRoutes } from "./routes/webApp";
 import type { Settings } from "./settings";
 
 interface AppParts {
   routes: Route[];
-  accounts: Pick<AccountsService, "checkTransport">;
   settings: Settings;
   logger: Logger;
 }
@@ -20,10 +19,10 @@ interface AppParts {
 /** Longer than the usual proxies' idle time-outs, so that they never reuse a closed connection. */
 const KEEP_ALIVE_MS = 125_000;
 
-function buildApp({ routes, accounts, settings, logger }: AppParts): Express {
+function buildApp({ routes, settings, logger }: AppParts): Express {
   const requireEncryption: RequestHandler = (request, _response, next) => {
     // A load balancer's probe comes from inside, over plain HTTP.
-    if (request.path !== "/health") accounts.checkTransport(request);
+    if (request.path !== "/health") checkTransport(settings, request);
     next();
   };
   const readJson = express.json({ limit: LIMITS.requestBytes });

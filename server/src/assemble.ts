@@ -1,11 +1,10 @@
-import type { AccountsService, ServerContext } from "./context";
+import type { ServerContext } from "./context";
 import type { Clock } from "./lib/clock";
 import type { Database } from "./lib/database";
 import type { Logger } from "./lib/logger";
 import { createRateLimits } from "./middleware/rateLimits";
-import { healthRoute } from "./routes/health";
-import { syncRoutes } from "./routes/sync";
-import { createAccounts } from "./routes/accounts";
+import { createIdentity } from "./services/accounts/identity";
+import { authenticate } from "./services/accounts/sessions";
 import { createFamilies } from "./services/families";
 import { createSyncService } from "./services/sync";
 import type { Relay } from "./services/sync/announce";
@@ -21,12 +20,10 @@ interface Ground {
   logger: Logger;
 }
 
-/** Wires the services and their routes together. Nothing here listens or keeps a timer. */
-export async function assembleServices({ settings, database, relay, clock, logger }: Ground) {
+/** Wires the services together. Nothing here listens or keeps a timer. */
+export function assembleServices({ settings, database, relay, clock, logger }: Ground) {
   const snapshots = new Snapshots(settings.FAMILY_CACHE_MB);
-  const ledger = createSqlLedger(database, (tx, departure) =>
-    accounts.familyHooks.membersLeft(tx, departure),
-  );
+  const ledger = createSqlLedger(database);
   const context: ServerContext = {
     settings,
     prisma: database.prisma,
@@ -36,7 +33,6 @@ export async function assembleServices({ settings, database, relay, clock, logge
     sockets: relay,
     limitRate: createRateLimits(database.runSql, clock),
   };
-  const accounts: AccountsService = await createAccounts(context);
   const sync = createSyncService({
     ledger,
     snapshots,
@@ -44,9 +40,7 @@ export async function assembleServices({ settings, database, relay, clock, logge
     clock,
     logger,
     requestsPerMinute: settings.SYNC_REQUESTS_PER_MINUTE,
-    authenticate: (token) => accounts.authenticate(token),
-    screening: accounts.familyHooks,
+    authenticate: (token) => authenticate(context, token),
   });
-  const routes = [...syncRoutes(sync), healthRoute(database.runSql), ...accounts.routes];
-  return { context, accounts, sync, routes };
+  return { context, sync, identity: createIdentity(context) };
 }

@@ -8,9 +8,9 @@ import { createLogger, type Logger } from "./lib/logger";
 import type { Route } from "./lib/route";
 import { admitPhones, createSocketServer } from "./realtime/phones";
 import { openRelay } from "./realtime/relay";
+import { allRoutes } from "./routes";
 import { scheduleHousekeeping } from "./services/housekeeping";
 import type { SyncService } from "./services/sync";
-import { dropOldPushes } from "./services/sync/pushQueue";
 import type { Settings } from "./settings";
 
 export interface LaunchOptions {
@@ -54,11 +54,12 @@ export async function launchServer(
     closers.push(endRelay);
 
     const ground = { settings, database, relay, clock, logger };
-    const { context, accounts, sync, routes } = await assembleServices(ground);
-    closers.push(admitPhones(io, { sync, accounts, logger }));
+    const { context, sync, identity } = assembleServices(ground);
+    closers.push(admitPhones(io, { sync, settings, logger }));
 
-    const http = createHttpServer({ routes, accounts, settings, logger });
-    const host = chooseHost(settings.HOST, accounts.loopbackOnly);
+    const routes = allRoutes(context, sync, identity);
+    const http = createHttpServer({ routes, settings, logger });
+    const host = chooseHost(settings.HOST, identity.loopbackOnly);
     io.attach(http);
     const url = urlOf(host, await listenOn(http, settings.PORT, host));
     closers.push(async () => {
@@ -68,12 +69,11 @@ export async function launchServer(
       await drained;
     });
 
-    const sweeps = [() => accounts.sweep(), () => dropOldPushes(database.prisma, clock())];
-    const housekeeping = scheduleHousekeeping({ database, clock, logger, sweeps });
+    const housekeeping = scheduleHousekeeping(context, database, identity);
     closers.push(housekeeping.stop);
     await housekeeping.run();
 
-    const link = accounts.link(url);
+    const link = identity.linkTo(url);
     return { url, link, context, sync, routes, housekeep: housekeeping.run, close };
   } catch (error) {
     await close();

@@ -9,7 +9,7 @@ import { launchTestServer } from "./support/harness";
 import { asChange, tickOf } from "./support/phones";
 import { seededDatabase } from "./support/seededDatabase";
 
-/** The steps of docs/hosting.md. PostgreSQL is restored under the running server. */
+/** The steps of docs/hosting.md, as the owner of the database. PostgreSQL is restored under the running server. */
 function backupSteps({ DATA_DIR, DATABASE_URL }, whileStopped) {
   const [live, copy] = ["database", "backup"].map((name) => path.join(DATA_DIR, name));
   if (DATABASE_URL) {

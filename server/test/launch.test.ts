@@ -54,11 +54,11 @@ test("a database that does not answer is named without its password", async () =
   expect(errors).not.toContain("secret");
 });
 
-test("a data folder that cannot be made is named", async () => {
+test("a data folder that cannot be made is named, on either database", async () => {
   const database = await databaseForTest();
   const file = path.join(database.env.DATA_DIR, "a-file");
   fs.writeFileSync(file, "");
-  const launch = launchTestServer({ database, env: { DATA_DIR: file, DATABASE_URL: "" } });
+  const launch = launchTestServer({ database, env: { DATA_DIR: file } });
   await expect(launch).rejects.toThrow(`DATA_DIR: cannot write to ${file}`);
 });
 

@@ -13,6 +13,9 @@ export class HttpError extends Error {
 /** A reason why the server cannot start, worded as one line for the operator. */
 export class LaunchError extends Error {}
 
+export const cannotWriteTo = (dataDir: string, error: unknown) =>
+  new LaunchError(`DATA_DIR: cannot write to ${dataDir} (${errorCodeOf(error)}).`);
+
 /** The `code` that Node, pg and Prisma put on their errors. */
 export function errorCodeOf(error: unknown): string | undefined {
   return error instanceof Error && "code" in error ? String(error.code) : undefined;

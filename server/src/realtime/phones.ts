@@ -1,15 +1,16 @@
 import { Server, type Socket } from "socket.io";
-import type { AccountsService } from "../context";
 import { HttpError } from "../lib/errors";
 import type { Logger } from "../lib/logger";
+import { checkTransport } from "../middleware/transport";
 import { hashToken, sessionTokenOf } from "../services/accounts/sessionToken";
 import type { SyncService } from "../services/sync";
+import type { Settings } from "../settings";
 import { dismissSocket } from "./relay";
 import { roomsFor } from "./rooms";
 
 interface Doorkeepers {
   sync: SyncService;
-  accounts: Pick<AccountsService, "checkTransport">;
+  settings: Settings;
   logger: Logger;
 }
 
@@ -25,11 +26,11 @@ function tokenOf({ handshake: { auth, headers } }: Socket): string | undefined {
 }
 
 /** Lets signed-in phones into their family's room. Returns a function that stops the rechecks. */
-export function admitPhones(io: Server, { sync, accounts, logger }: Doorkeepers): () => void {
+export function admitPhones(io: Server, { sync, settings, logger }: Doorkeepers): () => void {
   io.use(async (socket, next) => {
     const token = tokenOf(socket);
     try {
-      accounts.checkTransport(socket.request);
+      checkTransport(settings, socket.request);
       socket.data.rooms = roomsFor(hashToken(token ?? ""), await sync.admit(token));
       next();
     } catch (error) {

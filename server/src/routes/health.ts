@@ -1,20 +1,15 @@
 import * as z from "zod";
-import type { RunSql } from "../lib/database";
-import { HttpError } from "../lib/errors";
+import type { ServerContext } from "../context";
 import { declareRoute, type Route } from "../lib/route";
+import { checkHealth } from "../services/health";
 
-export function healthRoute(runSql: RunSql): Route {
+export function healthRoute(context: ServerContext): Route {
   return declareRoute({
     method: "get",
     path: "/health",
     summary: "Says whether the server and its database answer",
     needsSession: false,
     response: z.object({ status: z.literal("ok") }),
-    async handle() {
-      await runSql("SELECT 1").catch(() => {
-        throw new HttpError(503, "unavailable", "The database does not answer.");
-      });
-      return { status: "ok" as const };
-    },
+    handle: () => checkHealth(context),
   });
 }

@@ -1,7 +1,12 @@
 import cron from "node-cron";
-import type { Clock } from "../lib/clock";
+import type { ServerContext } from "../context";
+import { DAY_MS } from "../lib/clock";
 import type { Database } from "../lib/database";
-import type { Logger } from "../lib/logger";
+import type { Identity } from "./accounts/identity";
+import { sweepAccounts } from "./accounts/sweep";
+
+/** A cheer that no device collected in this time is no longer news. It stays in the inbox. */
+const PUSH_LIFE_MS = 30 * DAY_MS;
 
 export interface Housekeeping {
   /** Resolves when a round that starts now, or after the one under way, has ended. */
@@ -9,19 +14,18 @@ export interface Housekeeping {
   stop(): Promise<void>;
 }
 
-interface HousekeepingParts {
-  database: Database;
-  clock: Clock;
-  logger: Logger;
-  sweeps: (() => Promise<unknown>)[];
-}
-
 /** Deletes what has expired, every hour. One failing chore does not stop the others. */
-export function scheduleHousekeeping(parts: HousekeepingParts): Housekeeping {
-  const { database, clock, logger, sweeps } = parts;
+export function scheduleHousekeeping(
+  context: ServerContext,
+  database: Database,
+  identity: Identity,
+): Housekeeping {
+  const { prisma, clock, logger } = context;
+  const before = (ms: number) => ({ lt: new Date(clock() - ms) });
   const chores = [
-    ...sweeps,
-    () => database.prisma.rateWindow.deleteMany({ where: { resetAt: { lt: new Date(clock()) } } }),
+    () => sweepAccounts(context, identity),
+    () => prisma.cheerPush.deleteMany({ where: { queuedAt: before(PUSH_LIFE_MS) } }),
+    () => prisma.rateWindow.deleteMany({ where: { resetAt: before(0) } }),
     () => database.compact(),
   ];
 

@@ -1,7 +1,13 @@
-import { allTicks, goalDraft } from "@family-trail/core";
-import { buildCrashReport, CONSENT_POLICY_VERSION } from "@family-trail/core/accounts";
+import { allCheers, allTicks, goalDraft } from "@family-trail/core";
+import {
+  buildCrashReport,
+  CONSENT_POLICY_VERSION,
+  familyExportSchema,
+} from "@family-trail/core/accounts";
+import { benchFamily } from "@family-trail/core/sample";
 import { GOAL, GUARDIAN, idOf, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { seedFamily } from "../../src/services/accounts/seeding";
 import {
   closingOf,
   dataOf,
@@ -234,6 +240,23 @@ test("the export has the records under their documented names", async () => {
   expect(memberOf(TEEN).authUid).toMatch(/^[0-9a-f]{32}$/);
   expect(exported.avatars[memberOf(TEEN).avatarPath]).toMatch(/^data:image\/jpeg;base64,\/9j\//);
   expect(JSON.stringify(exported)).not.toContain("stamps");
+});
+
+test("a long export arrives whole and compressed, also after a caller has hung up", async () => {
+  const data = benchFamily("small", { today: TODAY });
+  const tokens = await seedFamily(world.server.context, data);
+  const ask = () =>
+    fetch(`${world.server.url}/family/export`, {
+      headers: { Authorization: `Bearer ${tokens[data.family.organizerId]}` },
+    });
+  await (await ask()).body.cancel();
+
+  const response = await ask();
+  const exported = familyExportSchema.parse((await response.json()).data);
+  expect(response.headers.get("Content-Encoding")).toBe("gzip");
+  expect(new Set(exported.completions.map(({ id }) => id)).size).toBe(500);
+  expect(exported.cheers).toHaveLength(allCheers(data).length);
+  expect(world.log).toEqual([]);
 });
 
 test("an avatar loses its metadata, and other files and sizes are refused by name", async () => {

@@ -1,6 +1,6 @@
 import { CONSENT_POLICY_VERSION } from "@family-trail/core/accounts";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
-import { checkTransport } from "../../src/services/accounts/transport";
+import { checkTransport } from "../../src/middleware/transport";
 import { readSettings } from "../../src/settings";
 import { freshDatabase, launchTestServer } from "../support/harness";
 import {

@@ -31,8 +31,6 @@ export interface MemoryRequest {
   body?: unknown;
 }
 
-export type MemoryServer = ReturnType<typeof createMemoryServer>;
-
 const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 
 /** The real sync service on in-memory storage, with an event emitter for each socket. */
@@ -72,7 +70,6 @@ export function createMemoryServer(options: MemoryServerOptions = {}) {
     pageBytes,
     requestsPerMinute,
     authenticate,
-    screening: { vetChange: () => undefined, cleanChange: (change) => change },
     logger: console,
   });
 

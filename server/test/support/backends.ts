@@ -34,7 +34,7 @@ export function networkAccess(url: string) {
 }
 
 /** Puts families and sessions straight into a real server's database. */
-export function seedingAccess({ families, prisma, sockets, clock }: ServerContext) {
+function seedingAccess({ families, prisma, sockets, clock }: ServerContext) {
   return {
     addFamily: (data: FamilyData) => families.create(data.family.id, async () => data),
     readFamily: (familyId: string) => families.read(familyId),

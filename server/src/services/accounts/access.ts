@@ -13,7 +13,7 @@ import type { Caller } from "./sessions";
 
 export const randomId = (): string => idFromBytes(randomBytes(ID_LENGTH));
 
-const noFamily = () => new HttpError(403, "no_family", "Start or join a family first.");
+export const noFamily = () => new HttpError(403, "no_family", "Start or join a family first.");
 
 export const alreadyInFamily = () =>
   new HttpError(409, "already_in_family", "This account already belongs to a family.");

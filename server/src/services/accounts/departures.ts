@@ -2,7 +2,7 @@ import { PURGE_AFTER_DAYS, type Farewell } from "@family-trail/core/accounts";
 import type { Transaction } from "../../lib/database";
 import type { Departure } from "../families/types";
 import { dismiss } from "./sessions";
-import { DAY_MS } from "./time";
+import { DAY_MS } from "../../lib/clock";
 
 /** Takes away the access of some members: their sessions, and codes made for or by them. */
 export async function detachMembers(
@@ -22,6 +22,7 @@ export async function detachMembers(
   });
 }
 
+/** Runs in the write's transaction. The members' sockets are closed after the commit. */
 export async function membersLeft(tx: Transaction, departure: Departure): Promise<void> {
   const { familyId, removedIds, purgedIds, now } = departure;
   await detachMembers(tx, familyId, [...removedIds, ...purgedIds], "member_removed", now);

@@ -23,7 +23,7 @@ import { HttpError } from "../../lib/errors";
 import { adultOf, alreadyInFamily, familyIdOf, linkAccount, namedMember, randomId } from "./access";
 import { countTry } from "./joinTries";
 import { accountOf, type Caller } from "./sessions";
-import { HOUR_MS } from "./time";
+import { HOUR_MS } from "../../lib/clock";
 
 /** A–Z and 2–9, less the I and O that people read as 1 and 0. */
 const CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";

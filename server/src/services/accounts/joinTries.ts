@@ -3,7 +3,7 @@ import type { ServerContext } from "../../context";
 import { HttpError } from "../../lib/errors";
 import { randomId } from "./access";
 import { hashToken } from "./sessionToken";
-import { HOUR_MS } from "./time";
+import { HOUR_MS } from "../../lib/clock";
 
 export const accountTriesKey = (accountId: string): string => hashToken(`account:${accountId}`);
 

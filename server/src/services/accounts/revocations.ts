@@ -2,7 +2,7 @@ import type { ServerContext } from "../../context";
 import type { Account, PendingRevocation } from "../../generated/prisma/client";
 import type { Transaction } from "../../lib/database";
 import type { Identity } from "./identity";
-import { DAY_MS } from "./time";
+import { DAY_MS } from "../../lib/clock";
 
 const GIVE_UP_MS = 30 * DAY_MS;
 

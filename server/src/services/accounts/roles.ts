@@ -27,7 +27,7 @@ import {
 } from "./access";
 import { consentMethodOf } from "./consent";
 import { detachMembers } from "./departures";
-import { cleanChange, vetChange } from "./photos";
+import { cleanChange, vetChange } from "../photos";
 import { accountOf, type Caller } from "./sessions";
 
 /** Goes through the same changes, and so the same consent gate, as a child added later. */

@@ -11,7 +11,7 @@ import type { Account as AccountRow, Prisma } from "../../generated/prisma/clien
 import type { Transaction } from "../../lib/database";
 import { HttpError } from "../../lib/errors";
 import { hashToken } from "./sessionToken";
-import { DAY_MS } from "./time";
+import { DAY_MS } from "../../lib/clock";
 
 /** The longest that browsers keep a cookie. Every launch of the app starts it again. */
 export const SESSION_MS = 400 * DAY_MS;

@@ -3,7 +3,7 @@ import { PURGE_AFTER_DAYS } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
 import type { Identity } from "./identity";
 import { queueRevocations, revoke } from "./revocations";
-import { DAY_MS, HOUR_MS } from "./time";
+import { DAY_MS, HOUR_MS } from "../../lib/clock";
 
 async function purgeRemovedMembers({ prisma, families, clock, logger }: ServerContext) {
   const due = await prisma.pendingPurge.findMany({ where: { dueAt: { lte: new Date(clock()) } } });
@@ -35,7 +35,7 @@ async function deleteIdleAccounts({ prisma, clock }: ServerContext) {
   });
 }
 
-export async function sweep(context: ServerContext, identity: Identity): Promise<void> {
+export async function sweepAccounts(context: ServerContext, identity: Identity): Promise<void> {
   const { prisma, clock } = context;
   const where = { expiresAt: { lte: new Date(clock()) } };
   await prisma.session.deleteMany({ where });

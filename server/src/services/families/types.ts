@@ -1,4 +1,4 @@
-import type { Change, FamilyData, Patch, Refusal } from "@family-trail/core";
+import type { FamilyData, Patch } from "@family-trail/core";
 import type { Transaction } from "../../lib/database";
 
 /**
@@ -26,15 +26,4 @@ export interface Departure {
   removedIds: string[];
   purgedIds: string[];
   now: number;
-}
-
-export type ChangeScreening = Pick<FamilyHooks, "vetChange" | "cleanChange">;
-
-/** How accounts take part in changes that arrive through sync. */
-export interface FamilyHooks {
-  vetChange(change: Change): Refusal | undefined;
-  /** The change as it is stored, once it has passed vetting. */
-  cleanChange(change: Change): Change;
-  /** Runs in the write's transaction. The members' sockets are closed after the commit. */
-  membersLeft(tx: Transaction, departure: Departure): Promise<void>;
 }

@@ -13,14 +13,14 @@ import {
   type SyncRequest,
 } from "@family-trail/core";
 import type { Logger } from "../../lib/logger";
-import type { ChangeScreening, Departure } from "../families/types";
+import type { Departure } from "../families/types";
+import { cleanChange, vetChange } from "../photos";
 
 interface BatchRules {
   senderId: string;
   now: number;
   /** Changes that an earlier request applied. */
   repeatedIds: Set<string>;
-  screening: ChangeScreening;
   logger: Pick<Logger, "error">;
 }
 
@@ -36,7 +36,7 @@ export interface Batch {
 
 /** Applies changes in order. Each stands or falls alone. */
 export function applyBatch(data: FamilyData, inputs: SyncRequest["changes"], rules: BatchRules) {
-  const { senderId, now, repeatedIds, screening, logger } = rules;
+  const { senderId, now, repeatedIds, logger } = rules;
   const batch: Batch = { data, patch: {}, results: [], triedIds: [], accepted: [], pushes: [] };
   const appliedIds = new Set(repeatedIds);
 
@@ -44,10 +44,10 @@ export function applyBatch(data: FamilyData, inputs: SyncRequest["changes"], rul
     const read = readChange(input);
     if (!read.ok) return read.refusal;
     batch.triedIds.push(read.change.id);
-    const objection = screening.vetChange(read.change);
+    const objection = vetChange(read.change);
     if (objection) return objection;
 
-    const change = holdToServerTime(screening.cleanChange(read.change), now);
+    const change = holdToServerTime(cleanChange(read.change), now);
     const applied = applyChange(batch.data, change, senderId);
     if (!applied.ok) return applied.refusal;
 

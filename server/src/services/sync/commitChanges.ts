@@ -1,7 +1,6 @@
 import type { SyncRequest } from "@family-trail/core";
 import type { Clock } from "../../lib/clock";
 import type { Logger } from "../../lib/logger";
-import type { ChangeScreening } from "../families/types";
 import { applyBatch, departureIn, type Batch } from "./batch";
 import { readCursor } from "./cursor";
 import { uncounted } from "./gate";
@@ -12,7 +11,6 @@ export interface CommitParts {
   ledger: Ledger;
   snapshots: Snapshots;
   clock: Clock;
-  screening: ChangeScreening;
   logger: Pick<Logger, "error">;
 }
 
@@ -26,7 +24,7 @@ const RACES_BEFORE_LOCKING = 3;
  * It assumes that the cache is current and the changes are new, and starts over when it is wrong.
  */
 export async function commitChanges(
-  { ledger: sharedLedger, snapshots, clock, screening, logger }: CommitParts,
+  { ledger: sharedLedger, snapshots, clock, logger }: CommitParts,
   { seat, visit }: { seat: Seat; visit: Visit },
   request: SyncRequest,
 ): Promise<Committed> {
@@ -42,7 +40,7 @@ export async function commitChanges(
     const before = isPlausible ? guess : await snapshots.catchUp(ledger, familyId);
 
     const now = clock();
-    const rules = { senderId, now, repeatedIds, screening, logger };
+    const rules = { senderId, now, repeatedIds, logger };
     const batch = applyBatch(before.data, request.changes, rules);
     const write: Write = {
       ...writeOf(familyId, before.head, batch.patch),

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import type { Clock } from "../../lib/clock";
-import { HttpError } from "../../lib/errors";
 import { tooManyRequests } from "../../lib/rateWindows";
+import { noFamily } from "../accounts/access";
 import { hashToken } from "../accounts/sessionToken";
 import type { Denial, Ledger, Seat, Visit } from "./ledger";
 
@@ -29,7 +29,7 @@ export function createGate({ ledger, clock, requestsPerMinute, authenticate }: G
     if (denial.outcome === "limited") throw tooManyRequests(denial.waitMs);
     seats.delete(visitOf(token).sessionId);
     await authenticate(token);
-    throw new HttpError(403, "no_family", "Start or join a family first.");
+    throw noFamily();
   }
 
   async function admit(token: Token, visit = visitOf(token)): Promise<Seat> {

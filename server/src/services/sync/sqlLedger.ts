@@ -1,5 +1,5 @@
 import type { Database, RunSql, Transaction } from "../../lib/database";
-import type { FamilyHooks } from "../families/types";
+import { membersLeft } from "../accounts/departures";
 import { groupCommits } from "./groupCommit";
 import type { Ledger } from "./ledger";
 
@@ -27,10 +27,7 @@ function callsThrough(runSql: RunSql): Omit<Ledger, "exclusively"> {
   return { admit: call("admit_visit"), read: call("read_page"), commit: call("commit_write") };
 }
 
-export function createSqlLedger(
-  { prisma, runSql }: Database,
-  membersLeft: FamilyHooks["membersLeft"],
-): SqlLedger {
+export function createSqlLedger({ prisma, runSql }: Database): SqlLedger {
   function inside(tx: Transaction): Ledger {
     const calls = callsThrough((text, values = []) => tx.$queryRawUnsafe(text, ...values));
     const ledger: Ledger = {

@@ -90,7 +90,14 @@ export function createIdentity({ settings, prisma, clock, logger }: ServerContex
   }
 
   return {
-    localKey: issuers.local?.key,
+    /** The local provider is offered beyond this machine only for a try-out. */
+    loopbackOnly: issuers.local !== undefined && !settings.HOME_NETWORK_TRIAL,
+
+    /** The address to open in a browser. A fragment is never sent, so the key reaches no log. */
+    linkTo: (url: string): string =>
+      issuers.local
+        ? `${url}/#key=${encodeURIComponent(issuers.local.key)}`
+        : (settings.PUBLIC_URL ?? url),
 
     async providers(): Promise<Providers> {
       const [apple, google] = await Promise.all([flowOf(issuers.apple), flowOf(issuers.google)]);

@@ -1,9 +1,9 @@
 import { STATE_SEPARATOR } from "@family-trail/core/accounts";
 import { urlencoded, type Response } from "express";
 import * as z from "zod";
-import { HttpError } from "../../lib/errors";
-import { declareRoute, type Route } from "../../lib/route";
-import type { Settings } from "../../settings";
+import { HttpError } from "../lib/errors";
+import { declareRoute, type Route } from "../lib/route";
+import type { Settings } from "../settings";
 
 const APP_RETURN_URL = "familytrail://signed-in";
 

@@ -59,6 +59,7 @@ export function vetChange(change: Change): Refusal | undefined {
   return picture.longestSide > most ? refusal("photoTooLarge", most) : undefined;
 }
 
+/** The change as it is stored, once it has passed vetting. */
 export function cleanChange(change: Change): Change {
   if (change.type !== "photo.set" || change.jpeg === null) return change;
   return { ...change, jpeg: readJpeg(change.jpeg)?.jpeg ?? null };

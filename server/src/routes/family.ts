@@ -10,15 +10,15 @@ import {
 } from "@family-trail/core/accounts";
 import type { Request } from "express";
 import * as z from "zod";
-import type { ServerContext } from "../../context";
-import { JsonPieces } from "../../lib/envelope";
-import { declareRoute, type Route } from "../../lib/route";
-import { callerOf } from "../../middleware/session";
-import { deleteAccount, deleteFamily } from "../../services/accounts/deletion";
-import { exportFamily } from "../../services/accounts/exportFamily";
-import type { Identity } from "../../services/accounts/identity";
-import { cancelCode, issueCode, joinFamily, openCodes } from "../../services/accounts/joinCodes";
-import { handOverOrganizer, startFamily, unlinkTeen } from "../../services/accounts/roles";
+import type { ServerContext } from "../context";
+import { JsonPieces } from "../lib/envelope";
+import { declareRoute, type Route } from "../lib/route";
+import { callerOf } from "../middleware/session";
+import { deleteAccount, deleteFamily } from "../services/accounts/deletion";
+import { exportFamily } from "../services/accounts/exportFamily";
+import type { Identity } from "../services/accounts/identity";
+import { cancelCode, issueCode, joinFamily, openCodes } from "../services/accounts/joinCodes";
+import { handOverOrganizer, startFamily, unlinkTeen } from "../services/accounts/roles";
 
 export function familyRoutes(context: ServerContext, identity: Identity): Route[] {
   const caller = (request: Request) => callerOf(context, request);

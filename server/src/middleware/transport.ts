@@ -1,7 +1,7 @@
 import type { IncomingMessage } from "node:http";
 import { BlockList, isIPv6 } from "node:net";
-import { HttpError } from "../../lib/errors";
-import type { Settings } from "../../settings";
+import { HttpError } from "../lib/errors";
+import type { Settings } from "../settings";
 
 function networks(...ranges: [address: string, prefix: number][]): (address: string) => boolean {
   const familyOf = (address: string) => (isIPv6(address) ? "ipv6" : "ipv4");

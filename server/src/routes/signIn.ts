@@ -11,20 +11,20 @@ import {
   type IdentityProof,
 } from "@family-trail/core/accounts";
 import * as z from "zod";
-import type { ServerContext } from "../../context";
-import { HttpError } from "../../lib/errors";
-import { declareRoute, type Route } from "../../lib/route";
-import { callerOf, clearSessionCookie, setSessionCookie } from "../../middleware/session";
-import { recordConsent } from "../../services/accounts/consent";
-import type { Identity } from "../../services/accounts/identity";
+import type { ServerContext } from "../context";
+import { HttpError } from "../lib/errors";
+import { declareRoute, type Route } from "../lib/route";
+import { callerOf, clearSessionCookie, setSessionCookie } from "../middleware/session";
+import { recordConsent } from "../services/accounts/consent";
+import type { Identity } from "../services/accounts/identity";
 import {
   accountOf,
   closeSession,
   openSession,
   renewSession,
   type Caller,
-} from "../../services/accounts/sessions";
-import { hashToken, sessionTokenOf } from "../../services/accounts/sessionToken";
+} from "../services/accounts/sessions";
+import { hashToken, sessionTokenOf } from "../services/accounts/sessionToken";
 import { callbackRoutes } from "./callback";
 
 export function signInRoutes(context: ServerContext, identity: Identity): Route[] {
