@@ -5,7 +5,7 @@ import * as core from "../src";
 import { inOrderMade, PageReader } from "../src/history/page";
 import { benchFamily } from "../src/sample";
 import { stoneFace, storyOf, walkersOf } from "../src/trail";
-import { GOAL, ORGANIZER } from "./support";
+import { GOAL, ORGANIZER, TEEN, TestFamily } from "./support";
 import { EVERYONE, longLife, playLongLife } from "./support/randomFamily";
 
 const FIRST_DAY = "2026-12-01";
@@ -45,6 +45,14 @@ test("the streak equals a walk back through the days", () => {
     }
   }, 150);
   expect(longest).toBeGreaterThan(62);
+});
+
+test("a once step counts for whom it was ticked, though its date has moved to another month", () => {
+  const family = new TestFamily("2027-02-27");
+  const stepId = family.addStep("Float", { recurrence: "once" }, { dueDate: family.today });
+  family.tick(stepId, family.today, TEEN);
+  family.do({ type: "step.edit", stepId, fields: { dueDate: "2027-03-01" } });
+  expect(core.streakOf(family.data, TEEN, "2027-03-02")).toBe(1);
 });
 
 test("a day's list equals every step's row on that day", () => {

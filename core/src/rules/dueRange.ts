@@ -99,12 +99,11 @@ export function nextDue(data: FamilyData, step: Step, from: Day): Occurrence | n
   return null;
 }
 
-/** False only if none of the step's occurrences in these months is the member's. */
-export const mayOwnIn = (
-  data: FamilyData,
-  step: Step,
-  memberId: string,
-  months: string[],
-): boolean =>
-  step.plans.some(({ plan }) => plan.ownerId === memberId) ||
-  months.some((month) => logOf(data, step.id).mentionsIn(month, memberId));
+/** False only if none of the step's occurrences is the member's: in one month, or without it, ever. */
+export function mayOwn(data: FamilyData, step: Step, memberId: string, month?: string): boolean {
+  if (step.plans.some(({ plan }) => plan.ownerId === memberId)) return true;
+  const log = logOf(data, step.id);
+  // A once step goes to whom it was ticked for, whichever month holds that tick.
+  const months = month && !step.dueDate ? [month] : log.months;
+  return months.some((each) => log.mentionsIn(each, memberId));
+}

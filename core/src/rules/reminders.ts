@@ -1,11 +1,10 @@
 import { groupBy } from "../collections";
-import { logOf } from "../history/stepLog";
 import { memoByKey } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Member, Step } from "../model/records";
 import type { Day } from "../model/values";
 import { dayAfter, dayBefore, dayOf, earlierDay, momentOf, shiftDay } from "./days";
-import { mayOwnIn, nextDue, stepsFrom } from "./dueRange";
+import { mayOwn, nextDue, stepsFrom } from "./dueRange";
 import { isAdult, membersOf } from "./members";
 import type { Occurrence } from "./occurrences";
 
@@ -77,8 +76,8 @@ export function planReminders(data: FamilyData, request: ReminderRequest): Remin
   const pending = stepsFrom(data, yesterday).flatMap((step): Pending[] => {
     const due = step.reminder ? nextDue(data, step, yesterday) : null;
     if (!due || !step.timeOfDay) return [];
-    const mayOwn = (id: string) => mayOwnIn(data, step, id, logOf(data, step.id).months);
-    return memberIds.some(mayOwn) ? [{ step, time: step.timeOfDay, due }] : [];
+    const isWanted = memberIds.some((id) => mayOwn(data, step, id));
+    return isWanted ? [{ step, time: step.timeOfDay, due }] : [];
   });
   const reminders: Reminder[] = [];
   const moments = new Set<number>();

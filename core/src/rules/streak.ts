@@ -5,7 +5,7 @@ import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { dateInMonth, dayBefore, dayInMonth, earlierDay, monthOf } from "./days";
-import { dueRangeOf, mayOwnIn, stepsInMonth } from "./dueRange";
+import { dueRangeOf, mayOwn, stepsInMonth } from "./dueRange";
 import { listedSteps } from "./goals";
 import { dueOn } from "./occurrences";
 
@@ -21,7 +21,7 @@ function walkMonth(data: FamilyData, memberId: string, end: Day, today: Day) {
   let done = 0;
   let isBroken = false;
   for (const step of stepsInMonth(data, month)) {
-    if (!mayOwnIn(data, step, memberId, [month])) continue;
+    if (!mayOwn(data, step, memberId, month)) continue;
     let toAsk = walked & ~(done & logOf(data, step.id).tickedDaysIn(month));
     while (toAsk) {
       const date = lastDateIn(toAsk);
