@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AccountGate } from "@/components/auth/AccountGate";
-import { CrashGuard } from "@/components/auth/CrashGuard";
+import { CrashGuard } from "@/components/crash/CrashGuard";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { StoreGate } from "@/components/sync/StoreGate";
 import { ConfirmHost, ToastHost } from "@/components/ui";

@@ -10,6 +10,7 @@ import {
   showToast,
   TextField,
 } from "@/components/ui";
+import { textProps } from "@/components/ui/textProps";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { fieldErrors } from "@/src/i18n/problems";
 import { accountApi } from "@/src/services/auth/accountApi";
@@ -18,7 +19,6 @@ import { ownProof } from "@/src/services/auth/proofs";
 import { adoptAccount } from "@/src/services/auth/session";
 import { syncNow } from "@/src/services/sync";
 import { ConsentNotice } from "./ConsentNotice";
-import { textProps } from "./formFields";
 import { useLeaveSetup } from "./useLeaveSetup";
 
 interface ConsentFormProps {

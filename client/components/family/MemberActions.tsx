@@ -3,10 +3,10 @@ import { mayBecomeOrganizer, mayRemove, PURGE_AFTER_DAYS } from "@family-trail/c
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useServerTask } from "@/components/auth/useServerTask";
 import { confirm, ListRow, showToast } from "@/components/ui";
 import { useCommit } from "@/hooks/useCommit";
 import { useSignedInMember } from "@/hooks/useFamily";
+import { useServerTask } from "@/hooks/useServerTask";
 import { accountApi } from "@/src/services/auth/accountApi";
 import { syncNow } from "@/src/services/sync";
 import { FarewellSheet } from "./FarewellSheet";

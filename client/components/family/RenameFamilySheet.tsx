@@ -2,8 +2,8 @@ import { familyNameSchema } from "@family-trail/core";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
-import { textProps } from "@/components/auth/formFields";
 import { Button, Sheet, TextField } from "@/components/ui";
+import { textProps } from "@/components/ui/textProps";
 import { useCommit } from "@/hooks/useCommit";
 import { fieldErrors } from "@/src/i18n/problems";
 

@@ -1,7 +1,7 @@
 import type { CodeRequest, JoinCode } from "@family-trail/core/accounts";
 import { useEffect, useState } from "react";
-import { useServerTask } from "@/components/auth/useServerTask";
 import { useFamily } from "@/hooks/useFamily";
+import { useServerTask } from "@/hooks/useServerTask";
 import { accountApi } from "@/src/services/auth/accountApi";
 import { syncNow } from "@/src/services/sync";
 

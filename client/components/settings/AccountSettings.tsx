@@ -1,12 +1,12 @@
 import { isAdult, type ChangeDraft } from "@family-trail/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useServerTask } from "@/components/auth/useServerTask";
 import { FarewellSheet } from "@/components/family/FarewellSheet";
 import { confirm, ListRow, Section } from "@/components/ui";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useCommit } from "@/hooks/useCommit";
 import { useFamily, useSignedInMember } from "@/hooks/useFamily";
+import { useServerTask } from "@/hooks/useServerTask";
 import { accountApi } from "@/src/services/auth/accountApi";
 import { endSession } from "@/src/services/auth/session";
 import { syncNow } from "@/src/services/sync";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useServerTask } from "@/components/auth/useServerTask";
 import { showToast } from "@/components/ui";
+import { useServerTask } from "@/hooks/useServerTask";
 import { useToday } from "@/hooks/useToday";
 import { accountApi } from "@/src/services/auth/accountApi";
 import { handOut } from "@/src/services/export/handOut";

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Platform, Text } from "react-native";
-import { CrashGuard } from "@/components/auth/CrashGuard";
+import { CrashGuard } from "@/components/crash/CrashGuard";
 import { crashReporter, serverCrashSink } from "@/src/services/crash/crashSink";
 import { watchUncaught } from "@/src/services/crash/uncaught";
 import { http } from "@/src/services/http";
