@@ -79,7 +79,8 @@ test("a reminder comes at 18:00 unless its step is done first @check9", async ({
   await clock.moveTo("2027-03-04", "17:00");
   await expect(page.getByRole("button", { name: /4 March.*choose another day/ })).toBeVisible();
   await row(page, "Read").first().click();
-  await clock.advance(5000);
+  await expect(row(page, "Read").first()).toBeChecked();
+  await clock.run(2000);
   await clock.moveTo("2027-03-04", "18:30");
   // The later reminder proves that 18:00 has been dealt with.
   await expect.poll(() => shown.slice(1)).toEqual(["🧹 Tidy | For you · 18:30"]);

@@ -28,6 +28,12 @@ export class TestClock {
     await Promise.all([...this.browsers].map((browser) => browser.clock.fastForward(ms)));
   }
 
+  /** Lets time pass with the phones awake, so that timers set by timers fire too. */
+  async run(ms: number): Promise<void> {
+    this.offset += ms;
+    await Promise.all([...this.browsers].map((browser) => browser.clock.runFor(ms)));
+  }
+
   moveTo(day: Day, time = "09:00"): Promise<void> {
     return this.advance(momentOf(day, time).getTime() - this.now());
   }

@@ -4,7 +4,7 @@ import { ReceivedCheers } from "@/components/today/ReceivedCheers";
 import { spokenRow, timeWords } from "@/components/today/rowWords";
 import { StepPicture } from "@/components/today/StepPicture";
 import { useRowFacts } from "@/components/today/useRowFacts";
-import { useShownTick } from "@/components/today/useShownTick";
+import { useRowTick } from "@/components/today/useRowTick";
 import type { Row } from "@/components/today/useTick";
 import { AppText, TickBox, Touchable } from "@/components/ui";
 import { radii, shadows, spacing } from "@/constants/theme";
@@ -22,7 +22,7 @@ export const ChildRow = memo(function ChildRow(row: Row) {
   const room = useWindowDimensions().width / useTextScale();
   const stacked = room < BESIDE_FROM;
   const facts = useRowFacts(row);
-  const [isDone, toggle] = useShownTick(row, !!facts?.doneOn);
+  const [isDone, toggle] = useRowTick(row);
   const tap = useSteadyTap(toggle);
   if (!facts) return null;
 

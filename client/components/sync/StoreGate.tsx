@@ -6,6 +6,7 @@ import { soleWriter } from "@/src/services/storage/soleWriter";
 import { thisPhone } from "@/src/services/sync";
 import type { Phone } from "@/src/services/sync/phone";
 import { accountSealed } from "@/src/store/accountSlice";
+import { storeForScreens } from "@/src/store/paintFirst";
 import { selectHasFamily, selectIsOffline } from "@/src/store/selectors";
 import { Holdup } from "./Holdup";
 
@@ -17,7 +18,7 @@ interface StoreGateProps {
 /** Provides the store, and holds the app back until there is something true to show. */
 export function StoreGate({ children, phone = thisPhone() }: StoreGateProps) {
   return (
-    <Provider store={phone.store}>
+    <Provider store={storeForScreens(phone.store)}>
       <Gate phone={phone}>{children}</Gate>
     </Provider>
   );

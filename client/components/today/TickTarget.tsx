@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { TickBox, Touchable } from "@/components/ui";
 import { shadows } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import type { RowFacts } from "./useRowFacts";
-import { useShownTick } from "./useShownTick";
+import { useRowTick } from "./useRowTick";
 import type { Row } from "./useTick";
 
 interface TickTargetProps {
@@ -21,7 +21,7 @@ export const TICK_SIZE = 30;
 /** A row's card and tick box: all that has to be drawn again before a tap is seen. */
 export function TickTarget({ row, facts, label, style, boxStyle, children }: TickTargetProps) {
   const palette = usePalette();
-  const [checked, tap] = useShownTick(row, facts.doneOn !== null);
+  const [checked, tap] = useRowTick(row);
   const ground = checked
     ? { backgroundColor: palette.tintSoft, borderColor: palette.tintBorder }
     : { backgroundColor: palette.raised, borderColor: palette.border };
@@ -35,9 +35,11 @@ export function TickTarget({ row, facts, label, style, boxStyle, children }: Tic
       style={[styles.card, ground, style]}
     >
       {children}
-      <View style={[boxStyle, !facts.mayTick && styles.off]}>
-        <TickBox checked={checked} size={TICK_SIZE} />
-      </View>
+      <TickBox
+        checked={checked}
+        size={TICK_SIZE}
+        style={[boxStyle, !facts.mayTick && styles.off]}
+      />
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useCommit } from "@/hooks/useCommit";
 import { haptic } from "@/src/services/haptics";
-import { currentDay } from "@/src/services/localDay";
+import { shownToday } from "@/src/services/localDay";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectFamily } from "@/src/store/selectors";
 
@@ -22,7 +22,7 @@ export function useTick(): (row: Row, ticked: boolean) => void {
       if (!step) return;
       const isDone = ticksOf(data, step, row.date).length > 0;
       if (isDone === ticked) return;
-      if (!commit(isDone ? untickDraft(data, row) : tickDraft(row, currentDay()))) return;
+      if (!commit(isDone ? untickDraft(data, row) : tickDraft(row, shownToday()))) return;
       haptic(isDone ? "select" : "tick");
       if (state.prefs.lastTickedGoalId !== step.goalId) {
         store.dispatch(prefsChanged({ lastTickedGoalId: step.goalId }));

@@ -1,21 +1,14 @@
 import { stoneFace, type Stone } from "@family-trail/core/trail";
 import { t } from "i18next";
-import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
 import { shallowEqual } from "react-redux";
 import { Emoji, Touchable } from "@/components/ui";
-import { springs } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { formatDay } from "@/src/i18n/dates";
 import { INK } from "./art/colour";
 import { STONE_SLANT } from "./art/markers";
+import { PopIn } from "./PopIn";
 
 interface FilledStoneProps {
   goalId: string;
@@ -23,20 +16,6 @@ interface FilledStoneProps {
   scale: number;
   /** Leave out where the whole card is one button. */
   onPress?: (place: number) => void;
-}
-
-function Pop({ children }: { children: ReactNode }) {
-  const size = useSharedValue(0.4);
-  const opacity = useSharedValue(0);
-  useEffect(() => {
-    size.set(withSpring(1, springs.pop));
-    opacity.set(withTiming(1, { duration: 160, reduceMotion: ReduceMotion.Never }));
-  }, [opacity, size]);
-  const popping = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
-    transform: [{ perspective: 1000 }, { scale: size.get() }],
-  }));
-  return <Animated.View style={popping}>{children}</Animated.View>;
 }
 
 function labelOf(place: number, face: NonNullable<ReturnType<typeof stoneFace>>): string {
@@ -83,14 +62,14 @@ export const FilledStone = memo(function FilledStone({
     paddingBottom: size * 0.12,
     backgroundColor: face.color ?? INK.slate,
   };
-  const pebble = (
-    <View style={[styles.rim, rim]}>
+  const Rim = seenEmpty ? PopIn : View;
+  const content = (
+    <Rim style={[styles.rim, rim]}>
       <View style={styles.face}>
         <Emoji size={size * 0.43}>{face.picture}</Emoji>
       </View>
-    </View>
+    </Rim>
   );
-  const content = seenEmpty ? <Pop>{pebble}</Pop> : pebble;
   return onPress ? (
     <Touchable
       role="button"

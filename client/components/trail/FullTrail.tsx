@@ -82,8 +82,7 @@ export function FullTrail({ trail, width, height, onStone }: FullTrailProps) {
           ))}
           <Walker
             memberId={trail.childId}
-            walk={walk}
-            done={done}
+            leg={walk.leg}
             locate={(place) => walkerOnTrail(frame, place)}
             scale={frame.scale}
             label={spokenProgress(trail)}

@@ -1,17 +1,9 @@
 import { cycled, seededDice, type Point } from "@family-trail/core/trail";
-import { useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  Easing,
-  interpolate,
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from "react-native-reanimated";
+import Animated, { interpolate, useReducedMotion } from "react-native-reanimated";
 import { INK } from "./art/colour";
+import { motion } from "./motion";
 
 interface SparklesProps {
   /** Where they burst from, and how far they fly, in points. */
@@ -25,13 +17,14 @@ interface SparklesProps {
 interface FleckProps {
   index: number;
   reach: number;
-  time: SharedValue<number>;
+  duration: number;
 }
 
 const COLOURS = [INK.gold, INK.white, INK.pink, "#5eead4", INK.violet, INK.red] as const;
 const GOLDEN_ANGLE = 2.4;
+const POSES = 12;
 
-function Fleck({ index, reach, time }: FleckProps) {
+const Fleck = memo(function Fleck({ index, reach, duration }: FleckProps) {
   const calm = useReducedMotion();
   const dice = seededDice(`fleck/${index}`);
   const distance = reach * dice(0.45, 1);
@@ -40,14 +33,13 @@ function Fleck({ index, reach, time }: FleckProps) {
     Math.sin(index * GOLDEN_ANGLE) * distance,
   ];
   const [size, spin] = [dice(6, 11), dice(-400, 400)];
-  const flying = useAnimatedStyle(() => {
+  const flying = motion(duration, POSES, (time) => {
     // With reduced motion they only fade, each where it would have been.
-    const t = calm ? 0.5 : time.get();
+    const t = calm ? 0.5 : time;
     const spread = 1 - (1 - t) ** 4;
     return {
-      opacity: interpolate(time.get(), [0, 0.08, 0.7, 1], [0, 1, 1, 0]),
+      opacity: interpolate(time, [0, 0.08, 0.7, 1], [0, 1, 1, 0]),
       transform: [
-        { perspective: 1000 },
         { translateX: dx * spread },
         { translateY: dy * spread + t * t * reach * 0.5 },
         { rotate: `${spin * t}deg` },
@@ -66,22 +58,20 @@ function Fleck({ index, reach, time }: FleckProps) {
       ]}
     />
   );
-}
+});
 
 /** One soft burst of confetti, which then takes itself away. */
 export function Sparkles({ from, reach, count, duration, testID }: SparklesProps) {
-  const time = useSharedValue(0);
   const [over, setOver] = useState(false);
   useEffect(() => {
-    time.set(withTiming(1, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
     const ending = setTimeout(() => setOver(true), duration);
     return () => clearTimeout(ending);
-  }, [duration, time]);
+  }, [duration]);
   if (over) return null;
   return (
     <View aria-hidden testID={testID} style={[styles.loose, { start: from.x, top: from.y }]}>
       {Array.from({ length: count }, (_, index) => (
-        <Fleck key={index} index={index} reach={reach} time={time} />
+        <Fleck key={index} index={index} reach={reach} duration={duration} />
       ))}
     </View>
   );

@@ -8,7 +8,7 @@ import {
 } from "@family-trail/core/trail";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { usePalette } from "@/hooks/usePalette";
 import { paintEmptyStones, paintPennant } from "./art/markers";
 import { Painting } from "./art/Painting";
@@ -17,6 +17,7 @@ import { settingOf } from "./art/sceneries";
 import { paintVista } from "./art/scenes";
 import { FilledStone } from "./FilledStone";
 import { LandmarkMoment } from "./LandmarkMoment";
+import { alongLeg } from "./leg";
 import { useMarkers } from "./useMarkers";
 import type { Trail } from "./useTrail";
 import { useWalk } from "./useWalk";
@@ -75,15 +76,8 @@ export const StripScene = memo(function StripScene({ trail, scale, ...points }: 
     return { course, landmark, vista, ground: setting.land.ground[1] };
   }, [goalId, height, index, scenery, total, width]);
 
-  const { place } = walk;
-  const { before, count } = course.stretch;
-  const ends = [before, before + Math.max(1, count)];
-  const pans = ends.map((end) => -stripPan(course, width, end) * scale);
-  const panning = useAnimatedStyle(() => ({
-    transform: [
-      { perspective: 1000 },
-      { translateX: interpolate(place.get(), ends, pans, "clamp") },
-    ],
+  const panning = alongLeg(walk.leg, (place) => ({
+    transform: [{ translateX: -stripPan(course, width, place) * scale }],
   }));
 
   return (
@@ -93,8 +87,7 @@ export const StripScene = memo(function StripScene({ trail, scale, ...points }: 
         <Lane goalId={goalId} course={course} ground={ground} scale={scale} />
         <Walker
           memberId={trail.childId}
-          walk={walk}
-          done={done}
+          leg={walk.leg}
           locate={(at) => walkerAt(course, at)}
           scale={scale}
         />

@@ -1,16 +1,16 @@
+import { memoByKey } from "@family-trail/core";
 import { WALKER_RADIUS, type Point } from "@family-trail/core/trail";
 import { StyleSheet, View } from "react-native";
-import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { MemberAvatar } from "@/components/ui";
 import { radii } from "@/constants/theme";
 import { INK } from "./art/colour";
-import { LONGEST_WALK, type Walk } from "./useWalk";
+import { alongLeg, type Leg } from "./leg";
 
 interface WalkerProps {
   memberId: string;
-  walk: Walk;
-  done: number;
-  /** Where the head is at a place, in drawing units. */
+  leg: Leg;
+  /** Where the head is over a stone, in drawing units. */
   locate: (place: number) => Point;
   scale: number;
   /** What a screen reader says of it. Leave out where its card speaks for it. */
@@ -20,30 +20,20 @@ interface WalkerProps {
 const HOP_HEIGHT = 22;
 
 /** The child's avatar, as a pin over its stone. */
-export function Walker({
-  memberId,
-  walk: { place, opacity },
-  done,
-  locate,
-  scale,
-  label,
-}: WalkerProps) {
+export function Walker({ memberId, leg, locate, scale, label }: WalkerProps) {
   const radius = WALKER_RADIUS * scale;
-  const places = Array.from({ length: LONGEST_WALK * 2 + 1 }, (_, n) => done - LONGEST_WALK + n);
-  const heads = places.map(locate);
-  const xs = heads.map(({ x }) => x * scale - radius);
-  const ys = heads.map(({ y }) => y * scale - radius);
-
-  const moving = useAnimatedStyle(() => {
-    const at = place.get();
-    const air = Math.abs(Math.sin(at * Math.PI));
+  const headAt = memoByKey(locate);
+  const moving = alongLeg(leg, (place, time) => {
+    const [behind, ahead] = [headAt(Math.floor(place)), headAt(Math.ceil(place))];
+    const share = place - Math.floor(place);
+    const air = Math.sin(share * Math.PI);
+    const x = behind.x + (ahead.x - behind.x) * share;
+    const y = behind.y + (ahead.y - behind.y) * share - air * HOP_HEIGHT;
     return {
-      opacity: opacity.get(),
+      opacity: leg.fades ? time : 1,
       transform: [
-        // Gives the walker a layer of its own in a browser, so a hop repaints no scenery.
-        { perspective: 1000 },
-        { translateX: interpolate(at, places, xs, "clamp") },
-        { translateY: interpolate(at, places, ys, "clamp") - air * HOP_HEIGHT * scale },
+        { translateX: x * scale - radius },
+        { translateY: y * scale - radius },
         { scaleY: 1 + air * 0.08 },
       ],
     };

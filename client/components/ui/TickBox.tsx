@@ -1,14 +1,6 @@
-import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
-import { radii, springs } from "@/constants/theme";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import Animated, { cubicBezier, useReducedMotion } from "react-native-reanimated";
+import { radii } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { Icon } from "./Icon";
 
@@ -17,35 +9,35 @@ interface TickBoxProps {
   size?: number;
   /** Square for agreeing and choosing several; round, the default, for a step. */
   square?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
+const RING = 2;
+const SPRING = {
+  transitionProperty: "transform",
+  transitionDuration: 260,
+  transitionTimingFunction: cubicBezier(0.3, 1.7, 0.6, 1),
+} as const;
+
 /** The drawing only: the row or button around it carries the role, label and press. */
-export function TickBox({ checked, size = 30, square }: TickBoxProps) {
+export function TickBox({ checked, size = 30, square, style }: TickBoxProps) {
   const palette = usePalette();
   const calm = useReducedMotion();
-  const fill = useSharedValue(checked ? 1 : 0);
-
-  useEffect(() => {
-    const fade = { duration: 140, reduceMotion: ReduceMotion.Never };
-    fill.set(checked && !calm ? withSpring(1, springs.pop) : withTiming(checked ? 1 : 0, fade));
-  }, [calm, checked, fill]);
-
-  const filling = useAnimatedStyle(() => ({
-    opacity: Math.min(1, fill.get()),
-    transform: [{ scale: calm ? 1 : 0.5 + fill.get() / 2 }],
-  }));
-  const shape = [styles.layer, { borderRadius: square ? size / 4 : radii.pill }];
-
+  const borderRadius = square ? size / 4 : radii.pill;
+  const borderColor = checked ? palette.accentStrong : palette.outline;
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <View
+    <View
+      aria-hidden
+      style={[styles.ring, { width: size, height: size, borderRadius, borderColor }, style]}
+    >
+      <Animated.View
         style={[
-          shape,
-          styles.ring,
-          { borderColor: checked ? palette.accentStrong : palette.outline },
+          styles.filling,
+          { borderRadius, backgroundColor: palette.accentStrong },
+          !checked && styles.hidden,
+          !calm && SPRING,
         ]}
-      />
-      <Animated.View style={[shape, { backgroundColor: palette.accentStrong }, filling]}>
+      >
         <Icon name="check" size={size * 0.6} color={palette.onAccent} />
       </Animated.View>
     </View>
@@ -53,6 +45,8 @@ export function TickBox({ checked, size = 30, square }: TickBoxProps) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
-  ring: { borderWidth: 2 },
+  ring: { borderWidth: RING },
+  filling: { position: "absolute", inset: -RING, alignItems: "center", justifyContent: "center" },
+  // Kept mounted, so that a tick needs no layout.
+  hidden: { opacity: 0, transform: [{ scale: 0.55 }] },
 });

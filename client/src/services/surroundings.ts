@@ -1,5 +1,5 @@
 import type { Surroundings } from "@/src/store/createAppStore";
 import { newId } from "./ids";
-import { currentDay } from "./localDay";
+import { shownToday } from "./localDay";
 
-export const deviceSurroundings: Surroundings = { now: () => Date.now(), today: currentDay, newId };
+export const deviceSurroundings: Surroundings = { now: () => Date.now(), today: shownToday, newId };

@@ -3,6 +3,8 @@ import "@/src/i18n";
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),
+  css: { keyframes: (frames) => frames },
+  cubicBezier: () => "ease",
   useReducedMotion: jest.fn(() => false),
 }));
 jest.mock(
