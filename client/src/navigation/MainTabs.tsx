@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { asleepWhenHidden } from "./AsleepWhenHidden";
 import { FloatingTabBar, TABS } from "./FloatingTabBar";
 import { loadScreen } from "./loadScreen";
 import type { TabRoutes } from "./routes";
@@ -9,6 +10,7 @@ export function MainTabs() {
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
+      screenLayout={asleepWhenHidden}
       screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name }) => (

@@ -3,6 +3,7 @@ import { useEffect, type ComponentType } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { firstSetupRoute } from "@/components/auth/firstSetupRoute";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { asleepWhenHidden } from "./AsleepWhenHidden";
 import { useBackButton } from "./backButton";
 import { loadScreen, prefetchScreens } from "./loadScreen";
 import { MainTabs } from "./MainTabs";
@@ -28,7 +29,10 @@ export function RootNavigator() {
   useEffect(prefetchScreens, []);
   useBackButton(visitor === "childView");
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenLayout={asleepWhenHidden}
+      screenOptions={{ headerShown: false, animation }}
+    >
       {/* A new key empties the stack, so no screen of the last visitor stays underneath. */}
       <Stack.Group navigationKey={visitor}>{names.map(screenFor)}</Stack.Group>
     </Stack.Navigator>

@@ -1,10 +1,12 @@
-import { allTicks } from "@family-trail/core";
+import { allTicks, tickDraft } from "@family-trail/core";
 import { KID, TEEN, TestFamily } from "@family-trail/core/testing";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 // Loaded here, so that compiling them does not count against a test's time.
+import "@/app/(tabs)/ScheduleScreen";
 import "@/app/(tabs)/TodayScreen";
 import "@/app/child/ChildHomeScreen";
+import { commitDrafts } from "@/src/store/commitDrafts";
 import { renderApp, setToday } from "../support/render";
 
 // Each part is watched through something that it calls on every render.
@@ -96,4 +98,29 @@ test("two taps within one frame leave the step open", async () => {
   await act(async () => void jest.advanceTimersByTime(100));
   expect(screen.getByRole("checkbox")).not.toBeChecked();
   expect(allTicks(family())).toEqual([]);
+});
+
+test("a tick is made as it is tapped, before any frame is drawn", async () => {
+  const { data } = familyWithChores(1);
+  const { family } = renderApp({ data, prefs: { tourDone: true } });
+  fireEvent.press(screen.getByRole("checkbox"));
+  expect(allTicks(family())).toHaveLength(1);
+  expect(screen.getByRole("checkbox")).toBeChecked();
+  expect(screen.queryByText("All done for today")).toBeNull();
+  await act(async () => void jest.advanceTimersByTime(100));
+  expect(screen.getByText("All done for today")).toBeVisible();
+});
+
+test("a hidden Today draws nothing, and is up to date when it comes back", async () => {
+  const { data, steps } = familyWithChores(1);
+  const { store } = renderApp({ data, prefs: { tourDone: true } });
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Schedule" })));
+  await act(async () => void jest.advanceTimersByTime(1000));
+  mockRendered.length = 0;
+  const tick = tickDraft({ stepId: steps[0], date: TODAY, ownerId: KID }, TODAY);
+  await act(async () => void store.dispatch(commitDrafts([tick])));
+  expect(mockRendered).toEqual([]);
+
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Today" })));
+  expect(screen.getByRole("checkbox")).toBeChecked();
 });
