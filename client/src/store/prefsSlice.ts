@@ -46,7 +46,7 @@ export const prefsSchema = z.object({
 export type Prefs = z.infer<typeof prefsSchema>;
 export type PrefKey = keyof Prefs;
 
-export const DEFAULT_PREFS = prefsSchema.parse({});
+const DEFAULT_PREFS = prefsSchema.parse({});
 
 export const withoutFamilyPrefs = (prefs: Prefs): Prefs => ({
   ...DEFAULT_PREFS,
