@@ -33,7 +33,7 @@ export function CheersScreen({ navigation }: RouteProps<"Cheers">) {
         data={cheers}
         extraData={marked}
         keyExtractor={cheerKey}
-        windowSize={7}
+        windowSize={5}
         renderItem={({ item }) => (
           <CheerRow cheer={item} unread={marked.includes(cheerKey(item))} />
         )}

@@ -1,4 +1,5 @@
 import { type Cheer, dayOf } from "@family-trail/core";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
@@ -14,7 +15,7 @@ interface CheerRowProps {
   unread: boolean;
 }
 
-export function CheerRow({ cheer, unread }: CheerRowProps) {
+export const CheerRow = memo(function CheerRow({ cheer, unread }: CheerRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const viewerId = useViewer().id;
@@ -57,7 +58,7 @@ export function CheerRow({ cheer, unread }: CheerRowProps) {
       <Emoji size={32}>{cheer.emoji}</Emoji>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },

@@ -6,8 +6,6 @@ import { type Disk, openDisk } from "./disk";
 import { type KeyValueStore, STORED_VERSION, StoreRefusal } from "./shardStore";
 import { STORED_SLICES, type StoredState } from "./storedForm";
 
-export type PersistedStore = ReturnType<typeof createPersistedStore>;
-
 /**
  * The store under redux-persist, whose defaults would lose data. Here it never times out, and it
  * hears of a read only once one has succeeded, so it cannot save a blank state over a good one. It
