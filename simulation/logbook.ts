@@ -33,6 +33,7 @@ export class Logbook {
   /** In order of arrival. A restore takes nothing from it: the phones must bring it all back. */
   private readonly accepted: Accepted[] = [];
   private knownToServer = new Set<string>();
+  private readonly refused = new Set<string>();
   private wasRestored = false;
 
   constructor(private readonly start: FamilyData) {}
@@ -64,6 +65,11 @@ export class Logbook {
     if (!this.made.has(change.id) || this.knownToServer.has(change.id)) return;
     this.knownToServer.add(change.id);
     this.accepted.push({ change, senderId, stamp: Math.min(change.at, serverTime) });
+  }
+
+  /** An accepted change whose reply was lost comes again, and a restored server may refuse it. */
+  noteRefused(id: string): void {
+    this.refused.add(id);
   }
 
   /** Gives the function to call when that backup is restored. */
@@ -125,7 +131,11 @@ export class Logbook {
     const fields = groupBy(writes, ({ ownerId, name }) => `${name} of ${ownerId}`);
     for (const [field, rivals] of fields) {
       const last = rivals.reduce((best, write) => (write.stamp >= best.stamp ? write : best));
-      if (server.gone[last.ownerId]) continue;
+      const neverReturned =
+        this.refused.has(last.id) &&
+        !this.knownToServer.has(last.id) &&
+        last.read(server) === undefined;
+      if (server.gone[last.ownerId] || neverReturned) continue;
       deepStrictEqual(last.read(server), last.value, `The last write did not win ${field}.`);
 
       // Texts are never repeated. A restored server stamps a resent change anew, which may reorder.

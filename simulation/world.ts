@@ -99,6 +99,7 @@ export async function createWorld(start: FamilyData, options: WorldOptions = {})
       for (const [index, { refusal }] of readReply(reply, syncAnswerSchema).results.entries()) {
         const change = sent[index];
         if (change && !refusal) logbook.noteAccepted(change, senderId, timeline.now);
+        if (change && refusal) logbook.noteRefused(change.id);
       }
       return reply;
     },
