@@ -25,7 +25,6 @@ export const CALM = {
   lostEvent: 0,
   failedWrite: 0,
 };
-export type Weather = typeof CALM;
 
 /** Faults put into the server on purpose, to show that the checks notice them. */
 export const SABOTAGES = ["dedupe", "untick"] as const;

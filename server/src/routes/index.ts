@@ -5,7 +5,7 @@ import type { SyncService } from "../services/sync";
 import { crashRoute } from "./crash";
 import { familyRoutes } from "./family";
 import { healthRoute } from "./health";
-import { signInRoutes } from "./signIn";
+import { signInRoutes } from "./signInRoutes";
 import { syncRoutes } from "./sync";
 
 /** Sync comes first, because Express tries routes in order and ticks are most of the traffic. */
