@@ -54,6 +54,18 @@ test.describe("child view", { tag: "@daily" }, () => {
     await expect(page.getByText("Calm days").filter({ visible: true })).toBeVisible();
   });
 
+  test("a child can cheer a milestone that someone reached today", async ({ seed }) => {
+    const plan = everydayFamily();
+    plan.tick(plan.addStep("Dive", { recurrence: "once", ownerId: TEEN }), TODAY, TEEN);
+    const family = await seed(plan.data);
+    const page = await family.open(ORGANIZER);
+    await handOver(page);
+    await button(page, "Cheer Leo for Dive").click();
+    await expect
+      .poll(async () => allCheers(await family.read()))
+      .toMatchObject([{ fromId: KID, toId: TEEN }]);
+  });
+
   test("keeps an adult's Undo and the browser's Back from the child", async ({ seed }) => {
     const page = await (await seed(everydayFamily().data)).open(ORGANIZER);
     await button(page, "Options for Pack lunch").click();

@@ -26,9 +26,12 @@ export function CheerOthers({ childId, today }: CheerOthersProps) {
   const [shown, setShown] = useState(AT_A_TIME);
   const finished = useFamily(
     (data) =>
-      [...listedRows(data, "day", today), ...listedRows(data, "stillOpen", today)].filter(
-        (row) => row.ownerId !== childId && isRowDone(data, row),
-      ),
+      [
+        // Undated steps, such as milestones, wait under Later even on the day that they are ticked.
+        ...listedRows(data, "later", today).filter((row) => row.date === null),
+        ...listedRows(data, "day", today),
+        ...listedRows(data, "stillOpen", today),
+      ].filter((row) => row.ownerId !== childId && isRowDone(data, row)),
     shallowEqual,
   );
   if (finished.length === 0) return null;

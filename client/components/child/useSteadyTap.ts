@@ -1,7 +1,7 @@
 import { useRef } from "react";
 
 /** A small finger bounces, and a young child taps twice to be sure. */
-export const BOUNCE_MS = 700;
+const BOUNCE_MS = 700;
 
 /** Counts a run of quick taps as its first one. */
 export function useSteadyTap(onTap: () => void): () => void {
