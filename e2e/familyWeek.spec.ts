@@ -66,6 +66,9 @@ test("illness, a moved lesson, a hand-over and an offline day still finish the t
   });
 
   await test.step("Monday: each day went to whoever did it", async () => {
+    await button(alex, "Add a step").click();
+    await expect(alex.getByText("This trail is finished.")).toBeVisible();
+    await button(alex, "Close").click();
     await openFromMenu(alex, "Insights");
     for (const streak of ["Mia: 2", "Leo: 1", "Sam: 0", "Alex: 2"])
       await expect(alex.getByLabel(`${streak} day streak`)).toBeVisible();

@@ -32,6 +32,9 @@ interface QuickAddProps {
   onClose: () => void;
 }
 
+const isFinished = (data: FamilyData, goalId: string) =>
+  goalProgress(data, goalId).status === "completed";
+
 /** The goals that the member has a part in, or all if there are none or they are an adult. Likeliest first. */
 function goalsOnOffer(data: FamilyData, member: Member | null) {
   if (!member) return [];
@@ -39,8 +42,7 @@ function goalsOnOffer(data: FamilyData, member: Member | null) {
   const theirs = all.filter((goal) => hasPartIn(data, goal, member.id));
   const offered =
     isAdult(member) || theirs.length === 0 ? [...new Set([...theirs, ...all])] : theirs;
-  const isFinished = (goalId: string) => Number(goalProgress(data, goalId).status === "completed");
-  return offered.sort((a, b) => isFinished(a.id) - isFinished(b.id));
+  return offered.sort((a, b) => Number(isFinished(data, a.id)) - Number(isFinished(data, b.id)));
 }
 
 /** A once step for one person on the shown day. */
@@ -54,7 +56,12 @@ export function QuickAdd({ member, day, onClose }: QuickAddProps) {
   const [chosenPicture, setChosenPicture] = useState<string | null>(null);
   const [chosenGoalId, setChosenGoalId] = useState<string | null>(null);
   const [submitted, setSubmitted] = useState(false);
-  const goal = goals.find(({ id }) => id === (chosenGoalId ?? lastTickedId)) ?? goals[0];
+  // A new step reopens a finished trail, so one is not suggested for having been ticked last.
+  const suggestedId = useFamily((data) =>
+    lastTickedId && !isFinished(data, lastTickedId) ? lastTickedId : null,
+  );
+  const goal = goals.find(({ id }) => id === (chosenGoalId ?? suggestedId)) ?? goals[0];
+  const reopens = useFamily((data) => !!goal && isFinished(data, goal.id));
   if (!member || !goal) return null;
 
   const name = member.displayName;
@@ -108,7 +115,7 @@ export function QuickAdd({ member, day, onClose }: QuickAddProps) {
         error={submitted ? fieldErrors(parsed.error)[""] : undefined}
         start={<PicturePicker value={picture} title={title} onChange={setChosenPicture} />}
       />
-      <Field label={t("today.add.goal")}>
+      <Field label={t("today.add.goal")} hint={reopens ? t("today.add.reopens") : undefined}>
         <View role="radiogroup" aria-label={t("today.add.goal")} style={styles.goals}>
           {goals.map(({ id, title: goalTitle, childId }) => (
             <Chip
