@@ -1,4 +1,4 @@
-import { childrenOf } from "@family-trail/core";
+import { childrenOf, goalsOf } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
 import { GoneScreen } from "@/components/editor/GoneScreen";
 import { NewGoalEditor } from "@/components/editor/NewGoalEditor";
@@ -10,15 +10,11 @@ import type { RouteProps } from "@/src/navigation/routes";
 export function GoalEditorScreen({ route, navigation }: RouteProps<"GoalEditor">) {
   const { t } = useTranslation();
   const { goalId, childId, draftStep } = route.params ?? {};
-  const goal = useFamily((data) => (goalId ? data.goals[goalId] : undefined));
+  const goal = useFamily((data) => goalsOf(data).find(({ id }) => id === goalId));
   const children = useFamily(childrenOf);
 
   if (goalId) {
-    return goal && !goal.deletedOn ? (
-      <SavedGoalEditor key={goalId} goal={goal} />
-    ) : (
-      <GoneScreen kind="goal" />
-    );
+    return goal ? <SavedGoalEditor key={goalId} goal={goal} /> : <GoneScreen kind="goal" />;
   }
 
   const child = children.find(({ id }) => id === childId) ?? children[0];

@@ -1,4 +1,4 @@
-import type { Goal, Step } from "@family-trail/core";
+import { type Goal, goalsOf, type Step } from "@family-trail/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,10 +20,10 @@ import { newId } from "@/src/services/ids";
 export function StepEditorScreen({ route: { params } }: RouteProps<"StepEditor">) {
   const step = useFamily((data) => ("stepId" in params ? data.steps[params.stepId] : undefined));
   const goalId = "goalId" in params ? params.goalId : step?.goalId;
-  const goal = useFamily((data) => (goalId ? data.goals[goalId] : undefined));
+  const goal = useFamily((data) => goalsOf(data).find(({ id }) => id === goalId));
 
   if ("newGoalTitle" in params) return <DraftStepEditor {...params} />;
-  if (!goal || goal.deletedOn || step?.deletedOn) return <GoneScreen kind="step" />;
+  if (!goal || step?.deletedOn) return <GoneScreen kind="step" />;
   if (step) return <SavedStepEditor key={step.id} step={step} goal={goal} />;
   return (
     <NewStepEditor goal={goal} ownerId={("ownerId" in params && params.ownerId) || goal.childId} />

@@ -74,7 +74,10 @@ export function MemberActions({ member, onRemoved }: MemberActionsProps) {
         <FarewellSheet
           member={member}
           title={t("family.remove.title", { name })}
-          message={t("family.remove.message", { days: PURGE_AFTER_DAYS })}
+          message={t(
+            member.role === "child" ? "family.remove.childMessage" : "family.remove.message",
+            { days: PURGE_AFTER_DAYS },
+          )}
           confirmLabel={t("family.remove.confirm")}
           onConfirm={remove}
           onClose={() => setRemoving(false)}

@@ -152,6 +152,14 @@ describe("the Step editor", () => {
     open("StepEditor", { stepId: "0123456789abcdef" });
     expect(screen.getByText("This step is no longer here")).toBeTruthy();
   });
+
+  it.each(["step", "goal"])("says so when a %s has gone with its child", (kind) => {
+    const stepId = family.addStep("Pack the bag", { ownerId: ORGANIZER });
+    family.do({ type: "member.remove", memberId: KID });
+    if (kind === "step") open("StepEditor", { stepId });
+    else open("GoalEditor", { goalId: GOAL });
+    expect(screen.getByText(`This ${kind} is no longer here`)).toBeTruthy();
+  });
 });
 
 describe("the Goal editor", () => {
