@@ -56,6 +56,7 @@ export function planSummary({ ownerName, plan, dueDate, timeOfDay, today }: Plan
     timeOfDay ? t("editor.plan.atTime", { rhythm, time: formatTime(timeOfDay) }) : rhythm,
     !!start && t("editor.plan.from", { day: dayWords(start, today) }),
     !isOnce(plan) && plan.targetCount > 0 && t("editor.plan.times", { count: plan.targetCount }),
+    !isOnce(plan) && plan.keepGoing && t("editor.plan.keepGoing"),
   );
 }
 
@@ -63,8 +64,7 @@ export function planSummary({ ownerName, plan, dueDate, timeOfDay, today }: Plan
 export function planSentence(facts: PlanFacts, log?: ReturnType<typeof logOf>): string {
   const { plan, today } = facts;
   const summary = planSummary(facts);
-  if (isOnce(plan) || !planSchema.safeParse(plan).success) return summary;
-  if (plan.keepGoing) return spoken(summary, t("editor.plan.keepGoing"));
+  if (isOnce(plan) || plan.keepGoing || !planSchema.safeParse(plan).success) return summary;
   const last = expectedLastDay(plan, today, log);
   return spoken(
     summary,
