@@ -15,11 +15,12 @@ for (const colorScheme of ["light", "dark"] as const) {
     test(
       `axe finds nothing serious in ${name}, ${colorScheme}`,
       { tag: "@a11y" },
-      async ({ demo, newPhone }) => {
+      async ({ demo, newPhone, seed }) => {
         test.slow();
         await walk({
           demo,
           newPhone,
+          seed,
           options: { colorScheme, reducedMotion: "reduce" },
           // Polled, because text that is still fading in reads as too faint.
           look: (page, screen) =>

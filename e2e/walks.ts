@@ -1,9 +1,12 @@
+import { goalDraft, shiftDay } from "@family-trail/core";
+import { idOf, KID, ORGANIZER } from "@family-trail/core/testing";
 import type { BrowserContextOptions, Page } from "@playwright/test";
-import { expect, type test } from "./support";
+import { expect, type test, TODAY } from "./support";
+import { addTrail, familyWithoutGoals, openGoal } from "./trailFamily";
 
 type Fixtures = Parameters<Parameters<typeof test.beforeEach>[1]>[0];
 
-interface Walker extends Pick<Fixtures, "demo" | "newPhone"> {
+interface Walker extends Pick<Fixtures, "demo" | "newPhone" | "seed"> {
   options: BrowserContextOptions;
   /** Called on each screen or sheet once it shows. */
   look(page: Page, name: string): Promise<void>;
@@ -23,14 +26,14 @@ function guide(page: Page, look: Walker["look"]) {
     await press("Close");
   }
   async function fromMenu(name: string) {
-    await press("Menu");
+    await press(/^Menu/);
     await press(new RegExp(`^${name},`));
     await see(name);
   }
   return { press, see, peek, fromMenu };
 }
 
-/** Between them, these walks pass every screen of the app and its main sheets. */
+/** Between them, these walks pass every screen of the app and its sheets. */
 export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
   async "first open"({ newPhone, options, look }) {
     const page = await newPhone({ ...options, prefs: { tourDone: false } });
@@ -53,13 +56,33 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Tour", "Everyone has their own list");
     await press("Skip tour");
     await see("Empty Today", "Today");
+    await press("Schedule", "tab");
+    await see("Empty Schedule", "Schedule");
+    await press("Goals", "tab");
+    await see("Goals without a child", "Goals");
+    await press(/^Cheers/);
+    await see("Empty Cheers", "Cheers");
   },
 
   async "the tabs"({ demo, options, look }) {
     const page = await demo.open(demo.cast.organizer, options);
     const { press, see, peek } = guide(page, look);
     await see("Today");
-    await peek(/^Options for/, "Row menu");
+    await peek(/choose another day$/, "Calendar");
+    await press(/^Mia/, "radio");
+    await see("One list", "Today");
+    // A long press, because a narrow row has no button for the choice.
+    await page
+      .getByRole("button", { name: /^Cheer Mia/ })
+      .first()
+      .hover();
+    await page.mouse.down();
+    await see("Cheer choice", "Cheer Mia");
+    await page.mouse.up();
+    await press("Close");
+    await press(/^Options for/);
+    await look(page, "Row menu");
+    await peek(/^Hand to someone/, "Hand over");
     await peek(/^Add a step/, "Quick add");
     await press(/^Alex/, "radio");
     await peek(/^Rest days/, "Rest days");
@@ -68,6 +91,8 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Schedule");
     await press("Goals", "tab");
     await see("Goals");
+    await press("Everyone's trails", "radio");
+    await see("Everyone's trails", "Goals");
     await press(/^Cheers/);
     await see("Cheers");
   },
@@ -76,11 +101,13 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     const page = await demo.open(demo.cast.organizer, options);
     const { press, see, peek } = guide(page, look);
     await press("Goals", "tab");
+    await peek(/^Add a goal for/, "New goal");
     await press("Add a goal");
     await press(/^Choose a ready-made goal/);
     await see("Template picker", "Ready-made goals");
     await press(/^Learn to swim/);
     await see("Template preview", "Learn to swim");
+    await peek(/Change who does it$/, "Step owner");
     await press(/^Save goal/);
     await expect(page.getByRole("button", { name: "Edit goal" })).toBeVisible();
     await see("Goal detail", "Learn to swim");
@@ -95,35 +122,101 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Question", "Leave without saving?");
   },
 
+  async "a first goal"({ seed, options, look }) {
+    const family = familyWithoutGoals();
+    const phone = await seed(family.data);
+    const page = await phone.open(ORGANIZER, options);
+    const { press, see } = guide(page, look);
+    await press("Goals", "tab");
+    await expect(page.getByRole("button", { name: "Plan the first goal" })).toBeVisible();
+    await see("Empty Goals", "Goals");
+    const plan = { childId: KID, targetDate: shiftDay(TODAY, 30), notes: "Start on the grass." };
+    await phone.send(ORGANIZER, goalDraft(idOf("bike"), { title: "Ride a bike", ...plan }));
+    await press(/^Ride a bike,/);
+    await see("Goal without steps", "No steps yet");
+    await press("Show steps and cheers");
+    await expect(page.getByText(/^Hoping for/)).toBeVisible();
+    await look(page, "Target date");
+  },
+
+  async keepsakes({ seed, options, look }) {
+    const family = familyWithoutGoals();
+    addTrail(family, { title: "Tie my shoes", stones: 30, done: 17, category: "independence" });
+    addTrail(family, { title: "Bake bread", stones: 5, done: 5, category: "making" });
+    const { goalId } = addTrail(family, {
+      title: "Save up",
+      stones: 9,
+      done: 2,
+      category: "money",
+    });
+    family.do({ type: "goal.archive", goalId, archived: true });
+    const page = await (await seed(family.data)).open(ORGANIZER, options);
+    const { press, see, peek } = guide(page, look);
+    await openGoal(page, "Tie my shoes");
+    await see("Trail", "Tie my shoes");
+    await peek(/^Stone 14:/, "Stone");
+    await press("Show steps and cheers");
+    await see("Steps and cheers", "Done so far");
+    await press("Back");
+    await press(/^Bake bread, finished/);
+    await expect(page.getByText("Mia made it!")).toBeVisible();
+    await look(page, "Celebration");
+    await press("Hooray");
+    await press("Back");
+    await press("Archived, 1");
+    await see("Finished and archived", "Finished trails");
+    await press(/^Save up,/);
+    await see("Archived goal", "Save up");
+  },
+
+  async "a teenager"({ demo, options, look }) {
+    const page = await demo.open(demo.cast.teen, options);
+    const { press, see, fromMenu } = guide(page, look);
+    await see("Teen's Today", "Today");
+    await press("Schedule", "tab");
+    await see("Teen's Schedule", "Schedule");
+    await fromMenu("Settings");
+  },
+
   async "the menu"({ demo, options, look }) {
     const page = await demo.open(demo.cast.organizer, options);
-    const { press, see, fromMenu } = guide(page, look);
+    const { press, see, peek, fromMenu } = guide(page, look);
     for (const name of ["Insights", "Week review"]) {
       await fromMenu(name);
       await press("Back");
     }
     await fromMenu("Family");
+    await peek("Rename family", "Rename");
+    await peek("Invite adult", "Code");
+    await press(/^Alex.*, Parent/);
+    await see("Edit member");
+    await peek("Remove from family", "Farewell");
+    await press("Back");
     await press("Add child");
     await see("Member editor", "Add child");
     await press("Back");
     await press("Back");
     await fromMenu("Settings");
+    await peek("What is kept, and why", "Notice");
+    await peek("Delete my account", "Organizer");
     await press(/^Review/);
     await see("Review data", /data/i);
     await press("Back");
     await press("Back");
     await page.context().setOffline(true);
     await page.getByRole("checkbox").first().click();
+    await expect(page.getByText(/^Offline/)).toBeVisible();
+    await look(page, "Offline");
     await fromMenu("Unsent changes");
   },
 
   async "child view"({ demo, options, look }) {
     const page = await demo.open(demo.cast.organizer, options);
     const { press, see } = guide(page, look);
-    await press("Child view for Mia");
+    await press(/^Child view for Mia/);
     await see("Choose a PIN", "Hand the phone to Mia");
     for (const digit of "24682468") await press(digit);
-    await see("Child home", "Hello, Mia!");
+    await see("Child home", "Hello, Mia");
     await press("Our trails");
     await see("Child trails", "Our trails");
     await press("Back");
