@@ -1,5 +1,6 @@
 import {
   hangBanners,
+  landmarkBox,
   stretchTop,
   windingCourse,
   type Course,
@@ -8,14 +9,14 @@ import {
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui";
 import { usePalette } from "@/hooks/usePalette";
-import { FLAG_INK, paintBanners } from "./art/markers";
+import { paintBanners, paintPennant } from "./art/markers";
 import { Painting } from "./art/Painting";
 import { settingOf, type SceneryId } from "./art/sceneries";
 import { paintSeams, paintStretch } from "./art/scenes";
 import { FilledStone } from "./FilledStone";
 import { LandmarkMoment } from "./LandmarkMoment";
+import { FlagSigns, Sign } from "./Signs";
 import { useMarkers } from "./useMarkers";
 
 interface LayerProps {
@@ -30,61 +31,41 @@ const Landscape = memo(function Landscape({
   scenery,
 }: LayerProps & { scenery: SceneryId }) {
   const night = usePalette().isDark;
-  const drawing = useMemo(
-    () => paintStretch(settingOf(scenery, frame.seed, course.stretch), frame.seed, course),
-    [course, frame.seed, scenery],
-  );
-  return <Painting drawing={drawing} night={night} {...frame} />;
-});
-
-const Markers = memo(function Markers({ frame, course }: LayerProps) {
   const { t } = useTranslation();
-  const night = usePalette().isDark;
-  const { markers, flags, done } = useMarkers(frame.seed, course);
-  const seams = useMemo(() => paintSeams(frame.seed, course), [course, frame.seed]);
-  const banners = useMemo(() => hangBanners(course, flags, done), [course, done, flags]);
-  const drawing = useMemo(
-    () => [...markers, ...seams, ...paintBanners(banners)],
-    [banners, markers, seams],
-  );
-  const { scale } = frame;
-  const waitingInk = night ? FLAG_INK.waitingAtNight : FLAG_INK.waiting;
+  const { drawing, landmark } = useMemo(() => {
+    const setting = settingOf(scenery, frame.seed, course.stretch);
+    return { drawing: paintStretch(setting, frame.seed, course), landmark: setting.landmark };
+  }, [course, frame.seed, scenery]);
+  const label = t("trail.landmarkAt", {
+    landmark: t(`trail.landmarks.${landmark}`),
+    place: course.stretch.before + course.stretch.count,
+  });
   return (
     <>
       <Painting drawing={drawing} night={night} {...frame} />
-      {banners.map(({ flag, pole, x, y, width, height }) => (
-        <View
-          key={flag.stepId}
-          accessible
-          role="img"
-          aria-label={t(flag.planted ? "trail.flagPlanted" : "trail.flagWaiting", {
-            title: flag.title,
-          })}
-          style={[
-            styles.flag,
-            {
-              start: (x + (pole.x === x ? 4 : 9)) * scale,
-              top: y * scale,
-              width: (width - 13) * scale,
-              height: height * scale,
-            },
-          ]}
-        >
-          <AppText
-            variant="label"
-            center
-            numberOfLines={2}
-            allowFontScaling={false}
-            style={{
-              fontSize: 11.5 * scale,
-              lineHeight: 13 * scale,
-              color: flag.planted ? FLAG_INK.planted : waitingInk,
-            }}
-          >
-            {flag.title}
-          </AppText>
-        </View>
-      ))}
+      {frame.total > 0 && <Sign label={label} box={landmarkBox(course)} scale={frame.scale} />}
+    </>
+  );
+});
+
+const Markers = memo(function Markers({ frame, course }: LayerProps) {
+  const night = usePalette().isDark;
+  const { markers, flags, done } = useMarkers(frame.seed, course);
+  const seams = useMemo(() => paintSeams(frame.seed, course), [course, frame.seed]);
+  const hung = useMemo(() => hangBanners(course, flags, done), [course, done, flags]);
+  const drawing = useMemo(
+    () => [
+      ...markers,
+      ...seams,
+      ...hung.pennants.flatMap(({ stone, flag }) => paintPennant(stone, flag.planted)),
+      ...paintBanners(hung.banners),
+    ],
+    [hung, markers, seams],
+  );
+  return (
+    <>
+      <Painting drawing={drawing} night={night} {...frame} />
+      <FlagSigns {...hung} scale={frame.scale} />
     </>
   );
 });
@@ -133,5 +114,4 @@ export const StretchView = memo(function StretchView({
 
 const styles = StyleSheet.create({
   stretch: { position: "absolute", start: 0, end: 0 },
-  flag: { position: "absolute", justifyContent: "center", pointerEvents: "none" },
 });

@@ -28,7 +28,7 @@ export function placeFlags(milestones: readonly Milestone[], done: number, total
   });
 }
 
-export const BANNER_SIZE = { width: 104, height: 32 };
+const BANNER_SIZE = { width: 104, height: 32 };
 
 export interface Banner<Flying extends Flag = Flag> extends Box {
   flag: Flying;
@@ -37,7 +37,7 @@ export interface Banner<Flying extends Flag = Flag> extends Box {
 }
 
 /** Heights of a banner's top, best first. */
-const LIFTS = [-58, -40, -76, -18, -98, 6];
+const LIFTS = [-58, -40, -76, -18, -98, 6, -120, 28];
 const CLEAR_OF_STONE = -76;
 
 function bannerChoices<Flying extends Flag>(stone: Stone, flag: Flying): Banner<Flying>[] {
@@ -55,27 +55,37 @@ function bannerChoices<Flying extends Flag>(stone: Stone, flag: Flying): Banner<
   );
 }
 
-/** Each flag's name flies on the side of its stone where it covers least. */
+/**
+ * Each flag's name flies where it hides no stone, no other name and not the walker. A flag with no
+ * such place is a nameless pennant.
+ */
 export function hangBanners<Flying extends Flag>(
   course: Course,
   flags: readonly Flying[],
   done: number,
 ) {
-  const walker = walkerAt(course, done);
+  const inTheWay = [walkerAt(course, done), ...course.stones];
   const landmark = landmarkBox(course);
-  const hung: Banner<Flying>[] = [];
+  const banners: Banner<Flying>[] = [];
+  const pennants: { flag: Flying; stone: Stone }[] = [];
+  const isClear = (banner: Banner) =>
+    banner.x >= 0 &&
+    banner.x + banner.width <= course.width &&
+    banner.pole.y <= course.height &&
+    !inTheWay.some((disc) => discMeetsBox(disc, banner)) &&
+    !banners.some((other) => boxesMeet(other, banner));
+
   for (const flag of flags) {
     const stone = course.stones[flag.place - course.stretch.before - 1];
     if (!stone) continue;
     const walkerBefore = walkerAt(course, flag.place - 1);
     const cost = (banner: Banner) =>
-      (banner.x < 0 || banner.x + banner.width > course.width ? 100 : 0) +
-      (discMeetsBox(walker, banner) ? 5 : 0) +
-      (boxesMeet(landmark, banner) ? 2 : 0) +
-      4 * course.stones.filter((other) => discMeetsBox(other, banner)).length +
-      4 * hung.filter((other) => boxesMeet(other, banner)).length +
-      (discMeetsBox(walkerBefore, banner) ? 1 : 0);
-    hung.push(bannerChoices(stone, flag).reduce((a, b) => (cost(b) < cost(a) ? b : a)));
+      (boxesMeet(landmark, banner) ? 2 : 0) + (discMeetsBox(walkerBefore, banner) ? 1 : 0);
+    const [best] = bannerChoices(stone, flag)
+      .filter(isClear)
+      .sort((a, b) => cost(a) - cost(b));
+    if (best) banners.push(best);
+    else pennants.push({ flag, stone });
   }
-  return hung;
+  return { banners, pennants };
 }

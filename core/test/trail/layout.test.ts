@@ -190,17 +190,20 @@ describe("the full trail", () => {
     for (const seed of "abcdefgh") {
       const course = windingCourse(frameTrail(seed, 30, { width: 390, height: 570 }), 0);
       for (let place = 1; place < 10; place++) {
-        const [banner] = hangBanners(
+        const { banners } = hangBanners(
           course,
           [{ stepId: "float", place, planted: true }],
           place + 1,
         );
-        expect(discMeetsBox(walkerAt(course, place + 1), banner), `${seed} ${place}`).toBe(false);
+        const covering = banners.filter((banner) =>
+          discMeetsBox(walkerAt(course, place + 1), banner),
+        );
+        expect(covering, `${seed} ${place}`).toEqual([]);
       }
     }
   });
 
-  it("flies a flag's name inside the picture", () => {
+  it("flies every flag inside the picture, with no name over a stone or another name", () => {
     fc.assert(
       fc.property(scenes, ({ course }) => {
         const flags = course.stones.map(({ place }) => ({
@@ -208,11 +211,28 @@ describe("the full trail", () => {
           place,
           planted: false,
         }));
-        const banners = hangBanners(course, flags, course.stretch.before);
-        expect(banners).toHaveLength(flags.length);
+        const { banners, pennants } = hangBanners(course, flags, course.stretch.before);
+        expect(banners.length + pennants.length).toBe(flags.length);
+        for (const banner of banners) {
+          expect(course.stones.filter((stone) => discMeetsBox(stone, banner))).toEqual([]);
+          expect(banners.filter((other) => boxesMeet(other, banner))).toEqual([banner]);
+        }
         expect(banners.filter((banner) => !isInside(banner, course))).toEqual([]);
       }),
       RUNS,
+    );
+  });
+
+  it("finds room for the name of nearly every lone flag", () => {
+    const hung = fc
+      .sample(scenes, RUNS)
+      .flatMap(({ course, done }) =>
+        course.stones.map(({ place }) =>
+          hangBanners(course, [{ stepId: "float", place, planted: false }], done),
+        ),
+      );
+    expect(hung.filter(({ banners }) => banners.length === 1).length / hung.length).toBeGreaterThan(
+      0.95,
     );
   });
 });

@@ -90,7 +90,7 @@ export function paintBanners(banners: readonly Banner[]): Drawing {
   );
 }
 
-/** The low card has no room for names. */
+/** For a flag with no room for its name, as on the low card. */
 export function paintPennant({ x, y, radius }: Stone, planted: boolean): Drawing {
   const foot = x + radius + 2;
   return flagOf(
