@@ -5,3 +5,6 @@ import { browserTextScale } from "@/src/services/browserTextScale";
 export function useTextScale(): number {
   return useWindowDimensions().fontScale * browserTextScale;
 }
+
+/** Text this large needs a row's full width, so pictures and controls make way. */
+export const useLargeText = (): boolean => useTextScale() > 1.3;

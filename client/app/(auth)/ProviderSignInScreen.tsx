@@ -118,7 +118,13 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   intro: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.md },
-  badge: { padding: spacing.gutter, borderRadius: radii.pill },
+  badge: {
+    width: 72,
+    height: 72,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+  },
   status: { minHeight: 20, flexDirection: "row", justifyContent: "center", gap: spacing.sm },
   statusText: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { AppText, Card, Emoji, MemberAvatar } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useFamily, useViewer } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
+import { useLargeText } from "@/hooks/useTextScale";
 import { formatDay } from "@/src/i18n/dates";
 import { spoken } from "@/src/i18n/lists";
 
@@ -18,6 +19,7 @@ interface CheerRowProps {
 export const CheerRow = memo(function CheerRow({ cheer, unread }: CheerRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const largeText = useLargeText();
   const viewerId = useViewer().id;
   const { step, ...names } = useFamily(
     ({ members, steps }) => ({
@@ -34,7 +36,7 @@ export const CheerRow = memo(function CheerRow({ cheer, unread }: CheerRowProps)
   const label = spoken(unread && t("cheers.new"), title, cheer.emoji, step?.title, day);
   return (
     <Card accessible role="group" aria-label={label} tinted={unread} style={styles.row}>
-      <MemberAvatar memberId={cheer.fromId} />
+      {!largeText && <MemberAvatar memberId={cheer.fromId} />}
       <View style={styles.words}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption">

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { InboxButton } from "@/components/cheers/InboxButton";
 import { AppText, IconButton } from "@/components/ui";
-import { spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { HOME_HEADER } from "@/src/navigation/TabHeader";
 
 interface ChildHeaderProps {
   child: Member;
@@ -16,7 +16,7 @@ export function ChildHeader({ child }: ChildHeaderProps) {
   const palette = usePalette();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <View style={HOME_HEADER}>
       <AppText
         variant="display"
         role="heading"
@@ -38,12 +38,5 @@ export function ChildHeader({ child }: ChildHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingStart: spacing.gutter,
-    paddingEnd: 10,
-    paddingVertical: spacing.sm,
-  },
-  hello: { flex: 1 },
+  hello: { flex: 1, minWidth: 0 },
 });

@@ -21,7 +21,7 @@ import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { usePalette } from "@/hooks/usePalette";
-import { useTextScale } from "@/hooks/useTextScale";
+import { useLargeText } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 import { CountField } from "./CountField";
 import { OwnerPicker } from "./OwnerPicker";
@@ -66,7 +66,7 @@ export function StepForm({
   const data = useFamily((family) => family);
   const keyboardOpen = useKeyboardOpen();
   // Pinned over large text or the keyboard, the sentence would leave no room for the form.
-  const cramped = useTextScale() > 1.3 || keyboardOpen;
+  const cramped = useLargeText() || keyboardOpen;
   const { values, scrollRef, set, setValues, errorOf, anchor, save, allowLeaving } = useEditorForm({
     initialValues,
     validate: (typed) => readStepValues(typed, today).errors,

@@ -4,7 +4,7 @@ import { Emoji, Icon, IconButton, RowText, Touchable } from "@/components/ui";
 import { radii, shadows, sizes, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
-import { useTextScale } from "@/hooks/useTextScale";
+import { useLargeText } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 import { planSummary } from "./planWords";
 import type { StepOutline } from "./stepValues";
@@ -23,7 +23,7 @@ export function StepListRow({ step, lifted, grip, arrows, onEdit, onDelete }: St
   const { t } = useTranslation();
   const palette = usePalette();
   const today = useToday();
-  const largeText = useTextScale() > 1.3;
+  const largeText = useLargeText();
   const ownerName = useFamily((data) => data.members[step.plan.ownerId]?.displayName ?? "");
   const { title, picture, milestone } = step.fields;
   const summary = planSummary({ ...step.fields, ownerName, plan: step.plan, today });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Trail } from "@/components/trail/useTrail";
-import { AppText, Button, Notice, Section } from "@/components/ui";
+import { AppText, Button, ListRow, Section } from "@/components/ui";
 import { useFamily } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
@@ -29,9 +29,9 @@ export function GoalAbout({ trail: { goalId, status, total } }: { trail: Trail }
         <AppText tone="secondary">{t("goals.detail.noStepsForChild")}</AppText>
       )}
       {!!aim && (
-        <Notice
+        <ListRow
           icon="calendar"
-          text={t(aim < today ? "goals.detail.aimPassed" : "goals.detail.aim", {
+          title={t(aim < today ? "goals.detail.aimPassed" : "goals.detail.aim", {
             day: formatDay(aim, "full"),
           })}
         />

@@ -13,7 +13,7 @@ import { shallowEqual } from "react-redux";
 import { MiniTrail } from "@/components/trail/MiniTrail";
 import { AppText, EmptyState, IconButton, MemberAvatar, useBottomClearance } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
-import { useFamily } from "@/hooks/useFamily";
+import { useFamily, useViewer } from "@/hooks/useFamily";
 import { ArchivedGoals } from "./ArchivedGoals";
 import { FinishedShelf } from "./FinishedShelf";
 import { GoalCard } from "./GoalCard";
@@ -65,7 +65,10 @@ function NoGoals({ hasChildren, onAdd }: { hasChildren: boolean } & Pick<GoalLis
 export function GoalList({ view, onAdd, header }: GoalListProps) {
   const { t } = useTranslation();
   const clearance = useBottomClearance();
-  const children = useFamily(childrenOf);
+  const viewerId = useViewer().id;
+  const isViewer = ({ id }: Member) => Number(id === viewerId);
+  // A child finds their own goals first.
+  const children = [...useFamily(childrenOf)].sort((a, b) => isViewer(b) - isViewer(a));
   const goals = useFamily(goalsOf);
   const statuses = useFamily(
     (data) => goalsOf(data).map(({ id }) => goalProgress(data, id).status),

@@ -1,4 +1,5 @@
 import {
+  dayOf,
   isArchived,
   occurrenceOn,
   onceOccurrence,
@@ -21,6 +22,7 @@ import { Card, Icon, RowText } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
+import { useLargeText } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 import { dotted } from "@/src/i18n/lists";
 
@@ -32,9 +34,15 @@ function rowOf(data: FamilyData, step: Step, today: Day) {
   return row && { stepId: row.stepId, date: row.date, ownerId: row.ownerId };
 }
 
+const tickedToday = (data: FamilyData, step: Step, today: Day) => {
+  const tick = onceOccurrence(data, step, today)?.tick;
+  return !!tick && dayOf(tick.completedAt) === today;
+};
+
 const GoalStep = memo(function GoalStep({ step, today }: { step: Step; today: Day }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const largeText = useLargeText();
   const nameOf = useNameOf();
   const row = useFamily((data) => rowOf(data, step, today), shallowEqual);
   const count = useFamily((data) => stepProgress(data, step), shallowEqual);
@@ -45,7 +53,7 @@ const GoalStep = memo(function GoalStep({ step, today }: { step: Step; today: Da
   const rhythm = planSummary({ ...step, plan, today, ownerName: nameOf(plan.ownerId) });
   return (
     <Card style={styles.resting}>
-      <StepPicture step={step} size={26} />
+      {!largeText && <StepPicture step={step} size={26} />}
       <RowText
         title={step.title}
         detail={dotted(
@@ -58,13 +66,18 @@ const GoalStep = memo(function GoalStep({ step, today }: { step: Step; today: Da
   );
 });
 
-/** A goal's steps: first those on today's lists, with a checkbox, then the rest. */
+/** A goal's steps: those on today's lists, then those still to come, then those finished earlier. */
 export const GoalSteps = memo(function GoalSteps({ goalId }: { goalId: string }) {
   const today = useToday();
   const steps = useFamily((data) => {
     const all = stepsOf(data, goalId);
     const due = all.filter((step) => occurrenceOn(data, step, today));
-    return [...new Set([...due, ...all])];
+    const toCome = all.filter((step) => {
+      const { done, target } = stepProgress(data, step);
+      // A step finished today keeps its place, so that rows do not jump under a finger.
+      return done < target || tickedToday(data, step, today);
+    });
+    return [...new Set([...due, ...toCome, ...all])];
   }, shallowEqual);
   if (steps.length === 0) return null;
   return (

@@ -7,5 +7,5 @@ export const subtitleOf = ({ childName, done, total }: Trail): string =>
     ? childName
     : t("goals.detail.subtitle", {
         name: childName,
-        progress: t("goals.stepCount", { done, count: total }),
+        progress: t("goals.stoneCount", { done, count: total }),
       });

@@ -8,6 +8,7 @@ import { planSummary } from "@/components/editor/planWords";
 import { Emoji, MemberAvatar, RowText, Sheet, Touchable } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { useLargeText } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 
 interface TemplateStepRowProps {
@@ -20,6 +21,7 @@ interface TemplateStepRowProps {
 export function TemplateStepRow({ step, members, ownerId, onOwnerChange }: TemplateStepRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const largeText = useLargeText();
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
   const { fields, plan } = datedStep(step, ownerId, today);
@@ -35,9 +37,9 @@ export function TemplateStepRow({ step, members, ownerId, onOwnerChange }: Templ
         onPress={() => setChoosing(true)}
         style={[styles.row, { backgroundColor: palette.card, borderColor: palette.border }]}
       >
-        <Emoji>{step.picture}</Emoji>
+        {!largeText && <Emoji>{step.picture}</Emoji>}
         <RowText title={step.title} detail={detail} />
-        <MemberAvatar memberId={ownerId} size={34} />
+        {!largeText && <MemberAvatar memberId={ownerId} size={34} />}
       </Touchable>
       <Sheet visible={choosing} title={step.title} onClose={() => setChoosing(false)}>
         <OwnerPicker

@@ -5,7 +5,7 @@ import { CheerButton } from "@/components/cheers/CheerButton";
 import { AppText, Icon, Touchable } from "@/components/ui";
 import { radii, sizes, spacing, typeScale } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { useTextScale } from "@/hooks/useTextScale";
+import { useLargeText, useTextScale } from "@/hooks/useTextScale";
 import { dotted } from "@/src/i18n/lists";
 import { ReceivedCheers } from "./ReceivedCheers";
 import { countWords, spokenRow, timeWords } from "./rowWords";
@@ -26,8 +26,6 @@ interface StepRowProps extends Row {
 const CHEER_WIDTH = { full: 94, iconOnly: sizes.touch };
 /** Below this window width the Cheer button drops its word. */
 const WIDE_ENOUGH = 375;
-/** Above this text size the words get the row's full width, under the controls. */
-const STACK_ABOVE = 1.3;
 
 /**
  * One occurrence, ticked by a tap anywhere on it. All that a tick changes stays on one line of
@@ -37,13 +35,13 @@ export const StepRow = memo(function StepRow({ lead, detail, onMenu, ...row }: S
   const { t } = useTranslation();
   const palette = usePalette();
   const textScale = useTextScale();
+  const stacked = useLargeText();
   const iconOnly = useWindowDimensions().width < WIDE_ENOUGH;
   const facts = useRowFacts(row);
   if (!facts) return null;
 
   const { step, doneOn, tickedBy, isViewers } = facts;
   const isDone = doneOn !== null;
-  const stacked = textScale > STACK_ABOVE;
   const when = dotted(lead, timeWords(facts));
   const about = detail ?? dotted(when, facts.goalTitle);
   const tally = dotted(countWords(facts), tickedBy && t("today.row.by", { name: tickedBy }));

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText, Touchable } from "@/components/ui";
 import { radii, shadows, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { useTextScale } from "@/hooks/useTextScale";
 import { StripScene } from "./StripScene";
 import { useMeasuredSize } from "./useMeasuredSize";
 import { useTrail, type Trail } from "./useTrail";
@@ -17,12 +16,10 @@ interface MiniTrailProps {
 }
 
 /** The same whatever the goal or the text size, so that rows below never jump. */
-export const MINI_TRAIL_HEIGHT = { full: 176, compact: 84 };
+const MINI_TRAIL_HEIGHT = { full: 176, compact: 84 };
 
 /** The scene's height in drawing units. */
 const UNITS_HIGH = { full: 165, compact: 146 };
-/** In a narrower window the headline goes under the title, which would otherwise be cut short. */
-const ONE_LINE_WIDTH = 370;
 
 const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; compact: boolean }) {
   const { t } = useTranslation();
@@ -30,7 +27,6 @@ const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; co
   const navigation = useNavigation();
   const [size, onLayout] = useMeasuredSize();
   const kind = compact ? "compact" : "full";
-  const stacked = useWindowDimensions().width / useTextScale() < ONE_LINE_WIDTH;
   const look = {
     height: MINI_TRAIL_HEIGHT[kind],
     backgroundColor: palette.raised,
@@ -56,15 +52,7 @@ const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; co
           />
         )}
       </View>
-      <View
-        style={
-          compact
-            ? [styles.tag, { backgroundColor: palette.raised }]
-            : stacked
-              ? styles.stack
-              : styles.caption
-        }
-      >
+      <View style={compact ? [styles.tag, { backgroundColor: palette.raised }] : styles.caption}>
         <AppText
           {...line}
           variant={compact ? "label" : "bodyStrong"}
@@ -76,7 +64,7 @@ const TrailCard = memo(function TrailCard({ trail, compact }: { trail: Trail; co
           {...line}
           variant="caption"
           tone="secondary"
-          style={[(compact || !stacked) && styles.headline, compact && styles.small]}
+          style={compact && [styles.count, styles.small]}
         >
           {compact ? t("trail.count", { done: trail.done, total: trail.total }) : headlineOf(trail)}
         </AppText>
@@ -94,15 +82,7 @@ export const MiniTrail = memo(function MiniTrail({ goalId, compact = false }: Mi
 const styles = StyleSheet.create({
   card: { ...shadows.soft, overflow: "hidden", borderWidth: 1, borderRadius: radii.lg },
   scene: { flex: 1 },
-  caption: {
-    height: 42,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-  },
-  stack: { height: 52, justifyContent: "center", paddingHorizontal: 14 },
+  caption: { height: 52, justifyContent: "center", paddingHorizontal: 14 },
   tag: {
     position: "absolute",
     top: 5,
@@ -114,6 +94,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   title: { flexShrink: 1 },
-  headline: { flexShrink: 0, maxWidth: "62%" },
+  count: { flexShrink: 0, maxWidth: "62%" },
   small: { fontSize: 12, lineHeight: 18 },
 });

@@ -1,7 +1,13 @@
 import { clampTo, storyOf, stretchAt, stretchCount } from "@family-trail/core/trail";
 import type { KeyboardEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View, type GestureResponderEvent } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from "react-native";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
@@ -28,6 +34,9 @@ const KEY_STEPS: Record<string, number> = {
   End: Infinity,
   Home: -Infinity,
 };
+/** iOS gives the "slider" role no trait, so VoiceOver could not move it. */
+const SLIDER: ViewProps =
+  Platform.OS === "web" ? { role: "slider" } : { accessibilityRole: "adjustable" };
 const ADJUSTING = [{ name: "increment" }, { name: "decrement" }];
 
 /** The whole way as one strip. A tap, a drag, arrow keys or a screen reader's swipe jumps along it. */
@@ -56,7 +65,7 @@ export function Overview({ trail: { goalId, done, total }, shown, onJump }: Over
     <View
       {...keyboard}
       accessible
-      role="slider"
+      {...SLIDER}
       tabIndex={0}
       aria-label={t("trail.overview")}
       aria-valuemin={1}
@@ -109,7 +118,9 @@ const styles = StyleSheet.create({
   strip: {
     height: sizes.touch,
     justifyContent: "center",
-    marginHorizontal: spacing.gutter,
+    width: "90%",
+    maxWidth: sizes.column - 2 * spacing.gutter,
+    alignSelf: "center",
     marginTop: -spacing.sm,
   },
   track: { height: 10, overflow: "hidden", borderRadius: radii.pill, pointerEvents: "none" },

@@ -6,6 +6,7 @@ import { shallowEqual } from "react-redux";
 import { CheerButton } from "@/components/cheers/CheerButton";
 import { AppText, Emoji, ListRow, MemberAvatar, Notice, Sheet } from "@/components/ui";
 import { useFamily } from "@/hooks/useFamily";
+import { useLargeText } from "@/hooks/useTextScale";
 import { formatDay } from "@/src/i18n/dates";
 import { useNameOf } from "./useNameOf";
 import type { Trail } from "./useTrail";
@@ -20,6 +21,8 @@ function StoneFacts({ tick }: { tick: Tick }) {
   const { t } = useTranslation();
   const nameOf = useNameOf();
   const cheers = useFamily((data) => cheersOn(data, tick), shallowEqual);
+  const largeText = useLargeText();
+  const cheer = <CheerButton stepId={tick.stepId} memberId={tick.memberId} date={tick.date} />;
   const day = formatDay(tick.date, "long");
   return (
     <>
@@ -31,8 +34,9 @@ function StoneFacts({ tick }: { tick: Tick }) {
             ? day
             : t("trail.sheet.tickedBy", { day, name: nameOf(tick.byMemberId) })
         }
-        end={<CheerButton stepId={tick.stepId} memberId={tick.memberId} date={tick.date} />}
+        end={!largeText && cheer}
       />
+      {largeText && cheer}
       {cheers.map(({ fromId, emoji }) => (
         <ListRow
           key={fromId}

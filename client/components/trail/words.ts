@@ -8,7 +8,7 @@ import { t } from "i18next";
 import { settingOf } from "./art/sceneries";
 import type { Trail } from "./useTrail";
 
-export const landmarkName = ({ scenery, goalId }: Trail, stretch: Stretch): string =>
+const landmarkName = ({ scenery, goalId }: Trail, stretch: Stretch): string =>
   t(`trail.landmarks.${settingOf(scenery, goalId, stretch).landmark}`);
 
 export const destinationName = (trail: Trail) =>

@@ -13,7 +13,13 @@ export function Section({ title, end, children }: SectionProps) {
   return (
     <View style={styles.section}>
       <View style={styles.head}>
-        <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+        <AppText
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {end}

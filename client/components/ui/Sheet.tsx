@@ -37,7 +37,11 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
   useEffect(() => drop.set(withSpring(0, { ...springs.glide, overshootClamping: true })), [drop]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const homeBar = useKeyboardOpen() ? 0 : insets.bottom;
-  const ground = { backgroundColor: palette.page, paddingBottom: homeBar + spacing.md };
+  const ground = {
+    backgroundColor: palette.page,
+    borderColor: palette.border,
+    paddingBottom: homeBar + spacing.md,
+  };
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -96,6 +100,8 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: sizes.column,
     alignSelf: "center",
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     borderTopStartRadius: 28,
     borderTopEndRadius: 28,
   },

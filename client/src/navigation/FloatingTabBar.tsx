@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppText, Icon, Touchable } from "@/components/ui";
 import { radii, shadows, sizes, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -11,6 +12,9 @@ export const TABS = [
   { name: "Goals", icon: "flag" },
   { name: "Schedule", icon: "calendar" },
 ] as const;
+
+/** iOS gives the "tab" role no trait, so VoiceOver would not offer to press it. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -26,7 +30,13 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   }
 
   return (
-    <View style={[styles.dock, { bottom: Math.max(insets.bottom, sizes.tabBar.margin) }]}>
+    <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, sizes.tabBar.margin) }]}>
+      {/* Without it, scraps of rows show around the bar. */}
+      <LinearGradient
+        colors={[`${palette.page}00`, palette.page]}
+        locations={[0, 0.7]}
+        style={styles.fade}
+      />
       <View
         role="tablist"
         style={[styles.bar, { backgroundColor: palette.bar, borderColor: palette.barEdge }]}
@@ -38,7 +48,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={selected}
               onPress={() => open(index)}
@@ -64,11 +74,14 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 const styles = StyleSheet.create({
   dock: {
     position: "absolute",
-    start: sizes.tabBar.margin,
-    end: sizes.tabBar.margin,
+    start: 0,
+    end: 0,
+    bottom: 0,
+    paddingHorizontal: sizes.tabBar.margin,
     alignItems: "center",
     pointerEvents: "box-none",
   },
+  fade: { position: "absolute", inset: 0, pointerEvents: "none" },
   bar: {
     ...shadows.floating,
     width: "100%",

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { InboxButton } from "@/components/cheers/InboxButton";
 import { AppText } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
@@ -16,7 +16,7 @@ export function TabHeader({ title, pill }: TabHeaderProps) {
   const palette = usePalette();
 
   return (
-    <View style={styles.header}>
+    <View style={HOME_HEADER}>
       <View style={styles.lead}>
         <AppText variant="display" role="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
           {title}
@@ -37,14 +37,17 @@ export function TabHeader({ title, pill }: TabHeaderProps) {
   );
 }
 
+/** The row at the top of a home screen. The offline banner hangs in its top padding. */
+export const HOME_HEADER: ViewStyle = {
+  flexDirection: "row",
+  alignItems: "center",
+  paddingStart: spacing.gutter,
+  paddingEnd: 10,
+  paddingTop: 14,
+  paddingBottom: spacing.xs,
+};
+
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingStart: spacing.gutter,
-    paddingEnd: 10,
-    paddingVertical: spacing.sm,
-  },
   lead: {
     flex: 1,
     flexDirection: "row",

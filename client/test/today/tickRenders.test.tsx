@@ -114,13 +114,13 @@ test("a tick is made as it is tapped, before any frame is drawn", async () => {
 test("a hidden Today draws nothing, and is up to date when it comes back", async () => {
   const { data, steps } = familyWithChores(1);
   const { store } = renderApp({ data, prefs: { tourDone: true } });
-  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Schedule" })));
+  await act(async () => fireEvent.press(screen.getByLabelText("Schedule")));
   await act(async () => void jest.advanceTimersByTime(1000));
   mockRendered.length = 0;
   const tick = tickDraft({ stepId: steps[0], date: TODAY, ownerId: KID }, TODAY);
   await act(async () => void store.dispatch(commitDrafts([tick])));
   expect(mockRendered).toEqual([]);
 
-  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Today" })));
+  await act(async () => fireEvent.press(screen.getByLabelText("Today")));
   expect(screen.getByRole("checkbox")).toBeChecked();
 });

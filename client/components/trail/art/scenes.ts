@@ -11,7 +11,7 @@ import {
   type Spot,
 } from "@family-trail/core/trail";
 import { blend, shaded, sunlit } from "./colour";
-import { DISTANCES, fireflies, skyline, treeLine } from "./distance";
+import { DISTANCES, skyline, treeLine } from "./distance";
 import { coat, floodlit, joined, placed, type Drawing } from "./drawing";
 import { LANDMARKS } from "./landmarks";
 import type { Land } from "./lands/land";
@@ -19,7 +19,7 @@ import { paintEmptyStones } from "./markers";
 import { slope } from "./outline";
 import { paintPath, paintWalked } from "./path";
 import type { Setting } from "./sceneries";
-import { paintCloudBank, paintSky } from "./sky";
+import { fireflies, paintCloudBank, paintSky } from "./sky";
 
 export type Vista = Size & Pick<Course, "horizon" | "landmark">;
 
@@ -46,7 +46,7 @@ function paintGround(
 }
 
 /** Everything behind the path. */
-export function paintBackdrop({ land, sky }: Setting, seed: string, vista: Vista): Drawing {
+function paintBackdrop({ land, sky }: Setting, seed: string, vista: Vista): Drawing {
   const { width, horizon, landmark } = vista;
   const dice = seededDice(`${seed}/backdrop`);
   const [shape, colour] = land.distance;
@@ -60,13 +60,13 @@ export function paintBackdrop({ land, sky }: Setting, seed: string, vista: Vista
   ];
 }
 
-export function paintLandmark({ landmark }: Setting, { x, y, size }: Course["landmark"]): Drawing {
+function paintLandmark({ landmark }: Setting, { x, y, size }: Course["landmark"]): Drawing {
   return placed(floodlit(LANDMARKS[landmark](), LAMPLIGHT.landmark), x, y, size);
 }
 
 const propsByLand = new Map<Land, ReturnType<Land["props"]>>();
 
-export function paintProps(land: Land, spots: readonly Omit<Spot, "box">[]): Drawing {
+function paintProps(land: Land, spots: readonly Omit<Spot, "box">[]): Drawing {
   const props = propsByLand.get(land) ?? land.props();
   propsByLand.set(land, props);
   const standing = spots.map(({ kind, pick, x, y, size }) =>

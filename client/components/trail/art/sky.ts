@@ -116,3 +116,15 @@ export function paintCloudBank(width: number, y: number, dice: Dice): Drawing {
     coat(INK.white, puffs(21), { night: "#5a64ad" }),
   ];
 }
+
+export function fireflies(width: number, top: number, bottom: number, dice: Dice): Drawing {
+  const swarm = Array.from({ length: Math.ceil((width * (bottom - top)) / 8000) }, () => ({
+    x: dice(0, width),
+    y: dice(top, bottom),
+  }));
+  const dots = (radius: number) => swarm.map(({ x, y }) => disc(x, y, radius)).join("");
+  return [
+    bright("#e6ff9e", dots(4.5), { only: "night", opacity: 0.16 }),
+    bright("#f4ffc2", dots(1.3), { only: "night" }),
+  ];
+}
