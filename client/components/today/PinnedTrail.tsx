@@ -32,7 +32,10 @@ export function PinnedTrail({ compact, ...scope }: PinnedTrailProps) {
       <View style={!compact && styles.tucked}>
         <MiniTrail goalId={goalId} compact={compact} />
       </View>
-      <View aria-live="polite" style={styles.ribbonPlace}>
+      <View
+        aria-live="polite"
+        style={[styles.ribbonPlace, compact ? styles.overTitle : styles.inCaption]}
+      >
         {allDone && (
           <Ribbon
             text={t(scope.day === today ? "today.status.allDoneToday" : "today.status.allDone")}
@@ -59,14 +62,9 @@ function Ribbon({ text }: { text: string }) {
 const styles = StyleSheet.create({
   pinned: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   tucked: { marginTop: -TUCKED_SKY },
-  ribbonPlace: {
-    position: "absolute",
-    start: 0,
-    end: 0,
-    bottom: -10,
-    alignItems: "center",
-    pointerEvents: "none",
-  },
+  ribbonPlace: { position: "absolute", pointerEvents: "none" },
+  overTitle: { start: spacing.gutter + 4, top: 3 },
+  inCaption: { end: spacing.gutter + 6, bottom: 13 },
   ribbon: {
     ...shadows.floating,
     flexDirection: "row",

@@ -6,8 +6,8 @@ import type { RowFacts } from "./useRowFacts";
 export const timeWords = ({ step }: RowFacts): string =>
   step.timeOfDay ? formatTime(step.timeOfDay) : "";
 
-export const countWords = ({ recurs, done, target }: RowFacts): string =>
-  recurs ? t("today.row.count", { done, target }) : "";
+export const countWords = ({ isCounted, done, target }: RowFacts): string =>
+  isCounted ? t("today.row.count", { done, target }) : "";
 
 /** What a screen reader says for a row: all of it, however little fits on the screen. */
 export const spokenRow = (facts: RowFacts, detail: string): string =>

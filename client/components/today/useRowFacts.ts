@@ -4,6 +4,7 @@ import {
   type Day,
   type FamilyData,
   isOnce,
+  logOf,
   planOf,
   stepProgress,
   tickRefusal,
@@ -22,11 +23,14 @@ function factsOf(data: FamilyData, { stepId, date, ownerId }: Row, actor: Actor,
   const tick = ticksOf(data, step, date)[0];
   const helperId = tick && tick.byMemberId !== tick.memberId ? tick.byMemberId : null;
   const cheers = tick ? cheersOn(data, tick) : [];
+  const progress = stepProgress(data, step);
+  const otherTicks = logOf(data, stepId).count - (tick ? 1 : 0);
   return {
     step,
     goalTitle: data.goals[step.goalId]?.title ?? "",
-    ...stepProgress(data, step),
-    recurs: !isOnce(planOf(step)),
+    ...progress,
+    /** False for a once step, and for one that keeps going past its target. */
+    isCounted: !isOnce(planOf(step)) && otherTicks < progress.target,
     /** The date that the tick credits, or null while the row is open. */
     doneOn: tick?.date ?? null,
     doneForId: tick?.memberId ?? ownerId,

@@ -2,6 +2,7 @@ import { cheersOn, type Tick } from "@family-trail/core";
 import { storyOf } from "@family-trail/core/trail";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { CheerButton } from "@/components/cheers/CheerButton";
 import { AppText, Emoji, ListRow, MemberAvatar, Notice, Sheet } from "@/components/ui";
@@ -36,7 +37,7 @@ function StoneFacts({ tick }: { tick: Tick }) {
         }
         end={!largeText && cheer}
       />
-      {largeText && cheer}
+      {largeText && <View style={styles.start}>{cheer}</View>}
       {cheers.map(({ fromId, emoji }) => (
         <ListRow
           key={fromId}
@@ -75,3 +76,7 @@ export function StoneSheet({ trail: { goalId, total }, place: tapped, onClose }:
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  start: { alignItems: "flex-start" },
+});

@@ -124,3 +124,20 @@ test("a hidden Today draws nothing, and is up to date when it comes back", async
   await act(async () => fireEvent.press(screen.getByLabelText("Today")));
   expect(screen.getByRole("checkbox")).toBeChecked();
 });
+
+test("a step that keeps going is counted up to its target and no further", () => {
+  setToday(TODAY);
+  const family = new TestFamily("2027-03-01");
+  for (const [title, targetCount] of [
+    ["Brush", 2],
+    ["Read", 3],
+  ]) {
+    const stepId = family.addStep(title, { targetCount, keepGoing: true });
+    for (const date of ["2027-03-01", "2027-03-02"]) {
+      family.do({ type: "tick.set", stepId, memberId: KID, date });
+    }
+  }
+  renderApp({ data: family.data, prefs: { tourDone: true } });
+  expect(screen.getByRole("checkbox", { name: /^Read.*2 of 3/ })).toBeVisible();
+  expect(screen.getByRole("checkbox", { name: /^Brush/ })).not.toHaveAccessibleName(/2 of 2/);
+});
