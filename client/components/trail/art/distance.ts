@@ -1,7 +1,7 @@
 /** What lies between the ground and the sky. */
 import type { Dice, Point } from "@family-trail/core/trail";
 import { blend, INK, shaded } from "./colour";
-import { bright, coat, stroke, type Drawing } from "./drawing";
+import { coat, stroke, type Drawing } from "./drawing";
 import { block, disc, dome, polygon, repeated, shifted, slope, spire } from "./outline";
 
 export interface Distance {
