@@ -15,10 +15,9 @@ for (const colorScheme of ["light", "dark"] as const) {
     test(
       `axe finds nothing serious in ${name}, ${colorScheme}`,
       { tag: "@a11y" },
-      async ({ demo, newPhone, seed }) => {
+      async ({ newPhone, seed }) => {
         test.slow();
         await walk({
-          demo,
           newPhone,
           seed,
           options: { colorScheme, reducedMotion: "reduce" },

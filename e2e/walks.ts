@@ -1,4 +1,5 @@
 import { goalDraft, shiftDay } from "@family-trail/core";
+import { demoFamily } from "@family-trail/core/sample";
 import { idOf, KID, ORGANIZER } from "@family-trail/core/testing";
 import type { BrowserContextOptions, Page } from "@playwright/test";
 import { expect, type test, TODAY } from "./support";
@@ -6,10 +7,20 @@ import { addTrail, familyWithoutGoals, openGoal } from "./trailFamily";
 
 type Fixtures = Parameters<Parameters<typeof test.beforeEach>[1]>[0];
 
-interface Walker extends Pick<Fixtures, "demo" | "newPhone" | "seed"> {
+interface Walker extends Pick<Fixtures, "newPhone" | "seed"> {
   options: BrowserContextOptions;
   /** Called on each screen or sheet once it shows. */
   look(page: Page, name: string): Promise<void>;
+}
+
+/** Not the fixture, since a walk that seeds a family of its own would meet the same accounts. */
+async function openDemo(
+  seed: Walker["seed"],
+  who: "organizer" | "teen",
+  options: Walker["options"],
+) {
+  const { data, cast } = demoFamily({ today: TODAY });
+  return (await seed(data)).open(cast[who], options);
 }
 
 function guide(page: Page, look: Walker["look"]) {
@@ -64,8 +75,8 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Empty Cheers", "Cheers");
   },
 
-  async "the tabs"({ demo, options, look }) {
-    const page = await demo.open(demo.cast.organizer, options);
+  async "the tabs"({ seed, options, look }) {
+    const page = await openDemo(seed, "organizer", options);
     const { press, see, peek } = guide(page, look);
     await see("Today");
     await peek(/choose another day$/, "Calendar");
@@ -97,8 +108,8 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Cheers");
   },
 
-  async planning({ demo, options, look }) {
-    const page = await demo.open(demo.cast.organizer, options);
+  async planning({ seed, options, look }) {
+    const page = await openDemo(seed, "organizer", options);
     const { press, see, peek } = guide(page, look);
     await press("Goals", "tab");
     await peek(/^Add a goal for/, "New goal");
@@ -169,8 +180,8 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Archived goal", "Save up");
   },
 
-  async "a teenager"({ demo, options, look }) {
-    const page = await demo.open(demo.cast.teen, options);
+  async "a teenager"({ seed, options, look }) {
+    const page = await openDemo(seed, "teen", options);
     const { press, see, fromMenu } = guide(page, look);
     await see("Teen's Today", "Today");
     await press("Schedule", "tab");
@@ -178,8 +189,8 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await fromMenu("Settings");
   },
 
-  async "the menu"({ demo, options, look }) {
-    const page = await demo.open(demo.cast.organizer, options);
+  async "the menu"({ seed, options, look }) {
+    const page = await openDemo(seed, "organizer", options);
     const { press, see, peek, fromMenu } = guide(page, look);
     for (const name of ["Insights", "Week review"]) {
       await fromMenu(name);
@@ -210,8 +221,8 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await fromMenu("Unsent changes");
   },
 
-  async "child view"({ demo, options, look }) {
-    const page = await demo.open(demo.cast.organizer, options);
+  async "child view"({ seed, options, look }) {
+    const page = await openDemo(seed, "organizer", options);
     const { press, see } = guide(page, look);
     await press(/^Child view for Mia/);
     await see("Choose a PIN", "Hand the phone to Mia");

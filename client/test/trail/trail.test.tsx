@@ -57,10 +57,13 @@ it("lets a screen reader hear the progress, move along the trail and open a ston
   });
 
   expect(await screen.findByLabelText("7 of 30, next milestone: float")).toBeTruthy();
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+  expect(screen.getByRole("img", { name: /^After stone 10: the / })).toBeTruthy();
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
     nativeEvent: { actionName: "increment" },
   });
-  expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: "Stones 11 to 20 of 30" });
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({
+    text: "Stones 11 to 20 of 30",
+  });
   fireEvent.press(screen.getByRole("button", { name: /^Stone 7: Kick, Mia/ }));
   expect(screen.getByText("Stone 7 of 30")).toBeTruthy();
 });
