@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
 import { ParkedCard } from "@/components/sync/ParkedCard";
-import { Button, confirm, EmptyState, Notice, Screen, useBottomClearance } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { Button, CardList, confirm, EmptyState, Notice, Screen } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { syncNow } from "@/src/services/sync";
 import { parkedDiscarded } from "@/src/store/ledgerSlice";
@@ -13,7 +11,6 @@ export function UnsentChangesScreen() {
   const dispatch = useAppDispatch();
   const parked = useAppSelector(selectParked);
   const queued = useAppSelector(selectQueuedCount);
-  const paddingBottom = useBottomClearance();
 
   async function discardAll() {
     const isSure = await confirm({
@@ -37,7 +34,7 @@ export function UnsentChangesScreen() {
   );
   return (
     <Screen title={t("sync.unsent.title")} scroll={false} padded={false}>
-      <FlatList
+      <CardList
         data={parked}
         keyExtractor={({ change }) => change.id}
         renderItem={({ item }) => <ParkedCard parked={item} />}
@@ -48,12 +45,7 @@ export function UnsentChangesScreen() {
             <Button variant="quiet" label={t("sync.unsent.discardAll")} onPress={discardAll} />
           ) : null
         }
-        contentContainerStyle={[styles.list, { paddingBottom }]}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, gap: spacing.md },
-});

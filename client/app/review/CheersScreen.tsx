@@ -1,19 +1,16 @@
 import { cheerKey, inboxOf } from "@family-trail/core";
 import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
 import { CheerRow } from "@/components/cheers/CheerRow";
 import { useCheerMarks } from "@/components/cheers/useUnreadCheers";
-import { EmptyState, Screen, useBottomClearance } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { CardList, EmptyState, Screen } from "@/components/ui";
 import { useFamily, useViewer } from "@/hooks/useFamily";
 import type { RouteProps } from "@/src/navigation/routes";
 
 export function CheersScreen({ navigation }: RouteProps<"Cheers">) {
   const { t } = useTranslation();
   const viewer = useViewer();
-  const clearance = useBottomClearance();
   const cheers = useFamily(
     useCallback((data) => inboxOf(data, viewer), [viewer]),
     shallowEqual,
@@ -28,16 +25,14 @@ export function CheersScreen({ navigation }: RouteProps<"Cheers">) {
 
   return (
     <Screen title={t("cheers.title")} scroll={false} padded={false}>
-      <FlatList
+      <CardList
         tabIndex={0}
         data={cheers}
         extraData={marked}
         keyExtractor={cheerKey}
-        windowSize={5}
         renderItem={({ item }) => (
           <CheerRow cheer={item} unread={marked.includes(cheerKey(item))} />
         )}
-        contentContainerStyle={[styles.list, { paddingBottom: clearance }]}
         ListEmptyComponent={
           <EmptyState
             icon="heart"
@@ -50,7 +45,3 @@ export function CheersScreen({ navigation }: RouteProps<"Cheers">) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
-});

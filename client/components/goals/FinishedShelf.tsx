@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Postcard } from "@/components/trail/Postcard";
 import { useTrail } from "@/components/trail/useTrail";
-import { AppText, Icon, MemberAvatar, Section, Touchable } from "@/components/ui";
+import { AppText, CardList, Icon, MemberAvatar, Section, Touchable } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { useTextScale } from "@/hooks/useTextScale";
@@ -46,7 +46,7 @@ export function FinishedShelf({ goalIds }: { goalIds: string[] }) {
   const { t } = useTranslation();
   return (
     <Section title={t("goals.finished")}>
-      <FlatList
+      <CardList
         horizontal
         data={goalIds}
         keyExtractor={(goalId) => goalId}
@@ -55,7 +55,6 @@ export function FinishedShelf({ goalIds }: { goalIds: string[] }) {
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         style={styles.shelf}
-        contentContainerStyle={styles.row}
       />
     </Section>
   );
@@ -63,7 +62,6 @@ export function FinishedShelf({ goalIds }: { goalIds: string[] }) {
 
 const styles = StyleSheet.create({
   shelf: { marginHorizontal: -spacing.gutter },
-  row: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   keepsake: { flexGrow: 1, overflow: "hidden", borderWidth: 1, borderRadius: radii.md },
   words: { flexGrow: 1, justifyContent: "space-between", gap: spacing.xs, padding: 10 },
   owner: { flexDirection: "row", alignItems: "center", gap: 6 },

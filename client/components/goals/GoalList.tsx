@@ -8,10 +8,10 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { MiniTrail } from "@/components/trail/MiniTrail";
-import { AppText, EmptyState, IconButton, MemberAvatar, useBottomClearance } from "@/components/ui";
+import { AppText, CardList, EmptyState, IconButton, MemberAvatar } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useFamily, useViewer } from "@/hooks/useFamily";
 import { ArchivedGoals } from "./ArchivedGoals";
@@ -64,7 +64,6 @@ function NoGoals({ hasChildren, onAdd }: { hasChildren: boolean } & Pick<GoalLis
 /** Each child's goals under their name, then the finished ones. It scrolls by itself. */
 export function GoalList({ view, onAdd, header }: GoalListProps) {
   const { t } = useTranslation();
-  const clearance = useBottomClearance();
   const viewerId = useViewer().id;
   const isViewer = ({ id }: Member) => Number(id === viewerId);
   // A child finds their own goals first.
@@ -118,14 +117,13 @@ export function GoalList({ view, onAdd, header }: GoalListProps) {
   }
 
   return (
-    <FlatList
+    <CardList
       tabIndex={0}
       data={goals.length > 0 ? items : []}
       extraData={view}
       renderItem={renderItem}
       initialNumToRender={5}
       maxToRenderPerBatch={2}
-      windowSize={5}
       ListHeaderComponent={goals.length > 0 ? header : null}
       ListEmptyComponent={<NoGoals hasChildren={children.length > 0} onAdd={onAdd} />}
       ListFooterComponent={
@@ -134,13 +132,11 @@ export function GoalList({ view, onAdd, header }: GoalListProps) {
           {archived.length > 0 && <ArchivedGoals goalIds={archived} />}
         </View>
       }
-      contentContainerStyle={[styles.list, { paddingBottom: clearance }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   member: { minHeight: sizes.touch, flexDirection: "row", alignItems: "center", gap: 10 },
   name: { flex: 1 },
   footer: { gap: spacing.lg, paddingTop: spacing.md },

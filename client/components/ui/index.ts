@@ -2,6 +2,7 @@ export { AppText } from "./AppText";
 export { Avatar, initialOf } from "./Avatar";
 export { Button } from "./Button";
 export { Card } from "./Card";
+export { CardList } from "./CardList";
 export { Chip } from "./Chip";
 export { ChoiceCard } from "./ChoiceCard";
 export { confirm, ConfirmHost } from "./confirm";
