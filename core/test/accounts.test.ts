@@ -84,6 +84,16 @@ test("reassigning passes an adult's live steps on from today", () => {
   expect([ownerOn(firstDay), ownerOn(family.today)]).toEqual([GUARDIAN, ORGANIZER]);
 });
 
+test("review finds a member's ticks on a step that was theirs for one day", () => {
+  const family = new TestFamily();
+  const stepId = family.addStep("Float");
+  family.do({ type: "occurrence.hand", stepId, date: family.today, toId: TEEN });
+  family.tick(stepId, family.today, TEEN);
+
+  expect(recordsOf(family.data, TEEN).ticks).toMatchObject([{ stepId, memberId: TEEN }]);
+  expect(recordsOf(family.data, KID).ticks).toEqual([]);
+});
+
 test("review and export show what is deleted but still kept", () => {
   const family = new TestFamily();
   const stepId = family.addStep("Float");

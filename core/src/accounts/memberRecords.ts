@@ -1,6 +1,6 @@
 import { oldestFirst } from "../collections";
 import type { FamilyData } from "../model/familyData";
-import { allCheers, allTicks } from "../rules/completions";
+import { allCheers, ticksOfMember } from "../rules/completions";
 import { restsOf } from "../rules/members";
 import { planOf } from "../rules/plans";
 
@@ -13,9 +13,7 @@ export function recordsOf(data: FamilyData, memberId: string) {
     steps: Object.values(data.steps)
       .filter((step) => planOf(step).ownerId === memberId)
       .sort(oldestFirst),
-    ticks: allTicks(data)
-      .filter((tick) => tick.memberId === memberId)
-      .sort((a, b) => b.completedAt - a.completedAt),
+    ticks: ticksOfMember(data, memberId).sort((a, b) => b.completedAt - a.completedAt),
     cheers: allCheers(data)
       .filter(({ fromId, toId }) => fromId === memberId || toId === memberId)
       .sort((a, b) => b.createdAt - a.createdAt),

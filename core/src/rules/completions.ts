@@ -38,9 +38,17 @@ const completionsIn = memoByIdentity((log: StepLog) =>
   distinctBy(log.ticks(), ({ memberId, date }) => memberId + date),
 );
 
-/** Every completion, one per step, member and date. It decodes all history: for export and review. */
+/** Every completion, one per step, member and date. It decodes all history: for export. */
 export const allTicks = (data: FamilyData): Tick[] =>
   Object.keys(data.history).flatMap((stepId) => completionsIn(logOf(data, stepId)));
+
+/** One member's completions. Steps that never involved them stay packed. */
+export const ticksOfMember = (data: FamilyData, memberId: string): Tick[] =>
+  Object.keys(data.history)
+    .map((stepId) => logOf(data, stepId))
+    .filter((log) => log.months.some((month) => log.mentionsIn(month, memberId)))
+    .flatMap(completionsIn)
+    .filter((tick) => tick.memberId === memberId);
 
 /** Every cheer, hidden ones too. */
 export const allCheers = (data: FamilyData): Cheer[] =>
