@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { paintBanners, paintPennant } from "./art/markers";
-import { Painting } from "./art/Painting";
+import { LayeredPainting, Painting } from "./art/Painting";
 import { settingOf, type SceneryId } from "./art/sceneries";
 import { paintSeams, paintStretch } from "./art/scenes";
 import { FilledStone } from "./FilledStone";
@@ -32,9 +32,9 @@ const Landscape = memo(function Landscape({
 }: LayerProps & { scenery: SceneryId }) {
   const night = usePalette().isDark;
   const { t } = useTranslation();
-  const { drawing, landmark } = useMemo(() => {
+  const { layers, landmark } = useMemo(() => {
     const setting = settingOf(scenery, frame.seed, course.stretch);
-    return { drawing: paintStretch(setting, frame.seed, course), landmark: setting.landmark };
+    return { layers: paintStretch(setting, frame.seed, course), landmark: setting.landmark };
   }, [course, frame.seed, scenery]);
   const label = t("trail.landmarkAt", {
     landmark: t(`trail.landmarks.${landmark}`),
@@ -42,7 +42,7 @@ const Landscape = memo(function Landscape({
   });
   return (
     <>
-      <Painting drawing={drawing} night={night} {...frame} />
+      <LayeredPainting layers={layers} night={night} {...frame} />
       {frame.total > 0 && <Sign label={label} box={landmarkBox(course)} scale={frame.scale} />}
     </>
   );

@@ -21,7 +21,8 @@ describe.each(Object.keys(SCENERIES))("the %s scenery", (scenery) => {
     const frame = frameTrail("goal", 60, { width: 390, height: 560 });
     for (let index = 0; index < 6; index++) {
       const course = windingCourse(frame, index);
-      const drawing = paintStretch(settingOf(scenery, "goal", course.stretch), "goal", course);
+      const layers = paintStretch(settingOf(scenery, "goal", course.stretch), "goal", course);
+      const drawing = layers.flatMap((paint) => paint());
       for (const coats of [atHour(drawing, false), atHour(drawing, true)]) {
         expect(coats.length).toBeLessThan(130);
         expect(

@@ -1,16 +1,24 @@
-import { memo, useId } from "react";
+import { memo, type ReactNode, useId } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop } from "react-native-svg";
-import { atHour, type Coat, type Drawing } from "./drawing";
+import { atHour, type Coat, type Drawing, type Layer } from "./drawing";
 
-interface PaintingProps {
-  drawing: Drawing;
-  night: boolean;
+interface CanvasProps {
   /** In drawing units. */
   width: number;
   height: number;
   /** Points per drawing unit. */
   scale: number;
+}
+
+interface PaintingProps extends CanvasProps {
+  drawing: Drawing;
+  night: boolean;
+}
+
+interface LayeredPaintingProps extends CanvasProps {
+  layers: Layer[];
+  night: boolean;
 }
 
 const gradientName = ({ halo, fade, colour }: Coat) =>
@@ -35,21 +43,14 @@ function Gradient({ id, part: { colour, fade } }: { id: string; part: Coat }) {
   );
 }
 
-/** Draws coats as SVG, one node each. It is decoration: touches and screen readers pass it by. */
-export const Painting = memo(function Painting(props: PaintingProps) {
-  const { drawing, night, width, height, scale } = props;
+/** One SVG node for each coat. */
+function Coats({ paint, night }: { paint: Layer; night: boolean }) {
   // In a browser all pictures share one space of ids.
   const prefix = useId().replace(/\W/g, "");
-  const coats = atHour(drawing, night);
+  const coats = atHour(paint(), night);
   const gradients = new Map(coats.map((part) => [gradientName(part), part]));
   return (
-    <Svg
-      aria-hidden
-      width={width * scale}
-      height={height * scale}
-      viewBox={`0 0 ${width} ${height}`}
-      style={styles.picture}
-    >
+    <>
       <Defs>
         {[...gradients].map(
           ([name, part]) => name && <Gradient key={name} id={prefix + name} part={part} />,
@@ -77,7 +78,42 @@ export const Painting = memo(function Painting(props: PaintingProps) {
           />
         );
       })}
+    </>
+  );
+}
+
+/** It is decoration: touches and screen readers pass it by. */
+function Canvas({ width, height, scale, children }: CanvasProps & { children: ReactNode }) {
+  return (
+    <Svg
+      aria-hidden
+      width={width * scale}
+      height={height * scale}
+      viewBox={`0 0 ${width} ${height}`}
+      style={styles.picture}
+    >
+      {children}
     </Svg>
+  );
+}
+
+export const Painting = memo(function Painting({ drawing, night, ...canvas }: PaintingProps) {
+  return (
+    <Canvas {...canvas}>
+      <Coats paint={() => drawing} night={night} />
+    </Canvas>
+  );
+});
+
+/** Each layer is worked out in its own component, so React can give way to a frame between two. */
+export const LayeredPainting = memo(function LayeredPainting(props: LayeredPaintingProps) {
+  const { layers, night, ...canvas } = props;
+  return (
+    <Canvas {...canvas}>
+      {layers.map((paint, depth) => (
+        <Coats key={depth} paint={paint} night={night} />
+      ))}
+    </Canvas>
   );
 });
 

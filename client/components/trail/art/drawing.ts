@@ -20,6 +20,9 @@ export interface Coat {
 /** Coats from back to front. A thing's origin is the middle of its base, and up is negative. */
 export type Drawing = Coat[];
 
+/** A part of a large drawing, worked out only when it is drawn. */
+export type Layer = () => Drawing;
+
 type Finish = Omit<Coat, "outline" | "colour">;
 
 export const coat = (colour: string, outline: string, finish?: Finish): Coat => ({

@@ -1,4 +1,5 @@
 /** Puts sky, distance, ground, path and props together. */
+import { groupBy, memoByIdentity } from "@family-trail/core";
 import {
   between,
   cycled,
@@ -12,7 +13,7 @@ import {
 } from "@family-trail/core/trail";
 import { blend, shaded, sunlit } from "./colour";
 import { DISTANCES, skyline, treeLine } from "./distance";
-import { coat, floodlit, joined, placed, type Drawing } from "./drawing";
+import { coat, floodlit, joined, placed, type Drawing, type Layer } from "./drawing";
 import { LANDMARKS } from "./landmarks";
 import type { Land } from "./lands/land";
 import { paintEmptyStones } from "./markers";
@@ -64,11 +65,10 @@ function paintLandmark({ landmark }: Setting, { x, y, size }: Course["landmark"]
   return placed(floodlit(LANDMARKS[landmark](), LAMPLIGHT.landmark), x, y, size);
 }
 
-const propsByLand = new Map<Land, ReturnType<Land["props"]>>();
+const propsOf = memoByIdentity((land: Land) => land.props());
 
 function paintProps(land: Land, spots: readonly Omit<Spot, "box">[]): Drawing {
-  const props = propsByLand.get(land) ?? land.props();
-  propsByLand.set(land, props);
+  const props = propsOf(land);
   const standing = spots.map(({ kind, pick, x, y, size }) =>
     placed(cycled(props[kind], pick), x, y, size),
   );
@@ -76,16 +76,16 @@ function paintProps(land: Land, spots: readonly Omit<Spot, "box">[]): Drawing {
 }
 
 /** One stretch of the full trail, without anything that a tick changes. */
-export function paintStretch(setting: Setting, seed: string, course: Course): Drawing {
+export function paintStretch(setting: Setting, seed: string, course: Course): Layer[] {
   const { width, height, horizon, stretch } = course;
   const own = `${seed}/${stretch.index}`;
+  const kinds = groupBy(scatterScenery(seed, course), (spot) => spot.kind);
   return [
-    ...paintBackdrop(setting, own, course),
-    ...paintPath(course.route, setting.land.ground[1]),
-    ...paintEmptyStones(course.stones),
-    ...paintLandmark(setting, course.landmark),
-    ...paintProps(setting.land, scatterScenery(seed, course)),
-    ...fireflies(width, horizon, height, seededDice(own)),
+    () => paintBackdrop(setting, own, course),
+    () => [...paintPath(course.route, setting.land.ground[1]), ...paintEmptyStones(course.stones)],
+    () => paintLandmark(setting, course.landmark),
+    ...[...kinds.values()].map((spots) => () => paintProps(setting.land, spots)),
+    () => fireflies(width, horizon, height, seededDice(own)),
   ];
 }
 
@@ -126,7 +126,7 @@ export function paintPostcard(
   setting: Setting,
   seed: string,
   { width, height }: Size,
-  finished: boolean,
+  reached: boolean,
 ): Drawing {
   const horizon = height - 50;
   const landmark = { x: Math.max(width * 0.6, width - 96), y: horizon + 16, size: 0.8 };
@@ -138,6 +138,6 @@ export function paintPostcard(
   return [
     ...paintVista(setting, seed, { width, height, horizon, landmark }),
     ...paintPath(route, setting.land.ground[1]),
-    ...(finished ? paintWalked(route) : []),
+    ...(reached ? paintWalked(route) : []),
   ];
 }
