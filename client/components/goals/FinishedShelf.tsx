@@ -25,7 +25,7 @@ function Keepsake({ goalId }: { goalId: string }) {
         { width, backgroundColor: palette.tintSoft, borderColor: palette.tintBorder },
       ]}
     >
-      <Postcard finished scenery={trail.scenery} seed={goalId} height={104} />
+      <Postcard trail={trail} height={104} />
       <View style={styles.words}>
         <AppText variant="label" numberOfLines={2}>
           {trail.title}
@@ -52,7 +52,6 @@ export function FinishedShelf({ goalIds }: { goalIds: string[] }) {
         keyExtractor={(goalId) => goalId}
         renderItem={({ item }) => <Keepsake goalId={item} />}
         initialNumToRender={3}
-        windowSize={3}
         showsHorizontalScrollIndicator={false}
         style={styles.shelf}
       />

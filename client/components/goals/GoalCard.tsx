@@ -22,7 +22,7 @@ const CardFace = memo(function CardFace({ trail }: { trail: Trail }) {
       onPress={() => navigation.navigate("GoalDetail", { goalId })}
       style={[styles.card, { backgroundColor: palette.raised, borderColor: palette.border }]}
     >
-      <Postcard scenery={trail.scenery} seed={goalId} height={108} />
+      <Postcard trail={trail} height={108} />
       <View style={styles.body}>
         <View style={styles.line}>
           <AppText variant="heading" style={styles.wide}>

@@ -1,37 +1,33 @@
-import { LANDMARK_SIZE } from "@family-trail/core/trail";
+import { isAtLandmark, LANDMARK_SIZE, stretchHolding } from "@family-trail/core/trail";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { Painting } from "./art/Painting";
-import { settingOf, type SceneryId } from "./art/sceneries";
+import { settingOf } from "./art/sceneries";
 import { paintPostcard } from "./art/scenes";
 import { useMeasuredSize } from "./useMeasuredSize";
+import type { Trail } from "./useTrail";
 
 interface PostcardProps {
-  scenery: SceneryId;
-  seed: string;
+  trail: Trail;
   height: number;
-  /** Paves the way to the destination in gold. */
-  finished?: boolean;
 }
 
 const UNITS_HIGH = LANDMARK_SIZE.height + 10;
 
-/** A still picture of a goal's destination, as wide as its place allows. */
-export const Postcard = memo(function Postcard({
-  scenery,
-  seed,
-  height,
-  finished = false,
-}: PostcardProps) {
+/** A still picture of the walker's landmark, as wide as its place allows. A reached one's way is gold. */
+export const Postcard = memo(function Postcard({ trail, height }: PostcardProps) {
+  const { goalId, scenery, done, total } = trail;
   const night = usePalette().isDark;
   const [size, onLayout] = useMeasuredSize();
   const scale = height / UNITS_HIGH;
   const width = (size?.width ?? 0) / scale;
+  const { index, isLast } = stretchHolding(total, done);
+  const reached = isAtLandmark(total, done);
   const drawing = useMemo(() => {
-    const setting = settingOf(scenery, seed, { index: 0, isLast: true });
-    return width > 0 && paintPostcard(setting, seed, { width, height: UNITS_HIGH }, finished);
-  }, [finished, scenery, seed, width]);
+    const setting = settingOf(scenery, goalId, { index, isLast });
+    return width > 0 && paintPostcard(setting, goalId, { width, height: UNITS_HIGH }, reached);
+  }, [goalId, index, isLast, reached, scenery, width]);
   return (
     <View onLayout={onLayout} style={[styles.frame, { height }]}>
       {drawing && (
