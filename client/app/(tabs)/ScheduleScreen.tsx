@@ -97,7 +97,7 @@ export function ScheduleScreen() {
         sections={shown}
         keyExtractor={(step) => step.id}
         stickySectionHeadersEnabled={false}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[styles.gutters, { paddingBottom: clearance }]}
         renderSectionHeader={({ section: { member } }) => (
           <View style={styles.member}>

@@ -49,7 +49,7 @@ export function TrailList({ top, items, underButton, ...scope }: TrailListProps)
       ListHeaderComponent={<View style={{ paddingBottom: aboveTrail }}>{top}</View>}
       stickyHeaderIndices={PINNED}
       initialNumToRender={10}
-      windowSize={5}
+      windowSize={3}
       // Android's clipping detaches pinned headers.
       removeClippedSubviews={false}
       contentContainerStyle={{ paddingBottom }}

@@ -10,7 +10,7 @@ export function CardList<Item>(props: Omit<FlatListProps<Item>, "contentContaine
   const ends = { paddingTop: spacing.xs, paddingBottom: useBottomClearance() };
   return (
     <FlatList
-      windowSize={5}
+      windowSize={3}
       ItemSeparatorComponent={Space}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}
