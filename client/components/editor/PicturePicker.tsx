@@ -13,7 +13,7 @@ interface PicturePickerProps {
   onChange: (emoji: string) => void;
 }
 
-const MOST_SUGGESTED = 5;
+const MOST_SUGGESTED = 6;
 
 /** A button that shows the picture and opens the grid. It fits a TextField's `start`. */
 export function PicturePicker({ value, title, onChange }: PicturePickerProps) {
@@ -78,16 +78,17 @@ function PictureGrid({ value, title, onChange }: PicturePickerProps) {
       </AppText>
       <View role="radiogroup" aria-label={group.name} style={styles.grid}>
         {group.pictures.map(({ emoji, name }) => (
-          <Touchable
-            key={emoji}
-            role="radio"
-            aria-label={name}
-            aria-checked={emoji === value}
-            onPress={() => onChange(emoji)}
-            style={[styles.cell, emoji === value ? chosen : plain]}
-          >
-            <Emoji size={28}>{emoji}</Emoji>
-          </Touchable>
+          <View key={emoji} style={styles.column}>
+            <Touchable
+              role="radio"
+              aria-label={name}
+              aria-checked={emoji === value}
+              onPress={() => onChange(emoji)}
+              style={[styles.cell, styles.inColumn, emoji === value ? chosen : plain]}
+            >
+              <Emoji size={28}>{emoji}</Emoji>
+            </Touchable>
+          </View>
         ))}
       </View>
     </View>
@@ -115,5 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   group: { gap: spacing.sm, marginBottom: spacing.sm },
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: 5 },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -1.5 },
+  column: { width: "16.66%", padding: 1.5 },
+  inColumn: { width: "100%" },
 });

@@ -38,7 +38,13 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  colors: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  // Two rows of four, since eight do not fit a phone's width.
+  colors: {
+    width: 4 * (sizes.touch + spacing.md),
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.md,
+  },
   color: {
     width: sizes.touch,
     height: sizes.touch,
