@@ -1,7 +1,7 @@
 import { type Change, type FamilyData, groupBy, logOf, TAG_LENGTH } from "@family-trail/core";
 import { deepStrictEqual, ok } from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
-import { fieldWritesOf } from "./fields";
+import { type FieldWrite, fieldWritesOf } from "./fields";
 
 interface Made {
   change: Change;
@@ -26,6 +26,9 @@ const historyOf = (data: FamilyData) => {
       .map((c) => `${c.stepId} ${c.date} ${c.toId} ${c.fromId}`),
   };
 };
+
+const isShownIn = (data: FamilyData, { read, value }: FieldWrite) =>
+  isDeepStrictEqual(read(data), value);
 
 /** What people did and what the server accepted, kept apart from both to check them against. */
 export class Logbook {
@@ -136,15 +139,22 @@ export class Logbook {
         !this.knownToServer.has(last.id) &&
         last.read(server) === undefined;
       if (server.gone[last.ownerId] || neverReturned) continue;
-      deepStrictEqual(last.read(server), last.value, `The last write did not win ${field}.`);
+      // Only arrival orders equal stamps of phones that never saw each other, and a restore forgets it.
+      const tied = rivals.filter(
+        (write) => this.wasRestored && write.stamp === last.stamp && !this.hadSeen(last.id, write),
+      );
+      const winner = tied.find((write) => isShownIn(server, write)) ?? last;
+      deepStrictEqual(winner.read(server), winner.value, `The last write did not win ${field}.`);
 
       // Texts are never repeated. A restored server stamps a resent change anew, which may reorder.
       if (this.wasRestored || !String(last.value).startsWith("Text ")) continue;
-      const overwritten = rivals.some(({ id }) => {
-        const seen = this.made.get(id)?.seen;
-        return seen && isDeepStrictEqual(last.read(seen), last.value);
-      });
+      const overwritten = rivals.some(({ id }) => this.hadSeen(id, last));
       ok(!overwritten, `An edit of ${field} lost to the very text that it replaced.`);
     }
+  }
+
+  private hadSeen(changeId: string, write: FieldWrite): boolean {
+    const seen = this.made.get(changeId)?.seen;
+    return !!seen && isShownIn(seen, write);
   }
 }

@@ -4,9 +4,15 @@ import { SABOTAGES } from "./world";
 
 const seeds = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 
-test.each(seeds(25))("seed %i ends with every phone equal and nothing lost", async (seed) => {
-  expect(await simulate(seed)).toBeGreaterThan(10);
-});
+/** In these, a restore falls between two phones' edits that have the same stamp. */
+const TIED = [131, 1577];
+
+test.each([...seeds(25), ...TIED])(
+  "seed %i ends with every phone equal and nothing lost",
+  async (seed) => {
+    expect(await simulate(seed)).toBeGreaterThan(10);
+  },
+);
 
 test("a seed always gives the same run", async () => {
   expect(await simulate(7)).toBe(await simulate(7));
