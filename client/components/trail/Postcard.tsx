@@ -24,12 +24,20 @@ export const Postcard = memo(function Postcard({ trail, height }: PostcardProps)
   const width = (size?.width ?? 0) / scale;
   const { index, isLast } = stretchHolding(total, done);
   const reached = isAtLandmark(total, done);
-  const drawing = useMemo(() => {
-    const setting = settingOf(scenery, goalId, { index, isLast });
-    return width > 0 && paintPostcard(setting, goalId, { width, height: UNITS_HIGH }, reached);
-  }, [goalId, index, isLast, reached, scenery, width]);
+  const setting = useMemo(
+    () => settingOf(scenery, goalId, { index, isLast }),
+    [goalId, index, isLast, scenery],
+  );
+  const drawing = useMemo(
+    () => width > 0 && paintPostcard(setting, goalId, { width, height: UNITS_HIGH }, reached),
+    [goalId, reached, setting, width],
+  );
   return (
-    <View onLayout={onLayout} style={[styles.frame, { height }]}>
+    <View
+      testID={`postcard-${setting.landmark}`}
+      onLayout={onLayout}
+      style={[styles.frame, { height }]}
+    >
       {drawing && (
         <Painting drawing={drawing} night={night} width={width} height={UNITS_HIGH} scale={scale} />
       )}

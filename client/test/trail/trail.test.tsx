@@ -1,6 +1,7 @@
+import { shiftDay } from "@family-trail/core";
 import { GOAL, ORGANIZER, TestFamily } from "@family-trail/core/testing";
 import { frameTrail, stretchAt, stretchCount, windingCourse } from "@family-trail/core/trail";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { LANDMARKS } from "@/components/trail/art/landmarks";
 import { SCENERIES, settingOf } from "@/components/trail/art/sceneries";
 import { paintStretch } from "@/components/trail/art/scenes";
@@ -68,3 +69,19 @@ it("lets a screen reader hear the progress, move along the trail and open a ston
   fireEvent.press(screen.getByRole("button", { name: /^Stone 7: Kick, Mia/ }));
   expect(screen.getByText("Stone 7 of 30")).toBeTruthy();
 });
+
+it.each([0, 10, 11, 25])(
+  "shows on a goal's card the landmark named after %i stones",
+  async (done) => {
+    const family = new TestFamily("2027-03-28");
+    setToday(family.today);
+    const kick = family.addStep("Kick", { targetCount: 30, firstDay: "2027-03-01" });
+    for (let days = 0; days < done; days++) family.tick(kick, shiftDay("2027-03-01", days));
+    renderApp({ data: family.data, memberId: ORGANIZER });
+    fireEvent.press(await screen.findByLabelText("Goals"));
+
+    const card = within(await screen.findByTestId("goal-card"));
+    const [, landmark] = card.getByTestId(/^postcard-/).props.testID.split("-");
+    expect(card.getByText(new RegExp(words.landmarks[landmark]))).toBeTruthy();
+  },
+);
