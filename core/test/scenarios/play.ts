@@ -39,6 +39,8 @@ const planEditsOf = (line: Line) => ({
 const comparable = (value: unknown) =>
   JSON.stringify(Array.isArray(value) ? [...value].sort() : value);
 
+const utcMinuteOf = (moment: string | number) => `${new Date(moment).toISOString().slice(0, 16)}Z`;
+
 class Player {
   private readonly family = new TestFamily();
   private readonly names: string[] = [];
@@ -48,7 +50,8 @@ class Player {
   /** Gives what went wrong, if anything. */
   play(line: Line): string | null {
     if ("expect" in line) {
-      const [actual, expected] = [comparable(this.observe(line)), comparable(line.is)];
+      const is = line.expect === "nextReminder" && line.is ? utcMinuteOf(line.is) : line.is;
+      const [actual, expected] = [comparable(this.observe(line)), comparable(is)];
       return actual === expected ? null : `expected ${expected}, got ${actual}`;
     }
     if (line.zone) process.env.TZ = line.zone;
@@ -161,7 +164,7 @@ class Player {
     const notice = planReminders(data, { ...request, limit: Infinity }).find(({ reminders }) =>
       reminders.some((reminder) => reminder.stepId === stepId),
     );
-    return notice ? `${new Date(notice.at).toISOString().slice(0, 16)}Z` : null;
+    return notice ? utcMinuteOf(notice.at) : null;
   }
 }
 
