@@ -1,4 +1,4 @@
-import { goalsOf, planOf, stepsOf } from "@family-trail/core";
+import { goalsOf, currentPlan, stepsOf } from "@family-trail/core";
 import { GOAL, GUARDIAN, KID, ORGANIZER, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { expect, type SeededFamily, test, TODAY } from "./support";
@@ -63,7 +63,7 @@ test.describe("the editors", { tag: "@daily" }, () => {
     await expect(other.getByRole("checkbox", { name: /Piano lesson/ })).toHaveCount(0);
     const data = await family.read();
     const steps = stepsOf(data, goalsOf(data).at(-1)?.id ?? "");
-    expect(steps.map((step) => [step.picture, planOf(step).ownerId])).toEqual([
+    expect(steps.map((step) => [step.picture, currentPlan(step).ownerId])).toEqual([
       ["🎹", KID],
       ["📞", GUARDIAN],
     ]);

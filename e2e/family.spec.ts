@@ -1,4 +1,4 @@
-import { applyPatch, planOf } from "@family-trail/core";
+import { applyPatch, currentPlan } from "@family-trail/core";
 import { signInPatch } from "@family-trail/core/accounts";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
@@ -152,7 +152,7 @@ test("a removed adult's steps are passed on, and their data can go at once", asy
   await button(sam, "Delete now").click();
   await expect.poll(async () => (await family.read()).gone[GUARDIAN]).toBe(true);
   await expect.poll(() => savedOn(sam)).not.toContain("Alex");
-  expect(planOf((await family.read()).steps[adultStep]!).ownerId).toBe(ORGANIZER);
+  expect(currentPlan((await family.read()).steps[adultStep]!).ownerId).toBe(ORGANIZER);
 });
 
 test("a photo becomes a 256 px avatar without its EXIF", async ({ seed }) => {

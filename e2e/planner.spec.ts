@@ -1,4 +1,4 @@
-import { daysFrom, goalsOf, momentOf, planOf, stepsOf } from "@family-trail/core";
+import { daysFrom, goalsOf, momentOf, currentPlan, stepsOf } from "@family-trail/core";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { expect, test, TODAY } from "./support";
@@ -30,7 +30,7 @@ test("a ready-made goal is saved as a copy that can change @check3", async ({ se
     return stepsOf(data, goalsOf(data).find((goal) => goal.templateId)?.id ?? "");
   };
   await expect
-    .poll(async () => (await savedSteps()).map((step) => planOf(step).ownerId))
+    .poll(async () => (await savedSteps()).map((step) => currentPlan(step).ownerId))
     .toEqual([ORGANIZER, KID, KID, GUARDIAN, KID, ORGANIZER, KID, KID]);
 
   await button(page, /^Back$/).click();

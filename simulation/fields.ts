@@ -1,4 +1,4 @@
-import { type Change, type FamilyData, logOf, planOf, weekReviewId } from "@family-trail/core";
+import { type Change, type FamilyData, logOf, currentPlan, weekReviewId } from "@family-trail/core";
 
 /** One value that a change writes, in a place where the last write should win. */
 export interface FieldWrite {
@@ -40,7 +40,8 @@ export function fieldWritesOf(change: Change, senderId: string): FieldWrite[] {
     case "step.add":
     case "step.edit": {
       const { stepId, fields, plan } = change;
-      const read = ({ steps: { [stepId]: step } }: FamilyData) => step && planOf(step).targetCount;
+      const read = ({ steps: { [stepId]: step } }: FamilyData) =>
+        step && currentPlan(step).targetCount;
       const planWrite = plan ? one(stepId, "plan", plan.targetCount, read) : [];
       return [...plainFields(stepId, fields, (data) => data.steps), ...planWrite];
     }

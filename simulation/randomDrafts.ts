@@ -7,7 +7,7 @@ import {
   MEMBER_COLORS,
   membersOf,
   occurrenceOf,
-  planOf,
+  currentPlan,
   shiftDay,
   stepDraft,
   tickDraft,
@@ -41,7 +41,7 @@ export function randomDrafts(data: FamilyData, dice: Dice): ChangeDraft[] {
     return [dice.chance(0.7) ? untickDraft(data, row) : cheer];
   }
   const rest = { memberId, from: date, to: shiftDay(date, dice.between(0, 9)), cancelled: flag };
-  const newPlan = { ...planOf(step), ownerId: signedIn, targetCount: dice.between(1, 365) };
+  const newPlan = { ...currentPlan(step), ownerId: signedIn, targetCount: dice.between(1, 365) };
   const fields = { displayName: text, ageBand: "Kid" as const, color: MEMBER_COLORS[4] };
   return dice.pick<ChangeDraft[]>([
     [{ type: "step.edit", stepId, fields: { title: text } }],

@@ -10,7 +10,7 @@ import {
   goalProgress,
   holdToServerTime,
   offerBack,
-  planOf,
+  currentPlan,
   readChange,
   stepsOf,
   untickDraft,
@@ -42,7 +42,7 @@ describe("last write wins per field", () => {
         const play = (order: number[]) => {
           const { family, stepId } = withStep();
           for (const index of order) {
-            const plan = { ...planOf(family.data.steps[stepId]), targetCount: index + 1 };
+            const plan = { ...currentPlan(family.data.steps[stepId]), targetCount: index + 1 };
             const sending = { at: LATER + index, day: `2027-03-0${days[index]}` };
             family.do({ type: "step.edit", stepId, fields: {}, plan }, sending);
           }
@@ -139,7 +139,7 @@ describe("removing a member", () => {
     family.do({ type: "cheer.send", ...row, toId: GUARDIAN, emoji: "👏" });
     family.do({ type: "review.write", weekStart: row.date, text: "Mine" }, { by: GUARDIAN });
     family.today = "2027-03-02";
-    const plan = { ...planOf(family.data.steps[stepId]), ownerId: ORGANIZER };
+    const plan = { ...currentPlan(family.data.steps[stepId]), ownerId: ORGANIZER };
     family.do({ type: "step.edit", stepId, fields: {}, plan });
     family.do({ type: "member.purge", memberId: GUARDIAN });
     expect(JSON.stringify({ ...family.data, gone: {} })).not.toContain(GUARDIAN);

@@ -94,7 +94,7 @@ test("stones are each step's first ticks up to its target, in the order they wer
       .flatMap((step) =>
         core
           .distinctBy(core.logOf(fresh, step.id).ticks(), (tick) => tick.date)
-          .slice(0, core.targetOf(core.planOf(step))),
+          .slice(0, core.targetOf(core.currentPlan(step))),
       )
       .sort(inOrderMade);
     const { ticks } = storyOf(data, GOAL);

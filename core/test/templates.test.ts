@@ -5,7 +5,7 @@ import {
   daysFrom,
   goalProgress,
   laterList,
-  planOf,
+  currentPlan,
   shiftDay,
   stepsOf,
   tickDraft,
@@ -112,7 +112,7 @@ describe.each(templates)("$title", (template) => {
       for (const row of dayList(family.data, day)) family.do(tickDraft(row, day));
     }
     for (const step of steps.filter(({ milestone }) => milestone)) {
-      family.tick(step.id, family.today, planOf(step).ownerId);
+      family.tick(step.id, family.today, currentPlan(step).ownerId);
     }
     expect(goalProgress(family.data, goalId).percent).toBe(100);
   });
@@ -123,12 +123,16 @@ describe("a saved copy", () => {
     const template = named("learn-to-swim");
     const { steps } = save(template, "2027-03-01", { 1: GUARDIAN });
     expect(steps.map((step) => step.title)).toEqual(template.steps.map((step) => step.title));
-    expect(steps.slice(0, 3).map((s) => planOf(s).ownerId)).toEqual([ORGANIZER, GUARDIAN, KID]);
+    expect(steps.slice(0, 3).map((s) => currentPlan(s).ownerId)).toEqual([
+      ORGANIZER,
+      GUARDIAN,
+      KID,
+    ]);
   });
 
   it("counts dates from the day it is saved, across a month's end", () => {
     const { steps } = save(named("grow-something"), "2027-02-27");
-    expect(steps.slice(0, 3).map((step) => [step.dueDate, planOf(step).firstDay])).toEqual([
+    expect(steps.slice(0, 3).map((step) => [step.dueDate, currentPlan(step).firstDay])).toEqual([
       ["2027-02-27", "2027-02-27"],
       ["2027-03-01", "2027-03-01"],
       [null, "2027-03-02"],
@@ -138,7 +142,7 @@ describe("a saved copy", () => {
   it("can be changed without changing the original", () => {
     const before = structuredClone(named("learn-to-swim"));
     const { family, steps } = save(named("learn-to-swim"));
-    const plan = { ...planOf(steps[2]), weekdays: [6] };
+    const plan = { ...currentPlan(steps[2]), weekdays: [6] };
     family.do({ type: "step.edit", stepId: steps[2].id, fields: { title: "Splash" }, plan });
     expect(family.data.steps[steps[2].id].title).toBe("Splash");
     expect(named("learn-to-swim")).toEqual(before);

@@ -1,4 +1,11 @@
-import { groupBy, mayMake, membersOf, planOf, routineSteps, weekdayOf } from "@family-trail/core";
+import {
+  groupBy,
+  mayMake,
+  membersOf,
+  currentPlan,
+  routineSteps,
+  weekdayOf,
+} from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +41,7 @@ export function ScheduleScreen() {
   const [pickedId, setPickedId] = useState<string | null>(null);
 
   const routines = useMemo(() => {
-    const byOwner = groupBy(steps, (step) => planOf(step).ownerId);
+    const byOwner = groupBy(steps, (step) => currentPlan(step).ownerId);
     return members
       .map((member) => ({ key: member.id, member, data: byOwner.get(member.id) ?? [] }))
       .filter(({ data }) => data.length > 0);

@@ -5,7 +5,7 @@ import {
   isEmpty,
   isOnce,
   type Plan,
-  planOf,
+  currentPlan,
   planSchema,
   type Step,
   type StepFields,
@@ -35,7 +35,7 @@ export function outlineOf(step: Step): StepOutline {
   return {
     id,
     fields: { title, picture, dueDate, timeOfDay, reminder, milestone },
-    plan: planOf(step),
+    plan: currentPlan(step),
   };
 }
 

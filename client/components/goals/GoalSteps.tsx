@@ -3,7 +3,7 @@ import {
   isArchived,
   occurrenceOn,
   onceOccurrence,
-  planOf,
+  currentPlan,
   stepProgress,
   stepsOf,
   type Day,
@@ -49,7 +49,7 @@ const GoalStep = memo(function GoalStep({ step, today }: { step: Step; today: Da
   if (row) return <StepRow {...row} detail={nameOf(row.ownerId)} />;
 
   // The count is said after it, so the summary leaves out how many times.
-  const plan = { ...planOf(step), targetCount: 0 };
+  const plan = { ...currentPlan(step), targetCount: 0 };
   const rhythm = planSummary({ ...step, plan, today, ownerName: nameOf(plan.ownerId) });
   return (
     <Card style={styles.resting}>

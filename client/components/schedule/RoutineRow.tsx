@@ -1,4 +1,4 @@
-import { type Day, planOf, type Step, weekdayOf } from "@family-trail/core";
+import { type Day, currentPlan, type Step, weekdayOf } from "@family-trail/core";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -23,7 +23,7 @@ export const RoutineRow = memo(function RoutineRow({ step, today, onEdit }: Rout
   const { t } = useTranslation();
   const palette = usePalette();
   const goalTitle = useFamily((data) => data.goals[step.goalId]?.title);
-  const plan = planOf(step);
+  const plan = currentPlan(step);
   const weekdays = plan.recurrence === "daily" ? WEEKDAYS : plan.weekdays;
   const start = comingStart(plan, today);
   const details = [

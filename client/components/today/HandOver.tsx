@@ -1,4 +1,4 @@
-import { isOnce, membersOf, planOf, restOn, type Step } from "@family-trail/core";
+import { isOnce, membersOf, currentPlan, restOn, type Step } from "@family-trail/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { OwnerPicker } from "@/components/editor/OwnerPicker";
@@ -26,7 +26,7 @@ export function HandOver({ row, step, isOpen, onHand }: HandOverProps) {
   const name = others.find((member) => member.id === toId)?.displayName;
   const words = { name, title: step.title };
   const { date } = row;
-  const once = isOnce(planOf(step));
+  const once = isOnce(currentPlan(step));
   const isResting = !!toId && !!date && !!restOn(data, toId, date);
 
   return (

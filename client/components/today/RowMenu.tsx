@@ -1,4 +1,4 @@
-import { type Day, isOnce, planOf } from "@family-trail/core";
+import { type Day, isOnce, currentPlan } from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,7 +36,7 @@ export function RowMenu({ row, shownDay, onRest, onClose }: RowMenuProps) {
   const { title, goalId } = step;
   const { date } = row;
   const isOpen = facts.doneOn === null;
-  const once = isOnce(planOf(step));
+  const once = isOnce(currentPlan(step));
   const finish = (edit: Undoable, said: string) => make(edit, said) && onClose();
   const leaving = (go: () => void) => () => {
     onClose();

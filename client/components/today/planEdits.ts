@@ -4,7 +4,7 @@ import {
   dayBefore,
   type FamilyData,
   logOf,
-  planOf,
+  currentPlan,
   planOn,
   type Rest,
   type Step,
@@ -58,7 +58,7 @@ export function handOverForGood(
   today: Day,
 ): Undoable {
   const edit = { type: "step.edit", stepId: step.id, fields: {} } as const;
-  const plan = planOf(step);
+  const plan = currentPlan(step);
   const newOwner = pair({ ...edit, plan: { ...plan, ownerId: toId } }, { ...edit, plan });
   if (row.date === null || isRowDone(data, row)) return newOwner;
   return together([newOwner, setHandedTo(data, step.id, row.date, row.date < today ? toId : null)]);

@@ -5,7 +5,7 @@ import {
   goalsOf,
   isArchived,
   memoByIdentity,
-  planOf,
+  currentPlan,
   stepsOf,
 } from "@family-trail/core";
 import { listedRows, ownedBy } from "./agenda";
@@ -18,7 +18,7 @@ export const openGoals = (data: FamilyData): Goal[] => unarchived(goalsOf(data))
 /** The goal is this member's, or they own one of its steps. */
 export const hasPartIn = (data: FamilyData, goal: Goal, memberId: string): boolean =>
   goal.childId === memberId ||
-  stepsOf(data, goal.id).some((step) => planOf(step).ownerId === memberId);
+  stepsOf(data, goal.id).some((step) => currentPlan(step).ownerId === memberId);
 
 /**
  * The goal whose trail stands over a list: the one last ticked if it belongs there, else the first

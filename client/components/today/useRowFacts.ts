@@ -5,7 +5,7 @@ import {
   type FamilyData,
   isOnce,
   logOf,
-  planOf,
+  currentPlan,
   stepProgress,
   tickRefusal,
   ticksOf,
@@ -30,7 +30,7 @@ function factsOf(data: FamilyData, { stepId, date, ownerId }: Row, actor: Actor,
     goalTitle: data.goals[step.goalId]?.title ?? "",
     ...progress,
     /** False for a once step, and for one that keeps going past its target. */
-    isCounted: !isOnce(planOf(step)) && otherTicks < progress.target,
+    isCounted: !isOnce(currentPlan(step)) && otherTicks < progress.target,
     /** The date that the tick credits, or null while the row is open. */
     doneOn: tick?.date ?? null,
     doneForId: tick?.memberId ?? ownerId,

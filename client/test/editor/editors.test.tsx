@@ -1,4 +1,4 @@
-import { goalsOf, isArchived, planOf, stepsOf } from "@family-trail/core";
+import { goalsOf, isArchived, currentPlan, stepsOf } from "@family-trail/core";
 import { GOAL, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { navigationRef } from "@/src/navigation/navigationRef";
@@ -45,7 +45,7 @@ describe("the Step editor", () => {
       reminder: true,
       dueDate: null,
     });
-    expect(planOf(step)).toEqual({
+    expect(currentPlan(step)).toEqual({
       ownerId: ORGANIZER,
       recurrence: "weekly",
       weekdays: [1, 4],
@@ -91,7 +91,7 @@ describe("the Step editor", () => {
     const stepId = family.addStep("Lesson");
     const app = open("StepEditor", { stepId });
     await type("Step title", "Pool lesson");
-    const plan = { ...planOf(family.data.steps[stepId]), ownerId: TEEN };
+    const plan = { ...currentPlan(family.data.steps[stepId]), ownerId: TEEN };
     act(
       () =>
         void app.store.dispatch(
@@ -101,7 +101,7 @@ describe("the Step editor", () => {
     await press("Save step");
     expect(sent(app).at(-1).fields).toEqual({ title: "Pool lesson" });
     expect(app.family().steps[stepId].timeOfDay).toBe("08:00");
-    expect(planOf(app.family().steps[stepId]).ownerId).toBe(TEEN);
+    expect(currentPlan(app.family().steps[stepId]).ownerId).toBe(TEEN);
   });
 
   it.each(["once", "daily"] as const)(
@@ -184,7 +184,7 @@ describe("the Goal editor", () => {
     const goal = goalsOf(app.family()).at(-1);
     expect(goal).toMatchObject({ title: "Ride a bike", childId: TEEN, notes: null });
     expect(
-      stepsOf(app.family(), goal.id).map((step) => [step.title, planOf(step).ownerId]),
+      stepsOf(app.family(), goal.id).map((step) => [step.title, currentPlan(step).ownerId]),
     ).toEqual([
       ["Practise", TEEN],
       ["Pump the tyres", ORGANIZER],

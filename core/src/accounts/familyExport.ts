@@ -6,7 +6,7 @@ import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { allCheers, allTicks } from "../rules/completions";
 import { stepsOf } from "../rules/goals";
-import { planOf } from "../rules/plans";
+import { currentPlan } from "../rules/plans";
 import { goalProgress } from "../rules/progress";
 import { type FamilyExport, familyExportSchema } from "./exportWire";
 import type { ConsentRecord, JoinCode } from "./familyWire";
@@ -34,7 +34,7 @@ function exportSteps(data: FamilyData): FamilyExport["steps"] {
     const shown = data.goals[goalId] ? stepsOf(data, goalId) : [];
     return [...new Set([...shown, ...steps])].map((step, order) => ({
       ...step,
-      ...planOf(step),
+      ...currentPlan(step),
       order,
       deletedAt: deletedAtOf(step),
       planVersions: step.plans.map(({ from, plan }) => ({ from, ...plan })),

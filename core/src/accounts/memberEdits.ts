@@ -3,7 +3,7 @@ import type { ChangeDraft } from "../model/changes";
 import type { FamilyData } from "../model/familyData";
 import type { MemberFields, Step } from "../model/records";
 import { listedSteps } from "../rules/goals";
-import { planOf } from "../rules/plans";
+import { currentPlan } from "../rules/plans";
 import { changedFields } from "../sync/changedFields";
 
 export interface MemberValues extends MemberFields {
@@ -27,7 +27,9 @@ export function memberDrafts(
 export const stepsOwnedBy = (data: FamilyData, memberId: string): Step[] =>
   listedSteps(data).filter(
     (step) =>
-      planOf(step).ownerId === memberId && !step.deletedOn && !data.goals[step.goalId]?.deletedOn,
+      currentPlan(step).ownerId === memberId &&
+      !step.deletedOn &&
+      !data.goals[step.goalId]?.deletedOn,
   );
 
 export const reassignDrafts = (steps: Step[], ownerId: string): ChangeDraft[] =>
@@ -35,5 +37,5 @@ export const reassignDrafts = (steps: Step[], ownerId: string): ChangeDraft[] =>
     type: "step.edit",
     stepId: step.id,
     fields: {},
-    plan: { ...planOf(step), ownerId },
+    plan: { ...currentPlan(step), ownerId },
   }));

@@ -2,7 +2,7 @@ import { oldestFirst } from "../collections";
 import type { FamilyData } from "../model/familyData";
 import { allCheers, ticksOfMember } from "../rules/completions";
 import { restsOf } from "../rules/members";
-import { planOf } from "../rules/plans";
+import { currentPlan } from "../rules/plans";
 
 /** What is kept about one member, deleted records included. History comes newest first. */
 export function recordsOf(data: FamilyData, memberId: string) {
@@ -11,7 +11,7 @@ export function recordsOf(data: FamilyData, memberId: string) {
       .filter((goal) => goal.childId === memberId)
       .sort(oldestFirst),
     steps: Object.values(data.steps)
-      .filter((step) => planOf(step).ownerId === memberId)
+      .filter((step) => currentPlan(step).ownerId === memberId)
       .sort(oldestFirst),
     ticks: ticksOfMember(data, memberId).sort((a, b) => b.completedAt - a.completedAt),
     cheers: allCheers(data)

@@ -3,7 +3,7 @@ import { memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Goal, Step } from "../model/records";
 import { isPresent } from "./members";
-import { planOf } from "./plans";
+import { currentPlan } from "./plans";
 
 interface Outline {
   goals: Goal[];
@@ -24,7 +24,9 @@ function buildOutline(data: FamilyData): Outline {
   const goals = Object.values(data.goals)
     .filter((goal) => isPresent(data, goal.childId))
     .sort(oldestFirst);
-  const owned = Object.values(data.steps).filter((step) => isPresent(data, planOf(step).ownerId));
+  const owned = Object.values(data.steps).filter((step) =>
+    isPresent(data, currentPlan(step).ownerId),
+  );
   const unordered = groupBy(owned, (step) => step.goalId);
   const listedSteps = goals.flatMap((goal) => inGoalOrder(goal, unordered.get(goal.id) ?? []));
   return {

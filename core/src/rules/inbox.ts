@@ -7,7 +7,7 @@ import type { Day } from "../model/values";
 import { cheersOfStep, isShownCheer } from "./completions";
 import { momentOf, monthOf, shiftDay } from "./days";
 import { listedSteps } from "./goals";
-import { isOnce, planOf } from "./plans";
+import { isOnce, currentPlan } from "./plans";
 import { remindableMembers } from "./reminders";
 
 /** A cheer counts as new for this long, so a new phone does not open on years of unread ones. */
@@ -41,7 +41,7 @@ export function recentCheerKeys(data: FamilyData, reader: Member, today: Day): s
   const newsOf = (step: Step, history: StepHistory) =>
     Object.keys(history)
       // A once step can be ticked, and so cheered, long after its own date.
-      .filter((month) => month >= firstMonth || isOnce(planOf(step)))
+      .filter((month) => month >= firstMonth || isOnce(currentPlan(step)))
       .flatMap((month) => logOf(data, step.id).month(month).cheers())
       .filter((cheer) => cheer.createdAt >= since && isShownCheer(data, cheer));
   const keys: string[] = [];

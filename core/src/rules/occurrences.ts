@@ -5,7 +5,7 @@ import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { laterDay } from "./days";
 import { isPresent, restOn } from "./members";
-import { isArchivedOn, isOnce, planOf, planOn, recursOn } from "./plans";
+import { isArchivedOn, isOnce, currentPlan, planOn, recursOn } from "./plans";
 
 /** One step on one day, and so one row on one person's list. */
 export interface Occurrence {
@@ -79,6 +79,6 @@ export function occurrenceOn(data: FamilyData, step: Step, day: Day): Occurrence
 
 /** A once step's only occurrence, wherever its date lies. Null for a recurring step. */
 export function onceOccurrence(data: FamilyData, step: Step, today: Day): Occurrence | null {
-  if (!isOnce(planOf(step))) return null;
+  if (!isOnce(currentPlan(step))) return null;
   return occurrenceOf(data, step, step.dueDate, laterDay(step.dueDate ?? today, today));
 }

@@ -8,7 +8,7 @@ import type { Day } from "../model/values";
 import { daysBetween } from "./days";
 import { isAdult } from "./members";
 import { assigneeOf, onceOccurrence, ticksOf } from "./occurrences";
-import { isOnce, planOf } from "./plans";
+import { isOnce, currentPlan } from "./plans";
 
 /** Who is making a change. */
 export interface Actor {
@@ -49,7 +49,7 @@ export function recurrenceRefusal(
   step: Step,
   recurrence: Plan["recurrence"],
 ): RefusalCode | null {
-  const wasOnce = isOnce(planOf(step));
+  const wasOnce = isOnce(currentPlan(step));
   if (wasOnce === (recurrence === "once") || logOf(data, step.id).count === 0) return null;
   return wasOnce ? "staysOnce" : "staysRecurring";
 }

@@ -14,7 +14,7 @@ export const planOn = (step: Step, day: Day): Plan =>
   (versionOn(step.plans, day) ?? step.plans[0]).plan;
 
 /** The plan as last edited. */
-export const planOf = (step: Step): Plan => (step.plans.at(-1) ?? step.plans[0]).plan;
+export const currentPlan = (step: Step): Plan => (step.plans.at(-1) ?? step.plans[0]).plan;
 
 export const isOnce = (plan: Plan): boolean => plan.recurrence === "once";
 

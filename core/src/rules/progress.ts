@@ -3,7 +3,7 @@ import { Timeline } from "../history/timeline";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
 import { stepsOf } from "./goals";
-import { isArchived, planOf, targetOf } from "./plans";
+import { isArchived, currentPlan, targetOf } from "./plans";
 
 export interface StepCount {
   /** Never more than the target. */
@@ -12,7 +12,7 @@ export interface StepCount {
 }
 
 export function stepProgress(data: FamilyData, step: Step): StepCount {
-  const target = targetOf(planOf(step));
+  const target = targetOf(currentPlan(step));
   return { done: Math.min(logOf(data, step.id).count, target), target };
 }
 
@@ -44,7 +44,7 @@ export function goalProgress(data: FamilyData, goalId: string): Progress {
 export const earnedByStep = (data: FamilyData, step: Step): Timeline =>
   logOf(data, step.id)
     .timeline()
-    .upTo(targetOf(planOf(step)));
+    .upTo(targetOf(currentPlan(step)));
 
 /** The ticks that count towards a goal, in the order they were earned: one per stone. */
 export const earnedTicks = (data: FamilyData, goalId: string): Timeline =>

@@ -10,12 +10,14 @@ import { listedSteps } from "./goals";
 import { dayList } from "./lists";
 import { membersOf } from "./members";
 import { isClosedOn, type Occurrence } from "./occurrences";
-import { isOnce, planOf } from "./plans";
+import { isOnce, currentPlan } from "./plans";
 
 /** The recurring steps that still have days to come, by time of day and then in goal order. */
 export function routineSteps(data: FamilyData, today: Day): Step[] {
   const isRunning = (step: Step) =>
-    !isOnce(planOf(step)) && !isClosedOn(data, step, today) && dueRangeOf(data, step).last >= today;
+    !isOnce(currentPlan(step)) &&
+    !isClosedOn(data, step, today) &&
+    dueRangeOf(data, step).last >= today;
   const timeOf = (step: Step) => step.timeOfDay ?? "24:00";
   return stepsFrom(data, today)
     .filter(isRunning)
@@ -35,7 +37,7 @@ export interface MemberWeek {
 /** A once step belongs to the day it was ticked, however early or late; any other to its row's day. */
 function doneDuring(data: FamilyData, step: Step, days: Day[], months: string[]) {
   const log = logOf(data, step.id);
-  if (isOnce(planOf(step))) {
+  if (isOnce(currentPlan(step))) {
     const [tick] = log.ticks();
     return tick && days.includes(tick.tickedOn) ? [{ step, day: tick.tickedOn, tick }] : [];
   }

@@ -5,7 +5,7 @@ import type { Goal, Step } from "../model/records";
 import { earlierDay } from "../rules/days";
 import { isAdult } from "../rules/members";
 import { recurrenceRefusal } from "../rules/permissions";
-import { planOf } from "../rules/plans";
+import { currentPlan } from "../rules/plans";
 import {
   type Handlers,
   need,
@@ -98,7 +98,7 @@ export const planChanges: Handlers<
     const [first = step.plans[0], ...later] = writeVersion(step.plans, { from: day, at, plan });
     const edited: Step = { ...step, plans: [first, ...later] };
     // A version that is offered back passed this check when it was made, before its later ticks.
-    if (!change.firstBy) refuseWith(recurrenceRefusal(data, step, planOf(edited).recurrence));
+    if (!change.firstBy) refuseWith(recurrenceRefusal(data, step, currentPlan(edited).recurrence));
     return withStep(edited);
   },
 

@@ -3,7 +3,7 @@ import { logOf } from "../history/stepLog";
 import type { FamilyData, Patch } from "../model/familyData";
 import type { Step } from "../model/records";
 import { FORMER_MEMBER } from "../model/values";
-import { planOf } from "../rules/plans";
+import { currentPlan } from "../rules/plans";
 
 /**
  * Erases a member: their record and photo, goals, steps, rest days, reviews and cheers. On steps
@@ -12,7 +12,7 @@ import { planOf } from "../rules/plans";
 export function purgePatch(data: FamilyData, memberId: string): Patch {
   const goals = Object.values(data.goals).filter((goal) => goal.childId === memberId);
   const isTheirs = (step: Step) =>
-    planOf(step).ownerId === memberId || data.goals[step.goalId]?.childId === memberId;
+    currentPlan(step).ownerId === memberId || data.goals[step.goalId]?.childId === memberId;
   const erased = [
     { id: memberId },
     ...goals,

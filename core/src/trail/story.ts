@@ -7,7 +7,7 @@ import type { Member, Plan, Step } from "../model/records";
 import { cheersOfStep, cheersOn } from "../rules/completions";
 import { stepsOf } from "../rules/goals";
 import { membersOf } from "../rules/members";
-import { planOf, targetOf } from "../rules/plans";
+import { currentPlan, targetOf } from "../rules/plans";
 import { earnedByStep, earnedTicks, goalProgress, stepProgress } from "../rules/progress";
 import { placeFlags, type Flag } from "./flags";
 
@@ -87,7 +87,7 @@ export function isFinishedByTick(data: FamilyData, goalId: string): boolean {
       .filter(({ plan }, index) => mayHaveShrunk(plan, step.plans[index - 1]?.plan))
       .map((version) => version.at),
     step.stamps.deletedOn ?? 0,
-    data.members[planOf(step).ownerId]?.removedAt ?? 0,
+    data.members[currentPlan(step).ownerId]?.removedAt ?? 0,
   ];
   return Object.values(data.steps)
     .filter((step) => step.goalId === goalId)

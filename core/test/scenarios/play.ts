@@ -8,7 +8,7 @@ import {
   type Occurrence,
   occurrenceOf,
   onceOccurrence,
-  planOf,
+  currentPlan,
   planReminders,
   stepDraft,
   streakOf,
@@ -101,7 +101,8 @@ class Player {
     if ("edit" in line) {
       const [stepId, edits] = [this.stepId(line.edit), planEditsOf(line)];
       const step = data.steps[stepId];
-      const plan = step && Object.keys(edits).length ? { ...planOf(step), ...edits } : undefined;
+      const plan =
+        step && Object.keys(edits).length ? { ...currentPlan(step), ...edits } : undefined;
       return { type: "step.edit", stepId, fields: fieldsOf(line), plan };
     }
     if ("delete" in line) {

@@ -3,7 +3,7 @@ import {
   type ChangeDraft,
   dayList,
   occurrenceOf,
-  planOf,
+  currentPlan,
   RECURRENCES,
   shiftDay,
   stepDraft,
@@ -60,7 +60,7 @@ function draftOf({ data, today }: TestFamily, act: Action): ChangeDraft | null {
   const row = occurrenceOf(data, step, date, date);
   const rest = { memberId: member, from: date, to: shiftDay(date, count - 1), cancelled: !flag };
   const drafts: Record<string, ChangeDraft> = {
-    plan: { type: "step.edit", stepId, fields: {}, plan: { ...planOf(step), ...plan } },
+    plan: { type: "step.edit", stepId, fields: {}, plan: { ...currentPlan(step), ...plan } },
     rename: { type: "step.edit", stepId, fields: { title: `Step ${count}` } },
     date: { type: "step.edit", stepId, fields: { dueDate: date } },
     delete: { type: "step.delete", stepId, deleted: flag },

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { goalProgress, planOf } from "../../src";
+import { goalProgress, currentPlan } from "../../src";
 import { isFinishedByTick, nextMilestone, stoneFace, storyOf, walkersOf } from "../../src/trail";
 import { GOAL, GUARDIAN, KID, ORGANIZER, TestFamily } from "../support";
 import { familyActions, playActions } from "../support/randomFamily";
@@ -84,7 +84,7 @@ describe("finishing", () => {
 
   it.each(["deleting a step", "lowering a count"])("is not earned by %s", (how) => {
     const { family, bag: stepId } = allButTheBag();
-    const plan = { ...planOf(family.data.steps[stepId]), targetCount: 1 };
+    const plan = { ...currentPlan(family.data.steps[stepId]), targetCount: 1 };
     family.do(
       how === "deleting a step"
         ? { type: "step.delete", stepId, deleted: true }
