@@ -11,7 +11,7 @@ const folder = new URL("fixtures/", import.meta.url);
 test.each(readdirSync(folder))("%s opens whole", async (name) => {
   const entries = Object.entries<string>(JSON.parse(readFileSync(new URL(name, folder), "utf8")));
   const { damaged, state } = await openDisk(memoryStorage(new Map(entries)));
-  const { visible, queue, parked } = state.ledger;
+  const { visible, queue, parked } = state.localCopy;
   const swimming = logOf(visible, idOf("swim"));
 
   expect(damaged).toBe(false);

@@ -1,7 +1,7 @@
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import { deepStrictEqual, equal, ok } from "node:assert/strict";
 import { retryParked } from "@/src/store/commitDrafts";
-import { parkedDiscarded } from "@/src/store/ledgerSlice";
+import { parkedDiscarded } from "@/src/store/localCopy";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectHasFamily, selectParked, selectQueuedCount } from "@/src/store/selectors";
 import { PAGE_BYTES } from "../server/src/services/sync/pages";

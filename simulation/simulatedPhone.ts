@@ -59,8 +59,8 @@ export class SimulatedPhone implements Handset {
     });
     const now = () => timeline.now + this.clockErrorMs;
     const { links, cutSockets } = simulatedLinks(this.world, this, isAlive);
-    const surroundings = { now, today: () => dayOf(now()), newId: dice.id };
-    const app: Phone = createPhone({ ...links, storage, surroundings });
+    const clockAndIds = { now, today: () => dayOf(now()), newId: dice.id };
+    const app: Phone = createPhone({ ...links, storage, clockAndIds });
     this.launched = { app, cutSockets };
     void app.open();
   }
@@ -93,7 +93,8 @@ export class SimulatedPhone implements Handset {
     const { logbook } = this.world;
     const refusal = app.store.dispatch(commitDrafts(drafts));
     if (refusal) return refusal;
-    const made = this.state.ledger?.queue.slice(-drafts.length).map(({ change }) => change) ?? [];
+    const made =
+      this.state.localCopy?.queue.slice(-drafts.length).map(({ change }) => change) ?? [];
     made.forEach((change) => logbook.noteMade(change, memberId, seen));
     void app.flush().then(() => {
       if (app.store.getState().health.disk === "ready")

@@ -215,7 +215,7 @@ describe("the connection", () => {
     phone.launch();
     await phone.app.ready;
     phone.signInAs();
-    while (!phone.state.ledger.confirmed?.members[KID]) await pass(50);
+    while (!phone.state.localCopy.confirmed?.members[KID]) await pass(50);
     phone.setOnline(false);
     await pass();
     expect(selectHasFamily(phone.state)).toBe(false);

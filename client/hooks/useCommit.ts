@@ -1,9 +1,10 @@
 import type { ChangeDraft } from "@family-trail/core";
-import { useCallback } from "react";
+import { use, useCallback } from "react";
 import { showToast } from "@/components/ui/toast";
 import { wordRefusal } from "@/src/i18n/refusals";
 import { commitDrafts } from "@/src/store/commitDrafts";
 import { useAppDispatch } from "./useAppStore";
+import { AsChild } from "./useFamily";
 
 /**
  * Gives `commit(...drafts)`, which shows, saves and sends changes in the viewer's name. If any is
@@ -11,12 +12,13 @@ import { useAppDispatch } from "./useAppStore";
  */
 export function useCommit(): (...drafts: ChangeDraft[]) => boolean {
   const dispatch = useAppDispatch();
+  const childId = use(AsChild);
   return useCallback(
     (...drafts) => {
-      const refusal = dispatch(commitDrafts(drafts));
+      const refusal = dispatch(commitDrafts(drafts, childId));
       if (refusal) showToast(wordRefusal(refusal));
       return !refusal;
     },
-    [dispatch],
+    [dispatch, childId],
   );
 }

@@ -1,6 +1,6 @@
 import type { Actor, FamilyData, Member } from "@family-trail/core";
 import { lruMemoize } from "@reduxjs/toolkit";
-import { useMemo } from "react";
+import { createContext, use, useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import type { PhoneState } from "@/src/store/rootReducer";
 import {
@@ -26,10 +26,19 @@ export function useFamily<Result>(
   return useAppSelector(select, isEqual);
 }
 
+/** Inside `<AsChild value={id}>` that child is the viewer, with the rights of child view. */
+export const AsChild = createContext<string | undefined>(undefined);
+
 /** Who is using the phone: the child in child view, else the signed-in member. */
-export const useViewer = (): Member => useAppSelector(selectViewer);
+export function useViewer(): Member {
+  const childId = use(AsChild);
+  return useAppSelector((state) => selectViewer(state, childId));
+}
 
 export const useSignedInMember = (): Member => useAppSelector(selectSignedInMember);
 
 /** The viewer as core's permission rules take them. */
-export const useActor = (): Actor => useAppSelector(selectActor, shallowEqual);
+export function useActor(): Actor {
+  const childId = use(AsChild);
+  return useAppSelector((state) => selectActor(state, childId), shallowEqual);
+}

@@ -4,7 +4,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { OwnerPicker } from "@/components/editor/OwnerPicker";
-import { FarewellSheet } from "@/components/family/FarewellSheet";
+import { RemoveMemberSheet } from "@/components/family/RemoveMemberSheet";
 import { wordStanding } from "@/components/family/standing";
 import { wordRecords } from "@/components/settings/memberRecords";
 import { RecordFold } from "@/components/settings/RecordFold";
@@ -71,7 +71,7 @@ export function ReviewDataScreen() {
         />
       )}
       {erasingId === memberId && (
-        <FarewellSheet
+        <RemoveMemberSheet
           member={member}
           title={t("settings.review.eraseTitle", { name })}
           message={t("settings.review.eraseMessage")}

@@ -3,7 +3,7 @@ import { ParkedCard } from "@/components/sync/ParkedCard";
 import { Button, CardList, confirm, EmptyState, Notice, Screen } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { syncNow } from "@/src/services/sync";
-import { parkedDiscarded } from "@/src/store/ledgerSlice";
+import { parkedDiscarded } from "@/src/store/localCopy";
 import { selectParked, selectQueuedCount } from "@/src/store/selectors";
 
 export function UnsentChangesScreen() {

@@ -9,7 +9,7 @@ import { useSignedInMember } from "@/hooks/useFamily";
 import { useServerTask } from "@/hooks/useServerTask";
 import { accountApi } from "@/src/services/auth/accountApi";
 import { syncNow } from "@/src/services/sync";
-import { FarewellSheet } from "./FarewellSheet";
+import { RemoveMemberSheet } from "./RemoveMemberSheet";
 
 interface MemberActionsProps {
   member: Member;
@@ -71,7 +71,7 @@ export function MemberActions({ member, onRemoved }: MemberActionsProps) {
         />
       )}
       {removing && (
-        <FarewellSheet
+        <RemoveMemberSheet
           member={member}
           title={t("family.remove.title", { name })}
           message={t(

@@ -1,7 +1,7 @@
 import { isAdult, type ChangeDraft } from "@family-trail/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FarewellSheet } from "@/components/family/FarewellSheet";
+import { RemoveMemberSheet } from "@/components/family/RemoveMemberSheet";
 import { confirm, ListRow, Section } from "@/components/ui";
 import { useAppStore } from "@/hooks/useAppStore";
 import { useCommit } from "@/hooks/useCommit";
@@ -92,7 +92,7 @@ export function AccountSettings() {
       )}
       {leaving && isOrganizer && <OrganizerSheet onDeleteFamily={deleteFamily} onClose={stay} />}
       {leaving && !isOrganizer && (
-        <FarewellSheet
+        <RemoveMemberSheet
           member={self}
           title={t("settings.deleteAccount.title")}
           message={t(`settings.deleteAccount.${isAdult(self) ? "adult" : "teen"}`)}

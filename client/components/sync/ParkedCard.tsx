@@ -7,8 +7,7 @@ import { useFamily } from "@/hooks/useFamily";
 import { formatDay } from "@/src/i18n/dates";
 import { wordRefusal } from "@/src/i18n/refusals";
 import { retryParked } from "@/src/store/commitDrafts";
-import type { Parked } from "@/src/store/ledger";
-import { parkedDiscarded } from "@/src/store/ledgerSlice";
+import { type Parked, parkedDiscarded } from "@/src/store/localCopy";
 import { describeChange, typedTextOf } from "./describeChange";
 
 interface ParkedCardProps {

@@ -6,9 +6,8 @@ import { soleWriter } from "@/src/services/storage/soleWriter";
 import { thisPhone } from "@/src/services/sync";
 import type { Phone } from "@/src/services/sync/phone";
 import { accountSealed } from "@/src/store/accountSlice";
-import { storeForScreens } from "@/src/store/paintFirst";
 import { selectHasFamily, selectIsOffline } from "@/src/store/selectors";
-import { Holdup } from "./Holdup";
+import { WaitingScreen } from "./WaitingScreen";
 
 interface StoreGateProps {
   children: ReactNode;
@@ -18,7 +17,7 @@ interface StoreGateProps {
 /** Provides the store, and holds the app back until there is something true to show. */
 export function StoreGate({ children, phone = thisPhone() }: StoreGateProps) {
   return (
-    <Provider store={storeForScreens(phone.store)}>
+    <Provider store={phone.store}>
       <Gate phone={phone}>{children}</Gate>
     </Provider>
   );
@@ -36,26 +35,29 @@ function Gate({ children, phone }: Required<StoreGateProps>) {
 
   switch (disk) {
     case "opening":
-      return <Holdup key={disk} topic="opening" waiting action={reread} />;
+      return <WaitingScreen key={disk} topic="opening" waiting action={reread} />;
     case "unreadable":
-      return <Holdup topic={disk} action={reread} />;
+      return <WaitingScreen topic={disk} action={reread} />;
     case "damaged": {
       const rescue = { label: t("sync.fetchAgain"), onPress: phone.rescue };
-      return <Holdup topic={disk} action={rescue} otherAction={reread} />;
+      return <WaitingScreen topic={disk} action={rescue} otherAction={reread} />;
     }
     case "tooNew":
-      return <Holdup topic={disk} />;
+      return <WaitingScreen topic={disk} />;
     case "elsewhere":
       return (
-        <Holdup topic={disk} action={{ label: t("sync.useHere"), onPress: soleWriter.reclaim }} />
+        <WaitingScreen
+          topic={disk}
+          action={{ label: t("sync.useHere"), onPress: soleWriter.reclaim }}
+        />
       );
   }
   if (!lacksFamily) return children;
 
   const leave = { label: t("sync.leave"), onPress: () => phone.store.dispatch(accountSealed()) };
   return isStuck ? (
-    <Holdup topic="unreachable" action={retry(phone.reconnect)} otherAction={leave} />
+    <WaitingScreen topic="unreachable" action={retry(phone.reconnect)} otherAction={leave} />
   ) : (
-    <Holdup key="fetching" topic="fetching" waiting action={retry(phone.reconnect)} />
+    <WaitingScreen key="fetching" topic="fetching" waiting action={retry(phone.reconnect)} />
   );
 }

@@ -8,22 +8,22 @@ import {
   type Refusal,
 } from "@family-trail/core";
 import type { AppThunk } from "./createAppStore";
-import { changesMade, parkedDiscarded } from "./ledgerSlice";
-import { selectActor, selectLedger } from "./selectors";
+import { changesMade, parkedDiscarded } from "./localCopy";
+import { selectActor, selectLocalCopy } from "./selectors";
 
 /** Stamps, checks and queues changes that lack only their stamp: all of them, or none. */
 const queueChanges =
   (unstamped: object[]): AppThunk<Refusal | null> =>
   (dispatch, getState, { now }) => {
-    const ledger = selectLedger(getState());
-    if (!ledger?.visible) return { code: "notAMember" };
-    let { visible, latestStamp: at } = ledger;
+    const localCopy = selectLocalCopy(getState());
+    if (!localCopy?.visible) return { code: "notAMember" };
+    let { visible, latestStamp: at } = localCopy;
     const changes: Change[] = [];
     for (const each of unstamped) {
-      at = nextStamp(at, now() + ledger.clockOffset);
+      at = nextStamp(at, now() + localCopy.clockOffset);
       const read = readChange({ ...each, at });
       if (!read.ok) return read.refusal;
-      const outcome = applyChange(visible, read.change, ledger.memberId);
+      const outcome = applyChange(visible, read.change, localCopy.memberId);
       if (!outcome.ok) return outcome.refusal;
       visible = applyPatch(visible, outcome.patch);
       changes.push(read.change);
@@ -32,11 +32,11 @@ const queueChanges =
     return null;
   };
 
-/** Makes changes in the viewer's name. Gives the first refusal, or null when all were made. */
+/** Makes changes as the viewer, or as a given child. Gives the first refusal, or null. */
 export const commitDrafts =
-  (drafts: ChangeDraft[]): AppThunk<Refusal | null> =>
+  (drafts: ChangeDraft[], childId?: string): AppThunk<Refusal | null> =>
   (dispatch, getState, { today, newId }) => {
-    const { member, inChildView } = selectActor(getState());
+    const { member, inChildView } = selectActor(getState(), childId);
     const envelope = { day: today(), ...(inChildView && { as: member.id }) };
     return dispatch(queueChanges(drafts.map((draft) => ({ ...draft, ...envelope, id: newId() }))));
   };

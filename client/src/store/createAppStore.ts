@@ -8,14 +8,14 @@ import {
 import type { PhoneState } from "./rootReducer";
 
 /** What the store takes from the world, so that a simulation can supply its own. */
-export interface Surroundings {
+export interface ClockAndIds {
   now(): number;
   today(): Day;
   newId(): string;
 }
 
 export const createAppStore = <State extends PhoneState>(
-  surroundings: Surroundings,
+  clockAndIds: ClockAndIds,
   reducer: Reducer<State>,
 ) =>
   configureStore({
@@ -24,7 +24,7 @@ export const createAppStore = <State extends PhoneState>(
     devTools: false,
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: surroundings },
+        thunk: { extraArgument: clockAndIds },
         immutableCheck: false,
         serializableCheck: false,
       }),
@@ -32,4 +32,4 @@ export const createAppStore = <State extends PhoneState>(
 
 export type AppStore = ReturnType<typeof createAppStore<PhoneState>>;
 export type AppDispatch = AppStore["dispatch"];
-export type AppThunk<Result = void> = ThunkAction<Result, PhoneState, Surroundings, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, PhoneState, ClockAndIds, UnknownAction>;

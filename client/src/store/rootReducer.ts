@@ -1,16 +1,15 @@
 import { combineReducers, type UnknownAction } from "@reduxjs/toolkit";
 import { type AccountIdentity, accountOpened, accountSlice, accountWiped } from "./accountSlice";
 import { healthSlice } from "./healthSlice";
-import { blankLedger, type Ledger, rebased } from "./ledger";
-import { ledgerReducer } from "./ledgerSlice";
+import { blankCopy, type LocalCopy, rebased, localCopyReducer } from "./localCopy";
 import { prefsSlice, withoutFamilyPrefs } from "./prefsSlice";
 import { DEFAULT_LIST, shownListSlice } from "./shownListSlice";
 
 const slices = combineReducers({
   account: accountSlice.reducer,
-  ledger: ledgerReducer,
-  /** Sealed ledgers of members who used this phone before someone else signed in. */
-  shelf: (shelf: Ledger[] = []) => shelf,
+  localCopy: localCopyReducer,
+  /** Sealed copies of members who used this phone before someone else signed in. */
+  sealedCopies: (sealedCopies: LocalCopy[] = []) => sealedCopies,
   prefs: prefsSlice.reducer,
   shownList: shownListSlice.reducer,
   health: healthSlice.reducer,
@@ -24,21 +23,23 @@ const withoutTraces = (state: PhoneState): PhoneState => ({
   shownList: DEFAULT_LIST,
 });
 
-/** An empty or wrong database gives people new ids, so signing in never erases another's ledger. */
+/** An empty or wrong database gives people new ids, so signing in never erases another's copy. */
 function opened(state: PhoneState, { accountId, memberId }: AccountIdentity): PhoneState {
-  const held = state.ledger ? [state.ledger, ...state.shelf] : state.shelf;
-  const own = held.find((ledger) => ledger.memberId === memberId);
+  const held = state.localCopy ? [state.localCopy, ...state.sealedCopies] : state.sealedCopies;
+  const own = held.find((localCopy) => localCopy.memberId === memberId);
   return {
-    ...(state.ledger && state.ledger !== own ? withoutTraces(state) : state),
-    ledger: memberId ? rebased({ ...(own ?? blankLedger(accountId, memberId)), accountId }) : null,
-    shelf: held.filter((ledger) => ledger !== own),
+    ...(state.localCopy && state.localCopy !== own ? withoutTraces(state) : state),
+    localCopy: memberId ? rebased({ ...(own ?? blankCopy(accountId, memberId)), accountId }) : null,
+    sealedCopies: held.filter((localCopy) => localCopy !== own),
   };
 }
 
 const wiped = (state: PhoneState): PhoneState => ({
   ...withoutTraces(state),
-  ledger: null,
-  shelf: state.shelf.filter((ledger) => ledger.accountId !== state.account.accountId),
+  localCopy: null,
+  sealedCopies: state.sealedCopies.filter(
+    (localCopy) => localCopy.accountId !== state.account.accountId,
+  ),
 });
 
 export function rootReducer(state: PhoneState | undefined, action: UnknownAction): PhoneState {

@@ -7,7 +7,7 @@ import {
   MEMBER_COLORS,
   newMember,
 } from "@family-trail/core";
-import type { Ledger, Parked } from "./ledger";
+import type { LocalCopy, Parked } from "./localCopy";
 import type { PhoneState } from "./rootReducer";
 
 // Screens that are on their way out after a sign-out read these for a last render.
@@ -26,33 +26,34 @@ const NO_FAMILY = emptyFamilyData({
 });
 const NONE_PARKED: Parked[] = [];
 
-/** The signed-in member's ledger. A sealed one is out of reach. */
-export const selectLedger = (state: PhoneState): Ledger | null =>
-  state.account.status === "inFamily" ? state.ledger : null;
+/** The signed-in member's copy. A sealed one is out of reach. */
+export const selectLocalCopy = (state: PhoneState): LocalCopy | null =>
+  state.account.status === "inFamily" ? state.localCopy : null;
 
-export const selectHasFamily = (state: PhoneState): boolean => !!selectLedger(state)?.visible;
+export const selectHasFamily = (state: PhoneState): boolean => !!selectLocalCopy(state)?.visible;
 
 /** What the server confirmed plus this phone's queue. It is empty outside a family. */
 export const selectFamily = (state: PhoneState): FamilyData =>
-  selectLedger(state)?.visible ?? NO_FAMILY;
+  selectLocalCopy(state)?.visible ?? NO_FAMILY;
 
 export const selectSignedInMember = (state: PhoneState): Member =>
   selectFamily(state).members[state.account.memberId ?? ""] ?? NOBODY;
 
-/** Who is using the phone: the child in child view, else the signed-in member. */
-export const selectViewer = (state: PhoneState): Member =>
-  selectFamily(state).members[state.prefs.childViewMemberId ?? ""] ?? selectSignedInMember(state);
+/** Who is using the phone: the given child, the child in child view, or the signed-in member. */
+export const selectViewer = (state: PhoneState, childId?: string): Member =>
+  selectFamily(state).members[childId ?? state.prefs.childViewMemberId ?? ""] ??
+  selectSignedInMember(state);
 
-export function selectActor(state: PhoneState): Actor {
-  const member = selectViewer(state);
+export function selectActor(state: PhoneState, childId?: string): Actor {
+  const member = selectViewer(state, childId);
   return { member, inChildView: member !== selectSignedInMember(state) };
 }
 
 export const selectParked = (state: PhoneState): Parked[] =>
-  selectLedger(state)?.parked ?? NONE_PARKED;
+  selectLocalCopy(state)?.parked ?? NONE_PARKED;
 
 export const selectQueuedCount = (state: PhoneState): number =>
-  selectLedger(state)?.queue.length ?? 0;
+  selectLocalCopy(state)?.queue.length ?? 0;
 
 /** Everything that a sign-out would lose. */
 export const selectUnsentCount = (state: PhoneState): number =>

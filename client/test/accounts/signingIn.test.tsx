@@ -188,5 +188,5 @@ test("signing out revokes the token that the wipe has just removed", async () =>
   store.subscribe(() => void sessionToken.save(null));
   await store.dispatch(endSession());
   expect(requests["delete /auth/session"].bearer).toBe("Bearer to-revoke");
-  expect(store.getState()).toMatchObject({ ledger: null, prefs: { signOutUnsent: false } });
+  expect(store.getState()).toMatchObject({ localCopy: null, prefs: { signOutUnsent: false } });
 });

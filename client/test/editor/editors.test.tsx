@@ -20,7 +20,7 @@ const type = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const route = () => navigationRef.getCurrentRoute()?.name;
 const titles = (app) => stepsOf(app.family(), GOAL).map((step) => step.title);
-const sent = (app) => app.store.getState().ledger.queue.map((entry) => entry.change ?? entry);
+const sent = (app) => app.store.getState().localCopy.queue.map((entry) => entry.change ?? entry);
 
 describe("the Step editor", () => {
   it("saves a weekly step with one owner and a picture from its title", async () => {

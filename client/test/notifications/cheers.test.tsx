@@ -8,7 +8,7 @@ import { navigationRef } from "@/src/navigation/navigationRef";
 import { RootNavigator } from "@/src/navigation/RootNavigator";
 import { keepNotifying } from "@/src/services/notifications/keepNotifying";
 import { onPush, openStore, syncNow } from "@/src/services/sync";
-import { newsReceived } from "@/src/store/ledgerSlice";
+import { serverUpdateReceived } from "@/src/store/localCopy";
 import { createPreloadedStore } from "../support/preloadedStore";
 import { renderApp, renderPart, setToday } from "../support/render";
 import { system } from "./fakeSystem";
@@ -123,7 +123,9 @@ describe("a cheer's notification (check 8)", () => {
     jest.mocked(openStore).mockResolvedValue(store);
     jest.mocked(syncNow).mockImplementationOnce(async () => {
       sendCheer(TEEN).addStep("Pack", { ownerId: TEEN }, { reminder: true, timeOfDay: "18:00" });
-      store.dispatch(newsReceived({ patch: family.data, cursor: "1", serverTime: Date.now() }));
+      store.dispatch(
+        serverUpdateReceived({ patch: family.data, cursor: "1", serverTime: Date.now() }),
+      );
       jest.mocked(onPush).mock.lastCall[0](push);
       return true;
     });

@@ -5,7 +5,6 @@ import { ConfirmHost, ToastHost } from "@/components/ui";
 import { NavigationRoot } from "@/src/navigation/NavigationRoot";
 import { RootNavigator } from "@/src/navigation/RootNavigator";
 import type { AppStore } from "@/src/store/createAppStore";
-import { storeForScreens } from "@/src/store/paintFirst";
 import { selectFamily } from "@/src/store/selectors";
 import { createPreloadedStore } from "./preloadedStore";
 
@@ -15,7 +14,7 @@ type Phone = { store: AppStore } | Parameters<typeof createPreloadedStore>[0];
 function mount(children: ReactNode, phone: Phone, startAt?) {
   const store = "store" in phone ? phone.store : createPreloadedStore(phone);
   const view = render(
-    <Provider store={storeForScreens(store)}>
+    <Provider store={store}>
       <NavigationRoot startAt={startAt}>{children}</NavigationRoot>
       <ToastHost />
       <ConfirmHost />

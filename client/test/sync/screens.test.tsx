@@ -3,11 +3,11 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { StoreGate } from "@/components/sync/StoreGate";
-import { deviceSurroundings } from "@/src/services/surroundings";
+import { deviceClockAndIds } from "@/src/services/clockAndIds";
 import { createPhone } from "@/src/services/sync/phone";
 import { commitDrafts } from "@/src/store/commitDrafts";
 import { offlineChanged } from "@/src/store/healthSlice";
-import { newsReceived } from "@/src/store/ledgerSlice";
+import { serverUpdateReceived } from "@/src/store/localCopy";
 import { selectParked, selectQueuedCount } from "@/src/store/selectors";
 import { memoryStorage } from "../../../simulation/memoryStorage";
 import { renderApp, renderPart } from "../support/render";
@@ -21,8 +21,10 @@ function refuseAnEdit(store) {
     );
     const results = store
       .getState()
-      .ledger.queue.map(({ change }) => ({ id: change.id, refusal: { code: "memberRemoved" } }));
-    store.dispatch(newsReceived({ patch: {}, cursor: "1", serverTime: Date.now(), results }));
+      .localCopy.queue.map(({ change }) => ({ id: change.id, refusal: { code: "memberRemoved" } }));
+    store.dispatch(
+      serverUpdateReceived({ patch: {}, cursor: "1", serverTime: Date.now(), results }),
+    );
   });
 }
 
@@ -61,7 +63,7 @@ test("the app is held back after a failed read, and opens on a retry", async () 
   const read = jest.fn().mockRejectedValueOnce(new Error("Busy"));
   const phone = createPhone({
     storage: memoryStorage(new Map(), read),
-    surroundings: deviceSurroundings,
+    clockAndIds: deviceClockAndIds,
   });
   await phone.open();
   render(

@@ -1,7 +1,7 @@
-import { blankLedger } from "@/src/store/ledger";
+import { blankCopy } from "@/src/store/localCopy";
 import { changedShards, joinShards, type Sections } from "./sections";
 import { type KeyValueStore, openShards, StoreRefusal } from "./shardStore";
-import { fromSections, ledgerIn, revived, type StoredState, toSections } from "./storedForm";
+import { fromSections, copyIn, revived, type StoredState, toSections } from "./storedForm";
 
 export interface Disk {
   /** What was there at opening. If `damaged`, what could be rescued of it. */
@@ -15,11 +15,10 @@ export interface Disk {
 
 /** The state with the server's data as it is on disk. The server can send the rest again. */
 function withSavedData(state: StoredState, saved: StoredState): StoredState {
-  if (!state.ledger) return state;
-  const { accountId, memberId } = state.ledger;
-  const { confirmed, cursor, whole } =
-    ledgerIn(saved, memberId) ?? blankLedger(accountId, memberId);
-  return { ...state, ledger: { ...state.ledger, confirmed, cursor, whole } };
+  if (!state.localCopy) return state;
+  const { accountId, memberId } = state.localCopy;
+  const { confirmed, cursor, whole } = copyIn(saved, memberId) ?? blankCopy(accountId, memberId);
+  return { ...state, localCopy: { ...state.localCopy, confirmed, cursor, whole } };
 }
 
 /** Reads the stored state without writing anything. Calls to the result must not overlap. */
@@ -59,13 +58,13 @@ export async function openDisk(storage: KeyValueStore): Promise<Disk> {
       } catch (error) {
         if (error instanceof StoreRefusal) throw error;
       }
-      if (!state.ledger && state.shelf.length === 0) {
+      if (!state.localCopy && state.sealedCopies.length === 0) {
         // A wipe must go through even where there is no room to record it.
         onDisk = new Map();
         await writer.erase();
       }
       await write(withSavedData(state, saved));
-      return !state.ledger;
+      return !state.localCopy;
     },
   };
 }

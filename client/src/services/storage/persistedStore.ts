@@ -1,5 +1,5 @@
 import { persistReducer, persistStore } from "redux-persist";
-import { createAppStore, type Surroundings } from "@/src/store/createAppStore";
+import { createAppStore, type ClockAndIds } from "@/src/store/createAppStore";
 import { diskChanged, type DiskStatus } from "@/src/store/healthSlice";
 import { type PhoneState, rootReducer } from "@/src/store/rootReducer";
 import { type Disk, openDisk } from "./disk";
@@ -11,7 +11,7 @@ import { STORED_SLICES, type StoredState } from "./storedForm";
  * hears of a read only once one has succeeded, so it cannot save a blank state over a good one. It
  * hands over objects instead of one string, so that only what changed is written.
  */
-export function createPersistedStore(storage: KeyValueStore, surroundings: Surroundings) {
+export function createPersistedStore(storage: KeyValueStore, clockAndIds: ClockAndIds) {
   let disk: Disk | undefined;
   let rescued: Disk | undefined;
   let deliver: (disk: Disk) => void;
@@ -60,7 +60,7 @@ export function createPersistedStore(storage: KeyValueStore, surroundings: Surro
     },
     rootReducer,
   );
-  const store = createAppStore(surroundings, reducer);
+  const store = createAppStore(clockAndIds, reducer);
 
   let markReady: () => void;
   const ready = new Promise<void>((resolve) => (markReady = resolve));

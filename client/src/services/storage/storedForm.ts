@@ -9,12 +9,12 @@ import {
 } from "@family-trail/core";
 import * as z from "zod";
 import { accountStateSchema, NO_ACCOUNT } from "@/src/store/accountSlice";
-import { blankLedger, type Ledger, type Queued, rebased } from "@/src/store/ledger";
+import { blankCopy, type LocalCopy, type Queued, rebased } from "@/src/store/localCopy";
 import { prefsSchema } from "@/src/store/prefsSlice";
 import type { PhoneState } from "@/src/store/rootReducer";
 import { type Records, type Sections, trusted } from "./sections";
 
-export const STORED_SLICES = ["account", "prefs", "ledger", "shelf"] as const;
+export const STORED_SLICES = ["account", "prefs", "localCopy", "sealedCopies"] as const;
 export type StoredState = Pick<PhoneState, (typeof STORED_SLICES)[number]>;
 
 const FLAT_TABLES = [...TABLES.filter((table) => table !== "history"), "gone" as const];
@@ -36,24 +36,24 @@ const byChangeId = memoByIdentity((entries: Queued[]) =>
   Object.fromEntries(entries.map((entry) => [entry.change.id, entry])),
 );
 
-export const ledgerIn = ({ ledger, shelf }: StoredState, memberId: string) =>
-  [ledger, ...shelf].find((each) => each?.memberId === memberId);
+export const copyIn = ({ localCopy, sealedCopies }: StoredState, memberId: string) =>
+  [localCopy, ...sealedCopies].find((each) => each?.memberId === memberId);
 
 /** Leaves out the histories that `other` shares, so that a tick need not compare every step. */
 export function toSections(state: StoredState, other?: StoredState): Sections {
-  const { account, prefs, ledger, shelf } = state;
+  const { account, prefs, localCopy, sealedCopies } = state;
   const sections: Sections = new Map<string, Records>([
     ["account", account],
     ["prefs", prefs],
   ]);
-  for (const each of ledger ? [ledger, ...shelf] : shelf) {
+  for (const each of localCopy ? [localCopy, ...sealedCopies] : sealedCopies) {
     const { memberId, confirmed, queue, parked, visible: _derived, ...progress } = each;
     sections.set(`${memberId}/progress`, { ...progress, family: confirmed?.family });
     sections.set(`${memberId}/queue`, byChangeId(queue));
     sections.set(`${memberId}/parked`, byChangeId(parked));
     if (!confirmed) continue;
     for (const table of FLAT_TABLES) sections.set(`${memberId}/${table}`, confirmed[table]);
-    const shared = other && ledgerIn(other, memberId)?.confirmed?.history;
+    const shared = other && copyIn(other, memberId)?.confirmed?.history;
     if (shared === confirmed.history) continue;
     for (const [stepId, pages] of Object.entries(confirmed.history)) {
       if (pages !== shared?.[stepId]) sections.set(`${memberId}/history/${stepId}`, pages);
@@ -93,17 +93,17 @@ export function fromSections(sections: Sections, refetch: boolean) {
 
   const account = read(accountStateSchema, sections.get("account") ?? NO_ACCOUNT) ?? NO_ACCOUNT;
 
-  function readLedger(memberId: string): Ledger {
+  function readCopy(memberId: string): LocalCopy {
     const { family, ...progress } =
       read(progressSchema, sections.get(`${memberId}/progress`)) ?? {};
-    const ledger = {
-      ...blankLedger(account.accountId ?? "", memberId),
+    const localCopy = {
+      ...blankCopy(account.accountId ?? "", memberId),
       ...progress,
       queue: readLine(queuedSchema, `${memberId}/queue`),
       parked: readLine(parkedSchema, `${memberId}/parked`),
     };
-    if (!family || refetch) return { ...ledger, cursor: null, whole: false };
-    return { ...ledger, confirmed: readData(memberId, family) };
+    if (!family || refetch) return { ...localCopy, cursor: null, whole: false };
+    return { ...localCopy, confirmed: readData(memberId, family) };
   }
 
   const others = new Set([...sections.keys()].map((name) => name.slice(0, name.indexOf("/") + 1)));
@@ -111,8 +111,8 @@ export function fromSections(sections: Sections, refetch: boolean) {
   const state: StoredState = {
     account,
     prefs: prefsSchema.parse(sections.get("prefs") ?? {}),
-    ledger: account.memberId ? readLedger(account.memberId) : null,
-    shelf: [...others].map((prefix) => readLedger(prefix.slice(0, -1))),
+    localCopy: account.memberId ? readCopy(account.memberId) : null,
+    sealedCopies: [...others].map((prefix) => readCopy(prefix.slice(0, -1))),
   };
   return { state, isWhole };
 }
@@ -120,5 +120,5 @@ export function fromSections(sections: Sections, refetch: boolean) {
 /** Works out what is not stored. */
 export const revived = (state: StoredState): StoredState => ({
   ...state,
-  ledger: state.ledger && rebased(state.ledger),
+  localCopy: state.localCopy && rebased(state.localCopy),
 });

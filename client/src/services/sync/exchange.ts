@@ -11,14 +11,18 @@ import {
   syncPageSchema,
 } from "@family-trail/core";
 import { readReply } from "@/src/services/http/serverError";
-import type { AppStore, Surroundings } from "@/src/store/createAppStore";
-import type { Ledger, News } from "@/src/store/ledger";
-import { ledgerRebased, newsReceived } from "@/src/store/ledgerSlice";
+import type { AppStore, ClockAndIds } from "@/src/store/createAppStore";
+import {
+  type LocalCopy,
+  type ServerUpdate,
+  queueReplayed,
+  serverUpdateReceived,
+} from "@/src/store/localCopy";
 import type { Transport } from "./links";
 
 export interface ExchangeParts {
   store: AppStore;
-  surroundings: Surroundings;
+  clockAndIds: ClockAndIds;
   transport: Transport;
   /** Resolves when the present state has been written to disk. */
   flush(): Promise<void>;
@@ -40,11 +44,11 @@ function fitBatch(changes: Change[]): Change[] {
 
 /** Sends the whole queue and takes in all that is new. After `signal` it touches nothing more. */
 export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promise<void> {
-  const { store, surroundings, transport, flush, announce } = parts;
+  const { store, clockAndIds, transport, flush, announce } = parts;
   let isRebaseOwed = false;
 
-  function ledger(): Ledger {
-    const held = store.getState().ledger;
+  function localCopy(): LocalCopy {
+    const held = store.getState().localCopy;
     if (signal.aborted || !held) throw new Error("The exchange was called off.");
     return held;
   }
@@ -84,15 +88,18 @@ export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promi
     return answer;
   }
 
-  function takeIn({ patch, cursor, serverTime, pushes }: SyncPage, details: Partial<News>): void {
-    const { cursor: held, queue, clockOffset: heldOffset } = ledger();
-    const clockOffset = serverTime - surroundings.now();
+  function takeIn(
+    { patch, cursor, serverTime, pushes }: SyncPage,
+    details: Partial<ServerUpdate>,
+  ): void {
+    const { cursor: held, queue, clockOffset: heldOffset } = localCopy();
+    const clockOffset = serverTime - clockAndIds.now();
     const answered = details.results?.length ?? 0;
     const isSameClock = Math.abs(clockOffset - heldOffset) < CLOCK_NOISE_MS;
     if (cursor === held && answered === 0 && isSameClock) return;
     isRebaseOwed = answered > 0 && queue.length - answered >= LIMITS.changesPerRequest;
-    const news = { patch, cursor, serverTime, clockOffset, ...details };
-    store.dispatch(newsReceived({ ...news, more: isRebaseOwed }));
+    const update = { patch, cursor, serverTime, clockOffset, ...details };
+    store.dispatch(serverUpdateReceived({ ...update, more: isRebaseOwed }));
     announce(pushes);
   }
 
@@ -101,15 +108,15 @@ export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promi
    * the screen never goes back in time, and after a kill it finds the server behind once more.
    */
   async function offerTo(restored: SyncAnswer): Promise<void> {
-    const { confirmed, memberId } = ledger();
+    const { confirmed, memberId } = localCopy();
     if (!confirmed || !restored.patch.family) throw new Error("There is nothing to compare.");
     let data = applyPatch(emptyFamilyData(restored.patch.family), restored.patch);
     const offers = offerBack(confirmed, data, memberId, () => ({
-      id: surroundings.newId(),
+      id: clockAndIds.newId(),
       at: restored.serverTime,
-      day: surroundings.today(),
+      day: clockAndIds.today(),
     }));
-    const unwanted: News["unwanted"] = [];
+    const unwanted: ServerUpdate["unwanted"] = [];
     let answer = restored;
     for (let sent = 0; sent < offers.length; sent += answer.results.length) {
       answer = await ask(answer.cursor, offers.slice(sent, sent + LIMITS.changesPerRequest));
@@ -125,26 +132,26 @@ export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promi
 
   /** Each page is stored as it comes, so a first sync goes on where it stopped. */
   async function firstSync(): Promise<void> {
-    while (!ledger().whole) {
-      const page = await pull(ledger().cursor ?? "");
+    while (!localCopy().whole) {
+      const page = await pull(localCopy().cursor ?? "");
       takeIn(page, { replaces: page.behind, partial: page.more });
-      if (ledger().cursor !== page.cursor) throw new Error("The first page had no family.");
+      if (localCopy().cursor !== page.cursor) throw new Error("The first page had no family.");
     }
   }
 
-  const wasWhole = ledger().whole;
+  const wasWhole = localCopy().whole;
   await firstSync();
-  if (!wasWhole && ledger().queue.length === 0) return;
+  if (!wasWhole && localCopy().queue.length === 0) return;
   try {
     do {
-      const { queue, cursor } = ledger();
+      const { queue, cursor } = localCopy();
       const batch = queue.slice(0, LIMITS.changesPerRequest).map(({ change }) => change);
       if (batch.length > 0) await flush();
       const answer = await ask(cursor ?? "", batch);
       if (answer.behind) await offerTo(answer);
       else takeIn(answer, { results: answer.results });
-    } while (ledger().queue.length > 0);
+    } while (localCopy().queue.length > 0);
   } finally {
-    if (isRebaseOwed) store.dispatch(ledgerRebased());
+    if (isRebaseOwed) store.dispatch(queueReplayed());
   }
 }

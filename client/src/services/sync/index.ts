@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { sessionToken } from "@/src/services/auth/sessionToken";
 import { onFailedCall } from "@/src/services/http";
 import { soleWriter } from "@/src/services/storage/soleWriter";
-import { deviceSurroundings } from "@/src/services/surroundings";
+import { deviceClockAndIds } from "@/src/services/clockAndIds";
 import type { AppStore } from "@/src/store/createAppStore";
 import { deviceLinks } from "./deviceLinks";
 import { createPhone, type Phone } from "./phone";
@@ -16,7 +16,7 @@ function startPhone(): Phone {
   const phone = createPhone({
     ...deviceLinks,
     storage: AsyncStorage,
-    surroundings: deviceSurroundings,
+    clockAndIds: deviceClockAndIds,
   });
   void soleWriter.claim(phone.handOver).then(phone.open);
   phone.onWipe(() => void sessionToken.save(null).catch(() => undefined));

@@ -2,14 +2,14 @@ import type { PushMessage } from "@family-trail/core";
 import { createPersistedStore } from "@/src/services/storage/persistedStore";
 import type { KeyValueStore } from "@/src/services/storage/shardStore";
 import type { AccountState } from "@/src/store/accountSlice";
-import type { Surroundings } from "@/src/store/createAppStore";
+import type { ClockAndIds } from "@/src/store/createAppStore";
 import { offlineChanged } from "@/src/store/healthSlice";
 import type { Links } from "./links";
 import { SyncSession } from "./syncSession";
 
 export interface PhoneParts extends Links {
   storage: KeyValueStore;
-  surroundings: Surroundings;
+  clockAndIds: ClockAndIds;
 }
 
 export type Phone = ReturnType<typeof createPhone>;
@@ -21,7 +21,7 @@ function listen<Listener>(listeners: Set<Listener>, listener: Listener): () => v
 
 /** The store, its disk and its sync, with nothing of the platform: Node runs this as it is. */
 export function createPhone({ storage, ...parts }: PhoneParts) {
-  const persisted = createPersistedStore(storage, parts.surroundings);
+  const persisted = createPersistedStore(storage, parts.clockAndIds);
   const { store, ready, flush } = persisted;
   const wipeListeners = new Set<() => void>();
   const pushListeners = new Set<(message: PushMessage) => void>();
@@ -52,12 +52,12 @@ export function createPhone({ storage, ...parts }: PhoneParts) {
   }
 
   const started = ready.then(() => {
-    let queue = store.getState().ledger?.queue;
+    let queue = store.getState().localCopy?.queue;
     follow();
     store.subscribe(() => {
       follow();
       const before = queue;
-      queue = store.getState().ledger?.queue;
+      queue = store.getState().localCopy?.queue;
       if (queue !== before && queue?.length) session?.send();
     });
   });

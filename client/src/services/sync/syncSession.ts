@@ -2,7 +2,7 @@ import type { FamilyEvent, PushMessage } from "@family-trail/core";
 import { ServerError } from "@/src/services/http/serverError";
 import { accountWiped } from "@/src/store/accountSlice";
 import { offlineChanged } from "@/src/store/healthSlice";
-import { newsReceived } from "@/src/store/ledgerSlice";
+import { serverUpdateReceived } from "@/src/store/localCopy";
 import { exchange, type ExchangeParts } from "./exchange";
 import type { Links } from "./links";
 import { isFarewell, sessionEndFor } from "./sessionEnd";
@@ -13,7 +13,7 @@ const FIRST_WAIT_MS = 1000;
 /** Also how often the phone pulls while it has no socket. */
 const LONGEST_WAIT_MS = 10_000;
 
-/** Keeps one signed-in member's ledger in step with the server, one request at a time. */
+/** Keeps one signed-in member's copy in step with the server, one request at a time. */
 export class SyncSession {
   private isStopped = false;
   private requests = new AbortController();
@@ -67,7 +67,7 @@ export class SyncSession {
       this.isWanted = false;
       isCurrent = await this.attempt();
       this.takeEvents();
-      if (isCurrent && this.parts.store.getState().ledger?.queue.length) this.isWanted = true;
+      if (isCurrent && this.parts.store.getState().localCopy?.queue.length) this.isWanted = true;
     }
     this.running = null;
     if (this.isStopped || this.isPaused) return false;
@@ -149,11 +149,11 @@ export class SyncSession {
   /** Applies the events that follow on from the phone's cursor, and asks for a pull after a gap. */
   private takeEvents(): void {
     const { store } = this.parts;
-    const cursor = () => store.getState().ledger?.cursor;
+    const cursor = () => store.getState().localCopy?.cursor;
     const events = this.events.splice(0);
-    for (const { from, changeIds, pushes, ...news } of events) {
+    for (const { from, changeIds, pushes, ...update } of events) {
       if (this.isStopped || from !== cursor()) continue;
-      store.dispatch(newsReceived({ ...news, results: changeIds.map((id) => ({ id })) }));
+      store.dispatch(serverUpdateReceived({ ...update, results: changeIds.map((id) => ({ id })) }));
       this.announce(pushes);
     }
     if (events.length > 0 && events.at(-1)?.cursor !== cursor()) this.isWanted = true;

@@ -23,7 +23,7 @@ interface Action {
   onPress: () => void;
 }
 
-interface HoldupProps {
+interface WaitingScreenProps {
   topic: keyof typeof ICONS;
   /** Shows only a spinner at first, since the wait is usually short. */
   waiting?: boolean;
@@ -32,7 +32,7 @@ interface HoldupProps {
 }
 
 /** Stands in for the whole app, and says what it is waiting for. */
-export function Holdup({ topic, waiting = false, action, otherAction }: HoldupProps) {
+export function WaitingScreen({ topic, waiting = false, action, otherAction }: WaitingScreenProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -42,7 +42,7 @@ export function Holdup({ topic, waiting = false, action, otherAction }: HoldupPr
     return () => clearTimeout(timer);
   }, []);
 
-  const title = t(`sync.holdups.${topic}.title`);
+  const title = t(`sync.waiting.${topic}.title`);
   return (
     <ScrollView
       style={{ backgroundColor: palette.page }}
@@ -57,7 +57,7 @@ export function Holdup({ topic, waiting = false, action, otherAction }: HoldupPr
         <EmptyState
           icon={ICONS[topic]}
           title={title}
-          message={t(`sync.holdups.${topic}.message`)}
+          message={t(`sync.waiting.${topic}.message`)}
           action={action}
         />
       )}

@@ -8,7 +8,7 @@ import { AppText, Button, ChoiceCard, Field, MemberAvatar, Sheet } from "@/compo
 import { spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 
-interface FarewellSheetProps {
+interface RemoveMemberSheetProps {
   member: Member;
   title: string;
   message: string;
@@ -20,7 +20,7 @@ interface FarewellSheetProps {
 }
 
 /** The last question before someone leaves. An adult's steps are first offered to another adult. */
-export function FarewellSheet(props: FarewellSheetProps) {
+export function RemoveMemberSheet(props: RemoveMemberSheetProps) {
   const { member, title, message, confirmLabel, busy, onConfirm, onClose } = props;
   const { t } = useTranslation();
   const steps = useFamily(

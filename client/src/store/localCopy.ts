@@ -10,6 +10,7 @@ import {
   type Refusal,
   type RefusalCode,
 } from "@family-trail/core";
+import { createAction, type UnknownAction } from "@reduxjs/toolkit";
 import { keepIdentities } from "./keepIdentities";
 
 export interface Queued {
@@ -23,7 +24,7 @@ export interface Parked extends Queued {
 }
 
 /** One member's copy of their family on this phone. */
-export interface Ledger {
+export interface LocalCopy {
   accountId: string;
   memberId: string;
   /** The server's data at `cursor`. */
@@ -41,7 +42,7 @@ export interface Ledger {
   clockOffset: number;
 }
 
-export const blankLedger = (accountId: string, memberId: string): Ledger => ({
+export const blankCopy = (accountId: string, memberId: string): LocalCopy => ({
   accountId,
   memberId,
   confirmed: null,
@@ -55,7 +56,7 @@ export const blankLedger = (accountId: string, memberId: string): Ledger => ({
 });
 
 /** What the server said, by an answer or a socket event. */
-export interface News {
+export interface ServerUpdate {
   patch: Patch;
   cursor: string;
   serverTime: number;
@@ -78,66 +79,96 @@ const appended = <Entry>(list: (Entry & { serial: number })[], entries: Entry[])
   return [...list, ...entries.map((entry, index) => ({ ...entry, serial: next + index }))];
 };
 
-export const withQueued = (ledger: Ledger, changes: Change[]): Ledger => ({
-  ...ledger,
+const withQueued = (copy: LocalCopy, changes: Change[]): LocalCopy => ({
+  ...copy,
   queue: appended(
-    ledger.queue,
+    copy.queue,
     changes.map((change) => ({ change })),
   ),
 });
 
-export const withoutParked = (ledger: Ledger, ids: string[]): Ledger => {
+const withoutParked = (copy: LocalCopy, ids: string[]): LocalCopy => {
   const leaving = new Set(ids);
-  return { ...ledger, parked: ledger.parked.filter(({ change }) => !leaving.has(change.id)) };
+  return { ...copy, parked: copy.parked.filter(({ change }) => !leaving.has(change.id)) };
 };
 
 /** Takes in the server's word. What is visible stays as it is until `rebased`. */
-export function withNews(ledger: Ledger, news: News): Ledger {
-  const { patch, serverTime, results = [], unwanted = [] } = news;
+function withServerUpdate(copy: LocalCopy, update: ServerUpdate): LocalCopy {
+  const { patch, serverTime, results = [], unwanted = [] } = update;
   const base =
-    (!news.replaces && ledger.confirmed) || (patch.family && emptyFamilyData(patch.family));
-  if (!base) return ledger;
+    (!update.replaces && copy.confirmed) || (patch.family && emptyFamilyData(patch.family));
+  if (!base) return copy;
 
   const patched = applyPatch(base, patch);
   const refusals = new Map(results.map(({ id, refusal }) => [id, refusal]));
-  const queue = ledger.queue.filter(({ change }) => !refusals.has(change.id));
-  const refused = ledger.queue.flatMap(({ change }) => {
+  const queue = copy.queue.filter(({ change }) => !refusals.has(change.id));
+  const refused = copy.queue.flatMap(({ change }) => {
     const refusal = refusals.get(change.id);
     return refusal ? [{ change: holdToServerTime(change, serverTime), refusal }] : [];
   });
   return {
-    ...ledger,
-    confirmed: news.replaces ? keepIdentities(ledger.confirmed, patched) : patched,
-    cursor: news.cursor,
-    whole: !news.partial,
-    queue: results.length ? queue : ledger.queue,
-    parked: appended(ledger.parked, [...unwanted, ...refused]),
+    ...copy,
+    confirmed: update.replaces ? keepIdentities(copy.confirmed, patched) : patched,
+    cursor: update.cursor,
+    whole: !update.partial,
+    queue: results.length ? queue : copy.queue,
+    parked: appended(copy.parked, [...unwanted, ...refused]),
     // A clock that ran ahead comes back only once its stamps have left the queue. Until then new
     // stamps follow them, and the server holds them all to its own time in the order they were made.
     latestStamp: queue.reduce((latest, { change }) => Math.max(latest, change.at), serverTime),
-    clockOffset: news.clockOffset ?? ledger.clockOffset,
+    clockOffset: update.clockOffset ?? copy.clockOffset,
   };
 }
 
 /** Plays the queue over the confirmed data, and sends again what was refused but would now pass. */
-export function rebased(ledger: Ledger): Ledger {
-  if (!ledger.confirmed || !ledger.whole) return ledger;
-  let data = ledger.confirmed;
+export function rebased(copy: LocalCopy): LocalCopy {
+  if (!copy.confirmed || !copy.whole) return copy;
+  let data = copy.confirmed;
   const play = ({ change }: Queued) => {
-    const outcome = applyChange(data, change, ledger.memberId);
+    const outcome = applyChange(data, change, copy.memberId);
     if (outcome.ok) data = applyPatch(data, outcome.patch);
     return outcome.ok;
   };
-  ledger.queue.forEach(play);
-  const mended = ledger.parked
+  copy.queue.forEach(play);
+  const mended = copy.parked
     .filter((entry) => MAY_MEND.includes(entry.refusal.code) && play(entry))
     .map(({ change }) => change);
 
-  const visible = keepIdentities(ledger.visible, data);
+  const visible = keepIdentities(copy.visible, data);
   if (mended.length > 0) {
     const ids = mended.map(({ id }) => id);
-    return { ...withQueued(withoutParked(ledger, ids), mended), visible };
+    return { ...withQueued(withoutParked(copy, ids), mended), visible };
   }
   // With nothing queued the two are equal, and as one object they cost nothing to compare.
-  return { ...ledger, visible, confirmed: ledger.queue.length ? ledger.confirmed : visible };
+  return { ...copy, visible, confirmed: copy.queue.length ? copy.confirmed : visible };
+}
+
+export const changesMade = createAction<{ changes: Change[]; visible: FamilyData }>(
+  "localCopy/made",
+);
+/** `more` puts off the rebase, so that a long queue is replayed once and not after every batch. */
+export const serverUpdateReceived = createAction<ServerUpdate & { more?: boolean }>(
+  "localCopy/received",
+);
+export const queueReplayed = createAction("localCopy/rebased");
+export const parkedDiscarded = createAction<string[]>("localCopy/discarded");
+
+/** A plain reducer, since `createSlice` would have immer proxy and freeze years of history. */
+export function localCopyReducer(
+  copy: LocalCopy | null = null,
+  action: UnknownAction,
+): LocalCopy | null {
+  if (!copy) return null;
+  if (changesMade.match(action)) {
+    const { changes, visible } = action.payload;
+    const latestStamp = changes.at(-1)?.at ?? copy.latestStamp;
+    return { ...withQueued(copy, changes), visible, latestStamp };
+  }
+  if (serverUpdateReceived.match(action)) {
+    const informed = withServerUpdate(copy, action.payload);
+    return action.payload.more ? informed : rebased(informed);
+  }
+  if (queueReplayed.match(action)) return rebased(copy);
+  if (parkedDiscarded.match(action)) return withoutParked(copy, action.payload);
+  return copy;
 }
