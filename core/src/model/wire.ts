@@ -4,6 +4,16 @@ import { LIMITS } from "./limits";
 import { refusalSchema } from "./refusals";
 import { daySchema, idSchema, instantSchema } from "./values";
 
+/** The version of the records and of the protocol that carries them. */
+export const FORMAT = 2;
+
+/** Where a phone names its `FORMAT`; on a socket it is `auth.format`. Without it, ours is meant. */
+export const FORMAT_HEADER = "Trail-Format";
+
+/** How the server refuses a phone of another format. It applies nothing in either case. */
+export const UPDATE_REQUIRED = { status: 426, code: "update_required" } as const;
+export const SERVER_OUTDATED = { status: 409, code: "server_outdated" } as const;
+
 /** A place in a family's history. Phones only store it, compare it for equality and send it back. */
 const cursorSchema = z.string().max(100);
 
@@ -18,7 +28,8 @@ export const pushMessageSchema = z.object({
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
 /** The answer to `GET /sync?since=`. */
-export const syncPageSchema = z.object({
+export const pullAnswerSchema = z.object({
+  format: z.int(),
   /** What changed after `since`. Without `since`, everything, and the first page has `family`. */
   patch: patchSchema,
   cursor: cursorSchema,
@@ -30,7 +41,7 @@ export const syncPageSchema = z.object({
   pushes: z.array(pushMessageSchema),
   serverTime: instantSchema,
 });
-export type SyncPage = z.infer<typeof syncPageSchema>;
+export type PullAnswer = z.infer<typeof pullAnswerSchema>;
 
 /** The body of `POST /sync`. Changes are read one by one, so that a bad one is refused alone. */
 export const syncRequestSchema = z.object({
@@ -43,7 +54,7 @@ const changeResultSchema = z.object({ id: z.string(), refusal: refusalSchema.opt
 export type ChangeResult = z.infer<typeof changeResultSchema>;
 
 /** The answer to `POST /sync`. When the server is `behind`, it applies nothing and has no results. */
-export const syncAnswerSchema = syncPageSchema.extend({ results: z.array(changeResultSchema) });
+export const syncAnswerSchema = pullAnswerSchema.extend({ results: z.array(changeResultSchema) });
 export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
 
 export const FAMILY_EVENTS = [
@@ -57,6 +68,7 @@ export type FamilyEventName = (typeof FAMILY_EVENTS)[number];
 
 /** One commit, sent to the family's room. A phone whose cursor is not `from` pulls instead. */
 export const familyEventSchema = z.object({
+  format: z.int(),
   from: cursorSchema,
   cursor: cursorSchema,
   patch: patchSchema,

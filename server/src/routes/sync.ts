@@ -1,4 +1,4 @@
-import { syncAnswerSchema, syncPageSchema, syncRequestSchema } from "@family-trail/core";
+import { syncAnswerSchema, pullAnswerSchema, syncRequestSchema } from "@family-trail/core";
 import { declareRoute, type Route } from "../lib/route";
 import { sessionTokenOf } from "../services/accounts/sessionToken";
 import type { SyncService } from "../services/sync";
@@ -22,7 +22,7 @@ export function syncRoutes(sync: SyncService): Route[] {
       summary: "Gives one page of what changed after `since`, or of everything without it",
       needsSession: true,
       query: syncQuerySchema,
-      response: syncPageSchema,
+      response: pullAnswerSchema,
       handle: ({ request, query }) => sync.pull(sessionTokenOf(request.headers), query.since),
     }),
   ];

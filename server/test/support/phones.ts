@@ -5,7 +5,7 @@ import {
   logOf,
   shiftDay,
   syncAnswerSchema,
-  syncPageSchema,
+  pullAnswerSchema,
 } from "@family-trail/core";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import { expect, onTestFinished, vi } from "vitest";
@@ -46,7 +46,7 @@ export class BarePhone {
   }
 
   async pullPage() {
-    return this.take(syncPageSchema, await this.get());
+    return this.take(pullAnswerSchema, await this.get());
   }
 
   async pull() {

@@ -7,8 +7,8 @@ import {
   type PushMessage,
   type SyncAnswer,
   syncAnswerSchema,
-  type SyncPage,
-  syncPageSchema,
+  type PullAnswer,
+  pullAnswerSchema,
 } from "@family-trail/core";
 import { readReply } from "@/src/services/http/serverError";
 import type { AppStore, ClockAndIds } from "@/src/store/createAppStore";
@@ -54,7 +54,7 @@ export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promi
   }
 
   const pull = async (since: string) =>
-    readReply(await transport.pull(since, signal), syncPageSchema);
+    readReply(await transport.pull(since, signal), pullAnswerSchema);
 
   /** Sends as many of the changes as fit. A proxy may allow less than our server does. */
   async function push(since: string, changes: Change[]): Promise<SyncAnswer> {
@@ -89,7 +89,7 @@ export async function exchange(parts: ExchangeParts, signal: AbortSignal): Promi
   }
 
   function takeIn(
-    { patch, cursor, serverTime, pushes }: SyncPage,
+    { patch, cursor, serverTime, pushes }: PullAnswer,
     details: Partial<ServerUpdate>,
   ): void {
     const { cursor: held, queue, clockOffset: heldOffset } = localCopy();

@@ -1,5 +1,6 @@
 import {
   eventNameOf,
+  FORMAT,
   type Change,
   type FamilyEvent,
   type FamilyEventName,
@@ -33,5 +34,5 @@ export function announce(
   }
   if (to.seq === from.seq) return;
   const event = { from: writeCursor(from), cursor: writeCursor(to), patch, changeIds, pushes };
-  relay.emit(familyId, eventNameOf(changes), { ...event, serverTime: clock() });
+  relay.emit(familyId, eventNameOf(changes), { ...event, format: FORMAT, serverTime: clock() });
 }

@@ -1,4 +1,4 @@
-import type { SyncAnswer, SyncPage, SyncRequest } from "@family-trail/core";
+import { FORMAT, type PullAnswer, type SyncAnswer, type SyncRequest } from "@family-trail/core";
 import { HttpError } from "../../lib/errors";
 import { announce, type Announcer } from "./announce";
 import { commitChanges, type CommitParts } from "./commitChanges";
@@ -16,7 +16,7 @@ export interface SyncService {
   admit(token: Token): Promise<Seat>;
   /** The same check for a socket that is already open. It does not count as a request. */
   readmit(token: Token): Promise<Seat>;
-  pull(token: Token, since?: string): Promise<SyncPage>;
+  pull(token: Token, since?: string): Promise<PullAnswer>;
   push(token: Token, request: SyncRequest): Promise<SyncAnswer>;
 }
 
@@ -24,9 +24,9 @@ export function createSyncService(parts: SyncParts): SyncService {
   const { ledger, clock, snapshots, pageBytes = PAGE_BYTES } = parts;
   const gate = createGate(parts);
 
-  async function pageFor(seat: Seat, since: string): Promise<SyncPage> {
+  async function pageFor(seat: Seat, since: string): Promise<PullAnswer> {
     const { head: _head, ...page } = await readPage(ledger, { ...seat, pageBytes }, since);
-    return { ...page, serverTime: clock() };
+    return { ...page, format: FORMAT, serverTime: clock() };
   }
 
   /** Resolves to nothing when the session does not hold that seat. */
@@ -54,6 +54,7 @@ export function createSyncService(parts: SyncParts): SyncService {
       more: false,
       behind: false,
       pushes: write.pushes.filter(({ toId }) => toId === seat.memberId),
+      format: FORMAT,
       serverTime: clock(),
       results: batch.results,
     };

@@ -1,4 +1,4 @@
-import type { SyncPage } from "@family-trail/core";
+import type { PullAnswer } from "@family-trail/core";
 import { HttpError } from "../../lib/errors";
 import { readCursor, writeCursor, type Position } from "./cursor";
 import type { Ledger } from "./ledger";
@@ -13,7 +13,7 @@ export interface Reader {
   pageBytes: number;
 }
 
-export type Page = Omit<SyncPage, "serverTime"> & { head: Position };
+export type Page = Omit<PullAnswer, "format" | "serverTime"> & { head: Position };
 
 export const missingFamily = () => new HttpError(404, "no_family", "There is no such family.");
 
