@@ -2,6 +2,7 @@ import { type Goal, goalsOf, type Step } from "@family-trail/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { DraftStepParams } from "@/components/editor/editorParams";
 import { GoneScreen } from "@/components/editor/GoneScreen";
 import { StepForm } from "@/components/editor/StepForm";
 import {
@@ -14,7 +15,7 @@ import { useUndoable } from "@/components/editor/useUndoable";
 import { useCommit } from "@/hooks/useCommit";
 import { useFamily } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
-import type { DraftStepParams, RouteProps } from "@/src/navigation/routes";
+import type { RouteProps } from "@/src/navigation/routes";
 import { newId } from "@/src/services/ids";
 
 export function StepEditorScreen({ route: { params } }: RouteProps<"StepEditor">) {

@@ -1,16 +1,13 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
-import type { StepOutline } from "@/components/editor/stepValues";
+import type { GoalEditorParams, StepEditorParams } from "@/components/editor/editorParams";
 
 export type TabRoutes = {
   Today: undefined;
   Goals: undefined;
   Schedule: undefined;
 };
-
-/** For a step of a goal that is not saved yet. It comes back as the Goal editor's `draftStep`. */
-export type DraftStepParams = { newGoalTitle: string; ownerId: string; draft?: StepOutline };
 
 export type StackRoutes = {
   Welcome: undefined;
@@ -21,8 +18,8 @@ export type StackRoutes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   GoalDetail: { goalId: string };
-  GoalEditor: { goalId?: string; childId?: string; draftStep?: StepOutline } | undefined;
-  StepEditor: { stepId: string } | { goalId: string; ownerId?: string } | DraftStepParams;
+  GoalEditor: GoalEditorParams | undefined;
+  StepEditor: StepEditorParams;
   TemplatePicker: { childId?: string } | undefined;
   TemplatePreview: { templateId: string; childId?: string };
   Cheers: undefined;

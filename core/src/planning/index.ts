@@ -1,0 +1,3 @@
+export * from "./copyGoal";
+export * from "./outlines";
+export * from "./pastedList";
