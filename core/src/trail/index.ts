@@ -3,6 +3,8 @@ export * from "./course";
 export * from "./flags";
 export * from "./flowers";
 export * from "./geometry";
+export * from "./landmarks";
+export * from "./places";
 export * from "./random";
 export * from "./route";
 export * from "./scatter";

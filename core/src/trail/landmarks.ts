@@ -1,0 +1,44 @@
+import type { FamilyData } from "../model/familyData";
+import type { Day } from "../model/values";
+import { countryOf, stopAt, type Country, type LandId, type LandmarkKind } from "./places";
+import { storyOf } from "./story";
+
+/** A landmark stands after every tenth stone, whatever the plan. */
+export const STONES_PER_LANDMARK = 10;
+
+export interface Landmark {
+  /** From 1. */
+  number: number;
+  /** The stone that reaches it. */
+  place: number;
+  kind: LandmarkKind;
+  land: LandId;
+}
+
+export interface ReachedLandmark extends Landmark {
+  day: Day;
+}
+
+export function landmarkAt(country: Country, number: number): Landmark {
+  const { kind, land } = stopAt(country, number - 1);
+  return { number, place: number * STONES_PER_LANDMARK, kind, land };
+}
+
+const countryIn = (data: FamilyData, goalId: string) =>
+  countryOf(data.goals[goalId] ?? { id: goalId, category: null });
+
+/** Oldest first. */
+export function landmarksReached(data: FamilyData, goalId: string): ReachedLandmark[] {
+  const country = countryIn(data, goalId);
+  return storyOf(data, goalId)
+    .ticks.slice()
+    .filter((_, index) => (index + 1) % STONES_PER_LANDMARK === 0)
+    .map((tick, index) => ({ ...landmarkAt(country, index + 1), day: tick.tickedOn }));
+}
+
+/** There is always one, since the path goes on beyond the destination. */
+export function nextLandmark(data: FamilyData, goalId: string): Landmark & { stonesLeft: number } {
+  const stones = storyOf(data, goalId).ticks.length;
+  const next = landmarkAt(countryIn(data, goalId), Math.floor(stones / STONES_PER_LANDMARK) + 1);
+  return { ...next, stonesLeft: next.place - stones };
+}
