@@ -12,7 +12,7 @@ const LANDS = {
   canyon: ["rockArch", "marketStall", "crystalCave", "treasure"],
   coast: ["sailingShip", "lookout", "beachHuts", "lighthouse"],
   deepWoods: ["treehouse", "crystalCave", "campsite", "standingStones"],
-  farmland: ["marketStall", "watermill", "barn", "windmill"],
+  farmland: ["marketStall", "watermill", "barn", "windmill", "balloon"],
   heath: ["standingStones", "wishingWell", "gazebo", "observatory"],
   highlands: ["campsite", "logCabin", "lookout", "balloon"],
   jungle: ["treehouse", "lookout", "crystalCave", "waterfall"],
