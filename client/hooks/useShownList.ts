@@ -1,13 +1,32 @@
-import type { Day } from "@family-trail/core";
+import { type Day, isAdult, isPresent } from "@family-trail/core";
 import { useCallback } from "react";
+import { dayAt, shownToday } from "@/src/services/localDay";
 import { dayShown, memberShown } from "@/src/store/shownListSlice";
 import { useAppDispatch, useAppSelector } from "./useAppStore";
+import { useFamily, useViewer } from "./useFamily";
+import { useToday } from "./useToday";
 
-/** Whose list Today shows, and for which day. Null means the default. */
+/** Whose list is meant, and on which day. A null member is everyone. */
+export interface ListScope {
+  memberId: string | null;
+  day: Day;
+}
+
+/** What Today shows. Children see only themselves, and another day lasts until midnight at most. */
 export function useShownList() {
   const dispatch = useAppDispatch();
-  const { memberId, day } = useAppSelector((state) => state.shownList);
-  const showMember = useCallback((id: string | null) => void dispatch(memberShown(id)), [dispatch]);
-  const showDay = useCallback((date: Day | null) => void dispatch(dayShown(date)), [dispatch]);
-  return { memberId, day, showMember, showDay };
+  const today = useToday();
+  const viewer = useViewer();
+  const { day, askedAt } = useAppSelector((state) => state.shownList);
+  const askedId = useAppSelector((state) => state.prefs.shownMemberId);
+  const presentId = useFamily((data) => (askedId && isPresent(data, askedId) ? askedId : null));
+  return {
+    memberId: isAdult(viewer) ? presentId : viewer.id,
+    day: day && dayAt(askedAt) === today ? day : today,
+    showMember: useCallback((id: string | null) => void dispatch(memberShown(id)), [dispatch]),
+    showDay: useCallback(
+      (date: Day) => void dispatch(dayShown(date === shownToday() ? null : date)),
+      [dispatch],
+    ),
+  };
 }

@@ -37,10 +37,7 @@ export function TodayScreen() {
   // Adults start on Everyone; children see only themselves.
   const scope = { memberId: canPlan ? askedId : viewer.id, day: asked.day ?? today };
   // Choosing today goes back to following the clock, so the screen rolls over at midnight.
-  const chooseDay = useCallback(
-    (day: Day) => showDay(day === today ? null : day),
-    [showDay, today],
-  );
+  const chooseDay = useCallback((day: Day) => showDay(day), [showDay, today]);
 
   const actions: PlanActions = {
     onMenu: setMenuRow,
@@ -58,7 +55,7 @@ export function TodayScreen() {
   return (
     <Screen scroll={false} padded={false} header={<DayHeader {...scope} onChoose={chooseDay} />}>
       <TodayList {...scope} top={top} actions={canPlan ? actions : undefined} />
-      {scope.day !== today && <BackToToday onPress={() => showDay(null)} />}
+      {scope.day !== today && <BackToToday onPress={() => showDay(today)} />}
       {menuRow && (
         <RowMenu
           row={menuRow}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, Emoji } from "@/components/ui";
-import type { RowFacts } from "./useRowFacts";
+import type { ShownRow } from "./useRow";
 
 interface ReceivedCheersProps {
-  facts: RowFacts;
+  facts: ShownRow;
   size: number;
 }
 

@@ -1,16 +1,16 @@
 import { t } from "i18next";
 import { formatTime } from "@/src/i18n/dates";
 import { spoken } from "@/src/i18n/lists";
-import type { RowFacts } from "./useRowFacts";
+import type { ShownRow } from "./useRow";
 
-export const timeWords = ({ step }: RowFacts): string =>
+export const timeWords = ({ step }: ShownRow): string =>
   step.timeOfDay ? formatTime(step.timeOfDay) : "";
 
-export const countWords = ({ isCounted, done, target }: RowFacts): string =>
+export const countWords = ({ isCounted, done, target }: ShownRow): string =>
   isCounted ? t("today.row.count", { done, target }) : "";
 
 /** What a screen reader says for a row: all of it, however little fits on the screen. */
-export const spokenRow = (facts: RowFacts, detail: string): string =>
+export const spokenRow = (facts: ShownRow, detail: string): string =>
   spoken(
     facts.step.title,
     detail.replaceAll(" · ", t("common.listSeparator")),

@@ -1,14 +1,18 @@
-import { type Day, dayAfter, dayOf, momentOf } from "@family-trail/core";
+import { type Day, dayOf } from "@family-trail/core";
+import { lightFormat } from "date-fns/lightFormat";
 import { AppState } from "react-native";
 import { wallClock } from "./wallClock";
 
-/** Nothing tells an app that the clock was set, so an open screen also looks this often. */
+/** Nothing tells an app that the clock was set, so an open screen looks at each half minute. */
 const LOOK_EVERY_MS = 30_000;
 
-const wallTimeNow = () => wallClock().wallTimeOf(Date.now());
+/** The phone's local date at a moment. */
+export const dayAt = (instant: number): Day => dayOf(wallClock().wallTimeOf(instant));
 
-/** The phone's local date, now. */
-export const currentDay = (): Day => dayOf(wallTimeNow());
+export const currentDay = (): Day => dayAt(Date.now());
+
+/** What the phone's clock shows, as "HH:mm". */
+export const currentTime = (): string => lightFormat(wallClock().wallTimeOf(Date.now()), "HH:mm");
 
 const listeners = new Set<() => void>();
 let watchedDay: Day | null = null;
@@ -16,23 +20,18 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 let resumes: { remove(): void } | undefined;
 
 function look(): void {
-  const now = wallTimeNow();
-  const [before, day] = [watchedDay, dayOf(now)];
-  watchedDay = day;
-  const untilMidnight = momentOf(dayAfter(day), "00:00").getTime() - now;
+  const now = Date.now();
+  watchedDay = dayAt(now);
   clearTimeout(timer);
-  timer = setTimeout(
-    look,
-    untilMidnight > 0 ? Math.min(untilMidnight, LOOK_EVERY_MS) : LOOK_EVERY_MS,
-  );
-  if (before && before !== day) listeners.forEach((listener) => listener());
+  timer = setTimeout(look, LOOK_EVERY_MS - (now % LOOK_EVERY_MS));
+  listeners.forEach((listener) => listener());
 }
 
 /** The date that watchers were last told of, so that every part of a screen agrees on it. */
 export const shownToday = (): Day => watchedDay ?? currentDay();
 
-/** Calls back when the local date changes. All watchers share one timer. */
-export function watchDay(listener: () => void): () => void {
+/** Calls back at each half minute and on resume. All watchers share one timer. */
+export function watchClock(listener: () => void): () => void {
   if (listeners.size === 0) {
     resumes = AppState.addEventListener("change", look);
     look();
@@ -45,4 +44,14 @@ export function watchDay(listener: () => void): () => void {
     resumes?.remove();
     watchedDay = null;
   };
+}
+
+/** Calls back when the local date changes. */
+export function watchDay(listener: () => void): () => void {
+  let day = shownToday();
+  return watchClock(() => {
+    if (day === shownToday()) return;
+    day = shownToday();
+    listener();
+  });
 }

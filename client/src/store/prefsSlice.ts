@@ -30,6 +30,8 @@ export const prefsSchema = z.object({
     .object({ salt: z.string(), hash: z.string(), wrongTries: z.number(), waitUntil: z.number() })
     .nullable()
     .catch(null),
+  /** Whose list Today last showed. Null is everyone. */
+  shownMemberId: z.string().nullable().catch(null),
   /** Today and child view show this goal's trail. */
   lastTickedGoalId: z.string().nullable().catch(null),
   mutedMemberIds: names,
