@@ -86,7 +86,15 @@ const config: ExpoConfig = {
     ["expo-localization", { supportsRTL: false }],
     "expo-web-browser",
     "@react-native-community/datetimepicker",
-    ["expo-build-properties", { android: { usesCleartextTraffic: false } }],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      "expo-build-properties",
+      // iOS 27 ends an app without scenes at launch.
+      { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } },
+    ],
     [
       "expo-image-picker",
       { photosPermission: photosReason, cameraPermission: false, microphonePermission: false },

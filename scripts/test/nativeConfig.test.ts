@@ -30,6 +30,18 @@ describe("the iOS app", () => {
     expect(Object.keys(ios.entitlements)).toEqual(["com.apple.developer.applesignin"]);
   });
 
+  it("has a scene, without which iOS 27 ends it at launch", () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ]);
+  });
+
+  it("runs its periodic task in the background, and plays no sound there", () => {
+    expect(ios.infoPlist.UIBackgroundModes).toContain("processing");
+    expect(ios.infoPlist.UIBackgroundModes).not.toContain("audio");
+  });
+
   it("declares no tracking", () => {
     const { NSPrivacyTracking, NSPrivacyCollectedDataTypes } = config.ios.privacyManifests;
     expect(NSPrivacyTracking).toBe(false);
@@ -53,9 +65,10 @@ describe("the iOS app", () => {
 });
 
 describe("the Android app", () => {
-  it("adds only the network, vibration and exact alarms to its libraries' permissions", () => {
+  it("adds only the network, sound, vibration and exact alarms to its libraries' permissions", () => {
     expect(androidPermissions({ removed: false }).sort()).toEqual([
       "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
       "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
     ]);
