@@ -114,3 +114,31 @@ test("Settings moves a reminder past quiet hours and mutes a child", async ({ se
   await clock.moveTo("2027-03-04", "07:00");
   await expect.poll(() => shown).toEqual(["📖 Choose a book | For you · Wed 3 Mar, 18:00"]);
 });
+
+test("a phone's browser shows a reminder from the service worker @honest", async ({
+  seed,
+  clock,
+}) => {
+  const plan = new TestFamily(TODAY);
+  plan.addStep("Read", {}, { picture: "📖", timeOfDay: "18:00", reminder: true });
+  const page = await (
+    await seed(plan.data)
+  ).open(ORGANIZER, { serviceWorkers: "allow", permissions: ["notifications"] });
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  const [worker] = page.context().serviceWorkers();
+  const shown = () =>
+    worker.evaluate(async () =>
+      (await self.registration.getNotifications()).map(({ title, body }) => `${title} | ${body}`),
+    );
+  await page.getByRole("tab", { name: "Goals" }).click();
+  await clock.run(2000);
+  await clock.moveTo(TODAY, "18:00");
+  await expect.poll(shown).toEqual(["📖 Read | For Mia · 18:00"]);
+
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    self.dispatchEvent(new NotificationEvent("notificationclick", { notification }));
+  });
+  await expect(row(page, "Read").first()).toBeVisible();
+  await expect.poll(shown).toEqual([]);
+});

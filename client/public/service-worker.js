@@ -4,6 +4,8 @@
 const PAGE = "/";
 const SLOW_NETWORK_MS = 3000;
 
+self.importScripts("/notice-taps.js");
+
 self.addEventListener("install", (event) => event.waitUntil(keepBuild()));
 self.addEventListener("activate", (event) => event.waitUntil(dropOldBuilds()));
 
