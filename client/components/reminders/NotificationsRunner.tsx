@@ -20,6 +20,7 @@ function openTarget(store: AppStore, target: NoticeTarget): void {
   const state = store.getState();
   // A tap on a notice is no way out of child view.
   if (state.prefs.childViewMemberId || !navigationRef.isReady()) return;
+  if (target.opens === "app") return;
   if (target.opens === "cheers") return navigationRef.navigate("Cheers", undefined, { pop: true });
   if (!isPresent(selectFamily(state), target.memberId)) return;
   store.dispatch(memberShown(target.memberId));

@@ -18,6 +18,7 @@ const TUESDAY = "2027-03-02";
 const at = (day, time) => momentOf(day, time).getTime();
 const idAt = (day, time) => `reminder:${at(day, time)}`;
 const settle = () => jest.advanceTimersByTimeAsync(PLAN_AFTER_MS + 1);
+const reminderIds = () => [...system.pending.keys()].filter((id) => id.startsWith("reminder:"));
 const wording = () =>
   [...system.pending.values()].map(({ content }) => [content.title, content.body]);
 
@@ -130,11 +131,48 @@ describe("a step at 18:00 with its reminder on (check 9)", () => {
 it("keeps the soonest 60, and a tick swaps today's for the 61st", async () => {
   const stepId = remind("Read", "18:00", { recurrence: "daily", keepGoing: true });
   const { change } = await launch();
-  expect(system.pending.size).toBe(60);
+  expect(reminderIds()).toHaveLength(60);
   expect(await change({ type: "tick.set", stepId, date: MONDAY, memberId: KID })).toEqual([
     `cancel ${idAt(MONDAY, "18:00")}`,
+    `cancel ranOut:${at("2027-04-30", "18:00")}`,
     `schedule ${idAt("2027-04-30", "18:00")}`,
+    `schedule ranOut:${at("2027-05-01", "18:00")}`,
   ]);
+});
+
+describe("a phone that stays offline, where the background task never runs", () => {
+  const remindDaily = (hours) =>
+    hours.forEach((hour) =>
+      remind(`At ${hour}`, `${hour}:00`, { recurrence: "daily", keepGoing: true }),
+    );
+  const lastNotice = () => [...system.pending.values()].at(-1);
+
+  it("holds all that its system allows, and then says that they have run out", async () => {
+    remindDaily([10, 11, 12, 13, 14, 15, 16, 17, 18, 19]);
+    await launch();
+    const [count, day] = Platform.OS === "ios" ? [60, "2027-03-07"] : [240, "2027-03-25"];
+    expect(reminderIds()).toHaveLength(count);
+    expect(lastNotice()).toMatchObject({
+      content: { title: "Open Family Trail to keep your reminders" },
+      trigger: { date: at(day, "10:00") },
+    });
+
+    jest.setSystemTime(at(day, "11:30"));
+    await moveApp("active");
+    expect(reminderIds()[0]).toBe(idAt(day, "12:00"));
+  });
+
+  it("plans past 60 notices only for four weeks", async () => {
+    remindDaily([10, 14, 18]);
+    await launch();
+    expect(reminderIds()).toHaveLength(Platform.OS === "ios" ? 60 : 84);
+  });
+
+  it("says nothing when the plan itself ends", async () => {
+    remind("Read", "18:00");
+    await launch();
+    expect(lastNotice().content.title).toBe("📖 Read");
+  });
 });
 
 it("moves a reminder to the end of quiet hours, where it names its own day", async () => {

@@ -7,7 +7,7 @@ import { openStore, syncNow } from "@/src/services/sync";
 import { reconcileReminders } from "./reconcile";
 
 const TASK = "refresh-reminders";
-/** The least that Android allows. Both systems run it later, or never, as they see fit. */
+/** The least that Android allows. Both systems run it later, or never, and only with a network. */
 const EVERY_MINUTES = 15;
 
 async function refresh(): Promise<void> {
@@ -20,7 +20,7 @@ async function refresh(): Promise<void> {
     await syncNow();
   } finally {
     stop();
-    // Also without a connection, since the plan runs out after 60 notices.
+    // Also when the server is out of reach, since the planned notices run out.
     await Promise.all([...announcements, reconcileReminders(store)]);
   }
 }

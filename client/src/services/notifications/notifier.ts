@@ -71,6 +71,9 @@ export const notifier: Notifier = {
   // A force stop drops Android's alarms, though expo-notifications still lists their notices.
   losesAlarms: Platform.OS === "android",
 
+  // iOS keeps 64 pending notices, and Android throws at 500 alarms.
+  capacity: Platform.OS === "android" ? 240 : 60,
+
   pending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map((request) => ({
       id: request.identifier,

@@ -5,6 +5,7 @@ import * as z from "zod";
 export const noticeTargetSchema = z.discriminatedUnion("opens", [
   z.object({ opens: z.literal("list"), memberId: idSchema, date: daySchema }),
   z.object({ opens: z.literal("cheers") }),
+  z.object({ opens: z.literal("app") }),
 ]);
 export type NoticeTarget = z.infer<typeof noticeTargetSchema>;
 
@@ -39,6 +40,8 @@ export interface Notifier {
   openExactAlarmSettings?: () => void;
   /** Whether pending notices can lose their alarms while the app is away. */
   losesAlarms: boolean;
+  /** How many reminders may wait at once. */
+  capacity: number;
   pending(): Promise<PendingNotice[]>;
   schedule(notice: TimedNotice): Promise<void>;
   cancel(id: string): Promise<void>;

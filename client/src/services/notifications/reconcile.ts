@@ -27,9 +27,11 @@ async function reconcileNow(store: AppStore, rewrite: boolean): Promise<void> {
   if (!selectShowsNotices(state)) return notifier.clear();
   if (permission !== "granted" && state.prefs.reminderAsked && pending.length === 0) return;
 
-  const wanted = reminderNotices(state, Date.now() - LATE_BY_MS);
-  for (const { id } of pending) {
-    if (!wanted.some((notice) => notice.id === id)) await notifier.cancel(id);
+  const wanted = reminderNotices(state, Date.now() - LATE_BY_MS, notifier.capacity);
+  const wantedIds = new Set(wanted.map(({ id }) => id));
+  const held = new Map(pending.map((notice) => [notice.id, notice]));
+  for (const id of held.keys()) {
+    if (!wantedIds.has(id)) await notifier.cancel(id);
   }
   if (permission !== "granted") {
     // Not awaited: a prompt can stay open for long, and an answer starts a new round.
@@ -37,8 +39,7 @@ async function reconcileNow(store: AppStore, rewrite: boolean): Promise<void> {
     return;
   }
   for (const notice of wanted) {
-    const held = pending.find(({ id }) => id === notice.id);
-    if (notice.at > Date.now() + LEAD_MS && (rewrite || !isSame(held, notice))) {
+    if (notice.at > Date.now() + LEAD_MS && (rewrite || !isSame(held.get(notice.id), notice))) {
       await notifier.schedule(notice);
     }
   }

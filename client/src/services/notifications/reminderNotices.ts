@@ -13,6 +13,10 @@ import type { PhoneState } from "@/src/store/rootReducer";
 import { selectFamily, selectSignedInMember } from "@/src/store/selectors";
 import type { TimedNotice } from "./notifier.types";
 
+/** Past this many notices, a system with room for more gets those of the next four weeks. */
+const ALWAYS_PLANNED = 60;
+const FOUR_WEEKS_MS = 28 * 24 * 3_600_000;
+
 function describe(data: FamilyData, selfId: string, { stepId, ownerId, date, at }: Reminder) {
   const step = data.steps[stepId];
   const name = data.members[ownerId]?.displayName ?? "";
@@ -41,8 +45,7 @@ function word(data: FamilyData, selfId: string, { reminders }: ReminderNotice) {
   };
 }
 
-/** The soonest notices that this phone owes after a moment. Child view does not change them. */
-export function reminderNotices(state: PhoneState, after: number): TimedNotice[] {
+function soonestNotices(state: PhoneState, after: number, limit: number): TimedNotice[] {
   const data = selectFamily(state);
   const self = selectSignedInMember(state);
   const memberIds = remindableMembers(data, self)
@@ -54,6 +57,7 @@ export function reminderNotices(state: PhoneState, after: number): TimedNotice[]
     now: new Date(clock.wallTimeOf(after)),
     memberIds,
     quiet: state.prefs,
+    limit,
   });
   return planned.flatMap((notice): TimedNotice[] => {
     const [first] = notice.reminders;
@@ -62,4 +66,27 @@ export function reminderNotices(state: PhoneState, after: number): TimedNotice[]
     const target = { opens: "list", memberId: first.ownerId, date: first.date } as const;
     return [{ id: `reminder:${at}`, at, target, ...word(data, self.id, notice) }];
   });
+}
+
+/**
+ * The notices that this phone owes after a moment. Child view does not change them. Nothing refills
+ * them on a phone that stays offline with the app closed, so a last one says when they have run out.
+ */
+export function reminderNotices(state: PhoneState, after: number, capacity: number): TimedNotice[] {
+  const soonest = soonestNotices(state, after, capacity + 1);
+  const planned = soonest
+    .slice(0, capacity)
+    .filter(({ at }, index) => index < ALWAYS_PLANNED || at < after + FOUR_WEEKS_MS);
+  const firstLeftOut = soonest[planned.length];
+  if (!firstLeftOut) return planned;
+  return [
+    ...planned,
+    {
+      id: `ranOut:${firstLeftOut.at}`,
+      at: firstLeftOut.at,
+      title: t("reminders.ranOut.title"),
+      body: t("reminders.ranOut.body"),
+      target: { opens: "app" },
+    },
+  ];
 }
