@@ -23,6 +23,9 @@ const light = {
   heart: "#be185d",
   milestone: "#b45309",
   note: "#fef3c7",
+  /** The pages of the album, and an empty place on them. */
+  paper: "#fdf3dd",
+  paperShade: "#e6d3a8",
   danger: "#b91c1c",
   dangerTint: "#fef2f2",
   /** The "Everyone" avatar, beside the members' own colours. */
@@ -61,6 +64,8 @@ const dark: Palette = {
   heart: "#f9a8d4",
   milestone: "#fcd34d",
   note: "#42330f",
+  paper: "#252c47",
+  paperShade: "#434d7a",
   danger: "#fca5a5",
   dangerTint: "#3f1d22",
   barEdge: "#0f766e",

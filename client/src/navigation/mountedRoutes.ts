@@ -6,6 +6,7 @@ import type { StackRoutes } from "./routes";
 const SHARED = [
   "Tabs",
   "GoalDetail",
+  "Album",
   "Cheers",
   "Insights",
   "WeekReview",
@@ -21,7 +22,7 @@ const SHARED = [
 export const MOUNTED_ROUTES = {
   signedOut: ["Welcome", "ProviderSignIn"],
   noFamily: ["Consent", "FamilySetup", "CodeEntry"],
-  childView: ["ChildHome", "ChildTrails", "ChildUnlock", "GoalDetail", "Cheers"],
+  childView: ["ChildHome", "ChildTrails", "ChildUnlock", "GoalDetail", "Album", "Cheers"],
   teen: SHARED,
   adult: [
     ...SHARED,

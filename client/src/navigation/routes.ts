@@ -22,6 +22,7 @@ export type StackRoutes = {
   StepEditor: StepEditorParams;
   TemplatePicker: { childId?: string } | undefined;
   TemplatePreview: { templateId: string; childId?: string };
+  Album: { memberId: string };
   Cheers: undefined;
   Insights: undefined;
   WeekReview: undefined;

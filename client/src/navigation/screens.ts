@@ -15,6 +15,7 @@ export const screens: ScreenLoaders = {
   StepEditor: () => require("@/app/goal/StepEditorScreen").StepEditorScreen,
   TemplatePicker: () => require("@/app/goal/TemplatePickerScreen").TemplatePickerScreen,
   TemplatePreview: () => require("@/app/goal/TemplatePreviewScreen").TemplatePreviewScreen,
+  Album: () => require("@/app/album/AlbumScreen").AlbumScreen,
   Cheers: () => require("@/app/review/CheersScreen").CheersScreen,
   Insights: () => require("@/app/review/InsightsScreen").InsightsScreen,
   WeekReview: () => require("@/app/review/WeekReviewScreen").WeekReviewScreen,

@@ -19,6 +19,7 @@ const goalId = goalsOf(data)[0].id;
 const PARAMS = {
   Tabs: [{ screen: "Today" }, { screen: "Goals" }, { screen: "Schedule" }],
   GoalDetail: [{ goalId }],
+  Album: [{ memberId: cast.kid }, { memberId: cast.teen }],
   GoalEditor: [undefined, { goalId }],
   StepEditor: [{ goalId }, { stepId: stepsOf(data, goalId)[0].id }],
   TemplatePreview: [{ templateId: allTemplates()[0].id }],

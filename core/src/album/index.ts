@@ -1,1 +1,3 @@
+export * from "./album";
 export * from "./companions";
+export * from "./keepsakes";

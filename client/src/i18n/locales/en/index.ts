@@ -1,3 +1,4 @@
+import album from "./album.json";
 import auth from "./auth.json";
 import cheers from "./cheers.json";
 import child from "./child.json";
@@ -17,6 +18,7 @@ import tour from "./tour.json";
 import trail from "./trail.json";
 
 export const english = {
+  album,
   auth,
   cheers,
   child,

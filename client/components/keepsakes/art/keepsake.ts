@@ -1,0 +1,67 @@
+import type { FindKind, Keepsake } from "@family-trail/core/album";
+import { rimmed, undimmed } from "@/components/companions/art/finish";
+import { INK, shaded } from "@/components/trail/art/colour";
+import { atHour, coat, placed, stroke, type Drawing } from "@/components/trail/art/drawing";
+import { LANDMARKS } from "@/components/trail/art/landmarks";
+import * as settled from "@/components/trail/art/lands/settled";
+import * as wild from "@/components/trail/art/lands/wild";
+import { disc, sparkle } from "@/components/trail/art/outline";
+import { SKIES } from "@/components/trail/art/sky";
+import * as farms from "./farms";
+import * as gardens from "./gardens";
+import * as hills from "./hills";
+import { gleam } from "./paints";
+import * as shores from "./shores";
+import * as tropics from "./tropics";
+
+const FINDS: Record<FindKind, (variant: number) => Drawing> = {
+  ...farms,
+  ...gardens,
+  ...hills,
+  ...shores,
+  ...tropics,
+};
+const LANDS = { ...settled, ...wild };
+
+/** Large enough for a landmark to stand in its globe at nearly its own size, with its lines whole. */
+export const KEEPSAKE_SIDE = 256;
+const MIDDLE = KEEPSAKE_SIDE / 2;
+
+const enlarged = (drawing: Drawing) => placed(drawing, MIDDLE, MIDDLE, 4);
+const isFind = (kind: string): kind is FindKind => kind in FINDS;
+
+export type KeepsakeLook = Pick<Keepsake, "kind" | "variant" | "land">;
+
+/** In a square of `KEEPSAKE_SIDE`, from its top corner. It keeps its colours after dark. */
+export function paintKeepsake({ kind, variant, land }: KeepsakeLook): Drawing {
+  if (isFind(kind)) return undimmed(enlarged(rimmed(FINDS[kind](variant))));
+  const { sky, ground } = LANDS[land];
+  const glass = [
+    coat(SKIES[sky].top, disc(0, -3, 27.5), { fade: SKIES[sky].haze }),
+    coat(
+      ground[1],
+      "M-24.5 9.5Q0 3 24.5 9.5C20 18.6 10.6 24.5 0 24.5C-10.6 24.5 -20 18.6 -24.5 9.5Z",
+    ),
+    coat(INK.wood, "M-17 18.6Q0 22.6 17 18.6L21 27Q21 30.6 0 30.6Q-21 30.6 -21 27Z", {
+      fade: shaded(INK.wood, 0.25),
+    }),
+    stroke(INK.gold, 1.8, "M-17 19Q0 23 17 19"),
+  ];
+  const shine = [
+    gleam("M-23 -8Q-21.6 -15 -16.6 -20"),
+    coat(INK.white, sparkle(19, -14, 3) + sparkle(22.6, -6, 1.8)),
+  ];
+  return undimmed([
+    ...enlarged(rimmed(glass)),
+    ...placed(atHour(LANDMARKS[kind](), false), MIDDLE, 174, 0.96).map(
+      ({ night, only, ...byDay }) => byDay,
+    ),
+    ...enlarged(shine),
+  ]);
+}
+
+/** The shape alone, for the keepsake that is still to be found. */
+export const silhouette = (drawing: Drawing, colour: string): Drawing =>
+  drawing
+    .filter((part) => !part.opacity)
+    .map(({ outline, line }) => coat(colour, outline, { line, night: colour }));
