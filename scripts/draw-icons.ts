@@ -19,9 +19,9 @@ function mark({ trail = "#fdf0d0", stone = "#14b8a6", flag = "#fbbf24" } = {}) {
 const scaled = (drawing: string, by: number) =>
   `<g transform="translate(50 50) scale(${by}) translate(-52 -49)">${drawing}</g>`;
 
-const tile = (radius: number) => `
+const tile = (radius: number, markSize = 0.92) => `
   <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#14b8a6"/><stop offset="1" stop-color="${TEAL}"/></linearGradient>
-  <rect width="100" height="100" rx="${radius}" fill="url(#sky)"/>${scaled(mark(), 0.92)}`;
+  <rect width="100" height="100" rx="${radius}" fill="url(#sky)"/>${scaled(mark(), markSize)}`;
 
 const silhouette = mark({ trail: "#fff", stone: "#fff", flag: "#fff" });
 
@@ -33,6 +33,8 @@ const PICTURES = [
   { file: "assets/notification-icon.png", size: 96, drawing: scaled(silhouette, 1.2) },
   { file: "assets/splash.png", size: 640, drawing: tile(50) },
   { file: "public/icon.png", size: 512, drawing: tile(22) },
+  { file: "public/icon-192.png", size: 192, drawing: tile(22) },
+  { file: "public/icon-maskable.png", size: 512, drawing: tile(0, 0.8) },
 ];
 
 command(async () => {

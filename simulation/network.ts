@@ -1,6 +1,6 @@
 import { FAMILY_EVENTS } from "@family-trail/core";
 import type { Reply } from "@/src/services/http/serverError";
-import type { Links, SocketListener } from "@/src/services/sync/links";
+import type { Network, SocketListener } from "@/src/services/sync/network";
 import { CLOSED_EVENT } from "../server/src/realtime/rooms";
 import type { MemoryRequest } from "../server/test/standIns/memoryServer";
 import type { World } from "./world";
@@ -11,14 +11,16 @@ export interface Handset {
   memberId: string;
   token: string;
   isOnline: boolean;
+  /** Added to each message, in each direction. */
+  extraLagMs: number;
 }
 
 /** The network as one launch of the app meets it. After `isAlive` turns false it hears nothing. */
-export function simulatedLinks(world: World, handset: Handset, isAlive: () => boolean) {
+export function simulatedNetwork(world: World, handset: Handset, isAlive: () => boolean) {
   const { timeline, dice, weather, server } = world;
   const later = (delayMs: number, callback: () => unknown) =>
     timeline.after(delayMs, () => isAlive() && callback());
-  const lag = () => dice.between(5, 300);
+  const lag = () => dice.between(5, 300) + handset.extraLagMs;
 
   function call(request: MemoryRequest, signal: AbortSignal): Promise<Reply> {
     const { token, memberId } = handset;
@@ -80,7 +82,7 @@ export function simulatedLinks(world: World, handset: Handset, isAlive: () => bo
     return socket.hangUp;
   }
 
-  const links: Links = {
+  const network: Network = {
     transport: {
       pull: (since, signal) => call({ method: "GET", path: "/sync", query: { since } }, signal),
       push: (body, signal) => call({ method: "POST", path: "/sync", body }, signal),
@@ -97,5 +99,5 @@ export function simulatedLinks(world: World, handset: Handset, isAlive: () => bo
     }
   }
 
-  return { links, cutSockets };
+  return { network, cutSockets };
 }

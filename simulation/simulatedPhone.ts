@@ -5,7 +5,7 @@ import { commitDrafts } from "@/src/store/commitDrafts";
 import type { PhoneState } from "@/src/store/rootReducer";
 import { selectFamily } from "@/src/store/selectors";
 import { memoryStorage, type Obstacle } from "./memoryStorage";
-import { type Handset, simulatedLinks } from "./network";
+import { type Handset, simulatedNetwork } from "./network";
 import type { World } from "./world";
 
 const never = new Promise<never>(() => undefined);
@@ -15,6 +15,7 @@ export class SimulatedPhone implements Handset {
   readonly disk = new Map<string, string>();
   token = "";
   isOnline = true;
+  extraLagMs = 0;
   clockErrorMs = 0;
   /** The app is killed just before the storage write that brings this to zero. */
   writesUntilKill = Infinity;
@@ -58,9 +59,9 @@ export class SimulatedPhone implements Handset {
       await this.obstacle?.(operation, key, value);
     });
     const now = () => timeline.now + this.clockErrorMs;
-    const { links, cutSockets } = simulatedLinks(this.world, this, isAlive);
+    const { network, cutSockets } = simulatedNetwork(this.world, this, isAlive);
     const clockAndIds = { now, today: () => dayOf(now()), newId: dice.id };
-    const app: Phone = createPhone({ ...links, storage, clockAndIds });
+    const app: Phone = createPhone({ ...network, storage, clockAndIds });
     this.launched = { app, cutSockets };
     void app.open();
   }

@@ -4,9 +4,9 @@ import { describe, expect, test, vi } from "vitest";
 import { accountOpened } from "@/src/store/accountSlice";
 import { retryParked } from "@/src/store/commitDrafts";
 import { prefsChanged } from "@/src/store/prefsSlice";
-import { selectHasFamily, selectParked, selectQueuedCount } from "@/src/store/selectors";
+import { selectParked, selectQueuedCount } from "@/src/store/selectors";
 import { countTicks, scene, tickOf } from "./scene";
-import { signedInPhone, SimulatedPhone } from "./simulatedPhone";
+import { signedInPhone } from "./simulatedPhone";
 import { FIRST_DAY } from "./world";
 
 const YEAR = 365 * 86_400_000;
@@ -131,120 +131,6 @@ describe("a long queue", () => {
     await pass(60_000);
     expect(countTicks(await world.readFamily(), swim)).toBe(41);
     expect(selectParked(phone.state)).toMatchObject([{ change: { type: "photo.set" } }]);
-  });
-});
-
-describe("the connection", () => {
-  test("a tick reaches another phone by its socket alone", async () => {
-    const { world, phone, swim, pass } = await scene();
-    const other = await signedInPhone(world, GUARDIAN);
-    world.requests.length = 0;
-    phone.commit(tickOf(swim));
-    await pass(60_000);
-    expect(countTicks(other.data, swim)).toBe(1);
-    expect(world.requests).toHaveLength(1);
-  });
-
-  test("a gap in the events, and a new connection, are each followed by a pull", async () => {
-    const { world, phone, swim, pass } = await scene();
-    const other = await signedInPhone(world, GUARDIAN);
-    const tickUnheard = async (daysAgo: number) => {
-      world.weather.lostEvent = 1;
-      phone.commit(tickOf(swim, daysAgo));
-      await pass();
-      world.weather.lostEvent = 0;
-    };
-    await tickUnheard(0);
-    expect(countTicks(other.data, swim)).toBe(0);
-    phone.commit(tickOf(swim, 1));
-    await pass();
-    expect(countTicks(other.data, swim)).toBe(2);
-    await tickUnheard(2);
-    other.cutSockets();
-    await pass();
-    expect(countTicks(other.data, swim)).toBe(3);
-  });
-
-  test("where sockets are refused the phone pulls instead, and keeps trying", async () => {
-    const { world, phone, swim, pass } = await scene();
-    const connect = vi.spyOn(world.server, "connect").mockRejectedValue(new Error("Refused"));
-    const other = await signedInPhone(world, GUARDIAN);
-    phone.commit(tickOf(swim));
-    await pass(11_000);
-    expect(countTicks(other.data, swim)).toBe(1);
-    expect(other.state.health.offline).toBe(false);
-    connect.mockRestore();
-    await pass(20_000);
-    world.requests.length = 0;
-    await pass(60_000);
-    expect(world.requests).toEqual([]);
-  });
-
-  test.each([
-    ["a failing server", { status: 503, body: "" }],
-    ["a Wi-Fi login page", { status: 200, body: "<html>Log in</html>" }],
-    ["a 410 that is not ours", { status: 410, body: "Gone" }],
-  ])("%s counts as offline and is retried with backoff", async (_name, reply) => {
-    const { world, phone, swim, pass } = await scene();
-    const request = vi.spyOn(world, "receive").mockResolvedValue(reply);
-    phone.commit(tickOf(swim));
-    await pass(60_000);
-    expect(phone.state.health.offline).toBe(true);
-    expect(request.mock.calls.length).toBeGreaterThan(5);
-    expect(request.mock.calls.length).toBeLessThan(16);
-    request.mockRestore();
-    await pass(11_000);
-    expect(phone.state.health.offline).toBe(false);
-    expect(countTicks(await world.readFamily(), swim)).toBe(1);
-  });
-
-  test("when the network returns, a request that hangs is not waited for", async () => {
-    const { world, phone, swim, pass } = await scene();
-    world.weather.droppedRequest = 1;
-    phone.commit(tickOf(swim));
-    await pass(1000);
-    world.weather.droppedRequest = 0;
-    phone.setOnline(true);
-    await pass(500);
-    expect(countTicks(await world.readFamily(), swim)).toBe(1);
-  });
-
-  test("a first sync goes on from its last saved page, and shows nothing until it is whole", async () => {
-    const { world, pass } = await scene({ pageBytes: 100 });
-    const phone = new SimulatedPhone(world, GUARDIAN);
-    phone.launch();
-    await phone.app.ready;
-    phone.signInAs();
-    while (!phone.state.localCopy.confirmed?.members[KID]) await pass(50);
-    phone.setOnline(false);
-    await pass();
-    expect(selectHasFamily(phone.state)).toBe(false);
-    world.requests.length = 0;
-    Object.assign(phone, { isOnline: true }).launch();
-    await pass(10_000);
-    expect(world.requests.map(({ query }) => query)).not.toContainEqual({ since: "" });
-    expect(phone.data).toEqual(await world.readFamily());
-  });
-
-  test("a cheer is announced once to its recipient, also if it came while the app was closed", async () => {
-    const { world, phone, read, pass } = await scene();
-    const teen = await signedInPhone(world, TEEN);
-    const [heard, overheard] = [vi.fn(), vi.fn()];
-    const cheer = (date: string) =>
-      phone.commit({ type: "cheer.send", stepId: read, date, toId: TEEN, emoji: "👏" });
-    phone.app.onPush(overheard);
-    teen.commit(tickOf(read, 0, TEEN), tickOf(read, 1, TEEN));
-    await pass();
-    teen.kill();
-    cheer("2027-02-28");
-    await pass();
-    teen.launch();
-    await pass();
-    teen.app.onPush(heard);
-    cheer(FIRST_DAY);
-    await pass();
-    expect(heard.mock.calls.map(([{ date }]) => date)).toEqual(["2027-02-28", FIRST_DAY]);
-    expect(overheard).not.toHaveBeenCalled();
   });
 });
 

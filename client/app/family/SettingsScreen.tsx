@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ReminderSettings } from "@/components/reminders/ReminderSettings";
 import { AccountSettings } from "@/components/settings/AccountSettings";
 import { DataSettings } from "@/components/settings/DataSettings";
+import { InstallHint } from "@/components/sync/InstallHint";
 import { Screen } from "@/components/ui";
 import { useSignedInMember } from "@/hooks/useFamily";
 
@@ -12,6 +13,7 @@ export function SettingsScreen() {
     <Screen title={t("settings.title")} subtitle={t("settings.signedInAs", { name })}>
       <ReminderSettings />
       <DataSettings />
+      <InstallHint />
       <AccountSettings />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { confirm, ListRow, showToast } from "@/components/ui";
 import { useCommit } from "@/hooks/useCommit";
+import { useDelivery } from "@/hooks/useDelivery";
 import { useSignedInMember } from "@/hooks/useFamily";
 import { useServerTask } from "@/hooks/useServerTask";
 import { accountApi } from "@/src/services/auth/accountApi";
@@ -22,6 +23,7 @@ const CALLS = { unlink: accountApi.unlinkTeen, handOver: accountApi.handOverOrga
 export function MemberActions({ member, onRemoved }: MemberActionsProps) {
   const { t } = useTranslation();
   const commit = useCommit();
+  const delivery = useDelivery();
   const self = useSignedInMember();
   const { busy, run } = useServerTask();
   const [removing, setRemoving] = useState(false);
@@ -41,11 +43,12 @@ export function MemberActions({ member, onRemoved }: MemberActionsProps) {
     });
   }
 
-  function remove(reassignments: ChangeDraft[]) {
+  async function remove(reassignments: ChangeDraft[]) {
     if (!commit(...reassignments, { type: "member.remove", memberId: member.id })) return;
     setRemoving(false);
-    showToast(t("family.remove.done", { name }));
     onRemoved();
+    const outcome = await delivery();
+    if (outcome !== "refused") showToast(t(`family.remove.${outcome}`, { name }));
   }
 
   const serverRow = (action: keyof typeof CALLS, icon: "link" | "award") => (

@@ -6,25 +6,31 @@ import { useAnnouncement } from "@/components/ui/Field";
 import { radii, spacing } from "@/constants/theme";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { usePalette } from "@/hooks/usePalette";
-import { selectIsOffline } from "@/src/store/selectors";
+import { selectConnection } from "@/src/store/selectors";
 import { useFailureToasts } from "./useFailureToasts";
+import { STATUS_ICONS } from "./WaitingScreen";
 
 /** A slim tab that hangs over the header's top margin, so nothing moves under a finger. */
 export function OfflineBanner() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
-  const isOffline = useAppSelector(selectIsOffline);
+  const connection = useAppSelector(selectConnection);
   const isFull = useAppSelector((state) => state.health.disk === "full");
-  const text = isFull ? t("sync.fullBanner") : isOffline ? t("sync.offline") : "";
+  const trouble = isFull ? "full" : connection !== "online" && connection;
+  const text = trouble ? t(`sync.banners.${trouble}`) : "";
   useAnnouncement(text);
   useFailureToasts();
 
   return (
     <View aria-live="polite" style={[styles.rail, { top }]}>
-      {!!text && (
+      {trouble && (
         <View style={[styles.tab, top > 0 && styles.pill, { backgroundColor: palette.note }]}>
-          <Icon name={isFull ? "hard-drive" : "cloud-off"} size={12} color={palette.milestone} />
+          <Icon
+            name={trouble === "full" ? "hard-drive" : STATUS_ICONS[trouble]}
+            size={12}
+            color={palette.milestone}
+          />
           <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.text}>
             {text}
           </AppText>

@@ -6,7 +6,7 @@ import { soleWriter } from "@/src/services/storage/soleWriter";
 import { thisPhone } from "@/src/services/sync";
 import type { Phone } from "@/src/services/sync/phone";
 import { accountSealed } from "@/src/store/accountSlice";
-import { selectHasFamily, selectIsOffline } from "@/src/store/selectors";
+import { selectConnection, selectHasFamily } from "@/src/store/selectors";
 import { WaitingScreen } from "./WaitingScreen";
 
 interface StoreGateProps {
@@ -29,7 +29,7 @@ function Gate({ children, phone }: Required<StoreGateProps>) {
   const lacksFamily = useAppSelector(
     (state) => state.account.status === "inFamily" && !selectHasFamily(state),
   );
-  const isStuck = useAppSelector((state) => lacksFamily && selectIsOffline(state));
+  const connection = useAppSelector(selectConnection);
   const retry = (onPress: () => void) => ({ label: t("sync.tryAgain"), onPress });
   const reread = retry(() => void phone.open());
 
@@ -55,8 +55,8 @@ function Gate({ children, phone }: Required<StoreGateProps>) {
   if (!lacksFamily) return children;
 
   const leave = { label: t("sync.leave"), onPress: () => phone.store.dispatch(accountSealed()) };
-  return isStuck ? (
-    <WaitingScreen topic="unreachable" action={retry(phone.reconnect)} otherAction={leave} />
+  return connection !== "online" ? (
+    <WaitingScreen topic={connection} action={retry(phone.reconnect)} otherAction={leave} />
   ) : (
     <WaitingScreen key="fetching" topic="fetching" waiting action={retry(phone.reconnect)} />
   );

@@ -6,14 +6,16 @@ import { Button, EmptyState } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-const ICONS = {
+export const STATUS_ICONS = {
   opening: "clock",
   unreadable: "hard-drive",
   damaged: "tool",
   tooNew: "download",
   elsewhere: "copy",
   fetching: "download-cloud",
-  unreachable: "cloud-off",
+  offline: "cloud-off",
+  appOutdated: "download",
+  serverOutdated: "server",
 } as const;
 
 const PATIENCE_MS = 5000;
@@ -24,7 +26,7 @@ interface Action {
 }
 
 interface WaitingScreenProps {
-  topic: keyof typeof ICONS;
+  topic: keyof typeof STATUS_ICONS;
   /** Shows only a spinner at first, since the wait is usually short. */
   waiting?: boolean;
   action?: Action;
@@ -55,7 +57,7 @@ export function WaitingScreen({ topic, waiting = false, action, otherAction }: W
         <ActivityIndicator size="large" color={palette.accent} aria-label={title} />
       ) : (
         <EmptyState
-          icon={ICONS[topic]}
+          icon={STATUS_ICONS[topic]}
           title={title}
           message={t(`sync.waiting.${topic}.message`)}
           action={action}

@@ -1,17 +1,28 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { asleepWhenHidden } from "./AsleepWhenHidden";
+import { useNavigationState, useRoute } from "@react-navigation/native";
+import { Activity, type PropsWithChildren } from "react";
+import { Platform } from "react-native";
 import { FloatingTabBar, TABS } from "./FloatingTabBar";
 import { loadScreen } from "./loadScreen";
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** Pauses a tab that is out of sight. `freezeOnBlur` does that on phones only. */
+function BrowserTab({ children }: PropsWithChildren) {
+  const { key } = useRoute();
+  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return <Activity mode={isChosen ? "visible" : "hidden"}>{children}</Activity>;
+}
+
 export function MainTabs() {
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
-      screenLayout={asleepWhenHidden}
-      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) =>
+        Platform.OS === "web" ? <BrowserTab>{children}</BrowserTab> : children
+      }
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       {TABS.map(({ name }) => (
         <Tab.Screen key={name} name={name} getComponent={() => loadScreen(name)} />

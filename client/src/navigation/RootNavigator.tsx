@@ -3,7 +3,6 @@ import { useEffect, type ComponentType } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { firstSetupRoute } from "@/components/auth/firstSetupRoute";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { asleepWhenHidden } from "./AsleepWhenHidden";
 import { useBackButton } from "./backButton";
 import { loadScreen, prefetchScreens } from "./loadScreen";
 import { MainTabs } from "./MainTabs";
@@ -29,10 +28,7 @@ export function RootNavigator() {
   useEffect(prefetchScreens, []);
   useBackButton(visitor === "childView");
   return (
-    <Stack.Navigator
-      screenLayout={asleepWhenHidden}
-      screenOptions={{ headerShown: false, animation }}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false, animation, freezeOnBlur: true }}>
       {/* A new key empties the stack, so no screen of the last visitor stays underneath. */}
       <Stack.Group navigationKey={visitor}>{names.map(screenFor)}</Stack.Group>
     </Stack.Navigator>

@@ -2,6 +2,7 @@
 import { createElement, useEffect, useState, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, Screen } from "@/components/ui";
+import { loadNewBuild } from "@/src/services/webApp/newBuild";
 import type * as Phone from "./loadScreen";
 import type { ScreenLoaders, ScreenName, ScreenProps } from "./routes";
 
@@ -30,6 +31,12 @@ function awaitedScreen<Name extends ScreenName>(name: Name): ComponentType<Scree
         void fetchScreens().then((ok) => setState(ok ? "fetched" : "failed"));
     }, [state]);
 
+    function retry() {
+      setState("fetching");
+      // After a release the server no longer has this build's files.
+      void loadNewBuild();
+    }
+
     const loaded = loaders[name]?.();
     if (loaded) return createElement(loaded, props);
     if (state !== "failed") return null;
@@ -39,7 +46,7 @@ function awaitedScreen<Name extends ScreenName>(name: Name): ComponentType<Scree
           icon="cloud-off"
           title={t("common.notFetched.title")}
           message={t("common.notFetched.message")}
-          action={{ label: t("common.notFetched.retry"), onPress: () => setState("fetching") }}
+          action={{ label: t("common.notFetched.retry"), onPress: retry }}
         />
       </Screen>
     );

@@ -12,12 +12,15 @@ export type DiskStatus =
   /** Another browser tab has taken over the store. */
   | "elsewhere";
 
+/** How the last request went. With an outdated side, nothing syncs until that side is updated. */
+export type Connection = "online" | "offline" | "appOutdated" | "serverOutdated";
+
 interface Health {
   disk: DiskStatus;
-  offline: boolean;
+  connection: Connection;
 }
 
-const AT_LAUNCH: Health = { disk: "opening", offline: false };
+const AT_LAUNCH: Health = { disk: "opening", connection: "online" };
 
 export const healthSlice = createSlice({
   name: "health",
@@ -26,10 +29,10 @@ export const healthSlice = createSlice({
     diskChanged: (state, { payload }: PayloadAction<DiskStatus>) => {
       state.disk = payload;
     },
-    offlineChanged: (state, { payload }: PayloadAction<boolean>) => {
-      state.offline = payload;
+    connectionChanged: (state, { payload }: PayloadAction<Connection>) => {
+      state.connection = payload;
     },
   },
 });
 
-export const { diskChanged, offlineChanged } = healthSlice.actions;
+export const { diskChanged, connectionChanged } = healthSlice.actions;

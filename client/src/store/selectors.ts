@@ -7,7 +7,8 @@ import {
   MEMBER_COLORS,
   newMember,
 } from "@family-trail/core";
-import type { LocalCopy, Parked } from "./localCopy";
+import type { Connection } from "./healthSlice";
+import type { LocalCopy, Parked, Queued } from "./localCopy";
 import type { PhoneState } from "./rootReducer";
 
 // Screens that are on their way out after a sign-out read these for a last render.
@@ -24,7 +25,7 @@ const NO_FAMILY = emptyFamilyData({
   createdAt: 0,
   stamps: {},
 });
-const NONE_PARKED: Parked[] = [];
+const NO_CHANGES: Parked[] = [];
 
 /** The signed-in member's copy. A sealed one is out of reach. */
 export const selectLocalCopy = (state: PhoneState): LocalCopy | null =>
@@ -50,13 +51,15 @@ export function selectActor(state: PhoneState, childId?: string): Actor {
 }
 
 export const selectParked = (state: PhoneState): Parked[] =>
-  selectLocalCopy(state)?.parked ?? NONE_PARKED;
+  selectLocalCopy(state)?.parked ?? NO_CHANGES;
 
-export const selectQueuedCount = (state: PhoneState): number =>
-  selectLocalCopy(state)?.queue.length ?? 0;
+export const selectQueue = (state: PhoneState): Queued[] =>
+  selectLocalCopy(state)?.queue ?? NO_CHANGES;
+
+export const selectQueuedCount = (state: PhoneState): number => selectQueue(state).length;
 
 /** Everything that a sign-out would lose. */
 export const selectUnsentCount = (state: PhoneState): number =>
   selectQueuedCount(state) + selectParked(state).length;
 
-export const selectIsOffline = (state: PhoneState): boolean => state.health.offline;
+export const selectConnection = (state: PhoneState): Connection => state.health.connection;

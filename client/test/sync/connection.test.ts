@@ -18,9 +18,10 @@ afterEach(() => {
   adapter.mockClear();
 });
 
-test("a call carries the session token and gives the checked data", async () => {
+test("a call carries the session token and the format, and gives the checked data", async () => {
   expect(await callServer({ url: "/health" }, z.number())).toBe(7);
   expect(adapter.mock.lastCall[0].headers.Authorization).toBe("Bearer secret");
+  expect(adapter.mock.lastCall[0].headers["Trail-Format"]).toBe("2");
   await expect(callServer({ url: "/health" }, z.string())).rejects.toMatchObject({
     code: "bad_reply",
   });

@@ -6,7 +6,7 @@ import { StoreGate } from "@/components/sync/StoreGate";
 import { deviceClockAndIds } from "@/src/services/clockAndIds";
 import { createPhone } from "@/src/services/sync/phone";
 import { commitDrafts } from "@/src/store/commitDrafts";
-import { offlineChanged } from "@/src/store/healthSlice";
+import { connectionChanged } from "@/src/store/healthSlice";
 import { serverUpdateReceived } from "@/src/store/localCopy";
 import { selectParked, selectQueuedCount } from "@/src/store/selectors";
 import { memoryStorage } from "../../../simulation/memoryStorage";
@@ -31,7 +31,7 @@ function refuseAnEdit(store) {
 test("the banner shows only while offline, and a refusal raises a toast", () => {
   const { store } = renderPart(<OfflineBanner />, { data });
   expect(screen.queryByText("Offline – changes will sync")).toBeNull();
-  act(() => void store.dispatch(offlineChanged(true)));
+  act(() => void store.dispatch(connectionChanged("offline")));
   screen.getByText("Offline – changes will sync");
   refuseAnEdit(store);
   screen.getByText("A change could not be saved.");

@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import { ServerError } from "@/src/services/http";
+import { outdatedSideFor } from "@/src/services/sync/failures";
 import { ProviderUnavailable } from "./proofs";
 
 const WORDED_CODES = [
@@ -31,6 +32,8 @@ export function wordFailure(error: unknown): string {
   if (hasCode(error, "bad_id_token") || hasCode(error, "bad_code")) {
     return t("auth.failures.refused");
   }
+  const outdated = outdatedSideFor(error);
+  if (outdated) return t(`sync.waiting.${outdated}.message`);
   const code = WORDED_CODES.find((each) => hasCode(error, each));
   if (code) return t(`auth.failures.${code}`);
   const isOffline = error instanceof ServerError && error.status === null;

@@ -1,3 +1,4 @@
+import { FORMAT, FORMAT_HEADER } from "@family-trail/core";
 import axios, { type AxiosRequestConfig } from "axios";
 import type * as z from "zod";
 import { sessionToken } from "@/src/services/auth/sessionToken";
@@ -11,6 +12,7 @@ const TIMEOUT_MS = 20_000;
 export const http = axios.create({
   baseURL: serverUrl,
   timeout: TIMEOUT_MS,
+  headers: { [FORMAT_HEADER]: FORMAT },
   allowAbsoluteUrls: false,
 });
 

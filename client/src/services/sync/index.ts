@@ -4,17 +4,19 @@ import { sessionToken } from "@/src/services/auth/sessionToken";
 import { onFailedCall } from "@/src/services/http";
 import { soleWriter } from "@/src/services/storage/soleWriter";
 import { deviceClockAndIds } from "@/src/services/clockAndIds";
+import { maintainWebApp } from "@/src/services/webApp/upkeep";
 import type { AppStore } from "@/src/store/createAppStore";
-import { deviceLinks } from "./deviceLinks";
+import { connectionChanged } from "@/src/store/healthSlice";
+import { deviceNetwork } from "./deviceNetwork";
+import { outdatedSideFor, sessionEndFor } from "./failures";
 import { createPhone, type Phone } from "./phone";
-import { sessionEndFor } from "./sessionEnd";
 import { watchNetwork } from "./watchNetwork";
 
 let running: Phone | undefined;
 
 function startPhone(): Phone {
   const phone = createPhone({
-    ...deviceLinks,
+    ...deviceNetwork,
     storage: AsyncStorage,
     clockAndIds: deviceClockAndIds,
   });
@@ -25,8 +27,11 @@ function startPhone(): Phone {
     const isAboutSession = error.status === 410 || error.code === "signed_out";
     const ending = isAboutSession && sessionEndFor(error);
     if (ending) phone.store.dispatch(ending);
+    const outdated = outdatedSideFor(error);
+    if (outdated) phone.store.dispatch(connectionChanged(outdated));
   });
   watchNetwork(phone.reconnect);
+  maintainWebApp(phone);
   return phone;
 }
 
@@ -38,6 +43,9 @@ export const openStore = (): Promise<AppStore> => thisPhone().ready.then(() => t
 
 /** Resolves to true when the queue is sent and the phone is up to date. Never rejects. */
 export const syncNow = (): Promise<boolean> => thisPhone().syncNow();
+
+/** The server's clock, which nobody can set from this phone. Null when it cannot be reached. */
+export const askServerTime = (): Promise<number | null> => thisPhone().askServerTime();
 
 /** Hears when the account's data is erased from this phone. Gives a function that stops. */
 export const onWipe = (listener: () => void) => thisPhone().onWipe(listener);

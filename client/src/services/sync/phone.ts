@@ -3,11 +3,11 @@ import { createPersistedStore } from "@/src/services/storage/persistedStore";
 import type { KeyValueStore } from "@/src/services/storage/shardStore";
 import type { AccountState } from "@/src/store/accountSlice";
 import type { ClockAndIds } from "@/src/store/createAppStore";
-import { offlineChanged } from "@/src/store/healthSlice";
-import type { Links } from "./links";
+import { connectionChanged } from "@/src/store/healthSlice";
+import type { Network } from "./network";
 import { SyncSession } from "./syncSession";
 
-export interface PhoneParts extends Links {
+export interface PhoneParts extends Network {
   storage: KeyValueStore;
   clockAndIds: ClockAndIds;
 }
@@ -29,8 +29,9 @@ export function createPhone({ storage, ...parts }: PhoneParts) {
   let unheard: PushMessage[] = [];
 
   function announce(pushes: PushMessage[]): void {
-    if (pushListeners.size === 0) unheard.push(...pushes);
-    for (const message of pushes) pushListeners.forEach((listener) => listener(message));
+    const own = pushes.filter(({ toId }) => toId === store.getState().account.memberId);
+    if (pushListeners.size === 0) unheard.push(...own);
+    for (const message of own) pushListeners.forEach((listener) => listener(message));
   }
 
   let session: SyncSession | null = null;
@@ -47,7 +48,7 @@ export function createPhone({ storage, ...parts }: PhoneParts) {
     session =
       now?.status === "inFamily" ? new SyncSession({ ...parts, store, flush, announce }) : null;
     void session?.reconnect();
-    if (state.health.offline) store.dispatch(offlineChanged(false));
+    if (state.health.connection !== "online") store.dispatch(connectionChanged("online"));
     if (before?.accountId && now && !now.accountId) wipeListeners.forEach((listener) => listener());
   }
 
@@ -72,6 +73,13 @@ export function createPhone({ storage, ...parts }: PhoneParts) {
       const isCurrent = (await session?.sync()) ?? false;
       await flush();
       return isCurrent;
+    },
+
+    /** The server's clock, from a fresh answer. Null when there is none. */
+    async askServerTime(): Promise<number | null> {
+      await started;
+      const asked = session;
+      return asked && (await asked.sync()) ? asked.serverTime : null;
     },
 
     reconnect: (): void => void session?.reconnect(),

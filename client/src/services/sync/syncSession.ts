@@ -1,20 +1,19 @@
-import type { FamilyEvent, PushMessage } from "@family-trail/core";
 import { ServerError } from "@/src/services/http/serverError";
 import { accountWiped } from "@/src/store/accountSlice";
-import { offlineChanged } from "@/src/store/healthSlice";
+import { connectionChanged } from "@/src/store/healthSlice";
 import { serverUpdateReceived } from "@/src/store/localCopy";
-import { exchange, type ExchangeParts } from "./exchange";
-import type { Links } from "./links";
-import { isFarewell, sessionEndFor } from "./sessionEnd";
-
-export type SessionParts = ExchangeParts & Links;
+import { isFarewell, outdatedSideFor, sessionEndFor } from "./failures";
+import { syncOnce, type SyncParts } from "./syncOnce";
+import { eventSchema, type SocketEvent } from "./syncRequests";
 
 const FIRST_WAIT_MS = 1000;
-/** Also how often the phone pulls while it has no socket. */
-const LONGEST_WAIT_MS = 10_000;
+/** Also how often the phone pulls without a socket. A change must arrive within ten seconds. */
+const LONGEST_WAIT_MS = 8000;
 
 /** Keeps one signed-in member's copy in step with the server, one request at a time. */
 export class SyncSession {
+  /** The server's clock at the end of the last sync. */
+  serverTime = 0;
   private isStopped = false;
   private requests = new AbortController();
   private running: Promise<boolean> | null = null;
@@ -25,9 +24,9 @@ export class SyncSession {
   private cancelTimer?: () => void;
   private socket: { isLive: boolean; hangUp(): void } | null = null;
   /** Cursors cannot be ordered, so events wait for the request that they may have overtaken. */
-  private events: FamilyEvent[] = [];
+  private events: SocketEvent[] = [];
 
-  constructor(private readonly parts: SessionParts) {}
+  constructor(private readonly parts: SyncParts) {}
 
   /** Resolves to true when the queue has been sent and the phone is up to date. */
   sync(): Promise<boolean> {
@@ -36,7 +35,7 @@ export class SyncSession {
     return (this.running ??= Promise.resolve().then(() => this.run()));
   }
 
-  /** An exchange that is under way sends all that is queued, so only an idle session need start. */
+  /** A sync that is under way sends all that is queued, so only an idle session need start. */
   send(): void {
     if (!this.running) void this.sync();
   }
@@ -82,8 +81,9 @@ export class SyncSession {
     const { store } = this.parts;
     const { signal } = this.requests;
     try {
-      await exchange({ ...this.parts, announce: (pushes) => this.announce(pushes) }, signal);
-      this.reportOffline(false);
+      this.serverTime = await syncOnce(this.parts, signal);
+      if (store.getState().health.connection !== "online")
+        store.dispatch(connectionChanged("online"));
       this.openSocket();
       return true;
     } catch (error) {
@@ -93,7 +93,7 @@ export class SyncSession {
       else if (error instanceof ServerError && error.status === 429) {
         this.isPaused = true;
         this.retryLater(error.retryAfterMs);
-      } else this.reportOffline(true);
+      } else store.dispatch(connectionChanged(outdatedSideFor(error) ?? "offline"));
       return false;
     }
   }
@@ -123,8 +123,11 @@ export class SyncSession {
         // Events are delivered at most once, so whatever happened before now has to be pulled.
         void this.sync();
       },
-      onEvent: (event) => {
+      onEvent: (payload) => {
         if (this.socket !== socket) return;
+        const event = eventSchema.safeParse(payload).data;
+        // The pull finds out what is wrong.
+        if (!event) return void this.sync();
         this.events.push(event);
         if (this.running) return;
         this.takeEvents();
@@ -154,20 +157,8 @@ export class SyncSession {
     for (const { from, changeIds, pushes, ...update } of events) {
       if (this.isStopped || from !== cursor()) continue;
       store.dispatch(serverUpdateReceived({ ...update, results: changeIds.map((id) => ({ id })) }));
-      this.announce(pushes);
+      this.parts.announce(pushes);
     }
     if (events.length > 0 && events.at(-1)?.cursor !== cursor()) this.isWanted = true;
-  }
-
-  private announce(pushes: PushMessage[]): void {
-    const { memberId } = this.parts.store.getState().account;
-    this.parts.announce(pushes.filter(({ toId }) => toId === memberId));
-  }
-
-  private reportOffline(offline: boolean): void {
-    const { store } = this.parts;
-    if (!this.isStopped && store.getState().health.offline !== offline) {
-      store.dispatch(offlineChanged(offline));
-    }
   }
 }

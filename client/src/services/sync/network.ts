@@ -1,4 +1,4 @@
-import type { FamilyEvent, SyncRequest } from "@family-trail/core";
+import type { SyncRequest } from "@family-trail/core";
 import type { Reply } from "@/src/services/http/serverError";
 
 /** `GET /sync` and `POST /sync`. They reject only when nothing was answered. */
@@ -9,13 +9,13 @@ export interface Transport {
 
 export interface SocketListener {
   onConnect(): void;
-  onEvent(event: FamilyEvent): void;
+  onEvent(payload: unknown): void;
   /** The socket failed or was closed, and stays so. `code` is the server's reason, if it gave one. */
   onClose(code?: string): void;
 }
 
 /** What the sync engine takes from the world, so that a simulation can supply its own. */
-export interface Links {
+export interface Network {
   transport: Transport;
   /** Makes one attempt to connect, and gives a function that hangs up. */
   openSocket(listener: SocketListener): () => void;

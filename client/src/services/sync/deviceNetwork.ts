@@ -1,10 +1,10 @@
-import { FAMILY_EVENTS, familyEventSchema } from "@family-trail/core";
+import { FAMILY_EVENTS, FORMAT } from "@family-trail/core";
 import { io } from "socket.io-client";
 import * as z from "zod";
 import { sessionToken } from "@/src/services/auth/sessionToken";
 import { fetchReply } from "@/src/services/http";
 import { mayTalkTo, serverUrl } from "@/src/services/http/serverAddress";
-import type { Links, SocketListener } from "./links";
+import type { Network, SocketListener } from "./network";
 
 const reasonSchema = z.object({ code: z.string() });
 
@@ -17,7 +17,7 @@ function openSocket({ onConnect, onEvent, onClose }: SocketListener): () => void
     reconnection: false,
     auth: (send) =>
       void sessionToken.read().then(
-        (token) => send({ token }),
+        (token) => send({ token, format: FORMAT }),
         () => onClose(),
       ),
   });
@@ -25,17 +25,11 @@ function openSocket({ onConnect, onEvent, onClose }: SocketListener): () => void
   socket.on("connect_error", () => onClose());
   socket.on("disconnect", () => onClose());
   socket.on("session:closed", (reason) => onClose(reasonSchema.safeParse(reason).data?.code));
-  for (const name of FAMILY_EVENTS) {
-    socket.on(name, (payload) => {
-      const event = familyEventSchema.safeParse(payload);
-      if (event.success) onEvent(event.data);
-      else onClose();
-    });
-  }
+  for (const name of FAMILY_EVENTS) socket.on(name, onEvent);
   return () => void socket.disconnect();
 }
 
-export const deviceLinks: Links = {
+export const deviceNetwork: Network = {
   transport: {
     pull: (since, signal) => fetchReply({ url: "/sync", params: { since }, signal }),
     push: (data, signal) => fetchReply({ url: "/sync", method: "POST", data, signal }),
