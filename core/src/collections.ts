@@ -25,3 +25,24 @@ export function distinctBy<Item>(items: Item[], keyOf: (item: Item) => string): 
 }
 
 export const isEmpty = (fields: object): boolean => Object.keys(fields).length === 0;
+
+/** Never negative, unlike `%`. */
+export const modulo = (value: number, size: number): number => ((value % size) + size) % size;
+
+export function pick<Item, Key extends keyof Item>(
+  item: Item,
+  keys: readonly Key[],
+): Pick<Item, Key> {
+  const entries = keys.flatMap((key) => (item[key] === undefined ? [] : [[key, item[key]]]));
+  return Object.fromEntries(entries) as Pick<Item, Key>;
+}
+
+/** For plain data. A missing value is the same as null. */
+export const isSameValue = (a: unknown, b: unknown): boolean =>
+  JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+export const mapValues = <Value, Result>(
+  table: Record<string, Value>,
+  change: (value: Value, key: string) => Result,
+): Record<string, Result> =>
+  Object.fromEntries(Object.entries(table).map(([key, value]) => [key, change(value, key)]));

@@ -69,6 +69,8 @@ test("899 of 900 is 99%", () => {
     total: 900,
     percent: 99,
     status: "active",
+    stones: 899,
+    ahead: 1,
   });
 });
 

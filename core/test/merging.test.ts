@@ -65,9 +65,10 @@ describe("last write wins per field", () => {
   test("an edit never revives a deleted step, but undo does", () => {
     const { family, stepId } = withStep();
     family.do({ type: "step.delete", stepId, deleted: true });
-    family.do({ type: "step.edit", stepId, fields: { title: "Edited" } });
+    const edit = { type: "step.edit", stepId, fields: { title: "Edited" } } as const;
+    expect(family.try(edit)).toEqual({ code: "deleted" });
     expect(stepsOf(family.data, GOAL)).toEqual([]);
-    family.do({ type: "step.delete", stepId, deleted: false });
+    family.do({ type: "step.delete", stepId, deleted: false }).do(edit);
     expect(stepsOf(family.data, GOAL)).toMatchObject([{ title: "Edited" }]);
   });
 
@@ -173,7 +174,11 @@ describe("offering back after a restore", () => {
         const family = playActions(actions.slice(0, cut));
         const backup = family.data;
         playActions(actions.slice(cut), family);
-        const server = restore(family, backup, GUARDIAN);
+        const byOne = restore(family, backup, GUARDIAN);
+        // A review that was changed comes back only from its author's phone.
+        const left = offerBack(family.data, byOne, ORGANIZER, () => family.envelope());
+        expect(left.filter(({ type }) => type !== "review.write")).toEqual([]);
+        const server = restore(family, byOne, ORGANIZER);
         expect({ ...server, history: null }).toEqual({ ...family.data, history: null });
         expect(allTicks(server)).toEqual(expect.arrayContaining(allTicks(family.data)));
         expect(offerBack(family.data, server, GUARDIAN, () => family.envelope())).toEqual([]);

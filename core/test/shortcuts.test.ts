@@ -2,7 +2,7 @@
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
 import * as core from "../src";
-import { inOrderMade, PageReader } from "../src/history/page";
+import { inOrderMade, MonthReader } from "../src/history/packedMonth";
 import { benchFamily } from "../src/sample";
 import { stoneFace, storyOf, walkersOf } from "../src/trail";
 import { GOAL, ORGANIZER, TEEN, TestFamily } from "./support";
@@ -34,8 +34,9 @@ test("the streak equals a walk back through the days", () => {
       let streak = 0;
       for (const rows of rowsByDay) {
         const due = rows.filter(
-          ({ ownerId, tick, date, stepId }) =>
-            ownerId === memberId && (tick || date > fresh.steps[stepId].createdOn),
+          (row) =>
+            row.ownerId === memberId &&
+            (row.tick || core.isMiss(fresh, fresh.steps[row.stepId], row, row.date)),
         );
         if (due.every((row) => row.tick)) streak += due.length ? 1 : 0;
         else if (due[0].date !== today) break;
@@ -50,8 +51,8 @@ test("the streak equals a walk back through the days", () => {
 test("a once step counts for whom it was ticked, though its date has moved to another month", () => {
   const family = new TestFamily("2027-02-27");
   const stepId = family.addStep("Float", { recurrence: "once" }, { dueDate: family.today });
-  family.tick(stepId, family.today, TEEN);
   family.do({ type: "step.edit", stepId, fields: { dueDate: "2027-03-01" } });
+  family.tick(stepId, family.today, TEEN);
   expect(core.streakOf(family.data, TEEN, "2027-03-02")).toBe(1);
 });
 
@@ -120,7 +121,12 @@ test("the inbox holds the cheers whose completion is ticked, and its news are am
       .allCheers(fresh)
       .filter(({ toId }) => readable.includes(toId))
       .filter((c) =>
-        ticks.some((t) => t.stepId === c.stepId && t.date === c.date && t.memberId === c.toId),
+        ticks.some(
+          (t) =>
+            t.stepId === c.stepId &&
+            (t.date === c.date || core.isOnceStep(fresh.steps[c.stepId])) &&
+            t.memberId === c.toId,
+        ),
       );
     expect(keysOf(core.inboxOf(data, reader))).toEqual(keysOf(plain));
     // The test family's stamps all fall on this day.
@@ -169,8 +175,8 @@ test("Today reads no old page of a three-year family, nor does anything after a 
   let data = structuredClone(benchFamily("large", { today }));
   const months = new Set();
   for (const part of ["ticks", "unticks", "cheers", "exceptions"]) {
-    const decode = PageReader.prototype[part];
-    vi.spyOn(PageReader.prototype, part).mockImplementation(function () {
+    const decode = MonthReader.prototype[part];
+    vi.spyOn(MonthReader.prototype, part).mockImplementation(function () {
       months.add(this.month);
       return decode.call(this);
     });

@@ -1,4 +1,4 @@
-import { RECURRENCES, type Recurrence } from "@family-trail/core";
+import { type Recurrence } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip, Field } from "@/components/ui";
@@ -22,7 +22,7 @@ export function RecurrencePicker({ value, onChange, isRuledOut }: RecurrencePick
   return (
     <Field label={label} hint={reason}>
       <View role="radiogroup" aria-label={label} style={styles.choices}>
-        {RECURRENCES.map((recurrence) => (
+        {(["once", "daily", "weekly"] as const).map((recurrence) => (
           <Chip
             key={recurrence}
             label={t(`editor.step.${recurrence}`)}

@@ -20,7 +20,7 @@ function subjectOf(change: Change, data: FamilyData): string | undefined {
   if (change.type === "family.rename") return data.family.name;
   if ("stepId" in change) return data.steps[change.stepId]?.title;
   if ("goalId" in change) return data.goals[change.goalId]?.title;
-  return data.members[change.memberId]?.displayName;
+  return "memberId" in change ? data.members[change.memberId]?.displayName : undefined;
 }
 
 /** What a change does, and to what. */

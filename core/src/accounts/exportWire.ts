@@ -1,6 +1,6 @@
 import * as z from "zod";
-import { RECURRENCES } from "../model/records";
 import { CATEGORIES } from "../model/values";
+import { RECURRENCES } from "../rhythm";
 import { consentRecordSchema, joinCodeSchema } from "./familyWire";
 
 const text = z.string();

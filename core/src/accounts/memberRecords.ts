@@ -1,8 +1,8 @@
 import { oldestFirst } from "../collections";
 import type { FamilyData } from "../model/familyData";
 import { allCheers, ticksOfMember } from "../rules/completions";
-import { restsOf } from "../rules/members";
 import { currentPlan } from "../rules/plans";
+import { restsOf } from "../rules/rests";
 
 /** What is kept about one member, deleted records included. History comes newest first. */
 export function recordsOf(data: FamilyData, memberId: string) {

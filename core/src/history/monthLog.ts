@@ -1,25 +1,26 @@
 import { distinctBy } from "../collections";
 import type { Day } from "../model/values";
 import { dateInMonth } from "../rules/days";
-import { countDays, dayBit } from "./dayMask";
+import { dayBit } from "./dayMask";
 import {
   type Cheer,
+  completionKey,
+  completionsIn,
   type Exception,
-  hasCheers,
-  hasExceptions,
-  type Page,
-  PageReader,
+  hasPart,
+  type MonthHistory,
+  MonthReader,
   type Tick,
   tickedDaysOf,
   type TickOutline,
-} from "./page";
+} from "./packedMonth";
 import type { Run } from "./timeline";
 
-/** Answers questions about one page, decoding each of its parts when first needed. */
+/** Answers questions about one month of a step, decoding each of its parts when first needed. */
 export class MonthLog {
   readonly tickedDays: number;
-  private reader?: PageReader;
-  private readonly known: Partial<Page> & { outline?: TickOutline; run?: Run } = {};
+  private reader?: MonthReader;
+  private readonly known: Partial<MonthHistory> & { outline?: TickOutline; run?: Run } = {};
 
   constructor(
     private readonly stepId: string,
@@ -35,14 +36,16 @@ export class MonthLog {
 
   /** Hidden ones too. */
   cheers(): Cheer[] {
-    return (this.known.cheers ??= hasCheers(this.text) ? this.read().cheers() : []);
+    return (this.known.cheers ??= hasPart(this.text, "cheers") ? this.read().cheers() : []);
   }
 
   exceptions(): Exception[] {
-    return (this.known.exceptions ??= hasExceptions(this.text) ? this.read().exceptions() : []);
+    return (this.known.exceptions ??= hasPart(this.text, "exceptions")
+      ? this.read().exceptions()
+      : []);
   }
 
-  page(): Page {
+  whole(): MonthHistory {
     const unticks = (this.known.unticks ??= this.read().unticks());
     return { ticks: this.ticks(), unticks, cheers: this.cheers(), exceptions: this.exceptions() };
   }
@@ -54,12 +57,12 @@ export class MonthLog {
     return this.ticks().some((tick) => tick.date === day && tick.memberId === memberId);
   }
 
-  /** Each date's first tick. */
+  /** Each completion's first tick. */
   run(): Run {
     return (this.known.run ??= {
       ...this.outline(),
-      length: countDays(this.tickedDays),
-      decode: () => distinctBy(this.ticks(), (tick) => tick.date),
+      length: completionsIn(this.text),
+      decode: () => distinctBy(this.ticks(), completionKey),
     });
   }
 
@@ -67,7 +70,7 @@ export class MonthLog {
     return (this.known.outline ??= this.read().outline());
   }
 
-  private read(): PageReader {
-    return (this.reader ??= new PageReader(this.stepId, this.month, this.text));
+  private read(): MonthReader {
+    return (this.reader ??= new MonthReader(this.stepId, this.month, this.text));
   }
 }

@@ -2,34 +2,42 @@ import type { FamilyData, StepHistory } from "../model/familyData";
 import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { dateInMonth, dayInMonth, monthOf } from "../rules/days";
-import { countDays, dayBit, nthDateIn } from "./dayMask";
+import { countDays, dayBit, daysUpTo, nthDateIn } from "./dayMask";
 import { MonthLog } from "./monthLog";
 import {
   type Cheer,
+  completionsIn,
   type Exception,
-  hasExceptions,
+  hasPart,
   inOrderMade,
   mentions,
-  type Page,
   type Tick,
   tickedDaysOf,
-} from "./page";
+} from "./packedMonth";
 import { Timeline } from "./timeline";
+
+/** The moves that hold, by the day they left and by the day they reached. */
+export interface Moves {
+  from: Map<Day, Exception>;
+  onto: Map<Day, Exception>;
+}
 
 interface Known {
   months?: string[];
   count?: number;
+  completions?: number;
+  moves?: Moves;
   ticks?: Tick[];
   timeline?: Timeline;
   nthDays?: Map<number, Day | null>;
 }
 
-/** Answers questions about one step's history, reading only the pages that a question needs. */
+/** Answers questions about one step's history, reading only the months that a question needs. */
 export class StepLog {
   private readonly known: Known = {};
   private readonly monthLogs = new Map<string, MonthLog>();
 
-  /** It takes over what an earlier log of the step has decoded of pages that are still the same. */
+  /** It takes over what an earlier log of the step has decoded of months that are still the same. */
   constructor(
     private readonly stepId: string,
     private readonly history: StepHistory,
@@ -40,7 +48,7 @@ export class StepLog {
     });
   }
 
-  /** The months that have a page, in order. */
+  /** The months that have any history, in order. */
   get months(): string[] {
     return (this.known.months ??= Object.keys(this.history).sort());
   }
@@ -48,9 +56,29 @@ export class StepLog {
   /** How many distinct dates have a tick. */
   get count(): number {
     return (this.known.count ??= Object.values(this.history).reduce(
-      (count, page) => count + countDays(tickedDaysOf(page)),
+      (count, packed) => count + countDays(tickedDaysOf(packed)),
       0,
     ));
+  }
+
+  /** More than `count` when a date was ticked for two members. */
+  get completions(): number {
+    return (this.known.completions ??= Object.values(this.history).reduce(
+      (count, packed) => count + completionsIn(packed),
+      0,
+    ));
+  }
+
+  /** How many distinct dates before a day have a tick. */
+  countBefore(day: Day): number {
+    const month = monthOf(day);
+    let count = this.count - countDays(this.tickedDaysIn(month) & ~daysUpTo(dateInMonth(day) - 1));
+    for (let index = this.months.length - 1; index >= 0; index--) {
+      const later = this.months[index];
+      if (!later || later <= month) break;
+      count -= countDays(this.tickedDaysIn(later));
+    }
+    return count;
   }
 
   month(month: string): MonthLog {
@@ -60,10 +88,6 @@ export class StepLog {
       this.monthLogs.set(month, monthLog);
     }
     return monthLog;
-  }
-
-  page(month: string): Page {
-    return this.month(month).page();
   }
 
   tickedDaysIn(month: string): number {
@@ -93,7 +117,7 @@ export class StepLog {
       .sort(inOrderMade));
   }
 
-  /** Each date's first tick. */
+  /** Each completion's first tick. */
   timeline(): Timeline {
     return (this.known.timeline ??= new Timeline(
       this.months.map((month) => this.month(month).run()),
@@ -110,10 +134,18 @@ export class StepLog {
 
   exceptionOn(day: Day): Exception | undefined {
     const month = monthOf(day);
-    if (!hasExceptions(this.history[month] ?? "")) return undefined;
+    if (!this.history[month]) return undefined;
     return this.month(month)
       .exceptions()
       .find((exception) => exception.date === day);
+  }
+
+  exceptions(): Exception[] {
+    return this.months.flatMap((month) => this.month(month).exceptions());
+  }
+
+  moves(): Moves {
+    return (this.known.moves ??= this.findMoves());
   }
 
   /** Hidden ones too. */
@@ -123,6 +155,22 @@ export class StepLog {
 
   mentionsIn(month: string, memberId: string): boolean {
     return mentions(this.history[month] ?? "", memberId);
+  }
+
+  private findMoves(): Moves {
+    const moves: Moves = { from: new Map(), onto: new Map() };
+    for (const month of this.months) {
+      if (!hasPart(this.history[month] ?? "", "moves")) continue;
+      for (const move of this.month(month).exceptions()) {
+        if (!move.movedTo) continue;
+        // Another phone had ticked it already, so there was nothing left to move.
+        const wasDone = this.ticksOn(move.date).some((tick) => tick.completedAt < move.movedAt);
+        if (wasDone && !this.isTicked(move.movedTo)) continue;
+        moves.from.set(move.date, move);
+        moves.onto.set(move.movedTo, move);
+      }
+    }
+    return moves;
   }
 
   private findNthDay(n: number): Day | null {

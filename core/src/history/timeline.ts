@@ -1,4 +1,4 @@
-import { inOrderMade, type Tick, type TickOutline } from "./page";
+import { completionKey, inOrderMade, type Tick, type TickOutline } from "./packedMonth";
 
 /** Ticks that are not decoded yet. All were made between `firstAt` and `lastAt`. */
 export interface Run extends TickOutline {
@@ -53,6 +53,19 @@ export class Timeline {
     return new Timeline(timelines.flatMap(({ runs }) => runs));
   }
 
+  /** Of a few ticks that are decoded and in order already. */
+  static of(ticks: Tick[]): Timeline {
+    return new Timeline(
+      ticks.map((tick) => ({
+        firstAt: tick.completedAt,
+        lastAt: tick.completedAt,
+        soleMemberId: tick.memberId,
+        length: 1,
+        decode: () => [tick],
+      })),
+    );
+  }
+
   /** A negative index counts from the end. */
   at(index: number): Tick | undefined {
     const start = index < 0 ? this.length + index : index;
@@ -71,10 +84,11 @@ export class Timeline {
     return ticks;
   }
 
-  /** -1 if the step has no tick of that date here. */
-  indexOf({ stepId, date, completedAt }: Tick): number {
-    const isSame = (tick: Tick) => tick.stepId === stepId && tick.date === date;
-    const at = this.runs.findIndex((run) => completedAt <= run.lastAt);
+  /** -1 if that completion is not here. */
+  indexOf(sought: Tick): number {
+    const key = completionKey(sought);
+    const isSame = (tick: Tick) => tick.stepId === sought.stepId && completionKey(tick) === key;
+    const at = this.runs.findIndex((run) => sought.completedAt <= run.lastAt);
     const run = this.runs[at];
     const inRun = run ? ticksIn(run).findIndex(isSame) : -1;
     // A day that was unticked and ticked again lies in a later run.

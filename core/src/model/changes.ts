@@ -1,18 +1,28 @@
 import * as z from "zod";
+import { mondayOf } from "../rules/days";
+import { LIMITS } from "./limits";
+import { planEditSchema, planSchema } from "./plan";
 import {
+  formerOwnersSchema,
   goalFieldsSchema,
+  lateDaysSchema,
   memberFieldsSchema,
-  planSchema,
+  memberStyleSchema,
   restFieldsSchema,
   stepFieldsSchema,
+  treatPlaceSchema,
+  treatSchema,
 } from "./records";
 import {
   CHEER_EMOJI,
+  type Day,
   daySchema,
   familyNameSchema,
+  FIRST_DAY,
   idSchema,
   instantSchema,
   jpegSchema,
+  listSchema,
   reviewTextSchema,
   tagSchema,
 } from "./values";
@@ -34,17 +44,29 @@ const change = <Type extends string, Shape extends z.ZodRawShape>(type: Type, sh
   z.strictObject({ ...envelopeSchema.shape, type: z.literal(type), ...shape });
 
 const occurrence = { stepId: idSchema, date: daySchema };
+const dayInWeekSchema = daySchema.refine((day) => mondayOf(day) >= FIRST_DAY, "badDate");
 
 export const changeSchema = z.discriminatedUnion("type", [
   change("family.rename", { name: familyNameSchema }),
   change("member.add", { memberId: idSchema, fields: memberFieldsSchema }),
   change("member.edit", { memberId: idSchema, fields: memberFieldsSchema.partial() }),
+  change("member.style", { memberId: idSchema, fields: memberStyleSchema }),
   change("member.remove", { memberId: idSchema }),
   change("member.purge", { memberId: idSchema }),
   change("photo.set", { memberId: idSchema, jpeg: jpegSchema.nullable() }),
+  change("pin.ask", { requestId: idSchema }),
+  change("pin.answer", { memberId: idSchema, requestId: idSchema, approved: z.boolean() }),
   change("goal.add", { goalId: idSchema, fields: goalFieldsSchema }),
-  change("goal.edit", { goalId: idSchema, fields: goalFieldsSchema.partial() }),
+  change("goal.edit", {
+    goalId: idSchema,
+    fields: goalFieldsSchema.partial(),
+    /** The notes that the writer had seen. Any others that this overwrites are kept. */
+    replaces: goalFieldsSchema.shape.notes.optional(),
+  }),
   change("goal.archive", { goalId: idSchema, archived: z.boolean() }),
+  change("goal.pause", { goalId: idSchema, through: daySchema.nullable() }),
+  change("goal.finish", { goalId: idSchema, finished: z.boolean() }),
+  change("treat.set", { goalId: idSchema, place: treatPlaceSchema, treat: treatSchema.nullable() }),
   change("goal.delete", { goalId: idSchema, deleted: z.boolean() }),
   change("step.add", {
     stepId: idSchema,
@@ -55,25 +77,54 @@ export const changeSchema = z.discriminatedUnion("type", [
   change("step.edit", {
     stepId: idSchema,
     fields: stepFieldsSchema.partial(),
-    plan: planSchema.optional(),
+    plan: planEditSchema.optional(),
   }),
   change("step.delete", { stepId: idSchema, deleted: z.boolean() }),
   // The tag tells ticks of one occurrence apart. It defaults to the start of the change's id.
   change("tick.set", { ...occurrence, memberId: idSchema, tag: tagSchema.optional() }),
   change("tick.unset", {
     stepId: idSchema,
-    seen: z.array(z.strictObject({ date: daySchema, tag: tagSchema })).max(1000),
+    seen: listSchema(
+      z.strictObject({ date: daySchema, tag: tagSchema, memberId: idSchema.optional() }),
+      LIMITS.ticksPerUntick,
+    ),
   }),
   change("occurrence.skip", { ...occurrence, skipped: z.boolean() }),
   change("occurrence.hand", { ...occurrence, toId: idSchema.nullable() }),
+  // `date` is where it was planned, wherever it is now, and a null `to` puts it back there.
+  change("occurrence.move", {
+    ...occurrence,
+    to: daySchema.nullable(),
+    ownerId: idSchema.optional(),
+  }),
   change("rest.set", { restId: idSchema, fields: restFieldsSchema }),
   change("cheer.send", { ...occurrence, toId: idSchema, emoji: z.enum(CHEER_EMOJI) }),
-  change("review.write", { weekStart: daySchema, text: reviewTextSchema }),
+  change("review.write", {
+    weekStart: dayInWeekSchema,
+    text: reviewTextSchema,
+    replaces: reviewTextSchema.optional(),
+  }),
+  change("text.dismiss", {
+    about: z.union([
+      z.strictObject({ goalId: idSchema }),
+      z.strictObject({ weekStart: dayInWeekSchema }),
+    ]),
+    writtenAt: instantSchema,
+  }),
+  // Gives a restored server what it had once worked out about a step, a goal or a rest.
+  change("record.recall", {
+    recordId: idSchema,
+    lateDays: lateDaysSchema,
+    formerOwners: formerOwnersSchema,
+  }),
 ]);
 
 export type Change = z.infer<typeof changeSchema>;
 export type ChangeType = Change["type"];
 export type ChangeOf<Type extends ChangeType> = Extract<Change, { type: Type }>;
+
+/** The server adds the day on which a change reached it, if that was not the day it was made. */
+export type ReceivedChange = Change & { arrivedOn?: Day };
 
 /** What a screen asks for. The store adds the envelope. */
 export type ChangeDraft = {

@@ -12,7 +12,7 @@ import {
 
 const byId = <Value extends z.ZodType>(value: Value) => z.record(z.string(), value);
 
-/** One step's pages by month, "YYYY-MM". `history/page.ts` owns their format. */
+/** One step's history by month, "YYYY-MM". `history/packedMonth.ts` owns the strings' format. */
 const stepHistorySchema = z.record(z.string(), z.string());
 export type StepHistory = z.infer<typeof stepHistorySchema>;
 
@@ -31,7 +31,7 @@ export const familyDataSchema = z.object({
 /** All that a family shares. It is never mutated: rules cache on the identity of its parts. */
 export type FamilyData = z.infer<typeof familyDataSchema>;
 
-/** The records that changed, each whole. In `history`, the pages that changed. */
+/** The records that changed, each whole. In `history`, the months that changed. */
 export const patchSchema = familyDataSchema.partial();
 export type Patch = z.infer<typeof patchSchema>;
 

@@ -1,8 +1,10 @@
 import * as z from "zod";
 import { daysBetween } from "../rules/days";
 import { LIMITS } from "./limits";
+import { planSettingsSchema } from "./plan";
 import {
   CATEGORIES,
+  chosenIdSchema,
   type Day,
   daySchema,
   familyNameSchema,
@@ -10,6 +12,7 @@ import {
   instantSchema,
   jpegSchema,
   lineSchema,
+  listSchema,
   memberNameSchema,
   paragraphSchema,
   reviewTextSchema,
@@ -24,6 +27,23 @@ const stampsSchema = z.record(z.string(), instantSchema);
 const dated = { from: daySchema, at: instantSchema };
 
 const created = { id: idSchema, createdAt: instantSchema, stamps: stampsSchema };
+
+const deletable = {
+  /** The day since which it has been deleted, as `deleting` has it. */
+  deletedOn: daySchema.nullable(),
+  deleting: z.array(z.object({ ...dated, deleted: z.boolean() })).optional(),
+};
+
+/** Days whose rows this record changed only after they were over. They count against nobody. */
+export const lateDaysSchema = listSchema(daySchema, LIMITS.lateDays);
+
+/** Words that lost to a write which had not seen them. Without an author they are any adult's. */
+const lostTextSchema = z.object({
+  authorId: idSchema.nullable(),
+  text: z.string(),
+  at: instantSchema,
+});
+export type LostText = z.infer<typeof lostTextSchema>;
 
 export const familySchema = z.object({
   ...created,
@@ -40,13 +60,36 @@ export const memberFieldsSchema = z.strictObject({
 });
 export type MemberFields = z.infer<typeof memberFieldsSchema>;
 
+export const LOOKS = ["storybook", "map"] as const;
+export type Look = (typeof LOOKS)[number];
+
+/** What a child may choose for themself. Without a choice, the app has a default. */
+export const memberStyleSchema = z.strictObject({
+  companion: z
+    .string()
+    .regex(/^[\w-]{1,30}$/)
+    .nullish(),
+  look: z.enum(LOOKS).nullish(),
+});
+export type MemberStyle = z.infer<typeof memberStyleSchema>;
+
+/** A locked phone of this adult's asks to be let out without the PIN. */
+const pinRequestSchema = z.object({
+  id: idSchema,
+  askedAt: instantSchema,
+  answer: z.enum(["approved", "cancelled"]).nullable(),
+});
+export type PinRequest = z.infer<typeof pinRequestSchema>;
+
 /** Account ids stay on the server, so every phone of a family can hold the same records. */
 export const memberSchema = z.object({
   ...created,
   ...memberFieldsSchema.shape,
+  ...memberStyleSchema.shape,
   role: z.enum(["organizer", "guardian", "child"]),
   hasSignIn: z.boolean(),
   removedAt: instantSchema.nullable(),
+  pinRequests: z.array(pinRequestSchema).optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
 
@@ -56,49 +99,56 @@ export type Photo = z.infer<typeof photoSchema>;
 
 export const goalFieldsSchema = z.strictObject({
   title: titleSchema,
-  childId: z.string("required").min(1, "required").pipe(idSchema),
+  childId: chosenIdSchema,
   category: z.enum(CATEGORIES).nullable(),
   templateId: z
     .string()
     .regex(/^[\w-]{1,60}$/)
     .nullable(),
   targetDate: daySchema.nullable(),
+  /** For adults: a child's phone gets null. */
   notes: paragraphSchema(LIMITS.notes).nullable(),
   /** Steps that it leaves out follow, oldest first. */
-  stepOrder: z.array(idSchema).max(LIMITS.stepsPerGoal),
+  stepOrder: listSchema(idSchema, LIMITS.stepsPerGoal),
 });
 export type GoalFields = z.infer<typeof goalFieldsSchema>;
+
+/** A landmark's number, or "end". */
+export const treatPlaceSchema = z.string().regex(/^(end|0|[1-9]\d{0,4})$/);
+export const treatSchema = z.object({
+  title: lineSchema(LIMITS.treatTitle),
+  picture: lineSchema(LIMITS.picture),
+});
+export type Treat = z.infer<typeof treatSchema>;
 
 export const goalSchema = z.object({
   ...created,
   ...goalFieldsSchema.shape,
+  ...deletable,
   archiving: z.array(z.object({ ...dated, archived: z.boolean() })),
-  deletedOn: daySchema.nullable(),
+  pausing: z.array(z.object({ ...dated, through: daySchema.nullable() })).optional(),
+  /** "We did it", and taking it back. */
+  finishing: z.array(z.object({ ...dated, finished: z.boolean() })).optional(),
+  /** By place. One that was taken away stays as null, with its stamp. */
+  treats: z
+    .record(z.string(), z.object({ treat: treatSchema.nullable(), at: instantSchema }))
+    .optional(),
+  notesBy: idSchema.optional(),
+  lostNotes: z.array(lostTextSchema).optional(),
+  lateDays: lateDaysSchema.optional(),
 });
 export type Goal = z.infer<typeof goalSchema>;
 
-export const RECURRENCES = ["once", "daily", "weekly"] as const;
-export type Recurrence = (typeof RECURRENCES)[number];
+/** The whole plan from a day on. `stamps` says which write gave each setting its value. */
+const planVersionSchema = z.object({ ...dated, plan: planSettingsSchema, stamps: stampsSchema });
+export type PlanVersion = z.infer<typeof planVersionSchema>;
 
-/** Who does a step and on which days. It changes as a whole, and only from today. */
-export const planSchema = z
-  .strictObject({
-    ownerId: z.string("required").min(1, "required").pipe(idSchema),
-    recurrence: z.enum(RECURRENCES),
-    weekdays: z
-      .array(z.int().min(1).max(7))
-      .overwrite((days) => [...new Set(days)].sort((a, b) => a - b)),
-    targetCount: z.int("badCount").min(1, "badCount").max(LIMITS.targetCount, "badCount"),
-    keepGoing: z.boolean(),
-    firstDay: daySchema,
-  })
-  .refine((plan) => plan.recurrence !== "weekly" || plan.weekdays.length > 0, {
-    error: "noWeekday",
-    path: ["weekdays"],
-  });
-export type Plan = z.infer<typeof planSchema>;
-
-const planVersionSchema = z.object({ ...dated, plan: planSchema });
+/** Someone whom an edit or a hand-over may have taken rows from, and when. */
+export const formerOwnersSchema = listSchema(
+  z.object({ memberId: idSchema, until: daySchema }),
+  LIMITS.members,
+);
+export type FormerOwner = z.infer<typeof formerOwnersSchema>[number];
 
 export const stepFieldsSchema = z.strictObject({
   title: titleSchema,
@@ -117,21 +167,55 @@ export const stepSchema = z.object({
   createdOn: daySchema,
   /** Oldest first. */
   plans: z.tuple([planVersionSchema], planVersionSchema),
-  deletedOn: daySchema.nullable(),
+  ...deletable,
+  formerOwners: formerOwnersSchema.optional(),
+  lateDays: lateDaysSchema.optional(),
 });
 export type Step = z.infer<typeof stepSchema>;
 
-/** Days on which nothing is due for one member, both ends included. */
+/** Days on which no recurring step is due for one member, both ends included. */
 export const restFieldsSchema = z
-  .strictObject({ memberId: idSchema, from: daySchema, to: daySchema, cancelled: z.boolean() })
+  .strictObject({
+    memberId: idSchema,
+    from: daySchema,
+    to: daySchema,
+    cancelled: z.boolean(),
+    /** The range comes again every so many weeks, through `until` if that is given. */
+    repeatWeeks: z
+      .int("badInterval")
+      .min(1, "badInterval")
+      .max(LIMITS.everyWeeks, "badInterval")
+      .nullish(),
+    until: daySchema.nullish(),
+    /** A child's rest takes along the adults' steps in that child's goals. */
+    withGoals: z.boolean().optional(),
+    /** Such as "at the other home". */
+    label: lineSchema(LIMITS.restLabel).nullish(),
+  })
   .refine((rest) => rest.from <= rest.to, { error: "endsBeforeStart", path: ["to"] })
+  .refine(({ from, until }) => !until || from <= until, {
+    error: "endsBeforeStart",
+    path: ["until"],
+  })
   .refine((rest) => daysBetween(rest.from, rest.to) < LIMITS.restDays, {
     error: "restTooLong",
     path: ["to"],
     params: { max: LIMITS.restDays },
+  })
+  .refine(({ from, to, repeatWeeks }) => !repeatWeeks || daysBetween(from, to) < 7 * repeatWeeks, {
+    error: "restOverlapsItself",
+    path: ["repeatWeeks"],
   });
+export type RestFields = z.infer<typeof restFieldsSchema>;
 
-export const restSchema = z.object({ id: idSchema, ...restFieldsSchema.shape, at: instantSchema });
+export const restSchema = z.object({
+  id: idSchema,
+  ...restFieldsSchema.shape,
+  at: instantSchema,
+  /** Rows before this day were on a list before the rest covered them. */
+  createdOn: daySchema.optional(),
+  lateDays: lateDaysSchema.optional(),
+});
 export type Rest = z.infer<typeof restSchema>;
 
 export const weekReviewSchema = z.object({
@@ -140,6 +224,7 @@ export const weekReviewSchema = z.object({
   authorId: idSchema,
   text: reviewTextSchema,
   updatedAt: instantSchema,
+  lostTexts: z.array(lostTextSchema).optional(),
 });
 export type WeekReview = z.infer<typeof weekReviewSchema>;
 

@@ -13,6 +13,8 @@ const REFUSAL_CODES = [
   /** It names a record that this family does not have, perhaps not yet. */
   "unknownRecord",
   "purged",
+  /** Its goal or step was deleted, perhaps on another phone. */
+  "deleted",
   "memberRemoved",
   "notAChild",
   "ageBandFixed",
@@ -21,20 +23,33 @@ const REFUSAL_CODES = [
   "cannotRemoveSelf",
   "staysOnce",
   "staysRecurring",
+  "dateLocked",
+  "cannotMove",
+  "movedTooFar",
+  "dayTaken",
   "notTicked",
   "ownStep",
+  "notYourWords",
   "tooManyMembers",
   "tooManyGoals",
   "tooManySteps",
   "tooManyStepsInGoal",
   "tooManyRests",
+  "tooManyTreats",
+  "monthFull",
+  "familyTooLarge",
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
+/** A code that a later server adds still reads as a refusal. */
 export const refusalSchema = z.object({
-  code: z.enum(REFUSAL_CODES),
+  code: z.enum(REFUSAL_CODES).catch("invalid"),
   problem: z
-    .object({ field: z.string(), code: z.enum(PROBLEM_CODES), max: z.number().optional() })
+    .object({
+      field: z.string(),
+      code: z.enum(PROBLEM_CODES).catch("invalid"),
+      max: z.number().optional(),
+    })
     .optional(),
 });
 export type Refusal = z.infer<typeof refusalSchema>;

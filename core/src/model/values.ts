@@ -48,7 +48,10 @@ export function idFromBytes(bytes: Uint8Array): string {
 
 /** A calendar label, "YYYY-MM-DD". Labels sort as their days do. */
 export type Day = string;
-export const daySchema = z.iso.date("badDate").regex(/^20/, "badDate");
+export const FIRST_DAY: Day = "2000-01-01";
+export const LAST_DAY: Day = "2099-12-31";
+const BAD_DATE = { error: "badDate", abort: true };
+export const daySchema = z.iso.date(BAD_DATE).regex(/^20/, BAD_DATE);
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "badTime");
 /** Milliseconds since 1970. */
 export const instantSchema = z.int().min(0);
@@ -56,30 +59,46 @@ export const instantSchema = z.int().min(0);
 // PostgreSQL refuses NUL and lone surrogates, and no keyboard means to type them.
 const UNSTORABLE = /[^\t\n -~\u00a0-\ud7ff\ue000-\u{10ffff}]/gu;
 const INVISIBLE_ONLY = /^[\s\u200b-\u200f\u2060]*$/;
+// No language piles this many accents on a letter, and normalising a pile takes quadratic time.
+const PILED_ACCENTS = /\p{M}{31}/u;
 
 function cleanText(text: string): string {
-  const cleaned = text.replace(UNSTORABLE, "").normalize("NFC").trim();
+  const storable = text.replace(UNSTORABLE, "");
+  const cleaned = (PILED_ACCENTS.test(storable) ? storable : storable.normalize("NFC")).trim();
   return INVISIBLE_ONLY.test(cleaned) ? "" : cleaned;
 }
 
 /** The length that limits apply to. */
 export const textLength = (text: string): number => [...cleanText(text)].length;
 
-/** Free text, which may be empty and may hold line breaks. */
-export const paragraphSchema = (max: number) =>
-  z
+/** Text that no cleaning could bring under the limit is refused before any is done. */
+function textSchema(max: number, clean: (text: string) => string) {
+  const tooLong = { error: "tooLong", params: { max } };
+  return z
     .string()
-    .overwrite(cleanText)
-    .refine((text) => textLength(text) <= max, { error: "tooLong", params: { max } })
-    .meta({ maxLength: max });
+    .refine((text) => text.trim().length <= max * 4 + 1000, { ...tooLong, abort: true })
+    .overwrite(clean)
+    .refine((text) => text.length <= max || [...text].length <= max, tooLong);
+}
+
+/** Free text, which may be empty and may hold line breaks. */
+export const paragraphSchema = (max: number) => textSchema(max, cleanText).meta({ maxLength: max });
 
 /** One required line. */
 export const lineSchema = (max: number) =>
-  z
-    .string()
-    .overwrite((text) => cleanText(text).replace(/\s+/g, " "))
+  textSchema(max, (text) => cleanText(text).replace(/\s+/g, " "))
     .min(1, "required")
-    .pipe(paragraphSchema(max));
+    .meta({ maxLength: max });
+
+/** A list that is cut just past its limit before any item is read. */
+export const listSchema = <Item extends z.ZodType>(item: Item, max: number) =>
+  z.preprocess(
+    (list) => (Array.isArray(list) && list.length > max ? list.slice(0, max + 1) : list),
+    z.array(item).max(max, "tooMany"),
+  );
+
+/** A member that a form must choose. */
+export const chosenIdSchema = z.string("required").min(1, "required").pipe(idSchema);
 
 export const memberNameSchema = lineSchema(LIMITS.memberName);
 export const familyNameSchema = lineSchema(LIMITS.familyName);
@@ -89,5 +108,5 @@ export const reviewTextSchema = paragraphSchema(LIMITS.reviewText);
 /** Base64 of a JPEG: its signature always encodes as "/9j/". */
 export const jpegSchema = z
   .string()
-  .max(LIMITS.photoBase64, "photoTooLarge")
+  .max(LIMITS.photoBase64, { error: "photoTooLarge", abort: true })
   .regex(/^\/9j\/[A-Za-z0-9+/]*={0,2}$/, "notJpeg");

@@ -1,5 +1,6 @@
 import type { ChangeDraft } from "../model/changes";
-import type { GoalFields, Plan, Step, StepFields } from "../model/records";
+import type { Plan } from "../model/plan";
+import type { GoalFields, Step, StepFields } from "../model/records";
 import { currentPlan } from "../rules/plans";
 import { goalDraft, stepDraft } from "../sync/drafts";
 

@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { getISODay } from "date-fns/getISODay";
 import { lightFormat } from "date-fns/lightFormat";
+import { modulo } from "../collections";
 import { memoByKey } from "../memo";
 import type { Day } from "../model/values";
 
@@ -14,16 +14,25 @@ export function momentOf(day: Day, time = "12:00"): Date {
   return new Date(year, month - 1, date, Number(time.slice(0, 2)), Number(time.slice(3)));
 }
 
-export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(momentOf(day), days));
-
-export const daysBetween = (from: Day, to: Day): number =>
-  differenceInCalendarDays(momentOf(to), momentOf(from));
+const A_MONDAY = "2024-01-01";
 
 // Lists and streaks ask these for every step and day. The answers hold in every zone.
-export const dayAfter = memoByKey((day: Day) => shiftDay(day, 1));
-export const dayBefore = memoByKey((day: Day) => shiftDay(day, -1));
+/** Days count from a Monday, so that seven of them make a week. */
+export const dayNumber = memoByKey((day: Day) =>
+  differenceInCalendarDays(momentOf(day), momentOf(A_MONDAY)),
+);
+export const dayFromNumber = memoByKey((number: number) =>
+  dayOf(addDays(momentOf(A_MONDAY), number)),
+);
+
+export const shiftDay = (day: Day, days: number): Day => dayFromNumber(dayNumber(day) + days);
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+export const dayAfter = (day: Day): Day => shiftDay(day, 1);
+export const dayBefore = (day: Day): Day => shiftDay(day, -1);
+
 /** 1 is Monday and 7 is Sunday. */
-export const weekdayOf = memoByKey((day: Day) => getISODay(momentOf(day)));
+export const weekdayOf = (day: Day): number => modulo(dayNumber(day), 7) + 1;
+export const weekNumber = (day: Day): number => Math.floor(dayNumber(day) / 7);
 
 export const mondayOf = (day: Day): Day => shiftDay(day, 1 - weekdayOf(day));
 export const sundayOf = (day: Day): Day => shiftDay(day, 7 - weekdayOf(day));
@@ -38,7 +47,7 @@ export function daysFrom(from: Day, to: Day): Day[] {
 export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 
-/** Remembered, because a fresh string has to be hashed before it can look up a page. */
+/** Remembered, because a fresh string has to be hashed before it can look up a month. */
 export const monthOf = memoByKey((day: Day) => day.slice(0, 7));
 export const dateInMonth = (day: Day): number => Number(day.slice(8));
 export const dayInMonth = (month: string, date: number): Day =>

@@ -3,42 +3,49 @@ import { logOf } from "../history/stepLog";
 import { memoByIdentity, memoByKey, memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
-import type { Day } from "../model/values";
-import { dayAfter, dayInMonth, earlierDay, laterDay } from "./days";
+import { type Day, LAST_DAY } from "../model/values";
+import { isOnce } from "../rhythm";
+import { earlyFinishOf, isArchived, isClosedOn } from "./closings";
+import { dayAfter, dayInMonth, earlierDay, laterDay, shiftDay } from "./days";
 import { listedSteps } from "./goals";
 import { dueOn, type Occurrence } from "./occurrences";
-import { isArchived, isOnce } from "./plans";
+import { ownersOf, planVersionOn } from "./plans";
 
 export interface DueRange {
   first: Day;
   last: Day;
 }
 
-const LAST_DAY = "2099-12-31";
-
-/** The day from which the step is deleted or archived for good. */
+/** The day from which the step is deleted, archived or finished early for good. */
 function closingDayOf(data: FamilyData, step: Step): Day {
   const goal = data.goals[step.goalId];
-  const archivedOn = goal && isArchived(goal) ? goal.archiving.at(-1)?.from : null;
-  return earlierDay(
-    step.deletedOn ?? LAST_DAY,
-    earlierDay(goal?.deletedOn ?? LAST_DAY, archivedOn ?? LAST_DAY),
-  );
+  if (!goal || !isClosedOn(data, step, LAST_DAY)) return LAST_DAY;
+  const finish = earlyFinishOf(goal);
+  const days = [
+    step.deletedOn,
+    goal.deletedOn,
+    isArchived(goal) ? goal.archiving.at(-1)?.from : null,
+  ].filter((day) => typeof day === "string");
+  if (days.length > 0 || !finish) return days.reduce(earlierDay, LAST_DAY);
+  // It may have kept going after the finish, until its last edit.
+  return laterDay(finish.from, planVersionOn(step, LAST_DAY).from);
 }
 
 function findDueRange(data: FamilyData, step: Step): DueRange {
+  const log = logOf(data, step.id);
   let first = LAST_DAY;
   let last = "";
   step.plans.forEach(({ plan }, index) => {
     const start = isOnce(plan) ? step.dueDate : plan.firstDay;
     if (!start) return;
     const replacedOn = step.plans[index + 1]?.from ?? LAST_DAY;
-    const end = isOnce(plan)
-      ? start
-      : !plan.keepGoing && logOf(data, step.id).nthDay(plan.targetCount);
+    const metOn = (!plan.keepGoing && log.nthDay(plan.targetCount)) || LAST_DAY;
+    const end = isOnce(plan) ? start : earlierDay(metOn, plan.lastDay ?? LAST_DAY);
     first = earlierDay(first, start);
-    last = laterDay(last, earlierDay(replacedOn, end || LAST_DAY));
+    last = laterDay(last, earlierDay(replacedOn, end));
   });
+  for (const day of log.moves().onto.keys())
+    [first, last] = [earlierDay(first, day), laterDay(last, day)];
   return { first, last: earlierDay(last, closingDayOf(data, step)) };
 }
 
@@ -64,7 +71,7 @@ function lifetimesOf(data: FamilyData): Lifetime[] {
 
 const unclosed = memoBySources<Lifetime[], Step[]>();
 
-/** The listed steps without those that were deleted or archived for good before a day. */
+/** The listed steps without those that were closed for good before a day. */
 export function stepsFrom(data: FamilyData, day: Day): Step[] {
   const all = lifetimesOf(data);
   return unclosed(all, [day], () =>
@@ -79,8 +86,9 @@ const stepsByMonth = memoByIdentity((data: FamilyData) =>
     const isDueInMonth = ({ first, last }: DueRange) => first <= monthEnd && last > month;
     const steps: Step[] = [];
     for (const { step, closesOn } of lifetimesOf(data)) {
-      const hasPage = data.history[step.id]?.[month];
-      if (hasPage || (closesOn > month && isDueInMonth(dueRangeOf(data, step)))) steps.push(step);
+      const hasHistory = data.history[step.id]?.[month];
+      if (hasHistory || (closesOn > month && isDueInMonth(dueRangeOf(data, step))))
+        steps.push(step);
     }
     return steps;
   }),
@@ -89,21 +97,32 @@ const stepsByMonth = memoByIdentity((data: FamilyData) =>
 /** The listed steps without those that are neither due nor have any history in a month. */
 export const stepsInMonth = (data: FamilyData, month: string): Step[] => stepsByMonth(data)(month);
 
-/** The step's first due occurrence on or after a day. */
-export function nextDue(data: FamilyData, step: Step, from: Day): Occurrence | null {
+/** Ends the search for a step whose owner rests for ever. */
+const SEARCH_DAYS = 800;
+
+/** The step's first due occurrence on or after a day, or the first of those that are wanted. */
+export function nextDue(
+  data: FamilyData,
+  step: Step,
+  from: Day,
+  isWanted?: (row: Occurrence) => boolean,
+): Occurrence | null {
   const { first, last } = dueRangeOf(data, step);
-  for (let day = laterDay(from, first); day <= last; day = dayAfter(day)) {
+  const start = laterDay(from, first);
+  if (start > last) return null;
+  const end = earlierDay(last, shiftDay(start, SEARCH_DAYS));
+  for (let day = start; day <= end; day = dayAfter(day)) {
     const due = dueOn(data, step, day);
-    if (due) return due;
+    if (due && (!isWanted || isWanted(due))) return due;
   }
   return null;
 }
 
 /** False only if none of the step's occurrences is the member's: in one month, or without it, ever. */
 export function mayOwn(data: FamilyData, step: Step, memberId: string, month?: string): boolean {
-  if (step.plans.some(({ plan }) => plan.ownerId === memberId)) return true;
+  if (step.plans.some(({ plan }) => ownersOf(plan).includes(memberId))) return true;
   const log = logOf(data, step.id);
-  // A once step goes to whom it was ticked for, whichever month holds that tick.
-  const months = month && !step.dueDate ? [month] : log.months;
+  // A once step's tick, and a moved occurrence's owner, may be kept under another month.
+  const months = month && !step.dueDate && log.moves().onto.size === 0 ? [month] : log.months;
   return months.some((each) => log.mentionsIn(each, memberId));
 }

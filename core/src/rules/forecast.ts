@@ -1,12 +1,12 @@
 import type { StepLog } from "../history/stepLog";
-import type { Plan } from "../model/records";
+import type { Plan } from "../model/plan";
 import type { Day } from "../model/values";
-import { dayAfter, laterDay } from "./days";
-import { isOnce, recursOn } from "./plans";
+import { datesFrom, weeklyQuota } from "../rhythm";
+import { mondayOf, weekNumber } from "./days";
 
 /**
  * The day on which a recurring plan reaches its target if nothing more is missed. Null when it
- * has reached it already, or never recurs.
+ * has reached it already, never recurs, or meets its last day first.
  */
 export function expectedLastDay(
   plan: Plan,
@@ -14,9 +14,13 @@ export function expectedLastDay(
   log?: Pick<StepLog, "count" | "isTicked">,
 ): Day | null {
   let left = plan.targetCount - (log?.count ?? 0);
-  const neverRecurs = isOnce(plan) || (plan.recurrence === "weekly" && plan.weekdays.length === 0);
-  if (left <= 0 || neverRecurs) return null;
-  for (let day = laterDay(plan.firstDay, today); ; day = dayAfter(day)) {
-    if (recursOn(plan, day) && !log?.isTicked(day) && --left === 0) return day;
+  if (left <= 0) return null;
+  const quota = weeklyQuota(plan) ?? Infinity;
+  let [week, doneInWeek] = [NaN, 0];
+  for (const day of datesFrom(plan, mondayOf(today))) {
+    if (weekNumber(day) !== week) [week, doneInWeek] = [weekNumber(day), 0];
+    if (log?.isTicked(day)) doneInWeek++;
+    else if (day >= today && doneInWeek++ < quota && --left === 0) return day;
   }
+  return null;
 }

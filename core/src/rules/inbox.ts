@@ -1,4 +1,4 @@
-import type { Cheer } from "../history/page";
+import type { Cheer } from "../history/packedMonth";
 import { logOf } from "../history/stepLog";
 import { memoBySources } from "../memo";
 import type { FamilyData, StepHistory } from "../model/familyData";
@@ -7,7 +7,7 @@ import type { Day } from "../model/values";
 import { cheersOfStep, isShownCheer } from "./completions";
 import { momentOf, monthOf, shiftDay } from "./days";
 import { listedSteps } from "./goals";
-import { isOnce, currentPlan } from "./plans";
+import { isOnceStep } from "./plans";
 import { remindableMembers } from "./reminders";
 
 /** A cheer counts as new for this long, so a new phone does not open on years of unread ones. */
@@ -31,7 +31,7 @@ const newsOfSteps = memoBySources<StepHistory, Cheer[]>();
 
 /**
  * The keys of the inbox's recent cheers from other people. The badge asks at launch and after every
- * tick, so this reads recent pages only, and again only those of a step whose history has changed.
+ * tick, so this reads recent months only, and again only those of a step whose history has changed.
  */
 export function recentCheerKeys(data: FamilyData, reader: Member, today: Day): string[] {
   const recipients = readableBy(data, reader);
@@ -41,7 +41,7 @@ export function recentCheerKeys(data: FamilyData, reader: Member, today: Day): s
   const newsOf = (step: Step, history: StepHistory) =>
     Object.keys(history)
       // A once step can be ticked, and so cheered, long after its own date.
-      .filter((month) => month >= firstMonth || isOnce(currentPlan(step)))
+      .filter((month) => month >= firstMonth || isOnceStep(step))
       .flatMap((month) => logOf(data, step.id).month(month).cheers())
       .filter((cheer) => cheer.createdAt >= since && isShownCheer(data, cheer));
   const keys: string[] = [];

@@ -1,8 +1,8 @@
-import { groupBy, oldestFirst } from "../collections";
+import { oldestFirst } from "../collections";
 import { memoByIdentity } from "../memo";
 import type { FamilyData } from "../model/familyData";
-import type { Member, Rest } from "../model/records";
-import { type Day, MEMBER_COLORS } from "../model/values";
+import type { Member } from "../model/records";
+import { MEMBER_COLORS } from "../model/values";
 
 export const isAdult = (member: Member): boolean => member.role !== "child";
 
@@ -26,17 +26,3 @@ export function nextMemberColor(data: FamilyData): string {
   const taken = membersOf(data).map((member) => member.color);
   return MEMBER_COLORS.find((color) => !taken.includes(color)) ?? MEMBER_COLORS[0];
 }
-
-const restsByMember = memoByIdentity((rests: FamilyData["rests"]) =>
-  groupBy(
-    Object.values(rests).filter((rest) => !rest.cancelled),
-    (rest) => rest.memberId,
-  ),
-);
-
-const NO_RESTS: Rest[] = [];
-export const restsOf = (data: FamilyData, memberId: string): Rest[] =>
-  restsByMember(data.rests).get(memberId) ?? NO_RESTS;
-
-export const restOn = (data: FamilyData, memberId: string, day: Day): Rest | undefined =>
-  restsOf(data, memberId).find((rest) => rest.from <= day && day <= rest.to);

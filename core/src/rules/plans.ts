@@ -1,8 +1,14 @@
-import type { Goal, Plan, Step } from "../model/records";
+import type { Plan } from "../model/plan";
+import type { PlanVersion, Step } from "../model/records";
 import type { Day } from "../model/values";
-import { weekdayOf } from "./days";
+import { isOnce } from "../rhythm";
 
-function versionOn<Version extends { from: Day }>(versions: Version[], day: Day) {
+/** The last of some dated versions that starts on or before a day. */
+export function versionOn<Version extends { from: Day }>(
+  versions: Version[] | undefined,
+  day: Day,
+) {
+  if (!versions) return undefined;
   for (let index = versions.length - 1; index >= 0; index--) {
     const version = versions[index];
     if (version && version.from <= day) return version;
@@ -10,23 +16,18 @@ function versionOn<Version extends { from: Day }>(versions: Version[], day: Day)
   return undefined;
 }
 
-export const planOn = (step: Step, day: Day): Plan =>
-  (versionOn(step.plans, day) ?? step.plans[0]).plan;
+export const planVersionOn = (step: Step, day: Day): PlanVersion =>
+  versionOn(step.plans, day) ?? step.plans[0];
+
+export const planOn = (step: Step, day: Day): Plan => planVersionOn(step, day).plan;
 
 /** The plan as last edited. */
 export const currentPlan = (step: Step): Plan => (step.plans.at(-1) ?? step.plans[0]).plan;
 
-export const isOnce = (plan: Plan): boolean => plan.recurrence === "once";
+export const isOnceStep = (step: Step): boolean => isOnce(currentPlan(step));
 
 export const targetOf = (plan: Plan): number => (isOnce(plan) ? 1 : plan.targetCount);
 
-/** Whether a recurring plan names this day, whatever has been ticked. */
-export const recursOn = (plan: Plan, day: Day): boolean =>
-  day >= plan.firstDay &&
-  (plan.recurrence === "daily" ||
-    (plan.recurrence === "weekly" && plan.weekdays.includes(weekdayOf(day))));
-
-export const isArchivedOn = (goal: Goal, day: Day): boolean =>
-  versionOn(goal.archiving, day)?.archived ?? false;
-
-export const isArchived = (goal: Goal): boolean => goal.archiving.at(-1)?.archived ?? false;
+/** Its owner, or everyone who takes turns at it. */
+export const ownersOf = (plan: Plan): string[] =>
+  plan.turns?.length ? plan.turns : [plan.ownerId];

@@ -3,6 +3,7 @@ import { memoByKey } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Member, Step } from "../model/records";
 import type { Day } from "../model/values";
+import { isOnce, nextDates, type Timetable } from "../rhythm";
 import { dayAfter, dayBefore, dayOf, earlierDay, momentOf, shiftDay } from "./days";
 import { mayOwn, nextDue, stepsFrom } from "./dueRange";
 import { isAdult, membersOf } from "./members";
@@ -25,6 +26,20 @@ export function isQuietAt(time: string, { quietStart, quietEnd }: QuietHours): b
 function reminderMoment(date: Day, time: string, quiet: QuietHours): number {
   if (!isQuietAt(time, quiet)) return momentOf(date, time).getTime();
   return momentOf(time < quiet.quietEnd ? date : dayAfter(date), quiet.quietEnd).getTime();
+}
+
+const remindsSince = ({ createdAt, stamps }: Step): number =>
+  Math.max(createdAt, stamps.reminder ?? 0, stamps.timeOfDay ?? 0, stamps.dueDate ?? 0);
+
+/** Whether a reminder set now would ever fire: it needs a time, and a day on which that is ahead. */
+export function canRemind(
+  { dueDate, timeOfDay }: Pick<Step, "dueDate" | "timeOfDay">,
+  plan: Timetable,
+  now: Date,
+): boolean {
+  if (!timeOfDay) return false;
+  const dates = isOnce(plan) ? [dueDate] : nextDates(plan, dayOf(now), 2);
+  return dates.some((date) => date && momentOf(date, timeOfDay) > now);
 }
 
 /** Whose steps a phone can remind of: its own member's and, for adults, children's without a sign-in. */
@@ -94,6 +109,8 @@ export function planReminders(data: FamilyData, request: ReminderRequest): Remin
       entry.due = date < horizon ? nextDue(data, step, dayAfter(date)) : null;
       const at = momentFor(time);
       if (due.tick || !memberIds.includes(due.ownerId) || at <= now.getTime()) continue;
+      // Quiet hours must not bring back a time that had passed before the reminder was set.
+      if (isQuietAt(time, quiet) && momentOf(date, time).getTime() < remindsSince(step)) continue;
       reminders.push({ stepId: step.id, date, ownerId: due.ownerId, at });
       moments.add(at);
     }

@@ -1,3 +1,4 @@
+import { isSameValue } from "../collections";
 import { countDays, dayBit, daysUpTo, lastDateIn } from "../history/dayMask";
 import { logOf } from "../history/stepLog";
 import { memoByIdentity } from "../memo";
@@ -7,7 +8,7 @@ import type { Day } from "../model/values";
 import { dateInMonth, dayBefore, dayInMonth, earlierDay, monthOf } from "./days";
 import { dueRangeOf, mayOwn, stepsInMonth } from "./dueRange";
 import { listedSteps } from "./goals";
-import { dueOn } from "./occurrences";
+import { outcomeOn } from "./misses";
 
 const endOfMonthBefore = (day: Day): Day => dayBefore(dayInMonth(monthOf(day), 1));
 
@@ -27,10 +28,9 @@ function walkMonth(data: FamilyData, memberId: string, end: Day, today: Day) {
       const date = lastDateIn(toAsk);
       toAsk ^= dayBit(date);
       const day = dayInMonth(month, date);
-      const due = dueOn(data, step, day);
-      if (due?.ownerId !== memberId) continue;
-      if (due.tick) done |= dayBit(date);
-      else if (day <= step.createdOn) continue;
+      const outcome = outcomeOn(data, step, memberId, day);
+      if (!outcome) continue;
+      if (outcome === "done") done |= dayBit(date);
       else if (day === today) walked ^= dayBit(date);
       else [walked, toAsk, isBroken] = [walked & ~daysUpTo(date), 0, true];
     }
@@ -59,6 +59,10 @@ function haveSamePast(before: FamilyData, data: FamilyData, end: Day): boolean {
     if (was === is) return true;
     // A tick of any date makes a once step's own day done.
     if (step.dueDate && step.dueDate <= end) return false;
+    // A move is kept under the month that it left.
+    const movedIn = (of: FamilyData) =>
+      [...logOf(of, step.id).moves().onto].filter(([day]) => day <= end);
+    if (!isSameValue(movedIn(before), movedIn(data))) return false;
     return Object.keys({ ...was, ...is }).every(
       (month) => month > end || was?.[month] === is?.[month],
     );

@@ -1,23 +1,24 @@
-import { compareText, groupBy } from "../collections";
+import { compareText, distinctBy, groupBy } from "../collections";
+import { completionKey } from "../history/packedMonth";
 import { logOf } from "../history/stepLog";
 import type { FamilyData } from "../model/familyData";
 import type { Member, Step } from "../model/records";
 import type { Day } from "../model/values";
+import { isClosedOn } from "./closings";
 import { cheersOn } from "./completions";
-import { dayAfter, daysFrom, mondayOf, monthOf, shiftDay, sundayOf } from "./days";
+import { daysFrom, mondayOf, monthOf, shiftDay, sundayOf } from "./days";
 import { dueRangeOf, stepsFrom } from "./dueRange";
 import { listedSteps } from "./goals";
-import { dayList } from "./lists";
+import { rowsAhead } from "./lists";
 import { membersOf } from "./members";
-import { isClosedOn, type Occurrence } from "./occurrences";
-import { isOnce, currentPlan } from "./plans";
+import type { Occurrence } from "./occurrences";
+import { isOnceStep } from "./plans";
+import { stonesOfStep } from "./progress";
 
 /** The recurring steps that still have days to come, by time of day and then in goal order. */
 export function routineSteps(data: FamilyData, today: Day): Step[] {
   const isRunning = (step: Step) =>
-    !isOnce(currentPlan(step)) &&
-    !isClosedOn(data, step, today) &&
-    dueRangeOf(data, step).last >= today;
+    !isOnceStep(step) && !isClosedOn(data, step, today) && dueRangeOf(data, step).last >= today;
   const timeOf = (step: Step) => step.timeOfDay ?? "24:00";
   return stepsFrom(data, today)
     .filter(isRunning)
@@ -37,15 +38,16 @@ export interface MemberWeek {
 /** A once step belongs to the day it was ticked, however early or late; any other to its row's day. */
 function doneDuring(data: FamilyData, step: Step, days: Day[], months: string[]) {
   const log = logOf(data, step.id);
-  if (isOnce(currentPlan(step))) {
-    const [tick] = log.ticks();
-    return tick && days.includes(tick.tickedOn) ? [{ step, day: tick.tickedOn, tick }] : [];
+  if (isOnceStep(step)) {
+    const ticks = stonesOfStep(data, step).slice();
+    return ticks.flatMap((tick) =>
+      days.includes(tick.tickedOn) ? { step, day: tick.tickedOn, tick } : [],
+    );
   }
   if (!months.some((month) => log.tickedDaysIn(month))) return [];
-  return days.flatMap((day) => {
-    const tick = log.ticksOn(day)[0];
-    return tick ? [{ step, day, tick }] : [];
-  });
+  return days.flatMap((day) =>
+    distinctBy(log.ticksOn(day), completionKey).map((tick) => ({ step, day, tick })),
+  );
 }
 
 /** What each member did in the Monday-to-Sunday week that holds a day. */
@@ -71,10 +73,10 @@ export function weekSummary(data: FamilyData, dayInWeek: Day): MemberWeek[] {
 }
 
 /** Everyone's open rows on the seven days after today. Days without any are left out. */
-export const comingDays = (data: FamilyData, today: Day): { day: Day; rows: Occurrence[] }[] =>
-  daysFrom(dayAfter(today), shiftDay(today, 7))
-    .map((day) => ({ day, rows: dayList(data, day).filter((row) => !row.tick) }))
-    .filter(({ rows }) => rows.length > 0);
+export function comingDays(data: FamilyData, today: Day): { day: Day; rows: Occurrence[] }[] {
+  const open = rowsAhead(data, today, shiftDay(today, 7)).filter((row) => !row.tick);
+  return [...groupBy(open, (row) => row.date ?? today)].map(([day, rows]) => ({ day, rows }));
+}
 
 /** The Monday of the last whole week. */
 export const weekToReview = (today: Day): Day => shiftDay(mondayOf(today), -7);

@@ -1,3 +1,5 @@
+import { isSameValue } from "../collections";
+
 /** Only what was edited is sent, so that another phone's edit of a different field survives. */
 export function changedFields<Fields extends object>(
   before: Fields,
@@ -5,8 +7,7 @@ export function changedFields<Fields extends object>(
 ): Partial<Fields> {
   const changed: Partial<Fields> = {};
   for (const field in after) {
-    if (JSON.stringify(before[field]) !== JSON.stringify(after[field]))
-      changed[field] = after[field];
+    if (!isSameValue(before[field], after[field])) changed[field] = after[field];
   }
   return changed;
 }

@@ -1,6 +1,8 @@
 import type { ChangeDraft } from "../model/changes";
 import type { FamilyData } from "../model/familyData";
-import type { GoalFields, Plan, StepFields } from "../model/records";
+import { LIMITS } from "../model/limits";
+import type { Plan } from "../model/plan";
+import type { GoalFields, StepFields } from "../model/records";
 import { type Day, DEFAULT_PICTURE } from "../model/values";
 import { type Occurrence, ticksOf } from "../rules/occurrences";
 
@@ -14,11 +16,16 @@ export const tickDraft = ({ stepId, date, ownerId }: Row, today: Day): ChangeDra
   memberId: ownerId,
 });
 
-/** Names the ticks that this phone sees, so that one made elsewhere meanwhile survives. */
-export function untickDraft(data: FamilyData, row: Pick<Row, "stepId" | "date">): ChangeDraft {
-  const step = data.steps[row.stepId];
-  const seen = step ? ticksOf(data, step, row.date).map(({ date, tag }) => ({ date, tag })) : [];
-  return { type: "tick.unset", stepId: row.stepId, seen };
+/** Names the ticks that this phone sees for the row's owner, so that any other survives. */
+export function untickDraft(
+  data: FamilyData,
+  { stepId, date, ownerId }: Omit<Row, "ownerId"> & Partial<Row>,
+): ChangeDraft {
+  const step = data.steps[stepId];
+  const seen = (step ? ticksOf(data, step, date) : [])
+    .filter((tick) => tick.memberId === (ownerId ?? tick.memberId))
+    .map((tick) => ({ date: tick.date, tag: tick.tag }));
+  return { type: "tick.unset", stepId, seen: seen.slice(0, LIMITS.ticksPerUntick) };
 }
 
 type Given<Fields, Required extends keyof Fields> = Pick<Fields, Required> & Partial<Fields>;

@@ -6,7 +6,7 @@ function eventNameFor(type: ChangeType): FamilyEventName {
   if (type === "tick.set") return "completion:set";
   if (type === "tick.unset") return "completion:removed";
   if (type === "cheer.send") return "cheer:new";
-  return /^(goal|step|occurrence)\./.test(type) ? "goal:changed" : "family:changed";
+  return /^(goal|step|occurrence|treat)\./.test(type) ? "goal:changed" : "family:changed";
 }
 
 /** The socket event that announces a commit. A mixed commit is a "family:changed". */

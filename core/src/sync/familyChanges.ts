@@ -1,19 +1,10 @@
 import type { FamilyData } from "../model/familyData";
 import { LIMITS } from "../model/limits";
-import { type Member, type MemberFields, weekReviewId } from "../model/records";
-import { mondayOf } from "../rules/days";
+import type { Member, MemberFields } from "../model/records";
 import { isAdult, membersOf } from "../rules/members";
 import type { Actor } from "../rules/permissions";
-import {
-  type Handlers,
-  need,
-  needKnownMember,
-  needPresentMember,
-  needUnusedId,
-  refuseIf,
-  sizeOf,
-} from "./guards";
-import { writeFields } from "./lastWrite";
+import { type Handlers, need, needUnusedId, refuseIf } from "./guards";
+import { beats, writeFields } from "./lastWrite";
 import { purgePatch } from "./purge";
 
 /** A member without a sign-in: a guardian if adult, else a child. */
@@ -39,11 +30,10 @@ export const familyChanges: Handlers<
   | "family.rename"
   | "member.add"
   | "member.edit"
+  | "member.style"
   | "member.remove"
   | "member.purge"
   | "photo.set"
-  | "rest.set"
-  | "review.write"
 > = {
   "family.rename": (data, { name, at }) => ({ family: writeFields(data.family, { name }, at) }),
 
@@ -65,6 +55,11 @@ export const familyChanges: Handlers<
     return { members: { [memberId]: edited } };
   },
 
+  "member.style": (data, { memberId, fields, at }, actor) => {
+    refuseIf(!isAdult(actor.member) && memberId !== actor.member.id, "adultsOnly");
+    return { members: { [memberId]: writeFields(need(data, data.members, memberId), fields, at) } };
+  },
+
   "member.remove": (data, { memberId, at }, actor) => {
     const member = need(data, data.members, memberId);
     needRemovable(data, memberId, actor);
@@ -83,28 +78,8 @@ export const familyChanges: Handlers<
 
   "photo.set": (data, { memberId, jpeg, at }) => {
     need(data, data.members, memberId);
-    return at < (data.photos[memberId]?.at ?? 0) ? {} : { photos: { [memberId]: { jpeg, at } } };
-  },
-
-  "rest.set": (data, change) => {
-    const { restId, fields, at } = change;
-    needPresentMember(data, change, fields.memberId);
-    const known = data.rests[restId];
-    if (!known) {
-      needUnusedId(data, restId);
-      refuseIf(sizeOf(data.rests) >= LIMITS.rests, "tooManyRests");
-    }
-    return known && at < known.at ? {} : { rests: { [restId]: { id: restId, ...fields, at } } };
-  },
-
-  "review.write": (data, change, actor) => {
-    const authorId = change.firstBy ?? actor.member.id;
-    needKnownMember(data, change, authorId);
-    const weekStart = mondayOf(change.weekStart);
-    const id = weekReviewId(weekStart, authorId);
-    if (change.at < (data.reviews[id]?.updatedAt ?? 0)) return {};
-    return {
-      reviews: { [id]: { id, weekStart, authorId, text: change.text, updatedAt: change.at } },
-    };
+    const held = data.photos[memberId];
+    if (held && !beats({ at, value: jpeg }, { at: held.at, value: held.jpeg })) return {};
+    return { photos: { [memberId]: { jpeg, at } } };
   },
 };

@@ -1,6 +1,7 @@
 import type { ChangeDraft } from "../model/changes";
 import type { FamilyData } from "../model/familyData";
-import type { Member, Plan, StepFields } from "../model/records";
+import type { Plan } from "../model/plan";
+import type { Member, StepFields } from "../model/records";
 import type { Day } from "../model/values";
 import { shiftDay } from "../rules/days";
 import { childrenOf } from "../rules/members";

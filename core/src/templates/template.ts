@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { LIMITS } from "../model/limits";
-import { goalFieldsSchema, planSchema, stepFieldsSchema } from "../model/records";
+import { planSchema } from "../model/plan";
+import { goalFieldsSchema, stepFieldsSchema } from "../model/records";
 import { CATEGORIES, paragraphSchema, timeSchema, titleSchema } from "../model/values";
 
 const templateStepSchema = z.strictObject({

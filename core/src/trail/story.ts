@@ -1,9 +1,10 @@
 /** What a family's records put on a goal's trail. */
-import type { Cheer } from "../history/page";
+import type { Cheer } from "../history/packedMonth";
 import type { Timeline } from "../history/timeline";
 import { memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
-import type { Member, Plan, Step } from "../model/records";
+import type { Plan } from "../model/plan";
+import type { Member, Step } from "../model/records";
 import { cheersOfStep, cheersOn } from "../rules/completions";
 import { stepsOf } from "../rules/goals";
 import { membersOf } from "../rules/members";
@@ -85,7 +86,7 @@ export function isFinishedByTick(data: FamilyData, goalId: string): boolean {
   const reshapedAt = (step: Step) => [
     ...step.plans
       .filter(({ plan }, index) => mayHaveShrunk(plan, step.plans[index - 1]?.plan))
-      .map((version) => version.at),
+      .map((version) => version.stamps.targetCount ?? step.createdAt),
     step.stamps.deletedOn ?? 0,
     data.members[currentPlan(step).ownerId]?.removedAt ?? 0,
   ];

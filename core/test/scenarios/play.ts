@@ -1,16 +1,23 @@
 import {
+  addRest,
   type ChangeDraft,
   daysFrom,
   DEFAULT_QUIET_HOURS,
   dueOn,
+  endRests,
+  finishGoal,
   goalProgress,
+  handOverRow,
   listsFor,
+  moveRow,
   type Occurrence,
   occurrenceOf,
   onceOccurrence,
-  currentPlan,
+  pauseGoal,
   planReminders,
+  setSkipped,
   stepDraft,
+  stonesOf,
   streakOf,
   tickDraft,
   untickDraft,
@@ -32,9 +39,14 @@ const fieldsOf = (line: Line) =>
   given(line, ["title", "dueDate", "timeOfDay", "reminder", "milestone"]);
 
 const planEditsOf = (line: Line) => ({
-  ...given(line, ["recurrence", "weekdays", "targetCount", "keepGoing", "firstDay"]),
+  ...given(line, ["recurrence", "weekdays", "every", "monthDay", "nth", "timesPerWeek"]),
+  ...given(line, ["targetCount", "keepGoing", "firstDay", "lastDay", "turnBy"]),
+  ...("turns" in line && { turns: line.turns?.map(idOf) ?? null }),
+  ...(line.turns?.length && { ownerId: idOf(line.turns[0]) }),
   ...("owner" in line && { ownerId: idOf(line.owner) }),
 });
+
+const nameOf = (memberId: string) => memberId.replace(/0+$/, "");
 
 const comparable = (value: unknown) =>
   JSON.stringify(Array.isArray(value) ? [...value].sort() : value);
@@ -58,6 +70,7 @@ class Player {
     if ("at" in line) {
       this.now = new Date(line.at);
       this.family.today = line.at.slice(0, 10);
+      this.family.advanceTo(this.now.getTime());
       return null;
     }
     if ("quiet" in line) {
@@ -66,10 +79,8 @@ class Player {
     }
     // A kid has no sign-in, and acts in child view on the organizer's phone.
     const actor = idOf(line.by ?? "organizer");
-    const refusal = this.family.try(
-      this.draftOf(line),
-      actor === KID ? { by: ORGANIZER, as: KID } : { by: actor },
-    );
+    const sending = actor === KID ? { by: ORGANIZER, as: KID } : { by: actor };
+    const refusal = this.family.tryAll(this.draftsOf(line), sending);
     if (line.refused) return refusal ? null : "expected a refusal";
     return refusal && `refused: ${JSON.stringify(refusal)}`;
   }
@@ -79,49 +90,52 @@ class Player {
     return idOf(`step${this.names.indexOf(name)}x`);
   }
 
+  private step(name: string) {
+    const step = this.family.data.steps[this.stepId(name)];
+    if (!step) throw new Error(`there is no step "${name}"`);
+    return step;
+  }
+
   private row(name: string, date?: string) {
     const { data, today } = this.family;
-    const stepId = this.stepId(name);
-    const step = data.steps[stepId];
-    if (!step) return { stepId, date: date ?? today, ownerId: KID };
+    const step = this.step(name);
     return (
       onceOccurrence(data, step, today) ?? occurrenceOf(data, step, date ?? today, date ?? today)
     );
   }
 
-  private draftOf(line: Line): ChangeDraft {
+  private draftsOf(line: Line): ChangeDraft[] {
     const { data, today } = this.family;
     if ("add" in line) {
-      return stepDraft(
-        { stepId: this.stepId(line.add), goalId: GOAL },
-        { title: line.add, ...fieldsOf(line) },
-        { ownerId: KID, firstDay: today, ...planEditsOf(line) },
-      );
+      const ids = { stepId: this.stepId(line.add), goalId: GOAL };
+      const plan = { ownerId: KID, firstDay: today, ...planEditsOf(line) };
+      return [stepDraft(ids, { title: line.add, ...fieldsOf(line) }, plan)];
     }
     if ("edit" in line) {
-      const [stepId, edits] = [this.stepId(line.edit), planEditsOf(line)];
-      const step = data.steps[stepId];
-      const plan =
-        step && Object.keys(edits).length ? { ...currentPlan(step), ...edits } : undefined;
-      return { type: "step.edit", stepId, fields: fieldsOf(line), plan };
+      const stepId = this.stepId(line.edit);
+      return [{ type: "step.edit", stepId, fields: fieldsOf(line), plan: planEditsOf(line) }];
     }
     if ("delete" in line) {
-      return { type: "step.delete", stepId: this.stepId(line.delete), deleted: true };
-    }
-    if ("tick" in line) return tickDraft(this.row(line.tick, line.date), today);
-    if ("untick" in line) return untickDraft(data, this.row(line.untick, line.date));
-    if ("skip" in line || "hand" in line) {
-      const occurrence = { stepId: this.stepId(line.skip ?? line.hand), date: line.date ?? today };
-      return "skip" in line
-        ? { type: "occurrence.skip", ...occurrence, skipped: true }
-        : { type: "occurrence.hand", ...occurrence, toId: idOf(line.to) };
+      return [{ type: "step.delete", stepId: this.stepId(line.delete), deleted: true }];
     }
     if ("rest" in line) {
-      const fields = { memberId: idOf(line.rest), from: line.from, to: line.to, cancelled: false };
-      return { type: "rest.set", restId: this.family.envelope().id, fields };
+      const options = given(line, ["repeatWeeks", "withGoals"]);
+      const rest = { memberId: idOf(line.rest), from: line.from, to: line.to, ...options };
+      return addRest(this.family.envelope().id, rest).drafts;
     }
-    if ("archive" in line) return { type: "goal.archive", goalId: GOAL, archived: line.archive };
-    throw new Error("unknown kind of line");
+    if ("endRest" in line) return endRests(data, idOf(line.endRest), today).drafts;
+    if ("pause" in line) return pauseGoal(data.goals[GOAL], line.pause, today).drafts;
+    if ("finish" in line) return finishGoal(GOAL, line.finish).drafts;
+    if ("archive" in line) return [{ type: "goal.archive", goalId: GOAL, archived: line.archive }];
+
+    const name = line.tick ?? line.untick ?? line.skip ?? line.hand ?? line.move;
+    if (name === undefined) throw new Error("unknown kind of line");
+    const [step, row] = [this.step(name), this.row(name, line.date)];
+    if ("tick" in line) return [tickDraft(row, today)];
+    if ("untick" in line) return [untickDraft(data, row)];
+    if ("skip" in line) return setSkipped(step.id, row.date ?? today, true).drafts;
+    if ("hand" in line) return handOverRow(data, step, row.date, idOf(line.to), today).drafts;
+    return moveRow(data, step, row.date, line.to).drafts;
   }
 
   private observe(line: Line): unknown {
@@ -143,10 +157,14 @@ class Player {
       case "thisWeek":
       case "later":
         return listsFor(data, memberId, today)[what].map((row) => label(row, true));
-      case "due": {
-        const step = data.steps[this.stepId(line.step)];
-        return daysFrom(line.from, line.to).filter((day) => step && dueOn(data, step, day));
-      }
+      case "due":
+      case "owners":
+        return daysFrom(line.from, line.to)
+          .flatMap((day) => dueOn(data, this.step(line.step), day) ?? [])
+          .map(({ date, ownerId }) => (what === "due" ? date : `${date} ${nameOf(ownerId)}`));
+      case "stones":
+        return stonesOf(data, GOAL).length;
+      case "ahead":
       case "percent":
       case "status":
         return goalProgress(data, GOAL)[what];

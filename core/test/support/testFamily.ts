@@ -30,6 +30,7 @@ type Sending = Partial<Envelope> & { by?: string };
 export class TestFamily {
   data: FamilyData;
   private sent = 0;
+  private stamp = Date.UTC(2027, 0, 1);
 
   constructor(public today = "2027-03-01") {
     const signedIn = (id: string, displayName: string, ageBand: "Adult" | "Teen", at: number) => ({
@@ -60,7 +61,12 @@ export class TestFamily {
   envelope(): Envelope {
     this.sent++;
     const id = this.sent.toString(36).padStart(5, "0").padEnd(16, "c");
-    return { id, at: Date.UTC(2027, 0, 1) + this.sent, day: this.today };
+    return { id, at: ++this.stamp, day: this.today };
+  }
+
+  /** Later stamps follow this moment. */
+  advanceTo(moment: number): void {
+    this.stamp = Math.max(this.stamp, moment);
   }
 
   /** Applies a change, or gives its refusal. */
@@ -69,6 +75,18 @@ export class TestFamily {
     const outcome = read.ok ? applyChange(this.data, read.change, by) : read;
     if (!outcome.ok) return outcome.refusal;
     this.data = applyPatch(this.data, outcome.patch);
+    return null;
+  }
+
+  /** Applies all of the changes, or none. */
+  tryAll(drafts: ChangeDraft[], sending?: Sending): Refusal | null {
+    const before = this.data;
+    for (const draft of drafts) {
+      const refusal = this.try(draft, sending);
+      if (!refusal) continue;
+      this.data = before;
+      return refusal;
+    }
     return null;
   }
 

@@ -1,14 +1,18 @@
 /**
- * A page holds all that happened to one step in one month, as one short string:
+ * All that happened to one step in one month, as one short string:
  *
- *   ticked days | people | ticks | unticks | cheers | exceptions
+ *   header | people | ticks | unticks | cheers | exceptions
  *
- * Rows are joined by ";" and their cells by ",". Numbers are base 36, a person is an index into
- * `people`, and the ticked days are a bit mask, so counting needs no decoding. Years of history
- * then cost a launch little more than reading the strings.
+ * Rows are joined by ";" and their cells by ",". Numbers are base 36, and a person is an index into
+ * `people`. The header holds a bit mask of the ticked days, the format's version, the number of
+ * completions and a letter for each rare part that is there, so counting needs no decoding and
+ * years of history cost a launch little more than reading the strings.
+ *
+ * There is room to grow: a reader passes over cells at the end of a row, and sections at the end.
  */
-import { compareText } from "../collections";
-import type { Day } from "../model/values";
+import { compareText, distinctBy } from "../collections";
+import { type Day, FORMER_MEMBER } from "../model/values";
+import { FORMAT } from "../model/wire";
 import { dateInMonth, dayInMonth } from "../rules/days";
 import { dayBit } from "./dayMask";
 
@@ -28,11 +32,19 @@ export interface Tick {
 export const inOrderMade = (a: Tick, b: Tick): number =>
   a.completedAt - b.completedAt || compareText(a.date, b.date) || compareText(a.tag, b.tag);
 
+/** Ticks of one member and date are one completion. Nameless ones were several people's. */
+export const completionKey = ({ memberId, date, tag }: Tick): string =>
+  (memberId === FORMER_MEMBER ? tag : memberId) + date;
+
 /** Remembers a removed tick, so that it stays removed if it is sent again. */
 export interface Untick {
   date: Day;
   tag: string;
+  /** Whom the tick was for, if it was ever seen. */
+  memberId?: string;
 }
+
+export const isSameTick = (a: Untick, b: Untick): boolean => a.date === b.date && a.tag === b.tag;
 
 export interface Cheer {
   stepId: string;
@@ -43,16 +55,21 @@ export interface Cheer {
   createdAt: number;
 }
 
-/** "Not today" and "Hand over" for one occurrence, each with the stamp of its last write. */
+/** "Not today", "Hand over" and "Move" for one occurrence, each with the stamp of its last write. */
 export interface Exception {
+  /** Where the occurrence was planned. */
   date: Day;
   skipped: boolean;
   skippedAt: number;
   handedTo: string | null;
   handedAt: number;
+  movedTo: Day | null;
+  /** Whose it was when it moved. */
+  movedFor: string | null;
+  movedAt: number;
 }
 
-export interface Page {
+export interface MonthHistory {
   /** In the order they were made. */
   ticks: Tick[];
   unticks: Untick[];
@@ -71,15 +88,41 @@ function readRows<Row>(section: string | undefined, read: (cells: string[]) => R
 
 const SECTION = { people: 1, ticks: 2, unticks: 3, cheers: 4, exceptions: 5 };
 
-/** The bit mask of the days that have a tick. `parseInt` stops at the first "|". */
-export const tickedDaysOf = (page: string | undefined): number => (page ? readNumber(page) : 0);
+const PART_LETTERS = { cheers: "c", exceptions: "e", moves: "m" };
 
-export const hasExceptions = (page: string): boolean => page !== "" && !page.endsWith("|");
-export const hasCheers = (page: string): boolean =>
-  page !== "" && page[page.lastIndexOf("|") - 1] !== "|";
-export const mentions = (page: string, memberId: string): boolean => page.includes(memberId);
+/** The bit mask of the days that have a tick. `parseInt` stops at the first ",". */
+export const tickedDaysOf = (packed: string | undefined): number =>
+  packed ? readNumber(packed) : 0;
 
-export function encodePage({ ticks, unticks, cheers, exceptions }: Page): string {
+const headerOf = (packed: string) => packed.slice(0, packed.indexOf("|")).split(",");
+
+export const completionsIn = (packed: string): number => readNumber(headerOf(packed)[2]) || 0;
+
+export const hasPart = (packed: string, part: keyof typeof PART_LETTERS): boolean =>
+  headerOf(packed)[3]?.includes(PART_LETTERS[part]) ?? false;
+
+export const mentions = (packed: string, memberId: string): boolean => packed.includes(memberId);
+
+const [NUMBER, DATE, TAG, CELL] = ["[0-9a-z]{1,11}", "[1-9a-v]", "[0-9a-z]{5}", "[^,;|]*"];
+const MAYBE_DAY = "(?:20\\d\\d-[01]\\d-[0-3]\\d)?";
+const MORE_CELLS = "(?:,[^;|]*)?";
+const rowsOf = (row: string) => `(?:${row}(?:;${row})*)?`;
+const READABLE = new RegExp(
+  [
+    `^[0-9a-z]{1,6},${FORMAT},${NUMBER},[a-z]*${MORE_CELLS}`,
+    "[0-9a-z,]*",
+    rowsOf(`${DATE},${TAG},${NUMBER},${NUMBER},${NUMBER}(?:,${MAYBE_DAY}${MORE_CELLS})?`),
+    rowsOf(`${DATE},${TAG}${MORE_CELLS}`),
+    rowsOf(`${DATE},${NUMBER},${NUMBER},${CELL},${NUMBER}${MORE_CELLS}`),
+    `${rowsOf(`${DATE},1?,${NUMBER},${CELL},${NUMBER}(?:,${MAYBE_DAY}${MORE_CELLS})?`)}(?:$|\\|)`,
+  ].join("\\|"),
+);
+
+/** False for a garbled string, and for one of another version. */
+export const isReadableMonth = (packed: unknown): packed is string =>
+  typeof packed === "string" && READABLE.test(packed);
+
+export function packMonth({ ticks, unticks, cheers, exceptions }: MonthHistory): string {
   const people: string[] = [];
   const person = (id: string) =>
     writeNumber(people.includes(id) ? people.indexOf(id) : people.push(id) - 1);
@@ -93,7 +136,11 @@ export function encodePage({ ticks, unticks, cheers, exceptions }: Page): string
       writeNumber(tick.completedAt),
       ...(tick.tickedOn === tick.date ? [] : [tick.tickedOn]),
     ]),
-    unticks.map((untick) => [date(untick), untick.tag]),
+    unticks.map((untick) => [
+      date(untick),
+      untick.tag,
+      ...(untick.memberId ? [person(untick.memberId)] : []),
+    ]),
     cheers.map((cheer) => [
       date(cheer),
       person(cheer.toId),
@@ -107,13 +154,24 @@ export function encodePage({ ticks, unticks, cheers, exceptions }: Page): string
       writeNumber(exception.skippedAt),
       exception.handedTo ? person(exception.handedTo) : "",
       writeNumber(exception.handedAt),
+      exception.movedTo ?? "",
+      exception.movedFor ? person(exception.movedFor) : "",
+      writeNumber(exception.movedAt),
     ]),
   ];
   const tickedDays = ticks.reduce((mask, tick) => mask | dayBit(dateInMonth(tick.date)), 0);
-  return [writeNumber(tickedDays), people.join(","), ...sections.map(writeRows)].join("|");
+  const header = [
+    writeNumber(tickedDays),
+    FORMAT,
+    writeNumber(distinctBy(ticks, completionKey).length),
+    (cheers.length ? PART_LETTERS.cheers : "") +
+      (exceptions.length ? PART_LETTERS.exceptions : "") +
+      (exceptions.some(({ movedTo }) => movedTo) ? PART_LETTERS.moves : ""),
+  ];
+  return [header.join(","), people.join(","), ...sections.map(writeRows)].join("|");
 }
 
-/** What a page's first and last tick rows say of all its ticks. */
+/** What a month's first and last tick rows say of all its ticks. */
 export interface TickOutline {
   firstAt: number;
   lastAt: number;
@@ -124,17 +182,17 @@ export interface TickOutline {
 /** The first tick's member is always person 0. */
 const TICK_FOR_ANOTHER = /;\w+,\w+,[^0]/;
 
-/** Decodes the parts of one page, each on its own. Cells are read by index, which Hermes does fastest. */
-export class PageReader {
+/** Decodes the parts of one month, each on its own. Cells are read by index, which Hermes does fastest. */
+export class MonthReader {
   private readonly sections: string[];
   private readonly people: string[];
 
   constructor(
     private readonly stepId: string,
     private readonly month: string,
-    page: string,
+    packed: string,
   ) {
-    this.sections = page.split("|");
+    this.sections = packed.split("|");
     this.people = this.sections[SECTION.people]?.split(",") ?? [];
   }
 
@@ -158,7 +216,7 @@ export class PageReader {
         memberId: this.person(cells[2]),
         byMemberId: this.person(cells[3]),
         completedAt: readNumber(cells[4]),
-        tickedOn: cells[5] ?? date,
+        tickedOn: cells[5] || date,
       };
     });
   }
@@ -167,6 +225,7 @@ export class PageReader {
     return readRows(this.sections[SECTION.unticks], (cells) => ({
       date: this.day(cells[0]),
       tag: cells[1] ?? "",
+      ...(cells[2] && { memberId: this.person(cells[2]) }),
     }));
   }
 
@@ -188,6 +247,9 @@ export class PageReader {
       skippedAt: readNumber(cells[2]),
       handedTo: cells[3] ? this.person(cells[3]) : null,
       handedAt: readNumber(cells[4]),
+      movedTo: cells[5] || null,
+      movedFor: cells[6] ? this.person(cells[6]) : null,
+      movedAt: readNumber(cells[7]) || 0,
     }));
   }
 

@@ -1,0 +1,55 @@
+import type * as z from "zod";
+import { isReadableMonth } from "../history/packedMonth";
+import { familyDataSchema, type Patch } from "../model/familyData";
+
+type Table = Record<string, unknown>;
+
+const isTable = (value: unknown): value is Table =>
+  typeof value === "object" && value !== null && !Array.isArray(value);
+
+const { family: familySchema, history: _history, ...tableSchemas } = familyDataSchema.shape;
+const RECORD_SCHEMAS = new Map<string, z.ZodType>(
+  Object.entries(tableSchemas).map(([table, schema]) => [table, schema.valueType]),
+);
+
+const MONTH = /^20\d\d-(0[1-9]|1[0-2])$/;
+
+/** What can be read of a value, and what cannot. Either is undefined if there is none. */
+type Halves = [readable: unknown, passedOver: unknown];
+
+const whole = (value: unknown, isReadable: boolean): Halves =>
+  isReadable ? [value, undefined] : [undefined, value];
+
+function byEntry(table: unknown, split: (value: unknown, key: string) => Halves): Halves {
+  if (!isTable(table)) return whole(table, false);
+  const entries = Object.entries(table).map(([key, value]) => [key, split(value, key)] as const);
+  const half = (side: 0 | 1) => {
+    const kept = entries.filter(([, halves]) => halves[side] !== undefined);
+    return kept.length
+      ? Object.fromEntries(kept.map(([key, halves]) => [key, halves[side]]))
+      : undefined;
+  };
+  return [half(0), half(1)];
+}
+
+function splitTable(table: unknown, name: string): Halves {
+  if (name === "family") return whole(table, familySchema.safeParse(table).success);
+  if (name === "history") {
+    return byEntry(table, (months) =>
+      byEntry(months, (packed, month) =>
+        whole(packed, MONTH.test(month) && isReadableMonth(packed)),
+      ),
+    );
+  }
+  const schema = RECORD_SCHEMAS.get(name);
+  return byEntry(table, (record) => whole(record, schema?.safeParse(record).success ?? false));
+}
+
+/**
+ * Checks records one by one, so that one that cannot be read never stops the rest. They are kept as
+ * they came, with any fields of a later version. `passedOver` is the remainder, in a patch's shape.
+ */
+export function readPatch(input: unknown): { patch: Patch; passedOver: Table | null } {
+  const [patch, passedOver] = byEntry(input, splitTable);
+  return { patch: (patch ?? {}) as Patch, passedOver: isTable(passedOver) ? passedOver : null };
+}
