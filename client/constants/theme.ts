@@ -40,6 +40,9 @@ const light = {
   gradientEnd: "#134e4a",
   onGradient: "#ffffff",
   scrim: "rgba(17, 24, 39, 0.5)",
+  /** The family board in quiet hours. */
+  night: "#030712",
+  onNight: "#7c8594",
 };
 
 export type Palette = typeof light;

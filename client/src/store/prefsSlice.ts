@@ -12,6 +12,7 @@ const phonePrefsSchema = z.object({
   quietStart: timeSchema.catch(DEFAULT_QUIET_HOURS.quietStart),
   quietEnd: timeSchema.catch(DEFAULT_QUIET_HOURS.quietEnd),
   reminderAsked: flag,
+  tickSound: flag,
   /** Welcome was left by "Join with a code". */
   wantsToJoin: flag,
   /** The server has not yet heard of the last sign-out. */
@@ -24,7 +25,17 @@ export const prefsSchema = z.object({
   consentPutOff: flag,
   /** Consent is given, and the family is not yet set up. */
   consentPending: flag,
+  /** Set while the device is locked. On the board, it is the child who last chose something. */
   childViewMemberId: z.string().nullable().catch(null),
+  boardOpen: flag,
+  boardChildIds: names,
+  /** Whether each child's steps show one at a time. */
+  oneAtATime: byName(z.boolean()),
+  /** This device's request to be unlocked without the PIN. Its wait runs on the server's clock. */
+  unlockRequest: z
+    .object({ id: z.string(), waitsFrom: z.number().nullable() })
+    .nullable()
+    .catch(null),
   /** The adult's PIN, salted and hashed, and the wrong tries at it. */
   childViewLock: z
     .object({ salt: z.string(), hash: z.string(), wrongTries: z.number(), waitUntil: z.number() })

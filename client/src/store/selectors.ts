@@ -41,9 +41,11 @@ export const selectSignedInMember = (state: PhoneState): Member =>
   selectFamily(state).members[state.account.memberId ?? ""] ?? NOBODY;
 
 /** Who is using the phone: the given child, the child in child view, or the signed-in member. */
-export const selectViewer = (state: PhoneState, childId?: string): Member =>
-  selectFamily(state).members[childId ?? state.prefs.childViewMemberId ?? ""] ??
-  selectSignedInMember(state);
+export function selectViewer(state: PhoneState, childId?: string): Member {
+  const id = childId ?? state.prefs.childViewMemberId ?? state.account.memberId;
+  // A locked phone whose child was deleted must not get the adult's rights.
+  return selectFamily(state).members[id ?? ""] ?? NOBODY;
+}
 
 export function selectActor(state: PhoneState, childId?: string): Actor {
   const member = selectViewer(state, childId);
