@@ -1,7 +1,7 @@
 import { allCheers, allTicks } from "@family-trail/core";
 import { idOf, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
-import { everydayFamily, heading, row, TEETH } from "./dailySteps";
+import { choice, everydayFamily, heading, row, TEETH } from "./dailySteps";
 import { expect, test, TODAY } from "./support";
 import { button, expectToday, giveLocalName } from "./support/accountSteps";
 
@@ -10,6 +10,7 @@ async function enterPin(page: Page, pin: string) {
 }
 
 async function handOver(page: Page) {
+  await choice(page, "Mia").click();
   await button(page, "Child view for Mia").click();
   await enterPin(page, "2468");
   await enterPin(page, "2468");

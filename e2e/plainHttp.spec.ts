@@ -1,4 +1,4 @@
-import { everydayFamily, heading, row } from "./dailySteps";
+import { choice, everydayFamily, heading, row } from "./dailySteps";
 import { expect, test } from "./support";
 import { button, expectToday, signInLocally } from "./support/accountSteps";
 
@@ -22,6 +22,7 @@ test("the try-out works over plain HTTP, child view's PIN included", async ({
   await signInLocally(page, "Sam");
   await button(page, "Skip tour").click();
 
+  await choice(page, "Mia").click();
   await button(page, "Child view for Mia").click();
   for (const digit of "24682468") await button(page, digit).click();
   await expect(heading(page, "Hello, Mia!")).toBeVisible();
@@ -29,6 +30,7 @@ test("the try-out works over plain HTTP, child view's PIN included", async ({
   await button(page, "Leave child view").click();
   for (const digit of "2468") await button(page, digit).click();
   await expectToday(page);
+  await button(page, "Morning, 1 done").click();
   await expect(row(page, "Brush teeth")).toBeChecked();
   await phone.close();
 });

@@ -1,13 +1,14 @@
 import { allTicks } from "@family-trail/core";
 import { ORGANIZER } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
-import { choice, everydayFamily, heading, row } from "./dailySteps";
+import { everydayFamily, heading, row } from "./dailySteps";
 import { expect, test } from "./support";
+import { button } from "./support/accountSteps";
 
 const MINUTE = 60_000;
 
 async function expectToday(page: Page, day: string) {
-  await expect(choice(page, `${day}, today`)).toBeChecked();
+  await expect(button(page, `${day}, choose another day`)).toBeVisible();
   await expect(heading(page, "Today")).toBeVisible();
 }
 

@@ -88,8 +88,10 @@ test.describe("Today", { tag: "@daily" }, () => {
     await page.getByRole("radio", { name: "Leo", exact: true }).click();
     await button(page, "From now on").click();
     await expect(row(teen, "Brush teeth")).toBeVisible();
+    await button(page, /choose another day/).click();
     await expect(choice(page, "Tuesday 2 March, 2 steps")).toBeVisible();
     await expect(choice(page, "Thursday 4 March, 1 step")).toBeVisible();
+    await button(page, "Close").click();
 
     await fromMenu(page, "Read together", "Rest days for Mia");
     await page.getByLabel("First day").fill("2027-03-02");
@@ -99,12 +101,15 @@ test.describe("Today", { tag: "@daily" }, () => {
     await button(page, /^End now/).click();
     await page.keyboard.press("Escape");
     await expect(row(page, "Read together")).toBeVisible();
+    await button(page, /choose another day/).click();
     await expect(choice(page, "Tuesday 2 March, Resting")).toBeVisible();
   });
 
   test("a forgotten step of an earlier week is credited to its own day", async ({ seed }) => {
     const family = await seed(everydayFamily(TODAY, "2027-02-01").data);
     const page = await family.open(ORGANIZER);
+    await button(page, /choose another day/).click();
+    await choice(page, "Tuesday 2 March").click();
     await button(page, "Earlier week").click();
     await expect(heading(page, "Sunday")).toBeVisible();
     await row(page, "Brush teeth").click();
@@ -128,6 +133,15 @@ test.describe("Today", { tag: "@daily" }, () => {
     await page.getByLabel("What is the step?").fill("x".repeat(81));
     await button(page, "Add").click();
     await expect(page.getByText("Keep it to 80 characters")).toBeVisible();
+    const browser = await page.context().newCDPSession(page);
+    await page.getByLabel("What is the step?").fill("");
+    await browser.send("Input.imeSetComposition", {
+      text: "たお",
+      selectionStart: 2,
+      selectionEnd: 2,
+    });
+    await page.keyboard.press("Escape");
+    await browser.send("Input.insertText", { text: "" });
     await page.getByLabel("What is the step?").fill("Find a towel");
     await page.keyboard.press("Escape");
     await button(page, "Add a step").click();

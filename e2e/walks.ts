@@ -82,6 +82,7 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await peek(/choose another day$/, "Calendar");
     await press(/^Mia/, "radio");
     await see("One list", "Today");
+    await press(/^Morning, /);
     // A long press, because a narrow row has no button for the choice.
     await page
       .getByRole("button", { name: /^Cheer Mia/ })
@@ -224,6 +225,7 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
   async "child view"({ seed, options, look }) {
     const page = await openDemo(seed, "organizer", options);
     const { press, see } = guide(page, look);
+    await press(/^Mia/, "radio");
     await press(/^Child view for Mia/);
     await see("Choose a PIN", "Hand the phone to Mia");
     for (const digit of "24682468") await press(digit);

@@ -17,12 +17,16 @@ export function useShownList() {
   const dispatch = useAppDispatch();
   const today = useToday();
   const viewer = useViewer();
-  const { day, askedAt } = useAppSelector((state) => state.shownList);
+  const { day: askedDay, askedAt } = useAppSelector((state) => state.shownList);
   const askedId = useAppSelector((state) => state.prefs.shownMemberId);
   const presentId = useFamily((data) => (askedId && isPresent(data, askedId) ? askedId : null));
+  const memberId = isAdult(viewer) ? presentId : viewer.id;
+  const day = askedDay && dayAt(askedAt) === today ? askedDay : today;
   return {
-    memberId: isAdult(viewer) ? presentId : viewer.id,
-    day: day && dayAt(askedAt) === today ? day : today,
+    memberId,
+    day,
+    /** Changes whenever the list is to open afresh. */
+    openingKey: `${memberId} ${day} ${askedAt}`,
     showMember: useCallback((id: string | null) => void dispatch(memberShown(id)), [dispatch]),
     showDay: useCallback(
       (date: Day) => void dispatch(dayShown(date === shownToday() ? null : date)),

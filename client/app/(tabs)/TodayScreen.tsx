@@ -1,76 +1,78 @@
-import { type Day, isAdult, isPresent, type Member } from "@family-trail/core";
-import { useCallback, useState } from "react";
-import { StyleSheet } from "react-native";
-import { PinSetup } from "@/components/child/PinSetup";
-import { useChildLock } from "@/components/child/useChildLock";
+import { isAdult } from "@family-trail/core";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { BackToToday } from "@/components/today/BackToToday";
 import { DayHeader } from "@/components/today/DayHeader";
+import { rowsOfDay } from "@/components/today/dayState";
 import { DayStrip } from "@/components/today/DayStrip";
+import { EveryoneList } from "@/components/today/EveryoneList";
+import { FirstSteps } from "@/components/today/FirstSteps";
+import { LockButton } from "@/components/today/LockButton";
+import { MemberList } from "@/components/today/MemberList";
 import { MemberSwitcher } from "@/components/today/MemberSwitcher";
-import { QuickAdd } from "@/components/today/QuickAdd";
-import { RestSheet } from "@/components/today/RestSheet";
-import { RowMenu } from "@/components/today/RowMenu";
-import { type PlanActions, TodayList } from "@/components/today/TodayList";
-import type { ListScope } from "@/components/today/useAgenda";
-import type { Row } from "@/components/today/useTick";
+import { PinnedTrail } from "@/components/today/PinnedTrail";
+import { openGoals } from "@/components/today/trailGoal";
+import { usePlanSheets } from "@/components/today/usePlanSheets";
 import { TourTarget } from "@/components/tour/TourTarget";
-import { Screen } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { Screen, useBottomClearance } from "@/components/ui";
 import { useFamily, useViewer } from "@/hooks/useFamily";
 import { useShownList } from "@/hooks/useShownList";
 import { useToday } from "@/hooks/useToday";
 
+/** Window heights below which the week strip gives way, and the trail goes beside the switcher. */
+const ROOM_FOR = { strip: 640, stacking: 480 };
+
 export function TodayScreen() {
   const today = useToday();
-  const viewer = useViewer();
-  const lock = useChildLock();
-  const { showMember, showDay, ...asked } = useShownList();
-  const askedId = useFamily((data) =>
-    asked.memberId && isPresent(data, asked.memberId) ? asked.memberId : null,
+  const canPlan = isAdult(useViewer());
+  const { height } = useWindowDimensions();
+  const paddingBottom = useBottomClearance();
+  const { showMember, showDay, openingKey, ...scope } = useShownList();
+  const { memberId, day } = scope;
+  const { actions, sheets } = usePlanSheets(day);
+  const hasList = useFamily(
+    (data) => openGoals(data).length > 0 || rowsOfDay(data, scope).length > 0,
   );
-  const [menuRow, setMenuRow] = useState<Row | null>(null);
-  const [addingFor, setAddingFor] = useState<Member | null>(null);
-  const [lockingFor, setLockingFor] = useState<Member | null>(null);
-  const [restsOf, setRestsOf] = useState<ListScope | null>(null);
-
-  const canPlan = isAdult(viewer);
-  // Adults start on Everyone; children see only themselves.
-  const scope = { memberId: canPlan ? askedId : viewer.id, day: asked.day ?? today };
-  // Choosing today goes back to following the clock, so the screen rolls over at midnight.
-  const chooseDay = useCallback((day: Day) => showDay(day), [showDay, today]);
-
-  const actions: PlanActions = {
-    onMenu: setMenuRow,
-    onAdd: setAddingFor,
-    onRest: () => setRestsOf(scope),
-    onChildView: (child) => (lock.hasPin ? lock.enter(child.id) : setLockingFor(child)),
-  };
-  const top = (
-    <TourTarget id="today" style={styles.top}>
-      {canPlan && <MemberSwitcher {...scope} onChoose={showMember} />}
-      <DayStrip {...scope} onChoose={chooseDay} />
-    </TourTarget>
-  );
+  const hasStrip = !canPlan || (day !== today && height >= ROOM_FOR.strip);
+  const isLow = height < ROOM_FOR.stacking;
 
   return (
-    <Screen scroll={false} padded={false} header={<DayHeader {...scope} onChoose={chooseDay} />}>
-      <TodayList {...scope} top={top} actions={canPlan ? actions : undefined} />
-      {scope.day !== today && <BackToToday onPress={() => showDay(today)} />}
-      {menuRow && (
-        <RowMenu
-          row={menuRow}
-          shownDay={scope.day}
-          onRest={(memberId) => setRestsOf({ ...scope, memberId })}
-          onClose={() => setMenuRow(null)}
+    <Screen scroll={false} padded={false} header={<DayHeader {...scope} onChoose={showDay} />}>
+      <View style={isLow && styles.line}>
+        <TourTarget id="today" style={[styles.top, isLow && styles.half]}>
+          {canPlan && (
+            <View style={styles.line}>
+              <MemberSwitcher {...scope} onChoose={showMember} />
+              <LockButton memberId={memberId} />
+            </View>
+          )}
+          {hasStrip && !isLow && <DayStrip {...scope} onChoose={showDay} />}
+        </TourTarget>
+        <View style={isLow && styles.half}>
+          <PinnedTrail {...scope} />
+        </View>
+      </View>
+      {!hasList ? (
+        <ScrollView contentContainerStyle={[styles.first, { paddingBottom }]}>
+          <FirstSteps memberId={memberId} />
+        </ScrollView>
+      ) : memberId ? (
+        <MemberList
+          key={openingKey}
+          {...{ memberId, day }}
+          actions={canPlan ? actions : undefined}
         />
+      ) : (
+        <EveryoneList key={openingKey} {...{ day, actions }} onChoose={showMember} />
       )}
-      <QuickAdd member={addingFor} day={scope.day} onClose={() => setAddingFor(null)} />
-      {restsOf && <RestSheet {...restsOf} onClose={() => setRestsOf(null)} />}
-      {lockingFor && <PinSetup child={lockingFor} onClose={() => setLockingFor(null)} />}
+      {day !== today && <BackToToday onPress={() => showDay(today)} />}
+      {sheets}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { gap: spacing.sm },
+  top: { gap: 6, paddingBottom: 6 },
+  line: { flexDirection: "row", alignItems: "center" },
+  half: { flex: 1 },
+  first: { paddingHorizontal: 20 },
 });

@@ -46,7 +46,7 @@ const GoalStep = memo(function GoalStep({ step, today }: { step: Step; today: Da
   const nameOf = useNameOf();
   const row = useFamily((data) => rowOf(data, step, today), shallowEqual);
   const count = useFamily((data) => stepProgress(data, step), shallowEqual);
-  if (row) return <StepRow {...row} detail={nameOf(row.ownerId)} />;
+  if (row) return <StepRow row={row} detail={nameOf(row.ownerId)} />;
 
   // The count is said after it, so the summary leaves out how many times.
   const plan = { ...currentPlan(step), targetCount: 0 };

@@ -16,7 +16,7 @@ import { spacing } from "@/constants/theme";
 import { formatDay, weekdayName } from "@/src/i18n/dates";
 import { CELL_TEXT_GROWTH, DayCell } from "./DayCell";
 import { WEEK_WIDTH } from "./DayStrip";
-import type { ListScope } from "./useAgenda";
+import type { ListScope } from "@/hooks/useShownList";
 
 interface CalendarSheetProps extends ListScope {
   onChoose: (day: Day) => void;

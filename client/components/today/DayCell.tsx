@@ -8,8 +8,8 @@ import { usePalette } from "@/hooks/usePalette";
 import { useToday } from "@/hooks/useToday";
 import { formatDay, weekdayName } from "@/src/i18n/dates";
 import { spoken } from "@/src/i18n/lists";
-import { isAllDone } from "./agenda";
-import { dayStateWords, type ListScope, useDayState } from "./useAgenda";
+import type { ListScope } from "@/hooks/useShownList";
+import { dayStateWords, isAllDone, useDayState } from "./dayState";
 
 interface DayCellProps extends ListScope {
   chosen: boolean;

@@ -1,4 +1,4 @@
-import { type Day, dayAfter, dayBefore, momentOf, weekdayOf } from "@family-trail/core";
+import { type Day, momentOf, weekdayOf } from "@family-trail/core";
 import { format } from "date-fns/format";
 import { t } from "i18next";
 import { useState } from "react";
@@ -11,7 +11,8 @@ import { useToday } from "@/hooks/useToday";
 import { formatDay, weekdayName } from "@/src/i18n/dates";
 import { TabHeader } from "@/src/navigation/TabHeader";
 import { CalendarSheet } from "./CalendarSheet";
-import type { ListScope } from "./useAgenda";
+import { nearDayTitle } from "./dayWords";
+import type { ListScope } from "@/hooks/useShownList";
 
 interface DayHeaderProps extends ListScope {
   onChoose: (day: Day) => void;
@@ -19,20 +20,14 @@ interface DayHeaderProps extends ListScope {
 
 const ROOMY_FROM = 385;
 
-/** "Today", "Yesterday", "Tomorrow", or nothing for a day further off. */
-export function nearDayName(day: Day, today: Day): string | undefined {
-  if (day === today) return t("today.title");
-  if (day === dayBefore(today)) return t("today.yesterday");
-  return day === dayAfter(today) ? t("today.tomorrow") : undefined;
-}
-
 function wordsFor(day: Day, today: Day, isRoomy: boolean) {
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   const date = format(momentOf(day), t(isThisYear ? "today.days.pill" : "today.days.pillWithYear"));
-  if (day === today) return { title: t("today.title"), pill: isRoomy ? formatDay(day) : date };
+  if (day === today)
+    return { title: t("today.dayTitles.today"), pill: isRoomy ? formatDay(day) : date };
   const title =
     isRoomy && isThisYear
-      ? (nearDayName(day, today) ?? weekdayName(weekdayOf(day)))
+      ? (nearDayTitle(day, today) ?? weekdayName(weekdayOf(day)))
       : weekdayName(weekdayOf(day), "short");
   return { title, pill: date };
 }

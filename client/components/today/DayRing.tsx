@@ -4,8 +4,7 @@ import Svg, { Circle } from "react-native-svg";
 import { Icon } from "@/components/ui";
 import { radii } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { isAllDone } from "./agenda";
-import type { DayState } from "./useAgenda";
+import { type DayState, isAllDone } from "./dayState";
 
 interface DayRingProps {
   state: DayState;
@@ -14,8 +13,8 @@ interface DayRingProps {
   children: ReactNode;
 }
 
-const STROKE = 3.5;
-export const RING_INSET = 12;
+const STROKE = 2.5;
+export const RING_INSET = 9;
 
 /** Fills as a day's steps are ticked. A finished or resting day also gets a badge. */
 export function DayRing({ state, size, children }: DayRingProps) {
@@ -50,7 +49,7 @@ export function DayRing({ state, size, children }: DayRingProps) {
             },
           ]}
         >
-          <Icon name={badge} size={11} color={palette.page} />
+          <Icon name={badge} size={10} color={palette.page} />
         </View>
       )}
     </View>
@@ -62,10 +61,10 @@ const styles = StyleSheet.create({
   fromTop: { position: "absolute", transform: [{ rotate: "-90deg" }] },
   badge: {
     position: "absolute",
-    end: -3,
+    end: -1,
     bottom: -1,
-    width: 21,
-    height: 21,
+    width: 18,
+    height: 18,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 2,

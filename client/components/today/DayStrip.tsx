@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { DayCell } from "./DayCell";
-import type { ListScope } from "./useAgenda";
+import type { ListScope } from "@/hooks/useShownList";
 
 interface DayStripProps extends ListScope {
   onChoose: (day: Day) => void;

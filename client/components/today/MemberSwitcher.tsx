@@ -1,46 +1,46 @@
 import { type Day, type Member, membersOf } from "@family-trail/core";
-import { memo } from "react";
+import { memo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText, Icon, MemberAvatar, Touchable } from "@/components/ui";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
-import { useTextScale } from "@/hooks/useTextScale";
+import type { ListScope } from "@/hooks/useShownList";
 import { spoken } from "@/src/i18n/lists";
 import { haptic } from "@/src/services/haptics";
 import { DayRing, RING_INSET } from "./DayRing";
-import { dayStateWords, type ListScope, useDayState } from "./useAgenda";
+import { dayStateWords, useDayState } from "./dayState";
 
 interface MemberSwitcherProps extends ListScope {
   onChoose: (memberId: string | null) => void;
 }
 
-const RING = 54;
-const NARROWEST = 60;
-const WIDEST = 80;
-const LABEL_GROWTH = 1.4;
+const FACE = sizes.touch - RING_INSET;
+const GAP = 2;
 
-/** An even share of the room; or, when not all fit, a width that shows half of one more. */
-function choiceWidth(room: number, count: number, narrowest: number): number {
-  if (count * narrowest <= room) return Math.min(room / count, Math.max(WIDEST, narrowest));
-  return room / (Math.floor(room / narrowest - 0.5) + 0.5);
-}
-
+/** One line of faces, each in the ring of its day. The chosen one has its name beside it. */
 export function MemberSwitcher({ memberId, day, onChoose }: MemberSwitcherProps) {
   const { t } = useTranslation();
   const members = useFamily(membersOf);
-  const room = Math.min(useWindowDimensions().width, sizes.column) - 2 * spacing.sm;
-  const narrowest = NARROWEST * Math.min(useTextScale(), LABEL_GROWTH);
-  const width = choiceWidth(room, members.length + 1, narrowest);
+  const scroller = useRef<ScrollView>(null);
+  // In a large family, the person last shown may lie beyond the edge.
+  const [x] = useState(() => members.findIndex(({ id }) => id === memberId) * (sizes.touch + GAP));
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={() =>
+        scroller.current?.scrollTo({ x: Math.max(x - sizes.touch, 0), animated: false })
+      }
+    >
       <View role="radiogroup" aria-label={t("today.whoseList")} style={styles.choices}>
         {[null, ...members].map((member) => (
           <Choice
             key={member?.id ?? "everyone"}
             chosen={(member?.id ?? null) === memberId}
-            {...{ member, day, width, onChoose }}
+            {...{ member, day, onChoose }}
           />
         ))}
       </View>
@@ -52,67 +52,55 @@ interface ChoiceProps extends Pick<MemberSwitcherProps, "onChoose"> {
   member: Member | null;
   day: Day;
   chosen: boolean;
-  width: number;
 }
 
-const Choice = memo(function Choice({ member, day, chosen, width, onChoose }: ChoiceProps) {
+const Choice = memo(function Choice({ member, day, chosen, onChoose }: ChoiceProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const memberId = member?.id ?? null;
   const state = useDayState({ memberId, day });
-  const name = member?.displayName ?? t("today.everyone");
   return (
     <Touchable
       role="radio"
-      aria-label={spoken(name, dayStateWords(state))}
+      aria-label={spoken(member?.displayName ?? t("today.everyone"), dayStateWords(state))}
       aria-checked={chosen}
       onPress={() => {
         haptic("select");
         onChoose(memberId);
       }}
-      style={[styles.choice, { width }]}
+      style={[
+        styles.choice,
+        chosen && [styles.chosen, { backgroundColor: palette.tint, borderColor: palette.accent }],
+      ]}
     >
-      <DayRing state={state} size={RING}>
+      <DayRing state={state} size={sizes.touch}>
         {memberId ? (
-          <MemberAvatar memberId={memberId} size={RING - RING_INSET} />
+          <MemberAvatar memberId={memberId} size={FACE} />
         ) : (
           <View style={[styles.everyone, { backgroundColor: palette.everyone }]}>
-            <Icon name="users" size={20} color={palette.onMember} />
+            <Icon name="users" size={17} color={palette.onMember} />
           </View>
         )}
       </DayRing>
-      <View
-        style={[
-          styles.name,
-          member && styles.withinChoice,
-          chosen && { backgroundColor: palette.accentStrong },
-        ]}
-      >
-        <AppText
-          variant={chosen ? "label" : "caption"}
-          tone={chosen ? "onAccent" : "secondary"}
-          numberOfLines={1}
-          maxFontSizeMultiplier={LABEL_GROWTH}
-          style={styles.nameText}
-        >
-          {name}
+      {chosen && (
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+          {member?.displayName ?? t("today.all")}
         </AppText>
-      </View>
+      )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: "row", paddingHorizontal: spacing.sm },
-  choice: { alignItems: "center", gap: 2, paddingVertical: 2, borderRadius: radii.sm },
+  choices: { flexDirection: "row", alignItems: "center", gap: GAP, paddingStart: spacing.lg },
+  choice: { flexDirection: "row", alignItems: "center", borderRadius: radii.pill },
+  chosen: { gap: spacing.xs, padding: 1, paddingEnd: 10, borderWidth: 1.5 },
   everyone: {
-    width: RING - RING_INSET,
-    height: RING - RING_INSET,
+    width: FACE,
+    height: FACE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,
   },
-  name: { paddingHorizontal: 7, borderRadius: radii.pill },
-  withinChoice: { maxWidth: "100%" },
-  nameText: { fontSize: 12.5, lineHeight: 19 },
+  name: { maxWidth: 110 },
 });

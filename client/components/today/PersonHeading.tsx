@@ -1,88 +1,114 @@
-import type { Day, Member } from "@family-trail/core";
+import type { Day } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, IconButton, MemberAvatar } from "@/components/ui";
+import { shallowEqual } from "react-redux";
+import { AppText, IconButton, MemberAvatar, Touchable } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
+import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
-import { useTextScale } from "@/hooks/useTextScale";
-import { isAllDone } from "./agenda";
-import { DayRing, RING_INSET } from "./DayRing";
-import { dayStateWords, useDayState } from "./useAgenda";
+import { useLargeText } from "@/hooks/useTextScale";
+import { useToday } from "@/hooks/useToday";
+import { formatDay } from "@/src/i18n/dates";
+import { spoken } from "@/src/i18n/lists";
+import { AllDoneButton } from "./AllDoneButton";
+import { dayStateWords, isAllDone, useDayState } from "./dayState";
+import { ITEM_GAP } from "./ItemList";
+import { PictureLine } from "./PictureLine";
+import { type Row, tickOf } from "./useRow";
 
 interface PersonHeadingProps {
-  member: Member;
+  memberId: string;
   day: Day;
-  /** For a list with no switcher above it. */
-  ringed?: boolean;
-  onAdd?: (member: Member) => void;
-  onChildView?: (member: Member) => void;
+  rows: Row[];
+  /** Makes the heading a way to that person's list, with the pictures of what is left. */
+  onChoose?: (memberId: string) => void;
+  onAdd?: (memberId: string) => void;
 }
 
-const AVATAR = 34;
-
-/** Whose steps follow, and how their day stands. */
-export function PersonHeading({ member, day, ringed, onAdd, onChildView }: PersonHeadingProps) {
+/** Whose steps follow, and how their day stands. An earlier day can be ticked as a whole. */
+export function PersonHeading({ memberId, day, rows, onChoose, onAdd }: PersonHeadingProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const textScale = useTextScale();
-  const state = useDayState({ memberId: member.id, day });
-  const name = member.displayName;
-  const avatar = <MemberAvatar memberId={member.id} size={AVATAR} />;
-  return (
-    <View testID="person-heading" style={styles.heading}>
-      <View style={[styles.person, { flexBasis: 110 * textScale }]}>
-        {ringed ? (
-          <DayRing state={state} size={AVATAR + RING_INSET}>
-            {avatar}
-          </DayRing>
-        ) : (
-          avatar
-        )}
-        <View style={styles.words}>
-          <AppText variant="heading" role="heading" aria-level={2} numberOfLines={1}>
-            {name}
-          </AppText>
-          <AppText
-            variant="caption"
-            tone={isAllDone(state) ? "accent" : "secondary"}
-            numberOfLines={1}
-          >
-            {dayStateWords(state)}
-          </AppText>
-        </View>
+  const today = useToday();
+  const stacked = useLargeText();
+  const state = useDayState({ memberId, day });
+  const name = useFamily((data) => data.members[memberId]?.displayName);
+  const left = useFamily((data) => rows.filter((row) => !tickOf(data, row)), shallowEqual);
+  const count = state.total - state.done;
+  const status =
+    day === today && count > 0 ? t("today.status.left", { count }) : dayStateWords(state);
+
+  const person = (
+    <>
+      <MemberAvatar memberId={memberId} size={28} />
+      <View style={stacked ? styles.stacked : styles.words}>
+        <AppText
+          variant="bodyStrong"
+          role="heading"
+          aria-level={2}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        <AppText
+          variant="caption"
+          tone={isAllDone(state) ? "accent" : "secondary"}
+          numberOfLines={1}
+          style={styles.status}
+        >
+          {status}
+        </AppText>
       </View>
-      {onChildView && (
-        <Button
-          compact
-          variant="quiet"
-          icon="smile"
-          label={t("child.enter")}
-          aria-label={t("child.enterFor", { name })}
-          onPress={() => onChildView(member)}
-          style={styles.childView}
-        />
+      {day === today && !stacked && <PictureLine rows={left} />}
+    </>
+  );
+
+  return (
+    <View testID="person-heading" style={[styles.heading, !stacked && styles.tight]}>
+      {onChoose ? (
+        <Touchable
+          role="button"
+          aria-label={spoken(t("today.listOf", { name }), status)}
+          onPress={() => onChoose(memberId)}
+          style={styles.person}
+        >
+          {person}
+        </Touchable>
+      ) : (
+        <View style={styles.person}>{person}</View>
       )}
-      {onAdd && (
-        <IconButton
-          icon="plus"
-          color={palette.accentStrong}
-          label={t("today.add.openFor", { name })}
-          onPress={() => onAdd(member)}
-        />
+      {day < today ? (
+        <AllDoneButton rows={rows} what={spoken(name, formatDay(day, "long"))} />
+      ) : (
+        onAdd && (
+          <View style={styles.add}>
+            <IconButton
+              icon="plus"
+              color={palette.accentStrong}
+              label={t("today.add.openFor", { name })}
+              onPress={() => onAdd(memberId)}
+            />
+          </View>
+        )
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
+  heading: { flexDirection: "row", alignItems: "center" },
+  tight: { marginVertical: -ITEM_GAP },
+  person: {
+    flex: 1,
     minHeight: sizes.touch,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    marginEnd: -spacing.sm,
+    gap: spacing.sm,
   },
-  person: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10 },
-  words: { flex: 1 },
-  childView: { maxWidth: "100%", paddingHorizontal: spacing.sm, gap: 6 },
+  words: { flexShrink: 1, flexDirection: "row", alignItems: "baseline", gap: 6 },
+  stacked: { flex: 1 },
+  name: { flexShrink: 1 },
+  status: { flexShrink: 0 },
+  add: { marginEnd: -spacing.xs },
 });

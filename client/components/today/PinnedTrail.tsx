@@ -1,45 +1,36 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MiniTrail } from "@/components/trail/MiniTrail";
 import { AppText, Emoji, useAnnouncement } from "@/components/ui";
-import { radii, shadows, spacing } from "@/constants/theme";
+import { radii, spacing } from "@/constants/theme";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
+import type { ListScope } from "@/hooks/useShownList";
 import { useToday } from "@/hooks/useToday";
-import { isAllDone, tallyOf } from "./agenda";
+import { selectFamily } from "@/src/store/selectors";
+import { dayStateOf, isAllDone } from "./dayState";
 import { trailGoalId } from "./trailGoal";
-import type { ListScope } from "./useAgenda";
 
-interface PinnedTrailProps extends ListScope {
-  compact: boolean;
-}
-
-/** The strip of sky that the tall card lets slide out of view once it is pinned. */
-export const TUCKED_SKY = 34;
-
-/** The trail over a list. "All done" lies on top of it, where it is always seen and moves no row. */
-export function PinnedTrail({ compact, ...scope }: PinnedTrailProps) {
+/** The trail over a list. "All done" hangs on its edge, where it is always seen and moves no row. */
+export function PinnedTrail(scope: ListScope) {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const today = useToday();
-  const lastTickedId = useAppSelector((state) => state.prefs.lastTickedGoalId);
-  const goalId = useFamily((data) => trailGoalId(data, scope, lastTickedId));
-  const allDone = useFamily((data) => isAllDone(tallyOf(data, scope.memberId, scope.day)));
+  const isToday = scope.day === useToday();
+  // Another goal's scenery is drawn after the tapped row has answered.
+  const goalId = useDeferredValue(
+    useAppSelector((state) =>
+      trailGoalId(selectFamily(state), scope, state.prefs.lastTickedGoalId),
+    ),
+  );
+  const allDone = useFamily((data) => isAllDone(dayStateOf(data, scope)));
   if (!goalId) return null;
   return (
-    <View style={[styles.pinned, { backgroundColor: palette.page }]}>
-      <View style={!compact && styles.tucked}>
-        <MiniTrail goalId={goalId} compact={compact} />
-      </View>
-      <View
-        aria-live="polite"
-        style={[styles.ribbonPlace, compact ? styles.overTitle : styles.inCaption]}
-      >
+    <View style={styles.pinned}>
+      <MiniTrail goalId={goalId} compact />
+      <View aria-live="polite" style={styles.ribbonPlace}>
         {allDone && (
-          <Ribbon
-            text={t(scope.day === today ? "today.status.allDoneToday" : "today.status.allDone")}
-          />
+          <Ribbon text={t(isToday ? "today.status.allDoneToday" : "today.status.allDone")} />
         )}
       </View>
     </View>
@@ -50,9 +41,11 @@ function Ribbon({ text }: { text: string }) {
   const palette = usePalette();
   useAnnouncement(text);
   return (
-    <View style={[styles.ribbon, { backgroundColor: palette.accentStrong }]}>
-      <Emoji size={15}>🎉</Emoji>
-      <AppText variant="label" tone="onAccent" maxFontSizeMultiplier={1.2}>
+    <View
+      style={[styles.ribbon, { backgroundColor: palette.accentStrong, borderColor: palette.page }]}
+    >
+      <Emoji size={13}>🎉</Emoji>
+      <AppText variant="label" tone="onAccent" maxFontSizeMultiplier={1.2} style={styles.words}>
         {text}
       </AppText>
     </View>
@@ -60,18 +53,16 @@ function Ribbon({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  tucked: { marginTop: -TUCKED_SKY },
-  ribbonPlace: { position: "absolute", pointerEvents: "none" },
-  overTitle: { start: spacing.gutter + 4, top: 3 },
-  inCaption: { end: spacing.gutter + 6, bottom: 13 },
+  pinned: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  ribbonPlace: { position: "absolute", end: spacing.md, bottom: 0, pointerEvents: "none" },
   ribbon: {
-    ...shadows.floating,
     flexDirection: "row",
     alignItems: "center",
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 3,
+    gap: 5,
+    paddingHorizontal: 10,
+    paddingVertical: 1,
+    borderWidth: 2,
     borderRadius: radii.pill,
   },
+  words: { fontSize: 13 },
 });

@@ -21,7 +21,7 @@ import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
 import { fieldErrors } from "@/src/i18n/problems";
 import { newId } from "@/src/services/ids";
-import { nearDayName } from "./DayHeader";
+import { nearDayTitle } from "./dayWords";
 import { hasPartIn, openGoals } from "./trailGoal";
 import { useEditWithUndo } from "./useEditWithUndo";
 
@@ -99,7 +99,7 @@ export function QuickAdd({ member, day, onClose }: QuickAddProps) {
     <Sheet
       visible
       title={t("today.add.openFor", { name })}
-      subtitle={nearDayName(day, today) ?? formatDay(day, "long")}
+      subtitle={nearDayTitle(day, today) ?? formatDay(day, "long")}
       onClose={onClose}
       footer={<Button label={t("today.add.save")} onPress={add} />}
     >

@@ -11,7 +11,7 @@ import { fieldErrors } from "@/src/i18n/problems";
 import { newId } from "@/src/services/ids";
 import { addRest, together } from "./planEdits";
 import { RestList, restRangeWords } from "./RestList";
-import type { ListScope } from "./useAgenda";
+import type { ListScope } from "@/hooks/useShownList";
 import { useEditWithUndo } from "./useEditWithUndo";
 
 interface RestSheetProps extends ListScope {

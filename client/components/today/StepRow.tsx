@@ -2,19 +2,18 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CheerButton } from "@/components/cheers/CheerButton";
-import { AppText, Icon, Touchable } from "@/components/ui";
-import { radii, sizes, spacing, typeScale } from "@/constants/theme";
+import { AppText, Icon, TickBox, Touchable } from "@/components/ui";
+import { radii, shadows, sizes, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { useLargeText, useTextScale } from "@/hooks/useTextScale";
+import { useLargeText } from "@/hooks/useTextScale";
 import { dotted } from "@/src/i18n/lists";
 import { ReceivedCheers } from "./ReceivedCheers";
-import { countWords, spokenRow, timeWords } from "./rowWords";
+import { countWords, rowNotes, spokenRow, timeWords } from "./rowWords";
 import { StepPicture } from "./StepPicture";
-import { TICK_SIZE, TickTarget } from "./TickTarget";
-import { useRowFacts } from "./useRowFacts";
-import type { Row } from "./useTick";
+import { type Row, useRow } from "./useRow";
 
-interface StepRowProps extends Row {
+interface StepRowProps {
+  row: Row;
   /** Said before the time, where the row's place does not tell whose or which day it is. */
   lead?: string;
   /** Replaces the time and the goal. */
@@ -23,73 +22,73 @@ interface StepRowProps extends Row {
   onMenu?: (row: Row) => void;
 }
 
+export const ROW_HEIGHT = 58;
+const TICK_SIZE = 30;
+const CONTROLS_HEIGHT = 52;
 const CHEER_WIDTH = { full: 94, iconOnly: sizes.touch };
 /** Below this window width the Cheer button drops its word. */
 const WIDE_ENOUGH = 375;
 
-/**
- * One occurrence, ticked by a tap anywhere on it. All that a tick changes stays on one line of
- * fixed height, so the row keeps its size.
- */
-export const StepRow = memo(function StepRow({ lead, detail, onMenu, ...row }: StepRowProps) {
+/** One occurrence, ticked by a tap anywhere on it. A tick never changes its size. */
+export const StepRow = memo(function StepRow({ row, lead, detail, onMenu }: StepRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const textScale = useTextScale();
   const stacked = useLargeText();
   const iconOnly = useWindowDimensions().width < WIDE_ENOUGH;
-  const facts = useRowFacts(row);
+  const [facts, toggle] = useRow(row);
   if (!facts) return null;
 
-  const { step, doneOn, tickedBy, isViewers } = facts;
-  const isDone = doneOn !== null;
-  const when = dotted(lead, timeWords(facts));
+  const { step, isDone, doneOn, tickedBy, isViewers, mayTick } = facts;
+  const when = detail ?? dotted(lead, timeWords(facts));
   const about = detail ?? dotted(when, facts.goalTitle);
-  const tally = dotted(countWords(facts), tickedBy && t("today.row.by", { name: tickedBy }));
+  const notes = rowNotes(facts);
+  const count = countWords(facts);
+  const by = tickedBy && t("today.row.by", { name: tickedBy });
   const hasCheer = isDone && (!isViewers || facts.cheerCount > 0);
-  const cheerWidth = CHEER_WIDTH[iconOnly || isViewers ? "iconOnly" : "full"];
-  const endPadding = onMenu ? sizes.touch - spacing.xs : 14;
-
-  const picture = <StepPicture step={step} size={26} />;
-  const title = <AppText variant="bodyStrong">{step.title}</AppText>;
+  const cheerWidth = hasCheer ? CHEER_WIDTH[iconOnly || isViewers ? "iconOnly" : "full"] : 0;
+  // The open row's words keep their room, unseen, under the shorter ones that make way for Cheer.
+  const isShortened = !stacked && (hasCheer || !!by);
+  const endPadding = onMenu ? sizes.touch - spacing.sm : 14;
+  const ground = isDone
+    ? { backgroundColor: palette.tintSoft, borderColor: palette.tintBorder }
+    : { backgroundColor: palette.raised, borderColor: palette.border };
 
   return (
     <View testID="step-row">
-      <TickTarget
-        row={row}
-        facts={facts}
-        label={spokenRow(facts, about)}
-        boxStyle={stacked && [styles.stackedBox, { end: endPadding }]}
-        style={stacked ? styles.stack : [styles.line, { paddingEnd: endPadding }]}
+      <Touchable
+        role="checkbox"
+        aria-label={spokenRow(facts, about)}
+        aria-checked={isDone}
+        disabled={!mayTick}
+        onPress={toggle}
+        style={[styles.card, ground, { paddingEnd: endPadding }, stacked && styles.stack]}
       >
-        {stacked ? (
-          <>
-            <View style={styles.controls}>{picture}</View>
-            <View style={styles.stackedWords}>
-              {title}
-              <AppText variant="caption" tone="secondary">
-                {about}
-              </AppText>
-              <Caption text={tally || " "} />
+        <StepPicture step={step} size={26} />
+        <View style={stacked ? { marginEnd: spacing.md - endPadding } : styles.words}>
+          <AppText variant="bodyStrong">{step.title}</AppText>
+          <View>
+            <View style={[styles.caption, stacked && styles.wrapped, isShortened && styles.unseen]}>
+              <Caption text={notes ? dotted(when, notes) : about} whole={stacked || !!notes} />
+              {!notes && !!count && (
+                <AppText variant="caption" tone="secondary" style={styles.count}>
+                  {stacked ? count : `· ${count}`}
+                </AppText>
+              )}
             </View>
-          </>
-        ) : (
-          <>
-            {picture}
-            <View style={styles.words}>
-              {title}
-              <View style={[styles.secondLine, hasCheer && { paddingEnd: cheerWidth }]}>
-                <DetailLine
-                  about={hasCheer || tickedBy ? (detail ?? when) : about}
-                  tally={tally}
-                  wholeOrNothing={isDone}
-                  height={typeScale.caption.lineHeight * textScale}
-                />
+            {isShortened && (
+              <View style={[styles.shortened, { end: cheerWidth }]}>
+                <Caption text={dotted(count || (!by && when), by)} />
               </View>
-            </View>
-          </>
-        )}
-      </TickTarget>
-      {hasCheer && (
+            )}
+          </View>
+        </View>
+        <TickBox
+          checked={isDone}
+          size={TICK_SIZE}
+          style={[stacked && [styles.stackedBox, { end: endPadding }], !mayTick && styles.off]}
+        />
+      </Touchable>
+      {hasCheer && doneOn && (
         <View
           style={[
             styles.cheer,
@@ -123,77 +122,52 @@ export const StepRow = memo(function StepRow({ lead, detail, onMenu, ...row }: S
   );
 });
 
-function Caption({ text, keepWhole }: { text: string; keepWhole?: boolean }) {
+function Caption({ text, whole }: { text: string; whole?: boolean }) {
   return (
     <AppText
       variant="caption"
       tone="secondary"
-      numberOfLines={1}
-      style={keepWhole ? styles.whole : styles.shrinking}
+      numberOfLines={whole ? undefined : 1}
+      style={styles.shrinking}
     >
       {text}
     </AppText>
   );
 }
 
-interface DetailLineProps {
-  about: string;
-  tally: string;
-  /** When `about` does not fit it wraps out of sight, where otherwise it would be cut short. */
-  wholeOrNothing: boolean;
-  height: number;
-}
-
-/** Laid out from its end, so that the tally is the last thing to give way. */
-function DetailLine({ about, tally, wholeOrNothing, height }: DetailLineProps) {
-  return (
-    <View style={[styles.detail, wholeOrNothing && styles.wrapping, { height }]}>
-      {!!tally && <Caption text={tally} keepWhole />}
-      {!!about && <Caption text={tally ? `${about} ·` : about} />}
-    </View>
-  );
-}
-
-const CONTROLS_HEIGHT = 52;
-
 const styles = StyleSheet.create({
-  line: {
+  card: {
+    ...shadows.soft,
+    minHeight: ROW_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingStart: spacing.md,
-    paddingTop: 9,
-    paddingBottom: 5,
+    paddingTop: 7,
+    paddingBottom: 9,
+    borderWidth: 1,
     borderRadius: radii.md,
   },
+  stack: { flexDirection: "column", alignItems: "stretch", paddingTop: 9 },
   words: { flex: 1, paddingStart: 2 },
-  secondLine: { minHeight: 28, justifyContent: "center" },
-  detail: {
-    flexDirection: "row-reverse",
-    justifyContent: "flex-end",
-    columnGap: 3,
-    overflow: "hidden",
-  },
-  wrapping: { flexWrap: "wrap" },
-  whole: { flexShrink: 0, maxWidth: "100%" },
+  caption: { flexDirection: "row", columnGap: 3 },
+  wrapped: { flexDirection: "column" },
+  unseen: { opacity: 0 },
+  shortened: { position: "absolute", start: 0, bottom: 0 },
+  count: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
-  stack: { paddingStart: spacing.md, paddingBottom: spacing.sm, borderRadius: radii.md },
-  controls: {
-    height: CONTROLS_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-  },
   stackedBox: { position: "absolute", top: (CONTROLS_HEIGHT - TICK_SIZE) / 2 },
-  stackedWords: { paddingEnd: spacing.md },
+  off: { opacity: 0.35 },
   cheer: { position: "absolute", justifyContent: "center", pointerEvents: "box-none" },
-  onSecondLine: { bottom: -2, height: sizes.touch },
+  onSecondLine: { bottom: -5, height: sizes.touch },
   amongControls: { top: 0, height: CONTROLS_HEIGHT },
   fullHeight: { top: 0, bottom: 0 },
   menu: {
     position: "absolute",
-    end: -spacing.xs,
+    end: -spacing.sm,
     width: sizes.touch,
     alignItems: "center",
     justifyContent: "center",
+    paddingEnd: spacing.sm,
   },
 });

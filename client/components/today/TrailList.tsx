@@ -10,7 +10,7 @@ import { useBottomClearance } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { useTextScale } from "@/hooks/useTextScale";
-import { PinnedTrail, TUCKED_SKY } from "./PinnedTrail";
+import { PinnedTrail } from "./PinnedTrail";
 import { openGoals } from "./trailGoal";
 import type { ListScope } from "./useAgenda";
 
@@ -36,14 +36,12 @@ const drawItem = ({ item }: ListRenderItemInfo<ReactElement>) =>
 
 /** A day's list, with its trail kept in view so that every tick is seen to move it. */
 export function TrailList({ top, items, underButton, ...scope }: TrailListProps) {
-  const compact = useWindowDimensions().height / useTextScale() < TALL_FROM;
-  const hasTrail = useFamily((data) => openGoals(data).length > 0);
   const paddingBottom = useBottomClearance() + (underButton ? sizes.control : 0);
-  const aboveTrail = spacing.sm + (hasTrail && !compact ? TUCKED_SKY : 0);
+  const aboveTrail = spacing.sm;
   return (
     <FlatList
       testID="day-list"
-      data={[<PinnedTrail key={TRAIL} compact={compact} {...scope} />, ...items]}
+      data={[<PinnedTrail key={TRAIL} {...scope} />, ...items]}
       keyExtractor={keyOf}
       renderItem={drawItem}
       ListHeaderComponent={<View style={{ paddingBottom: aboveTrail }}>{top}</View>}

@@ -5,7 +5,7 @@ import { Fold } from "@/components/ui";
 import { usePref } from "@/hooks/usePref";
 import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
-import { nearDayName } from "./DayHeader";
+import { nearDayTitle } from "./dayWords";
 import { GroupHeading } from "./GroupHeading";
 import { useRows } from "./useAgenda";
 import type { Row } from "./useTick";
@@ -32,7 +32,7 @@ function underDays(rows: Row[], today: Day, drawRow: DrawRow): ReactElement[] {
     <GroupHeading
       key={date ?? "undated"}
       title={
-        date ? (nearDayName(date, today) ?? formatDay(date, "long")) : t("today.parts.anyTime")
+        date ? (nearDayTitle(date, today) ?? formatDay(date, "long")) : t("today.parts.anyTime")
       }
     />,
     ...onDate.map(drawRow),

@@ -9,6 +9,8 @@ export const timeWords = ({ step }: ShownRow): string =>
 export const countWords = ({ isCounted, done, target }: ShownRow): string =>
   isCounted ? t("today.row.count", { done, target }) : "";
 
+export const rowNotes = (_facts: ShownRow): string => "";
+
 /** What a screen reader says for a row: all of it, however little fits on the screen. */
 export const spokenRow = (facts: ShownRow, detail: string): string =>
   spoken(

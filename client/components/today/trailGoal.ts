@@ -8,8 +8,8 @@ import {
   currentPlan,
   stepsOf,
 } from "@family-trail/core";
-import { listedRows, ownedBy } from "./agenda";
-import type { ListScope } from "./useAgenda";
+import { rowsOfDay } from "./dayState";
+import type { ListScope } from "@/hooks/useShownList";
 
 const unarchived = memoByIdentity((goals: Goal[]) => goals.filter((goal) => !isArchived(goal)));
 
@@ -31,9 +31,7 @@ export function trailGoalId(
 ): string | undefined {
   const goals = openGoals(data);
   const open = (goalId?: string | null) => goals.find((goal) => goal.id === goalId);
-  const listed = ownedBy(listedRows(data, "day", day), memberId).map(
-    (row) => data.steps[row.stepId]?.goalId,
-  );
+  const listed = rowsOfDay(data, { memberId, day }).map((row) => data.steps[row.stepId]?.goalId);
   const belongs = (goal: Goal) =>
     !memberId || listed.includes(goal.id) || hasPartIn(data, goal, memberId);
   const last = open(lastTickedId);

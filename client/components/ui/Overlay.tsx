@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Modal, type ModalProps } from "react-native";
 import { useBackCloses } from "@/src/navigation/backButton";
+import { leaveEscapeToInputMethod } from "./inputMethodEscape";
 
 interface OverlayProps {
   label: string;
@@ -15,6 +16,7 @@ const ORIENTATIONS: ModalProps["supportedOrientations"] = ["portrait", "landscap
 /** Covers the whole screen. It does not animate: iOS drops a modal that opens while another closes. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   useBackCloses(onClose);
+  useEffect(leaveEscapeToInputMethod, []);
   return (
     <Modal
       transparent

@@ -1,0 +1,38 @@
+import type { Day } from "@family-trail/core";
+import { useState } from "react";
+import type { ListScope } from "@/hooks/useShownList";
+import { useFamily } from "@/hooks/useFamily";
+import type { PlanActions } from "./PlanButtons";
+import { QuickAdd } from "./QuickAdd";
+import { RestSheet } from "./RestSheet";
+import { RowMenu } from "./RowMenu";
+import type { Row } from "./useRow";
+
+/** The sheets that adults open from a list. Each keeps its day if the list goes back to today. */
+export function usePlanSheets(day: Day) {
+  const [menuRow, setMenuRow] = useState<Row | null>(null);
+  const [adding, setAdding] = useState<ListScope | null>(null);
+  const [resting, setResting] = useState<ListScope | null>(null);
+  const member = useFamily((data) => data.members[adding?.memberId ?? ""] ?? null);
+  const actions: PlanActions = {
+    onMenu: setMenuRow,
+    onAdd: (memberId) => setAdding({ memberId, day }),
+    onRest: (memberId) => setResting({ memberId, day }),
+    onAllAway: () => setResting({ memberId: null, day }),
+  };
+  const sheets = (
+    <>
+      {menuRow && (
+        <RowMenu
+          row={menuRow}
+          shownDay={day}
+          onRest={actions.onRest}
+          onClose={() => setMenuRow(null)}
+        />
+      )}
+      <QuickAdd member={member} day={adding?.day ?? day} onClose={() => setAdding(null)} />
+      {resting && <RestSheet {...resting} onClose={() => setResting(null)} />}
+    </>
+  );
+  return { actions, sheets };
+}
