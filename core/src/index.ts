@@ -29,6 +29,7 @@ export * from "./rules/members";
 export * from "./rules/misses";
 export * from "./rules/moves";
 export * from "./rules/occurrences";
+export * from "./rules/offDay";
 export * from "./rules/oneMore";
 export * from "./rules/owners";
 export * from "./rules/permissions";
