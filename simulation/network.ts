@@ -1,7 +1,7 @@
 import { FAMILY_EVENTS } from "@family-trail/core";
 import type { Reply } from "@/src/services/http/serverError";
 import type { Network, SocketListener } from "@/src/services/sync/network";
-import { CLOSED_EVENT } from "../server/src/realtime/rooms";
+import { CLOSED_EVENT } from "../server/src/realtime/relay";
 import type { MemoryRequest } from "../server/test/standIns/memoryServer";
 import type { World } from "./world";
 

@@ -4,7 +4,6 @@ import { retryParked } from "@/src/store/commitDrafts";
 import { parkedDiscarded } from "@/src/store/localCopy";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectHasFamily, selectParked, selectQueuedCount } from "@/src/store/selectors";
-import { PAGE_BYTES } from "../server/src/services/sync/pages";
 import { Dice } from "./dice";
 import { randomDrafts } from "./randomDrafts";
 import { SimulatedPhone } from "./simulatedPhone";
@@ -119,7 +118,7 @@ async function check(world: World, phones: SimulatedPhone[]): Promise<void> {
 /** One family's bad day. Throws if anything was lost; gives the number of accepted changes. */
 export async function simulate(seed: number, sabotage?: Sabotage): Promise<number> {
   const setup = new Dice(-seed);
-  const pageBytes = setup.pick([300, 2000, PAGE_BYTES]);
+  const pageBytes = setup.pick([300, 2000, Infinity]);
   const world = await createWorld(startingFamily(), { seed, sabotage, pageBytes });
   const phones = [ORGANIZER, GUARDIAN, TEEN, ORGANIZER, TEEN]
     .slice(0, setup.between(3, 5))

@@ -41,20 +41,24 @@ export type World = Awaited<ReturnType<typeof createWorld>>;
 
 /** One family on the server's real sync service, with simulated time around it. */
 export async function createWorld(start: FamilyData, options: WorldOptions = {}) {
-  const { seed = 1, sabotage, ...limits } = options;
+  const { seed = 1, sabotage, pageBytes, requestsPerMinute = Infinity } = options;
   const timeline = new Timeline(momentOf(FIRST_DAY).getTime());
   const logbook = new Logbook(start);
-  const server = createMemoryServer({
-    ...limits,
-    clock: () => timeline.now,
-    wrapLedger(ledger) {
-      const commit = ledger.commit.bind(ledger);
-      if (sabotage === "dedupe") ledger.commit = (write) => commit({ ...write, triedIds: [] });
-      return ledger;
-    },
-  });
+  const server = createMemoryServer({ pageBytes, clock: () => timeline.now });
+  if (sabotage === "dedupe") {
+    const save = server.store.save.bind(server.store);
+    server.store.save = (commit) => save({ ...commit, changeIds: [] });
+  }
   await server.addFamily(start);
   const readFamily = () => server.readFamily(start.family.id);
+
+  const requestsByMinute = new Map<number, number>();
+  function isOverLimit(): boolean {
+    const minute = Math.floor(timeline.now / 60_000);
+    const count = (requestsByMinute.get(minute) ?? 0) + 1;
+    requestsByMinute.set(minute, count);
+    return count > requestsPerMinute;
+  }
 
   /** Makes each untick remove every tick of its day, seen or not. */
   async function withBlindUnticks(body: unknown) {
@@ -88,6 +92,7 @@ export async function createWorld(start: FamilyData, options: WorldOptions = {})
     /** A request arrives. What the server accepts goes into the logbook, answered or not. */
     async receive(request: MemoryRequest, senderId: string) {
       this.requests.push(request);
+      if (isOverLimit()) return { status: 429, body: "" };
       if (request.method !== "POST") return server.request(request);
       const sent = changeSchema.array().parse(syncRequestSchema.parse(request.body).changes);
       const before = sent.every(({ id }) => logbook.isKnownToServer(id)) && (await readFamily());

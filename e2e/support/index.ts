@@ -107,7 +107,8 @@ export const test = base.extend<Options & Fixtures>({
         async send(memberId, ...drafts) {
           const made = { at: clock.now(), day: clock.today() };
           const changes = drafts.map((d) => ({ ...d, ...made, id: idFromBytes(randomBytes(16)) }));
-          const { results } = await server.sync.push(tokenOf(memberId), { since: "", changes });
+          const sender = { familyId: data.family.id, memberId };
+          const { results } = await server.sync.push(sender, { since: "", changes });
           expect(results).toEqual(changes.map(({ id }) => ({ id })));
         },
       };

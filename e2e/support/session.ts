@@ -1,7 +1,7 @@
 import type { BrowserContext } from "@playwright/test";
 import { createRequire } from "node:module";
 import type { Prefs } from "@/src/store/prefsSlice";
-import { sessionCookieName } from "../../server/src/services/accounts/sessionToken";
+import { sessionCookieName } from "../../server/src/services/accounts/sessions";
 import type * as Storage from "../../simulation/memoryStorage";
 
 // It loads the client's files, which Node takes for CommonJS and an import cannot read by name.

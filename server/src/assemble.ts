@@ -4,15 +4,15 @@ import type { Database } from "./lib/database";
 import type { Logger } from "./lib/logger";
 import { createRateLimits } from "./middleware/rateLimits";
 import { createIdentity } from "./services/accounts/identity";
-import { authenticate } from "./services/accounts/sessions";
+import { createAuthenticator } from "./services/accounts/sessions";
 import { createFamilies } from "./services/families";
 import { createSyncService } from "./services/sync";
-import type { Relay } from "./services/sync/announce";
-import { Snapshots } from "./services/sync/snapshots";
-import { createSqlLedger } from "./services/sync/sqlLedger";
+import { FamilyCache } from "./services/sync/familyCache";
+import { createSqlStore } from "./services/sync/sqlStore";
+import type { Relay } from "./services/sync/types";
 import type { Settings } from "./settings";
 
-interface Ground {
+interface ServerParts {
   settings: Settings;
   database: Database;
   relay: Relay;
@@ -21,26 +21,18 @@ interface Ground {
 }
 
 /** Wires the services together. Nothing here listens or keeps a timer. */
-export function assembleServices({ settings, database, relay, clock, logger }: Ground) {
-  const snapshots = new Snapshots(settings.FAMILY_CACHE_MB);
-  const ledger = createSqlLedger(database);
+export function assembleServices({ settings, database, relay, clock, logger }: ServerParts) {
+  const cache = new FamilyCache(settings.FAMILY_CACHE_MB);
+  const syncParts = { store: createSqlStore(database), cache, relay, clock, logger };
   const context: ServerContext = {
     settings,
     prisma: database.prisma,
     clock,
     logger,
-    families: createFamilies(ledger, snapshots, { relay, clock }),
+    families: createFamilies(syncParts),
     sockets: relay,
+    authenticate: createAuthenticator(database, clock, settings.SYNC_REQUESTS_PER_MINUTE),
     limitRate: createRateLimits(database.runSql, clock),
   };
-  const sync = createSyncService({
-    ledger,
-    snapshots,
-    relay,
-    clock,
-    logger,
-    requestsPerMinute: settings.SYNC_REQUESTS_PER_MINUTE,
-    authenticate: (token) => authenticate(context, token),
-  });
-  return { context, sync, identity: createIdentity(context) };
+  return { context, sync: createSyncService(syncParts), identity: createIdentity(context) };
 }

@@ -2,6 +2,7 @@ import type { Clock } from "./lib/clock";
 import type { PrismaClient } from "./generated/prisma/client";
 import type { Logger } from "./lib/logger";
 import type { LimitRate } from "./middleware/rateLimits";
+import type { Authenticate } from "./services/accounts/sessions";
 import type { Families } from "./services/families/types";
 import type { Settings } from "./settings";
 
@@ -20,5 +21,6 @@ export interface ServerContext {
   logger: Logger;
   families: Families;
   sockets: Sockets;
+  authenticate: Authenticate;
   limitRate: LimitRate;
 }

@@ -55,10 +55,10 @@ export async function launchServer(
 
     const ground = { settings, database, relay, clock, logger };
     const { context, sync, identity } = assembleServices(ground);
-    closers.push(admitPhones(io, { sync, settings, logger }));
+    closers.push(admitPhones(io, context));
 
     const routes = allRoutes(context, sync, identity);
-    const http = createHttpServer({ routes, settings, logger });
+    const http = createHttpServer(context, routes);
     const host = chooseHost(settings.HOST, identity.loopbackOnly);
     io.attach(http);
     const url = urlOf(host, await listenOn(http, settings.PORT, host));

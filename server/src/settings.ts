@@ -1,6 +1,5 @@
 import * as z from "zod";
-import { firstIssueOf } from "./lib/envelope";
-import { LaunchError } from "./lib/errors";
+import { firstIssueOf, LaunchError } from "./lib/errors";
 import { WEB_BUILD_DIR } from "./paths";
 import { accountSettingsShape } from "./services/accounts/settings";
 

@@ -48,9 +48,7 @@ test("any family reads back as it was written, and again after a purge", async (
 
       const patch = purgePatch(data, TEEN);
       await families.update(familyId, async () => ({ patch }));
-      const page = await server.sync.pull(
-        await backend.openSession({ familyId, memberId: ORGANIZER }),
-      );
+      const page = await server.sync.pull({ familyId, memberId: ORGANIZER });
       expect(page.patch).toEqual(filled(applyPatch(data, patch)));
     }),
     { seed: 11, numRuns: 25 },

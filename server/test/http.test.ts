@@ -3,6 +3,7 @@ import { get } from "node:http";
 import path from "node:path";
 import { LIMITS } from "@family-trail/core";
 import { benchFamily } from "@family-trail/core/sample";
+import { ORGANIZER } from "@family-trail/core/testing";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { createLogger } from "../src/lib/logger";
 import { realBackend } from "./support/backends";
@@ -51,7 +52,9 @@ test.each([
 ])(
   "bad request %# to %s gets a 4xx that names the cause",
   async (route, request, status, cause) => {
-    const response = await fetch(server.url + route, request);
+    const { token } = (await seedFamily(backend)).organizer;
+    const headers = { ...request.headers, Authorization: `Bearer ${token}` };
+    const response = await fetch(server.url + route, { ...request, headers });
     expect(response.status).toBe(status);
     expect(await response.json()).toMatchObject({
       success: false,
@@ -71,6 +74,16 @@ test.each([
   expect(response.headers.get("Cache-Control")).toBe(caching);
   expect(response.headers.get("Content-Security-Policy")).toContain("script-src 'self';");
   expect(response.headers.get("Cross-Origin-Opener-Policy")).toBeNull();
+});
+
+test("every route answers with the security headers, also when it refuses", async () => {
+  for (const { method, path: route } of server.routes) {
+    const { headers } = await fetch(server.url + route, { method });
+    expect(headers.get("Content-Security-Policy"), route).toContain("default-src 'self';");
+    expect(headers.get("Strict-Transport-Security"), route).toContain("max-age");
+    expect(headers.get("X-Content-Type-Options"), route).toBe("nosniff");
+    expect(headers.get("Cache-Control"), route).toBe("no-store");
+  }
 });
 
 test("a first sync of 50,000 completions is whole, never cached, and under 750 KB", async () => {
@@ -97,7 +110,8 @@ test("a first sync of 50,000 completions is whole, never cached, and under 750 K
 });
 
 test("a database fault is a plain 500 for that family alone, and its log line quotes nothing", async () => {
-  const { organizer } = await seedFamily(backend);
+  const ours = await seedFamily(backend);
+  const { organizer } = ours;
   const { prisma } = server.context;
   await prisma.$executeRaw`ALTER TABLE family_records ADD CONSTRAINT fault CHECK (
     CASE WHEN body LIKE '%Private%' THEN body::integer > 0 ELSE true END)`;
@@ -107,9 +121,10 @@ test("a database fault is a plain 500 for that family alone, and its log line qu
   await organizer.send();
   // Started in one turn, so that they share a statement.
   const together = await Promise.allSettled(
-    [...neighbours, { organizer }].map(({ organizer: { token, cursor: since } }) => {
-      const name = token === organizer.token ? "Private name" : "Neighbours";
-      return server.sync.push(token, { since, changes: [{ ...change, name }] });
+    [...neighbours, ours].map(({ familyId, organizer: { cursor: since } }) => {
+      const name = familyId === ours.familyId ? "Private name" : "Neighbours";
+      const changes = [{ ...change, name }];
+      return server.sync.push({ familyId, memberId: ORGANIZER }, { since, changes });
     }),
   );
   expect(together.map(({ status }) => status === "fulfilled")).toEqual([true, true, true, false]);

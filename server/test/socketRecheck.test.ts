@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from "vitest";
-import { hashToken } from "../src/services/accounts/sessionToken";
+import { hashToken } from "../src/services/accounts/sessions";
 import { closingOf, DAY, launchWorld } from "./support/households";
 import { eventually, TODAY } from "./support/phones";
 
@@ -8,23 +8,23 @@ async function connectedPhones() {
   vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
   const world = await launchWorld();
   onTestFinished(() => (vi.useRealTimers(), world.server.close()));
-  const readmit = vi.spyOn(world.server.sync, "readmit");
+  const authenticate = vi.spyOn(world.server.context, "authenticate");
   const checksDone = (count) =>
     eventually(() =>
-      expect(readmit.mock.settledResults.filter(({ type }) => type !== "incomplete")).toHaveLength(
-        count,
-      ),
+      expect(
+        authenticate.mock.settledResults.filter(({ type }) => type !== "incomplete"),
+      ).toHaveLength(count),
     );
   const { organizer, teen } = await world.household();
   const sockets = [await organizer.connect(), await teen.connect()];
   onTestFinished(() => sockets.forEach((socket) => socket.disconnect()));
-  await checksDone(2);
+  await checksDone(4);
   async function passMinute() {
-    const before = readmit.mock.calls.length;
+    const before = authenticate.mock.calls.length;
     vi.advanceTimersByTime(60_000);
     await checksDone(before + 2);
   }
-  return { world, teen, sockets, readmit, passMinute };
+  return { world, teen, sockets, authenticate, passMinute };
 }
 
 test("a socket whose session has expired is closed within a minute", async () => {
@@ -45,8 +45,8 @@ test("a socket that missed its order to close is closed, and the others stay", a
 });
 
 test("a check that the database fails to answer closes nothing", async () => {
-  const { teen, sockets, readmit, passMinute } = await connectedPhones();
-  readmit.mockRejectedValue(new Error("The database is away."));
+  const { teen, sockets, authenticate, passMinute } = await connectedPhones();
+  authenticate.mockRejectedValue(new Error("The database is away."));
   await passMinute();
   const heard = sockets.map((socket) => new Promise((resolve) => socket.onAny(resolve)));
   await teen.change({ type: "review.write", weekStart: TODAY, text: "Still here" });

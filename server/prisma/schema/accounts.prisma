@@ -101,3 +101,14 @@ model PendingRevocation {
 
   @@map("pending_revocations")
 }
+
+/// That a family, member or sign-in was ended, as ids and a time. It outlives a restore.
+model Ending {
+  kind      String
+  familyId  String   @map("family_id")
+  subjectId String   @map("subject_id")
+  endedAt   DateTime @map("ended_at") @db.Timestamptz(3)
+
+  @@id([kind, familyId, subjectId, endedAt])
+  @@map("endings")
+}

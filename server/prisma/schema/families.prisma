@@ -1,12 +1,16 @@
 /// A family's latest commit. Every write compares and swaps this row.
 model FamilyCounter {
-  id      String          @id
-  seq     Int
-  mark    String
-  records FamilyRecord[]
-  commits FamilyCommit[]
-  changes AppliedChange[]
-  pushes  CheerPush[]
+  id          String          @id
+  seq         Int
+  mark        String
+  /// The format of its records.
+  format      Int             @default(1)
+  /// The greatest stamp among its accepted changes.
+  latestStamp Float           @default(0) @map("latest_stamp")
+  records     FamilyRecord[]
+  commits     FamilyCommit[]
+  changes     AppliedChange[]
+  pushes      CheerPush[]
 
   @@map("families")
 }

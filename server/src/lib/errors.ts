@@ -1,3 +1,5 @@
+import type * as z from "zod";
+
 /** A refusal that the caller is told about, in the error envelope. */
 export class HttpError extends Error {
   constructor(
@@ -19,4 +21,9 @@ export const cannotWriteTo = (dataDir: string, error: unknown) =>
 /** The `code` that Node, pg and Prisma put on their errors. */
 export function errorCodeOf(error: unknown): string | undefined {
   return error instanceof Error && "code" in error ? String(error.code) : undefined;
+}
+
+/** The first thing wrong with an input, as "path: reason". */
+export function firstIssueOf({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
 }

@@ -1,23 +1,35 @@
-import type { Request, RequestHandler, Response } from "express";
+import { LIMITS } from "@family-trail/core";
+import { json, type Request, type RequestHandler, type Response } from "express";
 import * as z from "zod";
-import { type JsonPieces, parseInput, sendData } from "./envelope";
+import { sessionTokenOf, type Authenticate, type Caller } from "../services/accounts/sessions";
+import { firstIssueOf, HttpError } from "./errors";
+import { JsonPieces } from "./jsonPieces";
 
 /** What the API reference says about a route. */
-interface RouteFacts<Query = unknown, Body = unknown, Data = unknown> {
+interface RouteFacts<Query = unknown, Body = unknown, Data = unknown, SignedIn = boolean> {
   method: "get" | "post" | "delete";
   path: string;
   summary: string;
-  needsSession: boolean;
+  /** The session is checked before the body is read. */
+  needsSession: SignedIn;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
   /** The shape of `data`. Left out by a route that answers by itself, with a page or a redirect. */
   response?: z.ZodType<Data>;
 }
 
-interface RouteDeclaration<Query, Body, Data> extends RouteFacts<Query, Body, Data> {
+interface RouteDeclaration<Query, Body, Data, SignedIn> extends RouteFacts<
+  Query,
+  Body,
+  Data,
+  SignedIn
+> {
   /** Middleware that runs first, such as a rate limit. */
   before?: RequestHandler[];
+  /** The largest body, where the usual limit does not fit. */
+  bodyBytes?: number;
   handle(call: {
+    caller: SignedIn extends true ? Caller : undefined;
     query: Query;
     body: Body;
     request: Request;
@@ -26,25 +38,59 @@ interface RouteDeclaration<Query, Body, Data> extends RouteFacts<Query, Body, Da
 }
 
 export interface Route extends RouteFacts {
-  handlers: RequestHandler[];
+  handlers(authenticate: Authenticate): RequestHandler[];
 }
+
+/** Enough for an ID token, which is the most that anyone sends before signing in. */
+export const SIGNED_OUT_BODY_BYTES = 16_000;
 
 const UNCHECKED = z.any();
 
+/** Checks a body or query, and answers 400 with the field at fault. */
+export function parseInput<Shape extends z.ZodType>(shape: Shape, input: unknown): z.output<Shape> {
+  const parsed = shape.safeParse(input);
+  if (!parsed.success) throw new HttpError(400, "bad_request", firstIssueOf(parsed.error));
+  return parsed.data;
+}
+
+function requireSession(authenticate: Authenticate): RequestHandler {
+  return async (request, response, next) => {
+    response.locals.caller = await authenticate(sessionTokenOf(request.headers));
+    next();
+  };
+}
+
 /** Declares a route once, for Express and for the API reference. Its input arrives checked. */
-export function declareRoute<Query = unknown, Body = unknown, Data = unknown>({
-  before = [],
-  handle,
-  ...facts
-}: RouteDeclaration<Query, Body, Data>): Route {
+export function declareRoute<
+  SignedIn extends boolean,
+  Query = unknown,
+  Body = unknown,
+  Data = unknown,
+>(declaration: RouteDeclaration<Query, Body, Data, SignedIn>): Route {
+  const { before = [], bodyBytes, handle, ...facts } = declaration;
+  const limit = bodyBytes ?? (facts.needsSession ? LIMITS.requestBytes : SIGNED_OUT_BODY_BYTES);
+
   const answer: RequestHandler = async (request, response) => {
     const data = await handle({
+      caller: response.locals.caller,
       query: parseInput(facts.query ?? UNCHECKED, facts.query && request.query),
       body: parseInput(facts.body ?? UNCHECKED, request.body ?? {}),
       request,
       response,
     });
-    if (!response.headersSent) await sendData(response, data ?? null);
+    if (response.headersSent) return;
+    response.setHeader("Cache-Control", "no-store");
+    if (data instanceof JsonPieces) await data.send(response);
+    else response.json({ success: true, data: data ?? null });
   };
-  return { ...facts, handlers: [...before, answer] };
+
+  return {
+    ...facts,
+    handlers: (authenticate) => [
+      ...before,
+      ...(facts.needsSession ? [requireSession(authenticate)] : []),
+      ...(facts.body ? [json({ limit })] : []),
+      answer,
+    ],
+  };
 }

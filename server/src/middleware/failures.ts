@@ -1,5 +1,4 @@
-import type { ErrorRequestHandler, RequestHandler } from "express";
-import { sendFailure } from "../lib/envelope";
+import type { ErrorRequestHandler, RequestHandler, Response } from "express";
 import { HttpError } from "../lib/errors";
 import type { Logger } from "../lib/logger";
 
@@ -16,6 +15,13 @@ function asCallersMistake(error: unknown): HttpError | undefined {
   }
   const message = error instanceof SyntaxError ? "The body is not valid JSON." : error.message;
   return new HttpError(error.status, "bad_request", message);
+}
+
+function sendFailure(response: Response, error: HttpError): void {
+  const { status, code, message, retryAfterSeconds } = error;
+  if (retryAfterSeconds) response.setHeader("Retry-After", retryAfterSeconds);
+  response.status(status).type("json").set("Cache-Control", "no-store");
+  response.json({ success: false, error: { code, message } });
 }
 
 export function answerFailures(logger: Logger): ErrorRequestHandler {

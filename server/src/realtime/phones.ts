@@ -1,24 +1,24 @@
 import { Server, type Socket } from "socket.io";
+import type { ServerContext } from "../context";
 import { HttpError } from "../lib/errors";
-import type { Logger } from "../lib/logger";
-import { checkTransport } from "../middleware/transport";
-import { hashToken, sessionTokenOf } from "../services/accounts/sessionToken";
-import type { SyncService } from "../services/sync";
-import type { Settings } from "../settings";
-import { dismissSocket } from "./relay";
-import { roomsFor } from "./rooms";
-
-interface Doorkeepers {
-  sync: SyncService;
-  settings: Settings;
-  logger: Logger;
-}
+import { checkEncryption, checkFormat } from "../middleware/protocol";
+import { noFamily } from "../services/accounts/access";
+import { sessionTokenOf } from "../services/accounts/sessions";
+import { closeSocket, roomsFor } from "./relay";
 
 const RECHECK_MS = 60_000;
 
 export function createSocketServer(): Server {
-  // WebSocket alone needs no sticky routing. Phones only listen, so nothing large is read.
-  return new Server({ transports: ["websocket"], serveClient: false, maxHttpBufferSize: 10_000 });
+  return new Server({
+    // WebSocket alone needs no sticky routing.
+    transports: ["websocket"],
+    serveClient: false,
+    // Phones only listen, so nothing large is read.
+    maxHttpBufferSize: 10_000,
+    // A phone notices a dead connection after the sum of these, and must be in sync within 10 s.
+    pingInterval: 5000,
+    pingTimeout: 3000,
+  });
 }
 
 function tokenOf({ handshake: { auth, headers } }: Socket): string | undefined {
@@ -26,15 +26,17 @@ function tokenOf({ handshake: { auth, headers } }: Socket): string | undefined {
 }
 
 /** Lets signed-in phones into their family's room. Returns a function that stops the rechecks. */
-export function admitPhones(io: Server, { sync, settings, logger }: Doorkeepers): () => void {
+export function admitPhones(io: Server, context: ServerContext): () => void {
   io.use(async (socket, next) => {
-    const token = tokenOf(socket);
     try {
-      checkTransport(settings, socket.request);
-      socket.data.rooms = roomsFor(hashToken(token ?? ""), await sync.admit(token));
+      checkEncryption(context.settings, socket.request);
+      checkFormat(socket.handshake.auth.format);
+      const { sessionId, membership } = await context.authenticate(tokenOf(socket));
+      if (!membership) throw noFamily();
+      socket.data.rooms = roomsFor(sessionId, membership);
       next();
     } catch (error) {
-      if (!(error instanceof HttpError)) logger.error({ error }, "socket check failed");
+      if (!(error instanceof HttpError)) context.logger.error({ error }, "socket check failed");
       const { status, code } =
         error instanceof HttpError ? error : { status: 500, code: "internal" };
       next(Object.assign(new Error(code), { data: { status, code } }));
@@ -43,9 +45,10 @@ export function admitPhones(io: Server, { sync, settings, logger }: Doorkeepers)
 
   async function recheck(socket: Socket): Promise<void> {
     try {
-      await sync.readmit(tokenOf(socket));
+      await context.authenticate(tokenOf(socket));
     } catch (error) {
-      if (error instanceof HttpError) dismissSocket(socket, error.code);
+      const hasEnded = error instanceof HttpError && [401, 410].includes(error.status);
+      if (hasEnded) closeSocket(socket, error.code);
     }
   }
 

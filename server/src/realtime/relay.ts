@@ -1,33 +1,48 @@
 import type { FamilyEvent, FamilyEventName } from "@family-trail/core";
 import type { Server, Socket } from "socket.io";
+import type { SocketTarget } from "../context";
 import type { Database } from "../lib/database";
 import type { Logger } from "../lib/logger";
-import type { Relay } from "../services/sync/announce";
+import type { Membership, Relay } from "../services/sync/types";
 import { linkToPeers } from "./peerLink";
-import { CLOSED_EVENT, roomOf } from "./rooms";
 
-type Order = { room: string } & ({ name: FamilyEventName; event: FamilyEvent } | { code: string });
+/** An event for the sockets in some rooms, or the reason for closing those in one. */
+type Message =
+  { rooms: string[]; name: FamilyEventName; event: FamilyEvent } | { room: string; code: string };
+
+/** Sent just before the server disconnects a socket for good, with `{ code }`. */
+export const CLOSED_EVENT = "session:closed";
 
 const RECONNECT_SPREAD_MS = 3000;
 
-export function dismissSocket(socket: Socket, code: string): void {
+export function roomOf(target: SocketTarget): string {
+  if ("sessionId" in target) return `session:${target.sessionId}`;
+  const { familyId, memberId } = target;
+  return memberId ? `member:${familyId}:${memberId}` : `family:${familyId}`;
+}
+
+export function roomsFor(sessionId: string, member: Membership): string[] {
+  return [{ sessionId }, member, { familyId: member.familyId }].map(roomOf);
+}
+
+export function closeSocket(socket: Socket, code: string): void {
   socket.emit(CLOSED_EVENT, { code });
   socket.disconnect(true);
 }
 
 /** Reaches this process's phones at once, and those of other processes through the database. */
 export async function openRelay(io: Server, database: Database, logger: Logger) {
-  function carryOut(order: Order): void {
+  function deliver(message: Message): void {
     const { adapter, sockets } = io.sockets;
-    const socketIds = adapter.rooms.get(order.room);
-    if (!socketIds) return;
-    if ("event" in order) {
-      io.local.to(order.room).emit(order.name, order.event);
+    if ("event" in message) {
+      const rooms = message.rooms.filter((room) => adapter.rooms.has(room));
+      // To Socket.IO, an empty list of rooms means everyone.
+      if (rooms.length > 0) io.local.to(rooms).emit(message.name, message.event);
       return;
     }
-    for (const id of [...socketIds]) {
+    for (const id of [...(adapter.rooms.get(message.room) ?? [])]) {
       const socket = sockets.get(id);
-      if (socket) dismissSocket(socket, order.code);
+      if (socket) closeSocket(socket, message.code);
     }
   }
 
@@ -40,15 +55,15 @@ export async function openRelay(io: Server, database: Database, logger: Logger) 
 
   const pool = database.openPool?.(3);
   const peers =
-    pool && (await linkToPeers(io, pool, logger, { receive: carryOut, afterGap: reconnectPhones }));
-  function give(order: Order): void {
-    carryOut(order);
-    peers?.send(order);
+    pool && (await linkToPeers(io, pool, logger, { receive: deliver, afterGap: reconnectPhones }));
+  function send(message: Message): void {
+    deliver(message);
+    peers?.send(message);
   }
 
   const relay: Relay = {
-    emit: (familyId, name, event) => give({ room: roomOf({ familyId }), name, event }),
-    close: (target, code) => give({ room: roomOf(target), code }),
+    emit: (targets, name, event) => send({ rooms: targets.map(roomOf), name, event }),
+    close: (target, code) => send({ room: roomOf(target), code }),
   };
   return { relay, endRelay: async () => peers?.end() };
 }

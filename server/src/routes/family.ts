@@ -8,12 +8,10 @@ import {
   memberRefSchema,
   typedCodeSchema,
 } from "@family-trail/core/accounts";
-import type { Request } from "express";
 import * as z from "zod";
 import type { ServerContext } from "../context";
-import { JsonPieces } from "../lib/envelope";
+import { JsonPieces } from "../lib/jsonPieces";
 import { declareRoute, type Route } from "../lib/route";
-import { callerOf } from "../middleware/session";
 import { deleteAccount, deleteFamily } from "../services/accounts/deletion";
 import { exportFamily } from "../services/accounts/exportFamily";
 import type { Identity } from "../services/accounts/identity";
@@ -21,7 +19,6 @@ import { cancelCode, issueCode, joinFamily, openCodes } from "../services/accoun
 import { handOverOrganizer, startFamily, unlinkTeen } from "../services/accounts/roles";
 
 export function familyRoutes(context: ServerContext, identity: Identity): Route[] {
-  const caller = (request: Request) => callerOf(context, request);
   return [
     declareRoute({
       method: "post",
@@ -30,7 +27,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       needsSession: true,
       body: familyStartSchema,
       response: accountSchema,
-      handle: async ({ body, request }) => startFamily(context, await caller(request), body),
+      handle: ({ caller, body }) => startFamily(context, caller, body),
     }),
     declareRoute({
       method: "post",
@@ -39,7 +36,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       needsSession: true,
       body: joinRequestSchema,
       response: accountSchema,
-      handle: async ({ body, request }) => joinFamily(context, await caller(request), body),
+      handle: ({ caller, body }) => joinFamily(context, caller, body),
     }),
     declareRoute({
       method: "get",
@@ -47,7 +44,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       summary: "Lists the codes that can still be used (adults)",
       needsSession: true,
       response: z.array(joinCodeSchema),
-      handle: async ({ request }) => openCodes(context, await caller(request)),
+      handle: ({ caller }) => openCodes(context, caller),
     }),
     declareRoute({
       method: "post",
@@ -56,7 +53,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       needsSession: true,
       body: codeRequestSchema,
       response: joinCodeSchema,
-      handle: async ({ body, request }) => issueCode(context, await caller(request), body),
+      handle: ({ caller, body }) => issueCode(context, caller, body),
     }),
     declareRoute({
       method: "post",
@@ -65,7 +62,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       needsSession: true,
       body: z.object({ code: typedCodeSchema.regex(/^\w+$/) }),
       response: z.null(),
-      handle: async ({ body, request }) => cancelCode(context, await caller(request), body.code),
+      handle: ({ caller, body }) => cancelCode(context, caller, body.code),
     }),
     declareRoute({
       method: "post",
@@ -74,8 +71,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       needsSession: true,
       body: memberRefSchema,
       response: z.null(),
-      handle: async ({ body, request }) =>
-        unlinkTeen(context, await caller(request), body.memberId),
+      handle: ({ caller, body }) => unlinkTeen(context, caller, body.memberId),
     }),
     declareRoute({
       method: "post",
@@ -84,8 +80,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       needsSession: true,
       body: memberRefSchema,
       response: z.null(),
-      handle: async ({ body, request }) =>
-        handOverOrganizer(context, await caller(request), body.memberId),
+      handle: ({ caller, body }) => handOverOrganizer(context, caller, body.memberId),
     }),
     declareRoute({
       method: "get",
@@ -93,8 +88,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       summary: "Gives every record of the family (adults)",
       needsSession: true,
       response: familyExportSchema,
-      handle: async ({ request }) =>
-        new JsonPieces(await exportFamily(context, await caller(request))),
+      handle: async ({ caller }) => new JsonPieces(await exportFamily(context, caller)),
     }),
     declareRoute({
       method: "delete",
@@ -102,7 +96,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       summary: "Deletes the family and its accounts, and signs everyone out (Organizer)",
       needsSession: true,
       response: z.null(),
-      handle: async ({ request }) => deleteFamily(context, identity, await caller(request)),
+      handle: ({ caller }) => deleteFamily(context, identity, caller),
     }),
     declareRoute({
       method: "delete",
@@ -110,7 +104,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       summary: "Deletes the caller's account (anyone but the Organizer)",
       needsSession: true,
       response: z.null(),
-      handle: async ({ request }) => deleteAccount(context, identity, await caller(request)),
+      handle: ({ caller }) => deleteAccount(context, identity, caller),
     }),
   ];
 }

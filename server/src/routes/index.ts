@@ -11,7 +11,7 @@ import { syncRoutes } from "./sync";
 /** Sync comes first, because Express tries routes in order and ticks are most of the traffic. */
 export function allRoutes(context: ServerContext, sync: SyncService, identity: Identity): Route[] {
   return [
-    ...syncRoutes(sync),
+    ...syncRoutes(context, sync),
     healthRoute(context),
     ...signInRoutes(context, identity),
     ...familyRoutes(context, identity),

@@ -14,17 +14,18 @@ import * as z from "zod";
 import type { ServerContext } from "../context";
 import { HttpError } from "../lib/errors";
 import { declareRoute, type Route } from "../lib/route";
-import { callerOf, clearSessionCookie, setSessionCookie } from "../middleware/session";
+import { clearSessionCookie, setSessionCookie } from "../middleware/sessionCookie";
 import { recordConsent } from "../services/accounts/consent";
 import type { Identity } from "../services/accounts/identity";
 import {
   accountOf,
   closeSession,
+  hashToken,
   openSession,
   renewSession,
+  sessionTokenOf,
   type Caller,
 } from "../services/accounts/sessions";
-import { hashToken, sessionTokenOf } from "../services/accounts/sessionToken";
 import { callbackRoutes } from "./callback";
 
 export function signInRoutes(context: ServerContext, identity: Identity): Route[] {
@@ -100,8 +101,7 @@ export function signInRoutes(context: ServerContext, identity: Identity): Route[
       summary: "Describes the caller's account and renews the session",
       needsSession: true,
       response: accountSchema,
-      async handle({ request, response }) {
-        const caller = await callerOf(context, request);
+      async handle({ caller, request, response }) {
         await renewSession(context, caller.sessionId);
         const cookieToken = !request.get("Authorization") && sessionTokenOf(request.headers);
         if (cookieToken) setSessionCookie(request, response, cookieToken);
@@ -129,8 +129,8 @@ export function signInRoutes(context: ServerContext, identity: Identity): Route[
       before,
       body: identityProofSchema,
       response: z.null(),
-      async handle({ body, request }) {
-        await reauthenticate(await callerOf(context, request), body);
+      async handle({ caller, body }) {
+        await reauthenticate(caller, body);
         return null;
       },
     }),
@@ -142,8 +142,7 @@ export function signInRoutes(context: ServerContext, identity: Identity): Route[
       before,
       body: consentRequestSchema,
       response: accountSchema,
-      async handle({ body, request }) {
-        const caller = await callerOf(context, request);
+      async handle({ caller, body }) {
         await reauthenticate(caller, body.proof);
         return recordConsent(context, caller, body);
       },

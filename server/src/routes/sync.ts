@@ -1,11 +1,30 @@
-import { syncAnswerSchema, pullAnswerSchema, syncRequestSchema } from "@family-trail/core";
+import { pullAnswerSchema, syncAnswerSchema, syncRequestSchema } from "@family-trail/core";
+import type { Request } from "express";
+import type { ServerContext } from "../context";
+import { errorCodeOf } from "../lib/errors";
 import { declareRoute, type Route } from "../lib/route";
-import { sessionTokenOf } from "../services/accounts/sessionToken";
+import { noFamily } from "../services/accounts/access";
+import { sessionTokenOf, type Caller } from "../services/accounts/sessions";
 import type { SyncService } from "../services/sync";
+import type { Membership } from "../services/sync/types";
 
 export const syncQuerySchema = syncRequestSchema.pick({ since: true }).partial();
 
-export function syncRoutes(sync: SyncService): Route[] {
+export function syncRoutes({ authenticate }: ServerContext, sync: SyncService): Route[] {
+  async function asMember<Answer>(
+    { caller, request }: { caller: Caller; request: Request },
+    work: (member: Membership) => Promise<Answer>,
+  ): Promise<Answer> {
+    if (!caller.membership) throw noFamily();
+    try {
+      return await work(caller.membership);
+    } catch (error) {
+      // Access can end while a request is under way, and then the session has the reason.
+      if (errorCodeOf(error) === "no_family") await authenticate(sessionTokenOf(request.headers));
+      throw error;
+    }
+  }
+
   return [
     declareRoute({
       method: "post",
@@ -14,16 +33,16 @@ export function syncRoutes(sync: SyncService): Route[] {
       needsSession: true,
       body: syncRequestSchema,
       response: syncAnswerSchema,
-      handle: ({ request, body }) => sync.push(sessionTokenOf(request.headers), body),
+      handle: (call) => asMember(call, (sender) => sync.push(sender, call.body)),
     }),
     declareRoute({
       method: "get",
       path: "/sync",
-      summary: "Gives one page of what changed after `since`, or of everything without it",
+      summary: "Gives what changed after `since`, or everything without it",
       needsSession: true,
       query: syncQuerySchema,
       response: pullAnswerSchema,
-      handle: ({ request, query }) => sync.pull(sessionTokenOf(request.headers), query.since),
+      handle: (call) => asMember(call, (member) => sync.pull(member, call.query.since)),
     }),
   ];
 }

@@ -1,4 +1,10 @@
-import { LIMITS, type Change, type ProblemCode, type Refusal } from "@family-trail/core";
+import {
+  LIMITS,
+  type ChangeOf,
+  type ProblemCode,
+  type readChange,
+  type Refusal,
+} from "@family-trail/core";
 
 const START_OF_IMAGE = Buffer.from([0xff, 0xd8]);
 const END_OF_IMAGE = 0xd9;
@@ -46,21 +52,16 @@ function readJpeg(base64: string): { jpeg: string; longestSide: number } | undef
   return undefined;
 }
 
-const refusal = (code: ProblemCode, max?: number): Refusal => ({
-  code: "invalid",
-  problem: { field: "jpeg", code, max },
+const refuse = (code: ProblemCode, max?: number): { ok: false; refusal: Refusal } => ({
+  ok: false,
+  refusal: { code: "invalid", problem: { field: "jpeg", code, max } },
 });
 
-export function vetChange(change: Change): Refusal | undefined {
-  if (change.type !== "photo.set" || change.jpeg === null) return undefined;
+/** Gives the change as it is stored, without the photo's metadata. */
+export function checkPhoto(change: ChangeOf<"photo.set">): ReturnType<typeof readChange> {
+  if (change.jpeg === null) return { ok: true, change };
   const picture = readJpeg(change.jpeg);
-  if (!picture) return refusal("notJpeg");
-  const most = LIMITS.photoPixels;
-  return picture.longestSide > most ? refusal("photoTooLarge", most) : undefined;
-}
-
-/** The change as it is stored, once it has passed vetting. */
-export function cleanChange(change: Change): Change {
-  if (change.type !== "photo.set" || change.jpeg === null) return change;
-  return { ...change, jpeg: readJpeg(change.jpeg)?.jpeg ?? null };
+  if (!picture) return refuse("notJpeg");
+  if (picture.longestSide > LIMITS.photoPixels) return refuse("photoTooLarge", LIMITS.photoPixels);
+  return { ok: true, change: { ...change, jpeg: picture.jpeg } };
 }

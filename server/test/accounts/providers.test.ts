@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { decodeJwt, jwtVerify, SignJWT, UnsecuredJWT } from "jose";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
-import { hashToken } from "../../src/services/accounts/sessionToken";
+import { hashToken } from "../../src/services/accounts/sessions";
 import { launchTestServer } from "../support/harness";
 import { dataOf, DAY, launchWorld, LOCAL_KEY, newSecret, outcomeOf } from "../support/households";
 import {

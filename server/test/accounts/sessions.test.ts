@@ -1,6 +1,6 @@
 import { CONSENT_POLICY_VERSION } from "@family-trail/core/accounts";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
-import { checkTransport } from "../../src/middleware/transport";
+import { checkEncryption } from "../../src/middleware/protocol";
 import { readSettings } from "../../src/settings";
 import { freshDatabase, launchTestServer } from "../support/harness";
 import {
@@ -185,7 +185,7 @@ describe("plain HTTP", () => {
     ["127.0.0.1", "https, http", PROXIED, false],
   ])("from %s, forwarded as %s, with %o is allowed: %s", (remoteAddress, proto, env, allowed) => {
     const request = { headers: { "x-forwarded-proto": proto }, socket: { remoteAddress } };
-    const check = () => checkTransport(readSettings(env), request);
+    const check = () => checkEncryption(readSettings(env), request);
     if (allowed) expect(check).not.toThrow();
     else expect(check).toThrow("only over HTTPS");
   });

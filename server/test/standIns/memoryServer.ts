@@ -1,53 +1,66 @@
 import { EventEmitter } from "node:events";
 import { syncRequestSchema, type FamilyData } from "@family-trail/core";
+import type { SocketTarget } from "../../src/context";
 import type { Clock } from "../../src/lib/clock";
-import { parseInput } from "../../src/lib/envelope";
 import { HttpError } from "../../src/lib/errors";
-import { CLOSED_EVENT, roomOf, roomsFor } from "../../src/realtime/rooms";
+import { parseInput } from "../../src/lib/route";
+import { checkFormat } from "../../src/middleware/protocol";
+import { CLOSED_EVENT, roomOf, roomsFor } from "../../src/realtime/relay";
 import { syncQuerySchema } from "../../src/routes/sync";
-import { hashToken } from "../../src/services/accounts/sessionToken";
 import { createSyncService } from "../../src/services/sync";
-import type { Relay } from "../../src/services/sync/announce";
-import { ORIGIN } from "../../src/services/sync/cursor";
-import type { Token } from "../../src/services/sync/gate";
-import type { Ledger, Seat } from "../../src/services/sync/ledger";
-import { Snapshots, writeOf } from "../../src/services/sync/snapshots";
-import { emptyStoredFamily, MemoryLedger, type MemoryTables } from "./memoryLedger";
+import { commitOf, ORIGIN, type Commit } from "../../src/services/sync/commits";
+import { FamilyCache } from "../../src/services/sync/familyCache";
+import type { Membership, Relay } from "../../src/services/sync/types";
+import { MemoryStore } from "./memoryStore";
 
 interface MemoryServerOptions {
   clock?: Clock;
-  /** Small values make a small family span several pages. */
+  /** Small values make a small family take several pulls. */
   pageBytes?: number;
-  requestsPerMinute?: number;
-  /** Stands between the service and its storage, to watch or break it on purpose. */
-  wrapLedger?(ledger: Ledger): Ledger;
 }
 
 export interface MemoryRequest {
   method: string;
   path: string;
   token?: string;
+  format?: number | string;
   query?: unknown;
   body?: unknown;
 }
 
 const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 
-/** The real sync service on in-memory storage, with an event emitter for each socket. */
-export function createMemoryServer(options: MemoryServerOptions = {}) {
-  const { clock = Date.now, pageBytes, requestsPerMinute = Infinity } = options;
-  const ledger = new MemoryLedger();
-  const snapshots = new Snapshots(64);
-  const sockets = new Map<EventEmitter, string[]>();
-  const socketsIn = (room: string) =>
-    [...sockets].filter(([, rooms]) => rooms.includes(room)).map(([socket]) => socket);
+/** The real sync service on a list of commits, with an event emitter for each socket. */
+export function createMemoryServer({ clock = Date.now, pageBytes }: MemoryServerOptions = {}) {
+  /** By token: its member, or the code of the 410 that it is owed. */
+  let sessions = new Map<string, Membership | string>();
+  let sessionCount = 0;
 
+  function authenticate(token = ""): Membership {
+    const session = sessions.get(token);
+    if (!session) throw new HttpError(401, "signed_out", "Sign in first.");
+    if (typeof session === "string") throw new HttpError(410, session, "This session has ended.");
+    return session;
+  }
+
+  function endSessions(target: SocketTarget, code: string): void {
+    for (const [token, session] of sessions) {
+      if (typeof session === "string") continue;
+      if (roomsFor(token, session).includes(roomOf(target))) sessions.set(token, code);
+    }
+  }
+
+  const sockets = new Map<EventEmitter, string[]>();
+  const socketsOf = (targets: SocketTarget[]) =>
+    [...sockets]
+      .filter(([, rooms]) => targets.some((target) => rooms.includes(roomOf(target))))
+      .map(([socket]) => socket);
   const relay: Relay = {
-    emit(familyId, name, event) {
-      for (const socket of socketsIn(roomOf({ familyId }))) socket.emit(name, overTheWire(event));
+    emit(targets, name, event) {
+      for (const socket of socketsOf(targets)) socket.emit(name, overTheWire(event));
     },
     close(target, code) {
-      for (const socket of socketsIn(roomOf(target))) {
+      for (const socket of socketsOf([target])) {
         sockets.delete(socket);
         socket.emit(CLOSED_EVENT, { code });
         socket.emit("disconnect", "io server disconnect");
@@ -55,40 +68,30 @@ export function createMemoryServer(options: MemoryServerOptions = {}) {
     },
   };
 
-  async function authenticate(token: Token): Promise<void> {
-    const session = ledger.tables.sessions.get(hashToken(token ?? ""));
-    if (!session) throw new HttpError(401, "signed_out", "Sign in again.");
-    if ("farewell" in session)
-      throw new HttpError(410, session.farewell, "This session has ended.");
-  }
+  const store = new MemoryStore(async ({ familyId, removedIds, purgedIds }) => {
+    for (const memberId of [...removedIds, ...purgedIds]) {
+      endSessions({ familyId, memberId }, "member_removed");
+    }
+  }, pageBytes);
+  const cache = new FamilyCache(64);
+  const sync = createSyncService({ store, cache, relay, clock, logger: console });
 
-  const sync = createSyncService({
-    ledger: options.wrapLedger?.(ledger) ?? ledger,
-    snapshots,
-    relay,
-    clock,
-    pageBytes,
-    requestsPerMinute,
-    authenticate,
-    logger: console,
-  });
-
-  async function route({ method, path, token, query = {}, body = {} }: MemoryRequest) {
+  async function route({ method, path, token, format, query = {}, body = {} }: MemoryRequest) {
+    checkFormat(format);
     switch (`${method.toUpperCase()} ${path}`) {
       case "GET /health":
         return { status: "ok" };
       case "GET /sync":
-        return sync.pull(token, parseInput(syncQuerySchema, query).since);
+        return sync.pull(authenticate(token), parseInput(syncQuerySchema, query).since);
       case "POST /sync":
-        return sync.push(token, parseInput(syncRequestSchema, overTheWire(body)));
+        return sync.push(authenticate(token), parseInput(syncRequestSchema, overTheWire(body)));
       default:
         throw new HttpError(404, "not_found", `There is no ${method} ${path}.`);
     }
   }
 
-  let sessionCount = 0;
   return {
-    sync,
+    store,
 
     /** Answers as the HTTP server does, envelope included. */
     async request(request: MemoryRequest): Promise<{ status: number; body: unknown }> {
@@ -102,44 +105,46 @@ export function createMemoryServer(options: MemoryServerOptions = {}) {
     },
 
     /** A socket with the real one's events. Rejects with the `HttpError` that a pull would get. */
-    async connect(token: string): Promise<EventEmitter & { disconnect(): void }> {
-      const rooms = roomsFor(hashToken(token), await sync.admit(token));
+    async connect(token: string, format?: number): Promise<EventEmitter & { disconnect(): void }> {
+      checkFormat(format);
       const socket = new EventEmitter();
-      sockets.set(socket, rooms);
+      sockets.set(socket, roomsFor(token, authenticate(token)));
       return Object.assign(socket, { disconnect: () => void sockets.delete(socket) });
     },
 
     async addFamily(data: FamilyData): Promise<void> {
-      ledger.tables.families.set(data.family.id, emptyStoredFamily());
-      await ledger.commit(writeOf(data.family.id, ORIGIN, data));
+      const start = { from: ORIGIN, changeIds: [], pushes: [], latestStamp: 0, savedAt: clock() };
+      await store.save(commitOf(data, { familyId: data.family.id, ...start }));
     },
 
-    readFamily: async (familyId: string) => (await new Snapshots(1).catchUp(ledger, familyId)).data,
+    readFamily: async (familyId: string) =>
+      (await new FamilyCache(1).catchUp(store, familyId)).data,
 
     deleteFamily(familyId: string): void {
-      ledger.tables.families.delete(familyId);
-      ledger.endSessions(familyId, undefined, "family_deleted");
+      store.commits = store.commits.filter((commit) => commit.familyId !== familyId);
+      endSessions({ familyId }, "family_deleted");
       relay.close({ familyId }, "family_deleted");
     },
 
     /** Signs a member in, and gives the token. */
-    openSession(seat: Seat): string {
+    openSession(member: Membership): string {
       const token = `token-${++sessionCount}`;
-      ledger.tables.sessions.set(hashToken(token), seat);
+      sessions.set(token, member);
       return token;
     },
 
     /** From now on the token gets a 401. */
     endSession(token: string): void {
-      ledger.tables.sessions.delete(hashToken(token));
-      relay.close({ sessionId: hashToken(token) }, "signed_out");
+      sessions.delete(token);
+      relay.close({ sessionId: token }, "signed_out");
     },
 
-    backUp: (): MemoryTables => structuredClone(ledger.tables),
+    backUp: () => ({ commits: [...store.commits], sessions: new Map(sessions) }),
 
     /** Replaces the storage under the running service, which is not told. */
-    restore(backup: MemoryTables): void {
-      ledger.tables = structuredClone(backup);
+    restore(backup: { commits: Commit[]; sessions: typeof sessions }): void {
+      store.commits = [...backup.commits];
+      sessions = new Map(backup.sessions);
     },
   };
 }

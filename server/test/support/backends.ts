@@ -1,27 +1,31 @@
 import { randomBytes } from "node:crypto";
-import type { FamilyData } from "@family-trail/core";
+import { FORMAT_HEADER, type FamilyData } from "@family-trail/core";
 import { io } from "socket.io-client";
 import type { ServerContext } from "../../src/context";
-import { hashToken } from "../../src/services/accounts/sessionToken";
-import type { Seat } from "../../src/services/sync/ledger";
+import { hashToken } from "../../src/services/accounts/sessions";
+import type { Membership } from "../../src/services/sync/types";
 import type { MemoryRequest } from "../standIns/memoryServer";
 
 /** What a phone can do, over the network. The in-memory stand-in offers the same. */
 export function networkAccess(url: string) {
   return {
-    async request({ method, path, token, query = {}, body }: MemoryRequest) {
+    async request({ method, path, token, format, query = {}, body }: MemoryRequest) {
       const response = await fetch(`${url}${path}?${new URLSearchParams(Object(query))}`, {
         method,
-        headers: { "Content-Type": "application/json", Authorization: `Bearer ${token ?? ""}` },
+        headers: {
+          "Content-Type": "application/json",
+          Authorization: `Bearer ${token ?? ""}`,
+          ...(format !== undefined && { [FORMAT_HEADER]: `${format}` }),
+        },
         body: JSON.stringify(body),
       });
       return { status: response.status, body: await response.json() };
     },
 
-    connect(token: string) {
+    connect(token: string, format?: unknown) {
       const socket = io(url, {
         transports: ["websocket"],
-        auth: { token },
+        auth: { token, format },
         reconnection: false,
         forceNew: true,
       });
@@ -39,9 +43,9 @@ function seedingAccess({ families, prisma, sockets, clock }: ServerContext) {
     addFamily: (data: FamilyData) => families.create(data.family.id, async () => data),
     readFamily: (familyId: string) => families.read(familyId),
 
-    async openSession(seat: Seat): Promise<string> {
-      const id = `${seat.familyId}:${seat.memberId}`;
-      const account = { id, provider: "google", signedInAt: new Date(clock()), ...seat };
+    async openSession(member: Membership): Promise<string> {
+      const id = `${member.familyId}:${member.memberId}`;
+      const account = { id, provider: "google", signedInAt: new Date(clock()), ...member };
       await prisma.account.upsert({ where: { id }, create: account, update: {} });
       const token = randomBytes(32).toString("base64url");
       const expiresAt = new Date(clock() + 90 * 86_400_000);

@@ -59,8 +59,8 @@ export class BarePhone {
   }
 
   /** Connects, and gives the list that each later event is added to as `{ name, ...payload }`. */
-  async listen() {
-    const socket = await this.backend.connect(this.token);
+  async listen(format?: number) {
+    const socket = await this.backend.connect(this.token, format);
     onTestFinished(() => void socket.disconnect());
     const heard = [];
     for (const name of [...FAMILY_EVENTS, "session:closed"]) {

@@ -2,7 +2,7 @@ import { WRONG_CODES_PER_HOUR } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
 import { HttpError } from "../../lib/errors";
 import { randomId } from "./access";
-import { hashToken } from "./sessionToken";
+import { hashToken } from "./sessions";
 import { HOUR_MS } from "../../lib/clock";
 
 export const accountTriesKey = (accountId: string): string => hashToken(`account:${accountId}`);

@@ -4,6 +4,7 @@ import {
   isAdult,
   newFamily,
   nextMemberColor,
+  readChange,
   type ChangeDraft,
   type FamilyData,
 } from "@family-trail/core";
@@ -27,7 +28,7 @@ import {
 } from "./access";
 import { consentMethodOf } from "./consent";
 import { detachMembers } from "./departures";
-import { cleanChange, vetChange } from "../photos";
+import { checkPhoto } from "../photos";
 import { accountOf, type Caller } from "./sessions";
 
 /** Goes through the same changes, and so the same consent gate, as a child added later. */
@@ -41,12 +42,13 @@ function withChild(data: FamilyData, child: NonNullable<FamilyStartRequest["firs
   if (jpeg) drafts.push({ type: "photo.set", memberId, jpeg });
   return drafts.reduce((before, draft) => {
     const change = { ...draft, id: randomId(), at, day: new Date(at).toISOString().slice(0, 10) };
-    const outcome = applyChange(before, cleanChange(change), organizerId);
+    const checked = change.type === "photo.set" ? checkPhoto(change) : readChange(change);
+    if (!checked.ok) {
+      throw new HttpError(400, "bad_photo", "The photo must be a JPEG of at most 256 pixels.");
+    }
+    const outcome = applyChange(before, checked.change, organizerId);
     if (!outcome.ok) {
       throw new HttpError(403, "consent_needed", "Give consent before adding a child.");
-    }
-    if (vetChange(change)) {
-      throw new HttpError(400, "bad_photo", "The photo must be a JPEG of at most 256 pixels.");
     }
     return applyPatch(before, outcome.patch);
   }, data);

@@ -1,4 +1,5 @@
-import { randomBytes } from "node:crypto";
+import { hash, randomBytes } from "node:crypto";
+import type { IncomingHttpHeaders } from "node:http";
 import {
   FAREWELLS,
   issuerNameSchema,
@@ -6,12 +7,14 @@ import {
   type Farewell,
   type IssuerName,
 } from "@family-trail/core/accounts";
+import { parse as parseCookies } from "cookie";
 import type { ServerContext } from "../../context";
 import type { Account as AccountRow, Prisma } from "../../generated/prisma/client";
-import type { Transaction } from "../../lib/database";
+import { DAY_MS, type Clock } from "../../lib/clock";
+import type { Database, Transaction } from "../../lib/database";
 import { HttpError } from "../../lib/errors";
-import { hashToken } from "./sessionToken";
-import { DAY_MS } from "../../lib/clock";
+import { tooManyRequests } from "../../lib/rateWindows";
+import { groupedSqlFunction } from "../../lib/sqlFunctions";
 
 /** The longest that browsers keep a cookie. Every launch of the app starts it again. */
 export const SESSION_MS = 400 * DAY_MS;
@@ -28,11 +31,35 @@ export interface Caller extends Account {
   sessionId: string;
 }
 
+export function hashToken(token: string): string {
+  return hash("sha256", token);
+}
+
+/** Browsers share cookies between ports, so two servers on one machine need two names. */
+export function sessionCookieName(headers: IncomingHttpHeaders): string {
+  const port = /:(\d+)$/.exec(headers.host ?? "")?.[1];
+  return port ? `trail_session_${port}` : "trail_session";
+}
+
+function isFromOwnPages({ origin, host }: IncomingHttpHeaders): boolean {
+  return origin === undefined || (URL.canParse(origin) && new URL(origin).host === host);
+}
+
+/** The bearer token, or else the cookie, unless another site's page made the request. */
+export function sessionTokenOf(headers: IncomingHttpHeaders): string | undefined {
+  const bearer = /^Bearer (\S+)$/i.exec(headers.authorization ?? "")?.[1];
+  if (bearer) return bearer;
+  if (!headers.cookie || !isFromOwnPages(headers)) return undefined;
+  return parseCookies(headers.cookie)[sessionCookieName(headers)];
+}
+
 export function accountOf({ accountId, provider, membership, consentPending }: Caller): Account {
   return { accountId, provider, membership, consentPending };
 }
 
-export function describeAccount(row: AccountRow): Account {
+type AccountFacts = Pick<AccountRow, "id" | "provider" | "familyId" | "memberId" | "pendingSince">;
+
+export function describeAccount(row: AccountFacts): Account {
   const { id, familyId, memberId } = row;
   return {
     accountId: id,
@@ -91,20 +118,33 @@ export async function closeSession({ prisma, sockets }: ServerContext, id: strin
   sockets.close({ sessionId: id }, "signed_out");
 }
 
+/** Says whose token this is and counts the request, or throws a 401, 410 or 429. */
+export type Authenticate = (token: string | undefined) => Promise<Caller>;
+
 /** An unknown token is only ever a 401, so that an empty or wrong database wipes no phone. */
-export async function authenticate(
-  { prisma, clock }: ServerContext,
-  token: string | undefined,
-): Promise<Caller> {
-  if (token) {
-    const id = hashToken(token);
-    const session = await prisma.session.findUnique({ where: { id }, include: { account: true } });
-    if (session && session.expiresAt.getTime() > clock()) {
-      return { sessionId: id, ...describeAccount(session.account) };
+const signedOut = () => new HttpError(401, "signed_out", "Sign in first.");
+
+export function createAuthenticator(
+  { prisma, runSql }: Database,
+  clock: Clock,
+  requestsPerMinute: number,
+): Authenticate {
+  const findSession = groupedSqlFunction<
+    { sessionId: string; now: number },
+    { account: AccountFacts; hits: number; waitMs: number } | null
+  >(runSql, "find_session");
+
+  return async (token) => {
+    if (!token) throw signedOut();
+    const sessionId = hashToken(token);
+    const session = await findSession({ sessionId, now: clock() });
+    if (session) {
+      if (session.hits > requestsPerMinute) throw tooManyRequests(session.waitMs);
+      return { sessionId, ...describeAccount(session.account) };
     }
-    const word = await prisma.farewell.findUnique({ where: { id: farewellIdOf(id) } });
+    const word = await prisma.farewell.findUnique({ where: { id: farewellIdOf(sessionId) } });
     const reason = FAREWELLS.find((farewell) => farewell === word?.reason);
     if (reason) throw new HttpError(410, reason, FAREWELL_MESSAGES[reason]);
-  }
-  throw new HttpError(401, "signed_out", "Sign in first.");
+    throw signedOut();
+  };
 }

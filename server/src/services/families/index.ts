@@ -1,60 +1,56 @@
-import { applyPatch, type Patch } from "@family-trail/core";
-import { announce, type Announcer } from "../sync/announce";
-import { ORIGIN, type Position } from "../sync/cursor";
-import type { Ledger, Write } from "../sync/ledger";
-import { writeOf, type Snapshots } from "../sync/snapshots";
-import type { SqlLedger } from "../sync/sqlLedger";
+import { applyPatch, FORMAT, type Patch } from "@family-trail/core";
+import { commitOf, ORIGIN, type Commit } from "../sync/commits";
+import type { Snapshot } from "../sync/familyCache";
+import { announce } from "../sync/push";
+import type { SqlStore } from "../sync/sqlStore";
+import type { LockedStore } from "../sync/store";
+import type { SyncParts } from "../sync/types";
 import type { Families } from "./types";
 
-async function store(
-  ledger: Ledger,
-  familyId: string,
-  head: Position,
-  patch: Patch,
-): Promise<Write> {
-  // Merging drops any record that the same patch purges.
-  const write = writeOf(familyId, head, applyPatch({}, patch));
-  const { outcome } = await ledger.commit(write);
-  if (outcome !== "done") throw new Error(`A write under the family's lock was ${outcome}.`);
-  return write;
-}
+export function createFamilies({ store, cache, relay, clock }: SyncParts<SqlStore>): Families {
+  async function save(
+    locked: LockedStore,
+    familyId: string,
+    { head: from, latestStamp }: Pick<Snapshot, "head" | "latestStamp">,
+    patch: Patch,
+  ): Promise<Commit> {
+    const facts = { familyId, from, changeIds: [], pushes: [], latestStamp, savedAt: clock() };
+    // Merging drops any record that the same patch purges.
+    const commit = commitOf(applyPatch({}, patch), facts);
+    await locked.save(commit);
+    return commit;
+  }
 
-export function createFamilies(
-  ledger: SqlLedger,
-  snapshots: Snapshots,
-  announcer: Announcer,
-): Families {
   return {
     create: (familyId, make) =>
-      ledger.exclusively(familyId, async (locked, tx) => {
-        await tx.familyCounter.create({ data: { id: familyId, ...ORIGIN } });
-        await store(locked, familyId, ORIGIN, await make(tx));
+      store.lock(familyId, async (locked) => {
+        await locked.tx.familyCounter.create({ data: { id: familyId, ...ORIGIN, format: FORMAT } });
+        await save(locked, familyId, { head: ORIGIN, latestStamp: 0 }, await make(locked.tx));
       }),
 
-    read: async (familyId) => (await snapshots.catchUp(ledger, familyId)).data,
+    read: async (familyId) => (await cache.catchUp(store, familyId)).data,
 
     update: (familyId, edit) =>
-      snapshots.inTurn(familyId, async () => {
-        const done = await ledger.exclusively(familyId, async (locked, tx) => {
-          const before = await snapshots.catchUp(locked, familyId);
-          const { patch = {}, result } = await edit(before.data, tx);
-          const write = await store(locked, familyId, before.head, patch);
-          snapshots.moveOn(before, write, applyPatch(before.data, patch));
-          return { write, patch, result };
+      cache.inTurn(familyId, async () => {
+        const { commit, result, ...written } = await store.lock(familyId, async (locked) => {
+          const before = await cache.catchUp(locked, familyId);
+          const { patch = {}, result } = await edit(before.data, locked.tx);
+          const commit = await save(locked, familyId, before, patch);
+          return { commit, result, patch, data: applyPatch(before.data, patch), accepted: [] };
         });
-        announce(announcer, done.write, done.patch);
-        return done.result;
+        announce(relay, commit, written);
+        return result;
       }),
 
     remove: (familyId, alongside) =>
-      snapshots.inTurn(familyId, async () => {
-        const result = await ledger.exclusively(familyId, async (locked, tx) => {
-          const outcome = await alongside((await snapshots.catchUp(locked, familyId)).data, tx);
-          await tx.familyCounter.delete({ where: { id: familyId } });
+      cache.inTurn(familyId, async () => {
+        const result = await store.lock(familyId, async (locked) => {
+          const outcome = await alongside((await cache.catchUp(locked, familyId)).data, locked.tx);
+          await locked.tx.familyCounter.delete({ where: { id: familyId } });
           return outcome;
         });
-        snapshots.forget(familyId);
-        announcer.relay.close({ familyId }, "family_deleted");
+        cache.forget(familyId);
+        relay.close({ familyId }, "family_deleted");
         return result;
       }),
   };

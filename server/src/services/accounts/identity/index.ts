@@ -9,7 +9,7 @@ import { errors, jwtVerify } from "jose";
 import * as z from "zod";
 import type { ServerContext } from "../../../context";
 import { HttpError, LaunchError } from "../../../lib/errors";
-import { hashToken } from "../sessionToken";
+import { hashToken } from "../sessions";
 import { localProvider, storedLocalKey } from "./localProvider";
 import { appleSettingsOf, googleSettingsOf, usesLocalProvider } from "./providerSettings";
 import { appleProvider, googleProvider, type RemoteProvider } from "./remoteProvider";

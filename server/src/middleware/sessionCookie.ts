@@ -1,11 +1,5 @@
 import type { CookieOptions, Request, Response } from "express";
-import type { ServerContext } from "../context";
-import { authenticate, SESSION_MS, type Caller } from "../services/accounts/sessions";
-import { sessionCookieName, sessionTokenOf } from "../services/accounts/sessionToken";
-
-export function callerOf(context: ServerContext, request: Request): Promise<Caller> {
-  return authenticate(context, sessionTokenOf(request.headers));
-}
+import { SESSION_MS, sessionCookieName } from "../services/accounts/sessions";
 
 const cookieOptions = (request: Request): CookieOptions => ({
   httpOnly: true,
