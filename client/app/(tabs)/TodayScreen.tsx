@@ -14,6 +14,7 @@ import { openGoals } from "@/components/today/trailGoal";
 import { usePlanSheets } from "@/components/today/usePlanSheets";
 import { TourTarget } from "@/components/tour/TourTarget";
 import { Screen, useBottomClearance } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useFamily, useViewer } from "@/hooks/useFamily";
 import { useShownList } from "@/hooks/useShownList";
 import { useToday } from "@/hooks/useToday";
@@ -74,5 +75,5 @@ const styles = StyleSheet.create({
   top: { gap: 6, paddingBottom: 6 },
   line: { flexDirection: "row", alignItems: "center" },
   half: { flex: 1 },
-  first: { paddingHorizontal: 20 },
+  first: { paddingHorizontal: spacing.gutter },
 });

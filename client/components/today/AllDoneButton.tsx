@@ -1,59 +1,55 @@
-import { tickDraft, tickRefusal, untickDraft } from "@family-trail/core";
+import { type FamilyData, isFlexibleRow } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { AppText, Icon, showToast, Touchable } from "@/components/ui";
+import { AppText, Icon, Touchable } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppStore } from "@/hooks/useAppStore";
-import { useCommit } from "@/hooks/useCommit";
 import { useActor, useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { useToday } from "@/hooks/useToday";
-import { haptic } from "@/src/services/haptics";
 import { selectFamily } from "@/src/store/selectors";
-import type { FamilyData } from "@family-trail/core";
-import { type Row, tickOf } from "./useRow";
+import { mayTap, type Row, tickOf } from "./useRow";
+import { useTickRows } from "./useTickRows";
 
 interface AllDoneButtonProps {
   rows: Row[];
+  label: string;
   /** What the rows are, for a screen reader. */
   what: string;
 }
 
-/** Ticks what is open among some rows, with one Undo. It stays in place when nothing is. */
-export function AllDoneButton({ rows, what }: AllDoneButtonProps) {
+/** Ticks what is due among some rows. It does not claim a flexible one, which can be any day. */
+export function AllDoneButton({ rows, label, what }: AllDoneButtonProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const store = useAppStore();
-  const commit = useCommit();
+  const tick = useTickRows();
   const actor = useActor();
   const today = useToday();
   const openIn = (data: FamilyData) =>
-    rows.filter((row) => {
-      const step = data.steps[row.stepId];
-      const date = row.date ?? today;
-      return step && !tickOf(data, row) && !tickRefusal(data, actor, { ...row, step, date }, today);
-    });
-  const hasOpen = useFamily((data) => openIn(data).length > 0);
+    rows.filter((row) => !tickOf(data, row) && mayTap(data, row, actor, today));
+  const dueIn = (data: FamilyData) => openIn(data).filter((row) => !isFlexibleRow(data, row));
+  const hasDue = useFamily((data) => dueIn(data).length > 0);
 
   function tickAll() {
-    const open = openIn(selectFamily(store.getState()));
-    if (!commit(...open.map((row) => tickDraft(row, today)))) return;
-    const undo = open.map((row) => untickDraft(selectFamily(store.getState()), row));
-    haptic("celebrate");
-    showToast(t("today.allDone.toast", { count: open.length }), { undo: () => commit(...undo) });
+    const data = selectFamily(store.getState());
+    const due = dueIn(data);
+    const ticked = t("today.allDone.toast", { count: due.length });
+    const count = openIn(data).length - due.length;
+    tick(due, count > 0 ? t("today.allDone.leavesFlexible", { ticked, count }) : ticked);
   }
 
-  if (!hasOpen) return null;
+  if (!hasDue) return null;
   return (
     <Touchable
       role="button"
-      aria-label={t("today.allDone.label", { what })}
+      aria-label={t("common.labelled", { label, value: what })}
       onPress={tickAll}
       style={styles.button}
     >
       <Icon name="check-circle" size={16} color={palette.accentStrong} />
-      <AppText variant="label" tone="accent" maxFontSizeMultiplier={1.5}>
-        {t("today.allDone.action")}
+      <AppText variant="label" tone="accent" maxFontSizeMultiplier={1.3}>
+        {label}
       </AppText>
     </Touchable>
   );

@@ -8,7 +8,7 @@ import { nextForEach } from "./arrangeDay";
 import { ownedBy } from "./dayState";
 import { ITEM_GAP, ItemList } from "./ItemList";
 import { PersonHeading } from "./PersonHeading";
-import type { PlanActions } from "./PlanButtons";
+import type { PlanActions } from "./ListButtons";
 import { ROW_HEIGHT, StepRow } from "./StepRow";
 import { useBelowDay } from "./useBelowDay";
 import { useLists } from "./useLists";
@@ -35,7 +35,7 @@ export function EveryoneList({ day, actions, onChoose }: EveryoneListProps) {
   const { top, bottom } = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - bottom - AROUND_LIST;
   const room = Math.floor((height - members.length * sizes.touch) / (ROW_HEIGHT + ITEM_GAP));
-  const shown = isToday ? nextForEach(lists.day, room, opening.data) : lists.day;
+  const shown = isToday ? nextForEach(lists.day, room, opening) : lists.day;
 
   const people = members.flatMap(({ id }) => [
     <PersonHeading

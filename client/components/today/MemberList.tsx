@@ -1,4 +1,4 @@
-import type { Day, PartOfDay } from "@family-trail/core";
+import { type Day, type PartOfDay, restOn } from "@family-trail/core";
 import { useState } from "react";
 import { shallowEqual } from "react-redux";
 import { useFamily } from "@/hooks/useFamily";
@@ -7,7 +7,7 @@ import { openedAt, type Part, partsOf } from "./arrangeDay";
 import { ItemList } from "./ItemList";
 import { PartHeading } from "./PartHeading";
 import { PersonHeading } from "./PersonHeading";
-import type { PlanActions } from "./PlanButtons";
+import type { PlanActions } from "./ListButtons";
 import { QuietDay } from "./QuietDay";
 import { StepRow } from "./StepRow";
 import { useBelowDay } from "./useBelowDay";
@@ -28,6 +28,7 @@ export function MemberList({ actions, ...scope }: MemberListProps) {
   const lists = useLists(scope);
   const below = useBelowDay(scope, lists, actions);
   const steps = useFamily((data) => data.steps);
+  const isResting = useFamily((data) => !!restOn(data, scope.memberId, scope.day));
   const [unfolded, setUnfolded] = useState<Partial<Record<PartOfDay, boolean>>>({});
   // A row that is unticked and ticked again has a new tag, so it does not fold under the finger.
   const doneEarlier = useFamily(
@@ -54,12 +55,13 @@ export function MemberList({ actions, ...scope }: MemberListProps) {
       .map((row) => <StepRow key={rowKey(row)} row={row} onMenu={actions?.onMenu} />),
   ];
 
-  const top =
-    lists.day.length === 0
-      ? [<QuietDay key="quiet" {...scope} />]
-      : scope.day < today
-        ? [<PersonHeading key="person" {...scope} rows={lists.day} />]
-        : [];
+  const hasRows = lists.day.length > 0;
+  const top = [
+    ...(isResting || !hasRows ? [<QuietDay key="quiet" {...scope} />] : []),
+    ...(hasRows && scope.day < today
+      ? [<PersonHeading key="person" {...scope} rows={lists.day} />]
+      : []),
+  ];
   return (
     <ItemList
       opening={opening}

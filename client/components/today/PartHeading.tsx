@@ -62,7 +62,9 @@ export function PartHeading(props: PartHeadingProps) {
       ) : (
         words
       )}
-      {offersAllDone && !isFinished && <AllDoneButton rows={rows} what={title} />}
+      {offersAllDone && !isFinished && (
+        <AllDoneButton rows={rows} label={t("today.allDone.part")} what={title} />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { Day } from "@family-trail/core";
+import { type Day, isFlexibleRow, restOn } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
@@ -33,10 +33,16 @@ export function PersonHeading({ memberId, day, rows, onChoose, onAdd }: PersonHe
   const stacked = useLargeText();
   const state = useDayState({ memberId, day });
   const name = useFamily((data) => data.members[memberId]?.displayName);
-  const left = useFamily((data) => rows.filter((row) => !tickOf(data, row)), shallowEqual);
+  const left = useFamily(
+    (data) => rows.filter((row) => !tickOf(data, row) && !isFlexibleRow(data, row)),
+    shallowEqual,
+  );
+  const restLabel = useFamily((data) => restOn(data, memberId, day)?.label);
   const count = state.total - state.done;
   const status =
-    day === today && count > 0 ? t("today.status.left", { count }) : dayStateWords(state);
+    day === today && count > 0
+      ? t("today.status.left", { count })
+      : (state.total === 0 && restLabel) || dayStateWords(state);
 
   const person = (
     <>
@@ -47,7 +53,7 @@ export function PersonHeading({ memberId, day, rows, onChoose, onAdd }: PersonHe
           role="heading"
           aria-level={2}
           numberOfLines={1}
-          style={styles.name}
+          style={styles.shrinking}
         >
           {name}
         </AppText>
@@ -55,7 +61,7 @@ export function PersonHeading({ memberId, day, rows, onChoose, onAdd }: PersonHe
           variant="caption"
           tone={isAllDone(state) ? "accent" : "secondary"}
           numberOfLines={1}
-          style={styles.status}
+          style={count > 0 ? styles.whole : styles.shrinking}
         >
           {status}
         </AppText>
@@ -79,7 +85,11 @@ export function PersonHeading({ memberId, day, rows, onChoose, onAdd }: PersonHe
         <View style={styles.person}>{person}</View>
       )}
       {day < today ? (
-        <AllDoneButton rows={rows} what={spoken(name, formatDay(day, "long"))} />
+        <AllDoneButton
+          rows={rows}
+          label={t(stacked ? "today.allDone.part" : "today.allDone.day")}
+          what={spoken(name, formatDay(day, "long"))}
+        />
       ) : (
         onAdd && (
           <View style={styles.add}>
@@ -108,7 +118,7 @@ const styles = StyleSheet.create({
   },
   words: { flexShrink: 1, flexDirection: "row", alignItems: "baseline", gap: 6 },
   stacked: { flex: 1 },
-  name: { flexShrink: 1 },
-  status: { flexShrink: 0 },
+  shrinking: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
   add: { marginEnd: -spacing.xs },
 });

@@ -1,33 +1,40 @@
-import { type Day, restOn } from "@family-trail/core";
+import { type Day, restOn, stillOpenList } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Emoji, RowText } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFamily, useViewer } from "@/hooks/useFamily";
+import { useLargeText } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
-import { useRows } from "./useAgenda";
+import { dotted } from "@/src/i18n/lists";
+import { rangeAround } from "./rest/restWords";
+import { useList } from "./useLists";
 
 interface QuietDayProps {
   memberId: string;
   day: Day;
 }
 
-/** Stands in for the rows of a member who has none: a rest day, or simply a free one. */
+/** Says why a member's day holds little or nothing: a rest day, or simply a free one. */
 export function QuietDay({ memberId, day }: QuietDayProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const largeText = useLargeText();
   const isViewer = useViewer().id === memberId;
   const name = useFamily((data) => data.members[memberId]?.displayName);
   const rest = useFamily((data) => restOn(data, memberId, day));
-  const hasStillOpen = useRows("stillOpen", { memberId, day: today }).length > 0;
+  const hasStillOpen = useList(stillOpenList, { memberId, day: today }).length > 0;
+  const lastDay = rest ? rangeAround(rest, day).to : day;
   const words = rest
     ? {
-        title:
+        title: dotted(
           isViewer || day !== today ? t("today.empty.restDay") : t("today.empty.resting", { name }),
+          rest.label,
+        ),
         detail:
-          rest.to > day
-            ? t("today.empty.restUntil", { day: formatDay(rest.to, "long") })
+          lastDay > day
+            ? t("today.empty.restUntil", { day: formatDay(lastDay, "long") })
             : t("today.empty.restMessage"),
       }
     : {
@@ -36,7 +43,7 @@ export function QuietDay({ memberId, day }: QuietDayProps) {
       };
   return (
     <Card style={styles.card}>
-      <Emoji size={40}>{rest ? "🛌" : "🪁"}</Emoji>
+      {!largeText && <Emoji size={40}>{rest ? "🌙" : "🪁"}</Emoji>}
       <RowText {...words} />
     </Card>
   );

@@ -85,7 +85,11 @@ export const StepRow = memo(function StepRow({ row, lead, detail, onMenu }: Step
         <TickBox
           checked={isDone}
           size={TICK_SIZE}
-          style={[stacked && [styles.stackedBox, { end: endPadding }], !mayTick && styles.off]}
+          style={[
+            stacked && [styles.stackedBox, { end: endPadding }],
+            (facts.weekQuota > 0 || facts.isExtra) && styles.optional,
+            !mayTick && styles.off,
+          ]}
         />
       </Touchable>
       {hasCheer && doneOn && (
@@ -157,6 +161,7 @@ const styles = StyleSheet.create({
   count: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
   stackedBox: { position: "absolute", top: (CONTROLS_HEIGHT - TICK_SIZE) / 2 },
+  optional: { borderStyle: "dashed" },
   off: { opacity: 0.35 },
   cheer: { position: "absolute", justifyContent: "center", pointerEvents: "box-none" },
   onSecondLine: { bottom: -5, height: sizes.touch },

@@ -6,6 +6,7 @@ import {
   isArchived,
   memoByIdentity,
   currentPlan,
+  ownersOf,
   stepsOf,
 } from "@family-trail/core";
 import { rowsOfDay } from "./dayState";
@@ -18,7 +19,7 @@ export const openGoals = (data: FamilyData): Goal[] => unarchived(goalsOf(data))
 /** The goal is this member's, or they own one of its steps. */
 export const hasPartIn = (data: FamilyData, goal: Goal, memberId: string): boolean =>
   goal.childId === memberId ||
-  stepsOf(data, goal.id).some((step) => currentPlan(step).ownerId === memberId);
+  stepsOf(data, goal.id).some((step) => ownersOf(currentPlan(step)).includes(memberId));
 
 /**
  * The goal whose trail stands over a list: the one last ticked if it belongs there, else the first

@@ -1,42 +1,47 @@
-import { type Day, type FamilyData, listsFor, membersOf, skippedList } from "@family-trail/core";
+import { type Day, distinctBy, type FamilyData, listsFor, oneMoreList } from "@family-trail/core";
 import { useCallback } from "react";
 import { shallowEqual } from "react-redux";
 import { useFamily } from "@/hooks/useFamily";
 import type { ListScope } from "@/hooks/useShownList";
 import { useToday } from "@/hooks/useToday";
 import { ownedBy, rowsOfDay } from "./dayState";
-import type { Row } from "./useRow";
+import { type Row, rowKey } from "./useRow";
 
-const LIST_NAMES = ["day", "skipped", "stillOpen", "thisWeek", "later"] as const;
-
-export type Lists = Record<(typeof LIST_NAMES)[number], Row[]>;
+/** `oneMore` holds the extra ticks, offered or made, and `day` the rest of the day's rows. */
+export type Lists = Record<"day" | "oneMore" | "stillOpen" | "thisWeek" | "later", Row[]>;
 
 function listsOf(data: FamilyData, scope: ListScope, today: Day): Lists {
-  const memberIds = scope.memberId ? [scope.memberId] : membersOf(data).map(({ id }) => id);
-  const own = scope.day === today ? memberIds.map((id) => listsFor(data, id, today)) : [];
+  const isToday = scope.day === today;
+  const { today: rows, ...folds } = isToday
+    ? listsFor(data, scope.memberId, today)
+    : { today: rowsOfDay(data, scope), stillOpen: [], thisWeek: [], later: [] };
+  const offered = isToday ? ownedBy(oneMoreList(data, today), scope.memberId) : [];
   return {
-    day: scope.day === today ? own.flatMap((lists) => lists.today) : rowsOfDay(data, scope),
-    skipped: ownedBy(skippedList(data, scope.day), scope.memberId),
-    stillOpen: own.flatMap((lists) => lists.stillOpen),
-    thisWeek: own.flatMap((lists) => lists.thisWeek),
-    later: own.flatMap((lists) => lists.later),
+    ...folds,
+    day: rows.filter((row) => !row.extra),
+    oneMore: distinctBy([...offered, ...rows.filter((row) => row.extra)], rowKey),
   };
 }
 
 const isSameRow = (a: Row, b?: Row) =>
-  a === b || shallowEqual({ ...a, tick: 0 }, { ...b, tick: 0 });
+  a === b || shallowEqual({ ...a, tick: null }, { ...b, tick: null });
 
-export const areSameRows = (a: Row[], b: Row[]): boolean =>
+/** Ticks make no difference, since each row reads its own. */
+export const areSameRows = (a: Row[], b: Row[] = []): boolean =>
   a.length === b.length && a.every((row, index) => isSameRow(row, b[index]));
 
-const areSameLists = (a: Lists, b: Lists) =>
-  LIST_NAMES.every((name) => areSameRows(a[name], b[name]));
+const areSameLists = (a: Record<string, Row[]>, b: Record<string, Row[]>) =>
+  Object.entries(a).every(([name, rows]) => areSameRows(rows, b[name]));
 
-/** Core's lists. A tick that moves no row leaves them as they were, since each row reads its own. */
+/** Core's lists. A tick that moves no row leaves them as they were. */
 export function useLists({ memberId, day }: ListScope): Lists {
   const today = useToday();
-  return useFamily(
+  return useFamily<Lists>(
     useCallback((data) => listsOf(data, { memberId, day }, today), [memberId, day, today]),
     areSameLists,
   );
 }
+
+/** One more of core's lists, in the same way. */
+export const useList = (list: (data: FamilyData, day: Day) => Row[], scope: ListScope): Row[] =>
+  useFamily((data) => ownedBy(list(data, scope.day), scope.memberId), areSameRows);

@@ -1,10 +1,9 @@
 import type { Day } from "@family-trail/core";
 import { useState } from "react";
 import type { ListScope } from "@/hooks/useShownList";
-import { useFamily } from "@/hooks/useFamily";
-import type { PlanActions } from "./PlanButtons";
+import type { PlanActions } from "./ListButtons";
 import { QuickAdd } from "./QuickAdd";
-import { RestSheet } from "./RestSheet";
+import { type RestScope, RestSheet } from "./rest/RestSheet";
 import { RowMenu } from "./RowMenu";
 import type { Row } from "./useRow";
 
@@ -12,25 +11,19 @@ import type { Row } from "./useRow";
 export function usePlanSheets(day: Day) {
   const [menuRow, setMenuRow] = useState<Row | null>(null);
   const [adding, setAdding] = useState<ListScope | null>(null);
-  const [resting, setResting] = useState<ListScope | null>(null);
-  const member = useFamily((data) => data.members[adding?.memberId ?? ""] ?? null);
+  const [resting, setResting] = useState<RestScope | null>(null);
   const actions: PlanActions = {
     onMenu: setMenuRow,
     onAdd: (memberId) => setAdding({ memberId, day }),
     onRest: (memberId) => setResting({ memberId, day }),
-    onAllAway: () => setResting({ memberId: null, day }),
+    onAllAway: () => setResting({ memberId: null, day, allAway: true }),
   };
   const sheets = (
     <>
       {menuRow && (
-        <RowMenu
-          row={menuRow}
-          shownDay={day}
-          onRest={actions.onRest}
-          onClose={() => setMenuRow(null)}
-        />
+        <RowMenu row={menuRow} onRest={actions.onRest} onClose={() => setMenuRow(null)} />
       )}
-      <QuickAdd member={member} day={adding?.day ?? day} onClose={() => setAdding(null)} />
+      <QuickAdd scope={adding} onClose={() => setAdding(null)} />
       {resting && <RestSheet {...resting} onClose={() => setResting(null)} />}
     </>
   );

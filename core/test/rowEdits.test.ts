@@ -1,13 +1,16 @@
-import { dayList, daysFrom, restsOf } from "@family-trail/core";
-import { GUARDIAN, idOf, KID, TEEN, TestFamily } from "@family-trail/core/testing";
+import { beforeEach, expect, test } from "vitest";
 import {
   addRest,
+  dayList,
+  daysFrom,
   endRest,
-  handOverDay,
   handOverForGood,
+  handOverRow,
   removeRest,
+  restsOf,
   setSkipped,
-} from "@/components/today/planEdits";
+} from "../src";
+import { GUARDIAN, idOf, KID, TEEN, TestFamily } from "./support";
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY] = daysFrom("2027-03-01", "2027-03-05");
 const INITIALS = { [KID]: "M", [TEEN]: "L", [GUARDIAN]: "A" };
@@ -27,14 +30,9 @@ const week = () =>
     .join("");
 const make = (drafts) => drafts.forEach((draft) => family.do(draft));
 const forGood = (date, toId) =>
-  handOverForGood(
-    family.data,
-    family.data.steps[stepId],
-    { stepId, date, ownerId: KID },
-    toId,
-    WEDNESDAY,
-  );
-const forDay = (date, toId) => handOverDay(family.data, family.data.steps[stepId], date, toId);
+  handOverForGood(family.data, family.data.steps[stepId], date, toId, WEDNESDAY);
+const forDay = (date, toId) =>
+  handOverRow(family.data, family.data.steps[stepId], date, toId, WEDNESDAY);
 const rest = (from, to) => addRest(idOf("rest"), { memberId: KID, from, to });
 
 function expectUndoable(edit, after) {
