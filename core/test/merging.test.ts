@@ -184,7 +184,7 @@ describe("offering back after a restore", () => {
         expect(offerBack(family.data, server, GUARDIAN, () => family.envelope())).toEqual([]);
         expect(offerBack(server, family.data, GUARDIAN, () => family.envelope())).toEqual([]);
       }),
-      { seed: 4, numRuns: 500 },
+      { seed: 4, numRuns: 500, endOnFailure: true },
     );
   });
 

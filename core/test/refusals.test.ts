@@ -74,10 +74,13 @@ test("no child is saved before consent", () => {
   expect(family.try(addMember("Kid"))).toEqual({ code: "consentNeeded" });
 });
 
-test("a goal holds a limited number of steps", () => {
+test("a goal holds a limited number of steps, restored ones too", () => {
   const family = new TestFamily();
   for (let n = 0; n < LIMITS.stepsPerGoal; n++) family.addStep(`s${n}x`);
   expect(family.try(addStep())).toEqual({ code: "tooManyStepsInGoal" });
+  const first = { type: "step.delete", stepId: idOf("s0x") } as const;
+  family.do({ ...first, deleted: true }).do(addStep());
+  expect(family.try({ ...first, deleted: false })).toEqual({ code: "tooManyStepsInGoal" });
 });
 
 describe("bad input names its field and cause", () => {
@@ -87,6 +90,26 @@ describe("bad input names its field and cause", () => {
     [{ dueDate: "2027-02-30" }, {}, { field: "fields.dueDate", code: "badDate" }],
     [{ timeOfDay: "24:00" }, {}, { field: "fields.timeOfDay", code: "badTime" }],
     [{}, { recurrence: "weekly" }, { field: "plan.weekdays", code: "noWeekday" }],
+    [{}, { weekdays: Array(490_000).fill(1) }, { field: "plan.weekdays", code: "tooMany" }],
+    [
+      { title: "e" + "\u0301\u0316".repeat(50_000) },
+      {},
+      { field: "fields.title", code: "tooLong", max: 80 },
+    ],
+    [
+      {},
+      { recurrence: "weekly", weekdays: [1], every: 9 },
+      { field: "plan.every", code: "badInterval" },
+    ],
+    [{}, { recurrence: "monthly" }, { field: "plan.monthDay", code: "badMonthDay" }],
+    [{}, { recurrence: "flexible" }, { field: "plan.timesPerWeek", code: "badTimesPerWeek" }],
+    [
+      {},
+      { recurrence: "daily", lastDay: "2027-02-28" },
+      { field: "plan.lastDay", code: "endsBeforeStart" },
+    ],
+    [{}, { recurrence: "daily", turns: [KID] }, { field: "plan.turns", code: "tooFewTurns" }],
+    [{}, { turns: [KID, TEEN] }, { field: "plan.turns", code: "takesNoTurns" }],
     [{}, { targetCount: 366 }, { field: "plan.targetCount", code: "badCount" }],
     [{}, { ownerId: "" }, { field: "plan.ownerId", code: "required" }],
     [{}, { ownerId: "constructor" }, { field: "plan.ownerId", code: "invalid" }],

@@ -4,7 +4,7 @@ import { expect, test, vi } from "vitest";
 import * as core from "../src";
 import { inOrderMade, MonthReader } from "../src/history/packedMonth";
 import { benchFamily } from "../src/sample";
-import { stoneFace, storyOf, walkersOf } from "../src/trail";
+import { stoneFace } from "../src/trail";
 import { GOAL, ORGANIZER, TEEN, TestFamily } from "./support";
 import { EVERYONE, longLife, playLongLife } from "./support/randomFamily";
 
@@ -18,7 +18,7 @@ const forLongLives = (check, numRuns = 60) =>
         check({ data, today, fresh: structuredClone(data) }),
       ),
     ),
-    { seed: 5, numRuns },
+    { seed: 5, numRuns, endOnFailure: true },
   );
 
 const dueRows = (data, day) =>
@@ -29,17 +29,14 @@ test("the streak equals a walk back through the days", () => {
   let longest = 0;
   forLongLives(({ data, fresh, today }) => {
     const days = core.daysFrom(FIRST_DAY, today).reverse();
-    const rowsByDay = days.map((day) => dueRows(fresh, day));
     for (const memberId of EVERYONE) {
       let streak = 0;
-      for (const rows of rowsByDay) {
-        const due = rows.filter(
-          (row) =>
-            row.ownerId === memberId &&
-            (row.tick || core.isMiss(fresh, fresh.steps[row.stepId], row, row.date)),
-        );
-        if (due.every((row) => row.tick)) streak += due.length ? 1 : 0;
-        else if (due[0].date !== today) break;
+      for (const day of days) {
+        const outcomes = core
+          .listedSteps(fresh)
+          .map((step) => core.outcomeOn(fresh, step, memberId, day));
+        if (!outcomes.includes("missed")) streak += outcomes.includes("done") ? 1 : 0;
+        else if (day !== today) break;
       }
       expect(core.streakOf(data, memberId, today)).toBe(streak);
       longest = Math.max(longest, streak);
@@ -59,7 +56,7 @@ test("a once step counts for whom it was ticked, though its date has moved to an
 test("a day's list equals every step's row on that day", () => {
   forLongLives(({ data, fresh, today }) => {
     for (const day of [-45, -12, -1, 0, 1, 9, 40].map((days) => core.shiftDay(today, days))) {
-      const rows = core.listedSteps(fresh).flatMap((s) => core.occurrenceOn(fresh, s, day) ?? []);
+      const rows = core.listedSteps(fresh).flatMap((s) => core.rowsOn(fresh, s, day));
       expect(keysOf(core.dayList(data, day))).toEqual(keysOf(rows));
     }
   });
@@ -69,10 +66,21 @@ test("the next due day and Later equal a walk forward", () => {
   forLongLives(({ data, fresh, today }) => {
     const days = core.daysFrom(core.dayAfter(core.sundayOf(today)), core.shiftDay(today, 100));
     const next = core.listedSteps(fresh).flatMap((step) => {
-      const day = days.find((each) => core.dueOn(fresh, step, each));
-      return day ? [core.dueOn(fresh, step, day)] : [];
+      const rows = days.flatMap((day) =>
+        core.dueOn(fresh, step, day) ? core.rowsOn(fresh, step, day) : [],
+      );
+      const ownTurn = (id) =>
+        rows.find(
+          (row) => row.ownerId === id && core.dueOn(fresh, step, row.date).ownerId === id,
+        ) ?? [];
+      const turns = (core.currentPlan(step).turns ?? []).flatMap(ownTurn);
+      return core.distinctBy(
+        [...rows.filter((row) => row.date === rows[0].date), ...turns],
+        (row) => row.ownerId,
+      );
     });
-    expect(keysOf(core.laterList(data, today).filter((row) => row.date))).toEqual(keysOf(next));
+    const near = core.laterList(data, today).filter((row) => days.includes(row.date));
+    expect(keysOf(near)).toEqual(keysOf(next));
   });
 });
 
@@ -87,25 +95,24 @@ test("the day that reaches a target is the nth of the ticked dates", () => {
   });
 });
 
-test("stones are each step's first ticks up to its target, in the order they were made", () => {
+test("stones are each completion's first tick, in the order they were made", () => {
   let most = 0;
   forLongLives(({ data, fresh }) => {
     const plain = core
-      .stepsOf(fresh, GOAL)
+      .everyStepOf(fresh, GOAL)
       .flatMap((step) =>
-        core
-          .distinctBy(core.logOf(fresh, step.id).ticks(), (tick) => tick.date)
-          .slice(0, core.targetOf(core.currentPlan(step))),
+        core.distinctBy(
+          core.logOf(fresh, step.id).ticks(),
+          ({ memberId, date }) => memberId + (core.isOnceStep(step) ? "" : date),
+        ),
       )
       .sort(inOrderMade);
-    const { ticks } = storyOf(data, GOAL);
+    const ticks = core.stonesOf(data, GOAL);
     expect(ticks.at(-1)).toEqual(plain.at(-1));
     expect(ticks.slice(2, 7)).toEqual(plain.slice(2, 7));
     expect(ticks.slice()).toEqual(plain);
     expect(plain.map((tick) => ticks.indexOf(tick))).toEqual([...plain.keys()]);
-    expect(new Set(walkersOf(data, GOAL).map(({ id }) => id))).toEqual(
-      new Set(plain.map((tick) => tick.memberId)),
-    );
+    expect(new Set(ticks.memberIds())).toEqual(new Set(plain.map((tick) => tick.memberId)));
     most = Math.max(most, plain.length);
   }, 150);
   expect(most).toBeGreaterThan(10);
@@ -157,10 +164,15 @@ test("reminders equal one for each open row of the days ahead", () => {
         "22:00": core.momentOf(core.dayAfter(date), "07:00"),
       })[data.steps[stepId].timeOfDay].getTime();
     const plain = core
-      .daysFrom(core.dayBefore(today), core.shiftDay(today, 110))
+      .daysFrom(core.dayBefore(today), core.shiftDay(today, 400))
       .flatMap((day) => dueRows(data, day))
       .filter((row) => !row.tick && memberIds.includes(row.ownerId))
-      .map(({ tick, ...row }) => ({ ...row, at: momentFor(row) }))
+      .map(({ stepId, date, ownerId }) => ({
+        stepId,
+        date,
+        ownerId,
+        at: momentFor({ stepId, date }),
+      }))
       .filter(({ at }) => at > now.getTime());
     const moments = [...new Set(plain.map(({ at }) => at))].sort().slice(0, 4);
     const quiet = core.DEFAULT_QUIET_HOURS;

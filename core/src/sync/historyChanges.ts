@@ -98,9 +98,11 @@ export const historyChanges: Handlers<"tick.set" | "tick.unset" | "cheer.send"> 
     needLiveGoal(data, change, step.goalId, date);
     const month = monthAround(data, stepId, date);
     // A cheer that crossed an untick is kept, hidden, for when the tick returns.
-    const wasTicked = month.unticks.some(
-      (untick) => untick.date === date && (untick.memberId === toId || !!change.firstBy),
-    );
+    const wasTicked = change.firstBy
+      ? logOf(data, stepId).months.some(
+          (label) => logOf(data, stepId).month(label).whole().unticks.length > 0,
+        )
+      : month.unticks.some((untick) => untick.date === date && untick.memberId === toId);
     refuseIf(!wasTicked && !isCompleted(data, completion), "notTicked");
     const cheer = { stepId, date, toId, fromId, emoji, createdAt: at };
     return withMonth(stepId, date, { ...month, cheers: [...month.cheers, cheer] });

@@ -24,7 +24,7 @@ export const TEEN = idOf("teen");
 export const KID = idOf("kid");
 export const GOAL = idOf("goal");
 
-type Sending = Partial<Envelope> & { by?: string };
+type Sending = Partial<Envelope> & { by?: string; arrivedOn?: string };
 
 /** A made-up, consenting family of four with one empty goal for the kid, changed through core. */
 export class TestFamily {
@@ -70,9 +70,12 @@ export class TestFamily {
   }
 
   /** Applies a change, or gives its refusal. */
-  try(draft: ChangeDraft, { by = ORGANIZER, ...envelope }: Sending = {}): Refusal | null {
+  try(
+    draft: ChangeDraft,
+    { by = ORGANIZER, arrivedOn, ...envelope }: Sending = {},
+  ): Refusal | null {
     const read = readChange({ ...this.envelope(), ...draft, ...envelope });
-    const outcome = read.ok ? applyChange(this.data, read.change, by) : read;
+    const outcome = read.ok ? applyChange(this.data, { ...read.change, arrivedOn }, by) : read;
     if (!outcome.ok) return outcome.refusal;
     this.data = applyPatch(this.data, outcome.patch);
     return null;
