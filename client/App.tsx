@@ -6,7 +6,7 @@ import { AccountGate } from "@/components/auth/AccountGate";
 import { CrashGuard } from "@/components/crash/CrashGuard";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { StoreGate } from "@/components/sync/StoreGate";
-import { ConfirmHost, ToastHost } from "@/components/ui";
+import { ConfirmHost, TapShield, ToastHost } from "@/components/ui";
 import { useAppFonts } from "@/hooks/useAppFonts";
 import { FamilyOverlays } from "@/src/navigation/FamilyOverlays";
 import { NavigationRoot } from "@/src/navigation/NavigationRoot";
@@ -36,6 +36,7 @@ export function App() {
       )}
       <ToastHost />
       <ConfirmHost />
+      <TapShield />
     </SafeAreaProvider>
   );
 }

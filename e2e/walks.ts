@@ -64,7 +64,7 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await page.getByLabel("Family name").fill("Made-up family");
     await page.getByLabel("Your name").fill("Robin");
     await press("Create family");
-    await see("Tour", "Everyone has their own list");
+    await see("Tour", "Start with one goal");
     await press("Skip tour");
     await see("Empty Today", "Today");
     await press("Schedule", "tab");

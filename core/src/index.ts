@@ -40,6 +40,7 @@ export * from "./rules/rests";
 export * from "./rules/rowFacts";
 export * from "./rules/streak";
 export * from "./rules/summaries";
+export * from "./rules/weekGrid";
 
 export * from "./edits/planEdits";
 export * from "./edits/restEdits";

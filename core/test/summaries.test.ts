@@ -5,33 +5,14 @@ import {
   inboxOf,
   recentCheerKeys,
   reviewsByWeek,
-  routineSteps,
   untickDraft,
   weekSummary,
   weekToReview,
 } from "../src";
-import { GOAL, GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "./support";
+import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "./support";
 
 const cheer = (family, stepId, date, toId, by, at = Date.parse(`${family.today}T12:00`)) =>
   family.do({ type: "cheer.send", stepId, date, toId, emoji: "👏" }, { by, at });
-
-describe("the weekly routine", () => {
-  it("holds running recurring steps by time, and drops finished, deleted and archived ones", () => {
-    const family = new TestFamily();
-    const titles = (day) => routineSteps(family.data, day).map((step) => step.title);
-    family.addStep("Starts later", { firstDay: "2027-04-01" });
-    family.addStep("Once", { recurrence: "once" }, { dueDate: "2027-03-02" });
-    family.tick(family.addStep("Finished", { targetCount: 1 }, { timeOfDay: "18:00" }));
-    family.tick(
-      family.addStep("Kept", { targetCount: 1, keepGoing: true }, { timeOfDay: "07:00" }),
-    );
-    family.do({ type: "step.delete", stepId: family.addStep("Deleted"), deleted: true });
-    expect(titles("2027-03-01")).toEqual(["Kept", "Finished", "Starts later"]);
-    expect(titles("2027-03-02")).toEqual(["Kept", "Starts later"]);
-    family.do({ type: "goal.archive", goalId: GOAL, archived: true });
-    expect(titles("2027-03-01")).toEqual([]);
-  });
-});
 
 describe("a week's summary", () => {
   it("counts Monday to Sunday, a day once, and a once step in the week it was ticked", () => {

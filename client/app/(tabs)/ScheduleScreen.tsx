@@ -1,27 +1,22 @@
 import {
-  groupBy,
+  type Day,
+  daysBetween,
+  daysFrom,
   mayMake,
-  membersOf,
-  currentPlan,
-  routineSteps,
-  weekdayOf,
+  mondayOf,
+  shiftDay,
+  sundayOf,
+  weekGrid,
 } from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, SectionList, StyleSheet, View } from "react-native";
-import { shallowEqual } from "react-redux";
-import { RoutineRow } from "@/components/schedule/RoutineRow";
+import { FlatList, StyleSheet, View } from "react-native";
+import { MemberWeek } from "@/components/schedule/MemberWeek";
 import { WeekdayHeader } from "@/components/schedule/WeekdayHeader";
 import { TourTarget } from "@/components/tour/TourTarget";
-import {
-  AppText,
-  Chip,
-  EmptyState,
-  MemberAvatar,
-  Screen,
-  useBottomClearance,
-} from "@/components/ui";
+import { EmptyState, Screen, useBottomClearance } from "@/components/ui";
+import { WeekStepper } from "@/components/ui/WeekStepper";
 import { spacing } from "@/constants/theme";
 import { useActor, useFamily } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
@@ -33,110 +28,59 @@ export function ScheduleScreen() {
   const today = useToday();
   const clearance = useBottomClearance();
   const mayEdit = mayMake(useActor(), "step.edit");
-  const members = useFamily(membersOf);
-  const steps = useFamily(
-    useCallback((data) => routineSteps(data, today), [today]),
-    shallowEqual,
-  );
-  const [pickedId, setPickedId] = useState<string | null>(null);
-
-  const routines = useMemo(() => {
-    const byOwner = groupBy(steps, (step) => currentPlan(step).ownerId);
-    return members
-      .map((member) => ({ key: member.id, member, data: byOwner.get(member.id) ?? [] }))
-      .filter(({ data }) => data.length > 0);
-  }, [members, steps]);
-  const picked = routines.find(({ key }) => key === pickedId);
-  const shown = picked ? [picked] : routines;
+  // Kept as a distance, so that the screen follows into a new week.
+  const [daysAhead, setDaysAhead] = useState(0);
+  const monday = shiftDay(mondayOf(today), daysAhead);
+  const days = useMemo(() => daysFrom(monday, sundayOf(monday)), [monday]);
+  const blocks = useFamily(useCallback((data) => weekGrid(data, monday, today), [monday, today]));
   const edit = useCallback(
-    (stepId: string) => navigation.navigate("StepEditor", { stepId }),
+    (stepId: string, date?: Day) => navigation.navigate("StepEditor", { stepId, date }),
     [navigation],
   );
-  const header = <TabHeader title={t("common.tabs.Schedule")} />;
-
-  if (routines.length === 0) {
-    const plan = {
-      label: t("schedule.empty.action"),
-      onPress: () => navigation.navigate("TemplatePicker"),
-    };
-    return (
-      <Screen header={header}>
-        <TourTarget id="schedule">
-          <WeekdayHeader todaysWeekday={weekdayOf(today)} />
-          <EmptyState
-            icon="calendar"
-            title={t("schedule.empty.title")}
-            message={t(mayEdit ? "schedule.empty.adult" : "schedule.empty.child")}
-            action={mayEdit ? plan : undefined}
-          />
-        </TourTarget>
-      </Screen>
-    );
-  }
+  const planGoal = {
+    label: t("schedule.empty.action"),
+    onPress: () => navigation.navigate("TemplatePicker"),
+  };
 
   return (
-    <Screen header={header} scroll={false} padded={false}>
-      <View style={styles.top}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <View role="radiogroup" aria-label={t("schedule.filter")} style={styles.filter}>
-            <Chip
-              label={t("schedule.everyone")}
-              selected={!picked}
-              onPress={() => setPickedId(null)}
-            />
-            {routines.map(({ key, member }) => (
-              <Chip
-                key={key}
-                label={member.displayName}
-                selected={key === picked?.key}
-                onPress={() => setPickedId(key)}
-              />
-            ))}
-          </View>
-        </ScrollView>
-        <View style={styles.gutters}>
-          <WeekdayHeader todaysWeekday={weekdayOf(today)} />
-        </View>
+    <Screen header={<TabHeader title={t("common.tabs.Schedule")} />} scroll={false} padded={false}>
+      <View style={styles.weeks}>
+        <WeekStepper
+          monday={monday}
+          today={today}
+          onChange={(next) => setDaysAhead(daysBetween(mondayOf(today), next))}
+        />
       </View>
-      <SectionList
-        key={picked?.key}
+      <WeekdayHeader days={days} today={today} />
+      <FlatList
+        testID="schedule-grid"
         tabIndex={0}
-        sections={shown}
-        keyExtractor={(step) => step.id}
-        stickySectionHeadersEnabled={false}
-        windowSize={3}
-        contentContainerStyle={[styles.gutters, { paddingBottom: clearance }]}
-        renderSectionHeader={({ section: { member } }) => (
-          <View style={styles.member}>
-            <MemberAvatar memberId={member.id} size={28} />
-            <AppText variant="heading" role="heading" aria-level={2} style={styles.name}>
-              {member.displayName}
-            </AppText>
-          </View>
-        )}
-        renderItem={({ item }) => {
-          const row = <RoutineRow step={item} today={today} onEdit={mayEdit ? edit : undefined} />;
-          return (
-            <View style={styles.row}>
-              {item === shown[0]?.data[0] ? <TourTarget id="schedule">{row}</TourTarget> : row}
-            </View>
+        data={blocks}
+        keyExtractor={({ member }) => member.id}
+        initialNumToRender={2}
+        windowSize={5}
+        contentContainerStyle={{ paddingBottom: clearance }}
+        renderItem={({ item, index }) => {
+          const week = (
+            <MemberWeek {...item} days={days} today={today} onEdit={mayEdit ? edit : undefined} />
           );
+          return index === 0 ? <TourTarget id="schedule">{week}</TourTarget> : week;
         }}
+        ListEmptyComponent={
+          <TourTarget id="schedule">
+            <EmptyState
+              icon="calendar"
+              title={t("schedule.empty.title")}
+              message={t(mayEdit ? "schedule.empty.adult" : "schedule.empty.child")}
+              action={mayEdit ? planGoal : undefined}
+            />
+          </TourTarget>
+        }
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { gap: spacing.md, paddingVertical: spacing.xs },
-  filter: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  gutters: { paddingHorizontal: spacing.gutter },
-  member: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
-  row: { paddingBottom: spacing.sm },
-  name: { flex: 1 },
+  weeks: { paddingHorizontal: spacing.sm },
 });

@@ -23,9 +23,10 @@ const OPEN_UP_TO_ROWS = 25;
 function insightsOn(data: FamilyData, today: Day) {
   const days = comingDays(data, today);
   const comingRows = days.flatMap(({ rows }) => rows);
-  const figures = weekSummary(data, today).map(({ member, completed }) => ({
+  const figures = weekSummary(data, today).map(({ member, completed, steps }) => ({
     member,
     completed,
+    steps,
     coming: comingRows.filter((row) => row.ownerId === member.id).length,
   }));
   return { figures, days, hasSteps: listedSteps(data).length > 0 };

@@ -32,7 +32,7 @@ export function MemberCard({ member, detail, children }: MemberCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.md },
   head: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   words: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 import type { MemberWeek } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { grid } from "@/components/schedule/WeekdayHeader";
 import { AppText, Emoji } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { radii, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { weekdayName } from "@/src/i18n/dates";
 import { dotted, spoken } from "@/src/i18n/lists";
@@ -27,15 +26,11 @@ export function MemberWeekCard({ member, completed, byDay, steps, cheers }: Memb
   );
   return (
     <MemberCard member={member} detail={dotted(...totals)}>
-      <View accessible role="img" aria-label={spoken(...dayLabels)} style={grid.week}>
+      <View accessible role="img" aria-label={spoken(...dayLabels)} style={styles.week}>
         {byDay.map((count, index) => (
           <View
             key={index}
-            style={[
-              grid.cell,
-              styles.day,
-              { backgroundColor: count ? palette.tint : palette.muted },
-            ]}
+            style={[styles.day, { backgroundColor: count ? palette.tint : palette.muted }]}
           >
             <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
               {weekdayName(index + 1, "narrow")}
@@ -77,7 +72,8 @@ export function MemberWeekCard({ member, completed, byDay, steps, cheers }: Memb
 }
 
 const styles = StyleSheet.create({
-  day: { height: "auto", paddingVertical: spacing.xs },
+  week: { flexDirection: "row", gap: spacing.xs },
+  day: { flex: 1, alignItems: "center", paddingVertical: spacing.xs, borderRadius: radii.sm },
   steps: { gap: spacing.xs },
   step: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   title: { flex: 1 },

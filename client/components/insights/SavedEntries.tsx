@@ -5,12 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, MemberAvatar, Section } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
-import { weekRange } from "./weeks";
+import { useToday } from "@/hooks/useToday";
+import { formatWeek } from "@/src/i18n/dates";
 
 const WEEKS_PER_PAGE = 8;
 
 export function SavedEntries() {
   const { t } = useTranslation();
+  const today = useToday();
   const members = useFamily((data) => data.members);
   const reviews = useFamily((data) => data.reviews);
   const weeks = useMemo(() => reviewsByWeek(reviews), [reviews]);
@@ -21,7 +23,7 @@ export function SavedEntries() {
       {weeks.slice(0, shown).map(({ weekStart, entries }) => (
         <Card key={weekStart} testID={`entries-${weekStart}`}>
           <AppText variant="label" tone="accent" role="heading" aria-level={3}>
-            {weekRange(weekStart)}
+            {formatWeek(weekStart, today)}
           </AppText>
           {entries.map(({ id, authorId, text }) => (
             <View key={id} style={styles.entry}>

@@ -1,47 +1,46 @@
-import { type Day, LIMITS, reviewTextSchema, textLength, weekReviewId } from "@family-trail/core";
+import { type Day, LIMITS, mondayOf, reviewTextSchema, textLength } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, showToast, TextField } from "@/components/ui";
+import { weekInWords } from "@/components/ui/WeekStepper";
 import { spacing } from "@/constants/theme";
 import { useCommit } from "@/hooks/useCommit";
-import { useFamily, useViewer } from "@/hooks/useFamily";
-import { usePref } from "@/hooks/usePref";
+import { useDelivery } from "@/hooks/useDelivery";
+import { formatWeek } from "@/src/i18n/dates";
 import { problemText } from "@/src/i18n/problems";
-import { REVIEW_DRAFT_PREFIX } from "./weeks";
+import { useReviewDraft } from "./useReviewDraft";
 
 interface WentWellFormProps {
   weekStart: Day;
+  today: Day;
+  onChangeWeek: (weekStart: Day) => void;
 }
 
-/** The text lives in the phone's saved drafts, not in the form, so leaving or a restart loses nothing. */
-export function WentWellForm({ weekStart }: WentWellFormProps) {
+export function WentWellForm({ weekStart, today, onChangeWeek }: WentWellFormProps) {
   const { t } = useTranslation();
   const commit = useCommit();
-  const reviewId = weekReviewId(weekStart, useViewer().id);
-  const savedText = useFamily((data) => data.reviews[reviewId]?.text ?? "");
-  const [drafts, setDrafts] = usePref("drafts");
-  const draftKey = REVIEW_DRAFT_PREFIX + weekStart;
-  const draft = drafts[draftKey];
-  const text = typeof draft === "string" ? draft : savedText;
+  const delivery = useDelivery();
+  const { text, savedText, replaces, setText, otherDraftWeeks } = useReviewDraft(weekStart);
   const cleaned = reviewTextSchema.safeParse(text).data;
   const max = LIMITS.reviewText;
+  const thisWeek = mondayOf(today);
+  const offersThisWeek = weekStart !== thisWeek && !text && !otherDraftWeeks.includes(thisWeek);
 
-  const keepDraft = (next: string) =>
-    setDrafts(({ [draftKey]: _replaced, ...others }) =>
-      next === savedText ? others : { ...others, [draftKey]: next },
-    );
-
-  function save() {
-    if (!commit({ type: "review.write", weekStart, text })) return;
-    keepDraft(savedText);
-    showToast(t(cleaned ? "review.saved" : "review.removed"));
+  async function save() {
+    if (!commit({ type: "review.write", weekStart, text, replaces })) return;
+    setText(savedText);
+    const outcome = await delivery();
+    if (outcome !== "refused") showToast(t(`review.${cleaned ? "saved" : "removed"}.${outcome}`));
   }
 
   return (
     <View style={styles.form}>
       <TextField
         multiline
-        label={t("review.field")}
+        label={t("review.field", {
+          week: weekInWords(weekStart, today).toLowerCase(),
+          days: formatWeek(weekStart, today),
+        })}
         placeholder={t("review.placeholder")}
         hint={t(text === savedText ? "review.length" : "review.draftKept", {
           length: textLength(text),
@@ -49,7 +48,7 @@ export function WentWellForm({ weekStart }: WentWellFormProps) {
         })}
         error={cleaned === undefined ? problemText({ code: "tooLong", max }) : undefined}
         value={text}
-        onChangeText={keepDraft}
+        onChangeText={setText}
         style={styles.field}
       />
       <Button
@@ -57,6 +56,24 @@ export function WentWellForm({ weekStart }: WentWellFormProps) {
         disabled={cleaned === undefined || cleaned === savedText}
         onPress={save}
       />
+      {offersThisWeek && (
+        <Button
+          compact
+          variant="quiet"
+          label={t("review.writeThisWeek")}
+          onPress={() => onChangeWeek(thisWeek)}
+        />
+      )}
+      {otherDraftWeeks.map((week) => (
+        <Button
+          key={week}
+          compact
+          variant="quiet"
+          icon="edit-3"
+          label={t("review.otherDraft", { days: formatWeek(week, today) })}
+          onPress={() => onChangeWeek(week)}
+        />
+      ))}
     </View>
   );
 }

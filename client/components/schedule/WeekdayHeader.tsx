@@ -1,55 +1,57 @@
+import { dateInMonth, type Day, weekdayOf } from "@family-trail/core";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { weekdayName } from "@/src/i18n/dates";
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-/** The header and the rows share these, so that their columns line up. */
-export const grid = StyleSheet.create({
-  inset: { paddingHorizontal: spacing.md },
-  week: { flexDirection: "row", gap: spacing.xs },
-  cell: {
-    flex: 1,
-    height: 32,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.sm - 2,
-  },
-});
+import { GRID_INSETS, useGridLayout } from "./useGridLayout";
 
 interface WeekdayHeaderProps {
-  todaysWeekday: number;
+  days: Day[];
+  today: Day;
 }
 
-/** Screen readers skip it, because each row names its own days. */
-export function WeekdayHeader({ todaysWeekday }: WeekdayHeaderProps) {
+/** Screen readers skip it, because each cell names its own day. */
+export function WeekdayHeader({ days, today }: WeekdayHeaderProps) {
   const palette = usePalette();
+  const { cellWidth } = useGridLayout();
   return (
-    <View aria-hidden style={[grid.week, grid.inset]}>
-      {WEEKDAYS.map((weekday) => {
-        const isToday = weekday === todaysWeekday;
-        return (
-          <View
-            key={weekday}
-            style={[grid.cell, isToday && { backgroundColor: palette.accentStrong }]}
+    <View aria-hidden style={[styles.week, GRID_INSETS, { borderColor: palette.border }]}>
+      {days.map((day) => (
+        <View
+          key={day}
+          style={[
+            styles.day,
+            { width: cellWidth },
+            day === today && { backgroundColor: palette.accentStrong },
+          ]}
+        >
+          <AppText
+            variant="caption"
+            tone={day === today ? "onAccent" : "secondary"}
+            maxFontSizeMultiplier={1.3}
           >
-            <AppText
-              variant="label"
-              tone={isToday ? "onAccent" : "secondary"}
-              allowFontScaling={false}
-              style={styles.name}
-            >
-              {weekdayName(weekday, "short")}
-            </AppText>
-          </View>
-        );
-      })}
+            {weekdayName(weekdayOf(day), "narrow")}
+          </AppText>
+          <AppText
+            variant="label"
+            tone={day === today ? "onAccent" : "text"}
+            maxFontSizeMultiplier={1.3}
+          >
+            {dateInMonth(day)}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { fontSize: 13 },
+  week: {
+    flexDirection: "row",
+    justifyContent: "flex-end",
+    paddingBottom: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  day: { alignItems: "center", paddingVertical: 2, borderRadius: radii.sm },
 });

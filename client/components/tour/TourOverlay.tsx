@@ -1,28 +1,23 @@
-import { isAdult } from "@family-trail/core";
-import { useSyncExternalStore } from "react";
+import { childrenOf, dayList, goalsOf, isAdult } from "@family-trail/core";
+import { useState, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AppText, Button, useAnnouncement } from "@/components/ui";
-import { radii, shadows, sizes, spacing } from "@/constants/theme";
-import { useViewer } from "@/hooks/useFamily";
-import { usePalette } from "@/hooks/usePalette";
+import { useFamily, useViewer } from "@/hooks/useFamily";
 import { usePref } from "@/hooks/usePref";
+import { useToday } from "@/hooks/useToday";
 import { navigationRef } from "@/src/navigation/navigationRef";
+import type { TabRoutes } from "@/src/navigation/routes";
 import { Spotlight } from "./Spotlight";
+import { TourCard } from "./TourCard";
 
-const STOPS = [
-  { id: "today", tab: "Today" },
-  { id: "goals", tab: "Goals" },
-  { id: "schedule", tab: "Schedule" },
-] as const;
-
-type Stop = (typeof STOPS)[number];
+const TODAY = { id: "today", tab: "Today" } as const;
+const GOALS = { id: "goals", tab: "Goals" } as const;
+const SCHEDULE = { id: "schedule", tab: "Schedule" } as const;
 
 const watchRoute = (onChange: () => void) => navigationRef.addListener("state", onChange);
-
-const currentStop = () =>
-  STOPS.find(({ tab }) => navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === tab);
+const routeName = () =>
+  navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
+const openTab = (screen: keyof TabRoutes) =>
+  navigationRef.navigate("Tabs", { screen }, { pop: true });
 
 export function TourOverlay() {
   const [done, setDone] = usePref("tourDone");
@@ -31,87 +26,62 @@ export function TourOverlay() {
 
 /** The card belongs to the open tab, so the tour waits while someone tries what it points at. */
 function RunningTour({ onEnd }: { onEnd: () => void }) {
-  const stop = useSyncExternalStore(watchRoute, currentStop);
+  const { t } = useTranslation();
+  const route = useSyncExternalStore(watchRoute, routeName);
+  const today = useToday();
+  const mayPlan = isAdult(useViewer());
+  const hasChild = useFamily((data) => childrenOf(data).length > 0);
+  const hasGoal = useFamily((data) => goalsOf(data).length > 0);
+  const hasRowToday = useFamily((data) => dayList(data, today).length > 0);
+  const hasTickToday = useFamily((data) => dayList(data, today).some((row) => row.tick));
+  // A new family has nothing to look at, so its tour starts with a goal and ends with a tick.
+  const [isNewFamily] = useState(mayPlan && !hasGoal);
+  const stops = isNewFamily ? [GOALS, SCHEDULE, TODAY] : [TODAY, GOALS, SCHEDULE];
+  const onFirstTrail = isNewFamily && route === "GoalDetail";
+  const stop = onFirstTrail ? GOALS : stops.find(({ tab }) => tab === route);
   if (!stop) return null;
+
+  if (isNewFamily && !hasGoal) {
+    const choose = hasChild
+      ? {
+          label: t("tour.firstGoal.action"),
+          onPress: () => navigationRef.navigate("TemplatePicker"),
+        }
+      : {
+          label: t("tour.firstGoal.childFirst"),
+          onPress: () => navigationRef.navigate("MemberEditor"),
+        };
+    return (
+      <TourCard
+        number={1}
+        total={stops.length}
+        title={t("tour.firstGoal.title")}
+        text={t("tour.firstGoal.text")}
+        action={choose}
+        onSkip={onEnd}
+      />
+    );
+  }
+
+  const number = stops.indexOf(stop) + 1;
+  const next = stops[number];
+  const lastCard = hasTickToday ? "firstStone" : "firstTick";
+  const first = onFirstTrail ? "firstTrail" : isNewFamily && !next && hasRowToday && lastCard;
+  function advance() {
+    openTab(next?.tab ?? "Today");
+    if (!next) onEnd();
+  }
   return (
     <>
-      <Spotlight targetId={stop.id} />
-      <TourCard stop={stop} onEnd={onEnd} />
+      {!first && <Spotlight targetId={stop.id} />}
+      <TourCard
+        number={number}
+        total={stops.length}
+        title={t(`tour.${first || stop.id}.title`)}
+        text={t(first ? `tour.${first}.text` : `tour.${stop.id}.${mayPlan ? "adult" : "child"}`)}
+        action={{ label: t(next ? "tour.next" : "tour.finish"), onPress: advance }}
+        onSkip={next && onEnd}
+      />
     </>
   );
 }
-
-interface TourCardProps {
-  stop: Stop;
-  onEnd: () => void;
-}
-
-function TourCard({ stop, onEnd }: TourCardProps) {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const insets = useSafeAreaInsets();
-  const text = t(`tour.${stop.id}.${isAdult(useViewer()) ? "adult" : "child"}`);
-  const number = STOPS.indexOf(stop) + 1;
-  const next = STOPS[number];
-  useAnnouncement(text);
-
-  function advance() {
-    navigationRef.navigate("Tabs", { screen: next?.tab ?? "Today" });
-    if (!next) onEnd();
-  }
-
-  const bottom = Math.max(insets.bottom, sizes.tabBar.margin) + sizes.tabBar.height + spacing.md;
-  return (
-    <View style={[styles.dock, { bottom }]}>
-      <View
-        role="dialog"
-        aria-label={t("tour.label")}
-        style={[styles.card, { backgroundColor: palette.raised, borderColor: palette.border }]}
-      >
-        <ScrollView tabIndex={0} aria-live="polite" contentContainerStyle={styles.words}>
-          <AppText variant="label" tone="accent">
-            {t("tour.count", { number, total: STOPS.length })}
-          </AppText>
-          <AppText variant="heading" role="heading" aria-level={2}>
-            {t(`tour.${stop.id}.title`)}
-          </AppText>
-          <AppText tone="secondary">{text}</AppText>
-        </ScrollView>
-        <View style={styles.buttons}>
-          {next && <Button compact variant="quiet" label={t("tour.skip")} onPress={onEnd} />}
-          <Button
-            compact
-            label={t(next ? "tour.next" : "tour.finish")}
-            onPress={advance}
-            style={styles.next}
-          />
-        </View>
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  dock: {
-    position: "absolute",
-    top: "33%",
-    start: sizes.tabBar.margin,
-    end: sizes.tabBar.margin,
-    alignItems: "center",
-    justifyContent: "flex-end",
-    pointerEvents: "box-none",
-  },
-  card: {
-    ...shadows.floating,
-    flexShrink: 1,
-    width: "100%",
-    maxWidth: 440,
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderWidth: 1,
-    borderRadius: radii.lg,
-  },
-  words: { gap: spacing.xs },
-  buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
-  next: { minWidth: 96 },
-});

@@ -24,7 +24,7 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = "body", tone = "text", center, style, ...rest }: AppTextProps) {
   const palette = usePalette();
   const color = palette[tone === "accent" ? "accentStrong" : tone];
-  const look = [typeScale[variant], { color }, center && styles.center, style];
+  const look = [styles.text, typeScale[variant], { color }, center && styles.center, style];
   const enlarged = browserTextScale !== 1 && enlarge(StyleSheet.flatten(look), rest);
   return <Text {...rest} style={[look, enlarged]} />;
 }
@@ -41,5 +41,7 @@ export function enlarge(
 }
 
 const styles = StyleSheet.create({
+  // Lets a long word break in a browser, as it does on a phone.
+  text: { minWidth: 0, maxWidth: "100%" },
   center: { textAlign: "center" },
 });

@@ -1,13 +1,12 @@
-import { momentOf } from "@family-trail/core";
+import { dayOf, momentOf } from "@family-trail/core";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { format } from "date-fns/format";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { sizes, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { uses24HourClock } from "@/src/i18n/clockHabit";
-import { formatDay, formatTime, timeAsDate } from "@/src/i18n/dates";
+import { uses24HourClock } from "@/src/i18n/region";
+import { formatDay, formatTime } from "@/src/i18n/dates";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -28,14 +27,17 @@ export interface MomentInputProps {
 const MODES = {
   date: {
     icon: "calendar",
-    pattern: "yyyy-MM-dd",
+    timeZoneName: undefined,
+    write: dayOf,
     read: (day: string | null) => (day ? momentOf(day) : new Date()),
     show: (day: string) => formatDay(day, "full"),
   },
   time: {
     icon: "clock",
-    pattern: "HH:mm",
-    read: (time: string | null) => timeAsDate(time ?? "17:00"),
+    // Hermes and the system can disagree on a zone's offset on a past date. They agree on UTC's.
+    timeZoneName: "UTC",
+    write: (picked: Date) => picked.toISOString().slice(11, 16),
+    read: (time: string | null) => new Date(`2024-01-01T${time ?? "17:00"}:00Z`),
     show: formatTime,
   },
 } as const;
@@ -53,23 +55,24 @@ export function MomentInput({
   const { t } = useTranslation();
   const palette = usePalette();
   const [picking, setPicking] = useState<Date | null>(null);
-  const { icon, pattern, read, show } = MODES[mode];
+  const { icon, timeZoneName, write, read, show } = MODES[mode];
   const shown = value ? show(value) : placeholder;
-  const range = {
+  const settings = {
+    timeZoneName,
     minimumDate: min ? momentOf(min) : undefined,
     maximumDate: max ? momentOf(max) : undefined,
   };
 
   function choose(date: Date) {
     setPicking(null);
-    onChange(format(date, pattern));
+    onChange(write(date));
   }
 
   function open() {
     Keyboard.dismiss();
     if (Platform.OS !== "android") return setPicking(read(value));
     DateTimePickerAndroid.open({
-      ...range,
+      ...settings,
       mode,
       value: read(value),
       is24Hour: uses24HourClock(),
@@ -98,7 +101,7 @@ export function MomentInput({
           footer={<Button label={t("common.done")} onPress={() => choose(picking)} />}
         >
           <DateTimePicker
-            {...range}
+            {...settings}
             testID="moment-picker"
             mode={mode}
             display={mode === "date" ? "inline" : "spinner"}

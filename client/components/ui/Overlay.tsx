@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { Modal, type ModalProps } from "react-native";
 import { useBackCloses } from "@/src/navigation/backButton";
 import { leaveEscapeToInputMethod } from "./inputMethodEscape";
+import { shieldRecentTap, TapShield } from "./TapShield";
 
 interface OverlayProps {
   label: string;
@@ -17,6 +18,10 @@ const ORIENTATIONS: ModalProps["supportedOrientations"] = ["portrait", "landscap
 export function Overlay({ label, onClose, children }: OverlayProps) {
   useBackCloses(onClose);
   useEffect(leaveEscapeToInputMethod, []);
+  useEffect(() => {
+    shieldRecentTap();
+    return shieldRecentTap;
+  }, []);
   return (
     <Modal
       transparent
@@ -27,6 +32,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       onRequestClose={onClose}
     >
       {children}
+      <TapShield />
     </Modal>
   );
 }

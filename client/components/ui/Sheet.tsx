@@ -10,6 +10,7 @@ import { AppText } from "./AppText";
 import { ConfirmHost } from "./confirm";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
+import { admitTap } from "./TapShield";
 import { ToastHost } from "./toast";
 
 interface SheetProps {
@@ -52,7 +53,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
         <View
           testID="sheet-outside"
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => admitTap(title, event) && onClose()}
           style={[styles.outside, { minHeight: insets.top + spacing.xxl }]}
         />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, ground, rising]}>

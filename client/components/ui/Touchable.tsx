@@ -1,4 +1,4 @@
-import type { KeyboardEvent, Ref } from "react";
+import { type KeyboardEvent, type Ref, useEffect, useId } from "react";
 import {
   Platform,
   Pressable,
@@ -9,6 +9,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
+import { admitTap, shieldRecentTap } from "./TapShield";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   role: Role;
@@ -20,6 +21,11 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 
 /** The base of every control: it cannot be written without a role and a label. */
 export function Touchable({ style, onPress, ...rest }: TouchableProps) {
+  const id = useId();
+  const label = rest["aria-label"];
+  // A button that goes, or turns into another, must not pass a second tap on.
+  const meaning = rest.role === "button" && label;
+  useEffect(() => () => shieldRecentTap(id), [id, meaning]);
   // react-native-web answers the space bar for buttons only.
   const keyboard = Platform.OS === "web" &&
     rest.role !== "button" && {
@@ -33,7 +39,7 @@ export function Touchable({ style, onPress, ...rest }: TouchableProps) {
     <Pressable
       {...rest}
       {...keyboard}
-      onPress={() => onPress()}
+      onPress={(event) => admitTap(id, event) && onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

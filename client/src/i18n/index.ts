@@ -1,5 +1,6 @@
 import { use as withPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
+import { isolated } from "./direction";
 import { english } from "./locales/en";
 
 declare module "i18next" {
@@ -13,5 +14,5 @@ void withPlugin(initReactI18next).init({
   lng: "en",
   resources: { en: { translation: english } },
   initAsync: false,
-  interpolation: { escapeValue: false },
+  interpolation: { escape: (value) => isolated(String(value)) },
 });

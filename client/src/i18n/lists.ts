@@ -1,13 +1,15 @@
 import { t } from "i18next";
+import { isolated } from "./direction";
 
 type Part = string | null | undefined | false;
 
+const given = (parts: Part[]) => parts.flatMap((part) => (part ? isolated(part) : []));
+
 /** "17:00 · Learn to swim", without the parts that are missing. */
-export const dotted = (...parts: Part[]): string => parts.filter(Boolean).join(" · ");
+export const dotted = (...parts: Part[]): string => given(parts).join(" · ");
 
 /** The same with commas, for sentences and screen readers. */
-export const spoken = (...parts: Part[]): string =>
-  parts.filter(Boolean).join(t("common.listSeparator"));
+export const spoken = (...parts: Part[]): string => given(parts).join(t("common.listSeparator"));
 
 /** "Mia, Leo and Sam". Hermes has no Intl.ListFormat. */
 export function formatList(items: readonly string[]): string {

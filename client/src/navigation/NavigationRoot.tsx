@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { shieldRecentTap } from "@/components/ui";
 import { usePalette } from "@/hooks/usePalette";
 import { navigationRef } from "./navigationRef";
 
@@ -25,6 +26,7 @@ export function NavigationRoot({ children, startAt }: NavigationRootProps) {
       ref={navigationRef}
       theme={theme}
       initialState={startAt}
+      onStateChange={() => shieldRecentTap()}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       {children}

@@ -2,6 +2,7 @@ import { MEMBER_COLORS, PROBLEM_CODES } from "@family-trail/core";
 import { TestFamily } from "@family-trail/core/testing";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { t } from "i18next";
 import { useState } from "react";
 import { Modal, Platform } from "react-native";
 import {
@@ -13,9 +14,14 @@ import {
   showToast,
   TimeField,
 } from "@/components/ui";
+import { initialsAmong } from "@/components/ui/initials";
 import { palettes } from "@/constants/theme";
+import { formatDay, formatTime, formatWeek } from "@/src/i18n/dates";
+import { dotted } from "@/src/i18n/lists";
 import { problemText } from "@/src/i18n/problems";
 import { renderPart } from "../support/render";
+
+const localization = jest.requireMock("expo-localization");
 
 const show = (part) => renderPart(part, { data: new TestFamily().data });
 const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
@@ -57,34 +63,36 @@ describe("a sheet", () => {
 
 describe("date and time fields", () => {
   /** Picks through this platform's own picker, and gives the moment at which it opened. */
-  function pick(name: RegExp, picked: Date): Date {
+  function pick(name: RegExp, picked: Date) {
     if (Platform.OS === "android") {
       const dialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
       press(name);
       const [options] = dialog.mock.lastCall;
       act(() => options.onValueChange({}, picked));
-      return options.value;
+      return { opened: options.value, zone: options.timeZoneName };
     }
     press(name);
     const picker = screen.getByTestId("moment-picker");
     const opened = new Date(picker.props.date);
+    const zone = picker.props.timeZoneName;
     fireEvent(picker, "change", { nativeEvent: { timestamp: picked.getTime(), utcOffset: 0 } });
     press("Done");
-    return opened;
+    return { opened, zone };
   }
 
   it("reads and gives local calendar days", () => {
     const onChange = jest.fn();
     show(<DateField clearable label="Due" value="2027-03-01" onChange={onChange} />);
-    expect(pick(/^Due, 1 March 2027/, new Date(2027, 2, 28, 23, 30)).getDate()).toBe(1);
+    expect(pick(/^Due, 1 March 2027/, new Date(2027, 2, 28, 23, 30)).opened.getDate()).toBe(1);
     press("Clear Due");
     expect(onChange.mock.calls).toEqual([["2027-03-28"], [null]]);
   });
 
-  it("reads and gives wall-clock times", () => {
+  it("carries a time of day in UTC, on which Hermes and the system agree", () => {
     const onChange = jest.fn();
     show(<TimeField label="At" value="18:00" onChange={onChange} />);
-    expect(pick(/^At, 18:00/, new Date(2024, 0, 1, 7, 5)).getHours()).toBe(18);
+    const { opened, zone } = pick(/^At, 18:00/, new Date("2024-01-01T07:05Z"));
+    expect([opened.getUTCHours(), zone]).toEqual([18, "UTC"]);
     expect(onChange.mock.calls).toEqual([["07:05"]]);
   });
 });
@@ -95,9 +103,65 @@ it.each([
   ["👩🏽‍🚀", "👩🏽‍🚀"],
   ["🇳🇿", "🇳🇿"],
   ["美咲", "美"],
+  ["प्रिया", "प्रि"],
+  ["क्षमा", "क्ष"],
+  ["เมย์", "เม"],
   ["", ""],
 ])("takes from %j the initial %j", (name, initial) => {
   expect(initialOf(name)).toBe(initial);
+});
+
+it("tells apart members who share an initial", () => {
+  const names = ["Ava", "Alex", "Mia", "Mila", "Sam", "Tom A", "Tom B"];
+  const initials = names.map((name) =>
+    initialsAmong(
+      name,
+      names.filter((other) => other !== name),
+    ),
+  );
+  expect(initials).toEqual(["Av", "Al", "Ma", "Ml", "S", "TA", "TB"]);
+});
+
+it("keeps an Arabic name from reordering the words around it", () => {
+  expect(t("common.labelled", { label: "ليلى", value: 3 })).toBe("\u200e\u2068ليلى\u2069, 3");
+  expect(dotted("17:00", "ليلى", "<Mia>")).toBe("17:00 · \u200e\u2068ليلى\u2069 · <Mia>");
+});
+
+it("writes dates and times as the phone's region does", () => {
+  const written = () => [
+    formatDay("2027-03-03"),
+    formatWeek("2027-03-01", "2027-03-03"),
+    formatTime("00:05"),
+  ];
+  expect(written()).toEqual(["Wed 3 Mar", "1 – 7 March", "0:05"]);
+  const locales = jest
+    .spyOn(localization, "getLocales")
+    .mockReturnValue([{ languageTag: "en-US" }]);
+  localization.getCalendars.mockReturnValueOnce([{ uses24hourClock: false }]);
+  expect(written()).toEqual(["Wed, Mar 3", "March 1 – 7", "12:05 am"]);
+  locales.mockRestore();
+});
+
+it("drops the second half of a double tap on a control that has gone, and no other tap", () => {
+  jest.useFakeTimers();
+  const beneath = jest.fn();
+  show(
+    <>
+      <Button label="Beneath" onPress={beneath} />
+      <SheetWith onPress={(close) => close()} />
+    </>,
+  );
+  const tapAt = (name, pageY) =>
+    fireEvent.press(screen.getByRole("button", { name }), { nativeEvent: { pageX: 100, pageY } });
+  tapAt("Act", 500);
+  tapAt("Beneath", 505);
+  expect(beneath).not.toHaveBeenCalled();
+  tapAt("Beneath", 300);
+  act(() => jest.advanceTimersByTime(400));
+  tapAt("Beneath", 505);
+  tapAt("Beneath", 505);
+  expect(beneath).toHaveBeenCalledTimes(3);
+  jest.useRealTimers();
 });
 
 it("words every problem that a form can have", () => {

@@ -4,26 +4,14 @@ import { logOf } from "../history/stepLog";
 import type { FamilyData } from "../model/familyData";
 import type { Member, Step } from "../model/records";
 import type { Day } from "../model/values";
-import { isClosedOn } from "./closings";
 import { cheersOn } from "./completions";
 import { daysFrom, mondayOf, monthOf, shiftDay, sundayOf } from "./days";
-import { dueRangeOf, stepsFrom } from "./dueRange";
 import { listedSteps } from "./goals";
 import { rowsAhead } from "./lists";
 import { membersOf } from "./members";
 import type { Occurrence } from "./occurrences";
 import { isOnceStep } from "./plans";
 import { stonesOfStep } from "./progress";
-
-/** The recurring steps that still have days to come, by time of day and then in goal order. */
-export function routineSteps(data: FamilyData, today: Day): Step[] {
-  const isRunning = (step: Step) =>
-    !isOnceStep(step) && !isClosedOn(data, step, today) && dueRangeOf(data, step).last >= today;
-  const timeOf = (step: Step) => step.timeOfDay ?? "24:00";
-  return stepsFrom(data, today)
-    .filter(isRunning)
-    .sort((a, b) => compareText(timeOf(a), timeOf(b)));
-}
 
 export interface MemberWeek {
   member: Member;

@@ -1,8 +1,10 @@
-import type * as Phone from "./clockHabit";
+import type * as Phone from "./region";
 
 // A browser reveals its hour cycle only to a format that shows the hour.
 const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
   hour: "numeric",
 }).resolvedOptions();
+
+export const localeTag: typeof Phone.localeTag = () => navigator.language;
 
 export const uses24HourClock: typeof Phone.uses24HourClock = () => !hour12;
