@@ -8,7 +8,9 @@ import { memoryStorage } from "./memoryStorage";
 
 const folder = new URL("fixtures/", import.meta.url);
 
-test.each(readdirSync(folder))("%s opens whole", async (name) => {
+const phones = readdirSync(folder).filter((name) => name.startsWith("phone-"));
+
+test.each(phones)("%s opens whole", async (name) => {
   const entries = Object.entries<string>(JSON.parse(readFileSync(new URL(name, folder), "utf8")));
   const { damaged, state } = await openDisk(memoryStorage(new Map(entries)));
   const { visible, queue, parked } = state.localCopy;

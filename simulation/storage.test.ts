@@ -140,7 +140,7 @@ test("a failed read writes nothing, and a retry finds everything", async () => {
 
 test("a store from a later release is left alone", async () => {
   const { phone, pass, before } = await phoneWithQueue();
-  for (const disk of [phone.disk, before]) disk.set(HEAD_KEY, '{"version":2}');
+  for (const disk of [phone.disk, before]) disk.set(HEAD_KEY, '{"version":3}');
   phone.launch();
   await pass();
   expect(phone.state.health.disk).toBe("tooNew");

@@ -6,18 +6,31 @@ import { useAnnouncement } from "@/components/ui/Field";
 import { radii, spacing } from "@/constants/theme";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { usePalette } from "@/hooks/usePalette";
-import { selectConnection } from "@/src/store/selectors";
+import type { PhoneState } from "@/src/store/rootReducer";
+import { selectHasUnread } from "@/src/store/selectors";
 import { useFailureToasts } from "./useFailureToasts";
-import { STATUS_ICONS } from "./WaitingScreen";
+
+const ICONS = {
+  full: "hard-drive",
+  offline: "cloud-off",
+  appOutdated: "download",
+  serverOutdated: "server",
+  unread: "download",
+} as const;
+
+function selectTrouble(state: PhoneState): keyof typeof ICONS | null {
+  const { disk, connection } = state.health;
+  if (disk === "full") return disk;
+  if (connection !== "online") return connection;
+  return selectHasUnread(state) ? "unread" : null;
+}
 
 /** A slim tab that hangs over the header's top margin, so nothing moves under a finger. */
 export function OfflineBanner() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
-  const connection = useAppSelector(selectConnection);
-  const isFull = useAppSelector((state) => state.health.disk === "full");
-  const trouble = isFull ? "full" : connection !== "online" && connection;
+  const trouble = useAppSelector(selectTrouble);
   const text = trouble ? t(`sync.banners.${trouble}`) : "";
   useAnnouncement(text);
   useFailureToasts();
@@ -26,11 +39,7 @@ export function OfflineBanner() {
     <View aria-live="polite" style={[styles.rail, { top }]}>
       {trouble && (
         <View style={[styles.tab, top > 0 && styles.pill, { backgroundColor: palette.note }]}>
-          <Icon
-            name={trouble === "full" ? "hard-drive" : STATUS_ICONS[trouble]}
-            size={12}
-            color={palette.milestone}
-          />
+          <Icon name={ICONS[trouble]} size={12} color={palette.milestone} />
           <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.text}>
             {text}
           </AppText>

@@ -1,28 +1,46 @@
+import { type Goal, isAdult, type Step } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, confirm, showToast } from "@/components/ui";
-import { spacing } from "@/constants/theme";
-import { useAppDispatch } from "@/hooks/useAppStore";
-import { useFamily } from "@/hooks/useFamily";
-import { formatDay } from "@/src/i18n/dates";
+import { View } from "react-native";
+import { AppText, Card, confirm, showToast } from "@/components/ui";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useCommit } from "@/hooks/useCommit";
+import { useViewer } from "@/hooks/useFamily";
 import { wordRefusal } from "@/src/i18n/refusals";
 import { retryParked } from "@/src/store/commitDrafts";
-import { type Parked, parkedDiscarded } from "@/src/store/localCopy";
-import { describeChange, typedTextOf } from "./describeChange";
+import { type Parked, parkedDiscarded, queueReplayed } from "@/src/store/localCopy";
+import { selectFamily } from "@/src/store/selectors";
+import { CardActions, copyAction } from "./CardActions";
+import { deletedSubjectOf, describeChange, describeDay, typedTextOf } from "./describeChange";
 
 interface ParkedCardProps {
   parked: Parked;
 }
 
+/** A change that the server refused, with its text and the reason. */
 export function ParkedCard({ parked: { change, refusal } }: ParkedCardProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const title = useFamily((data) => describeChange(change, data));
+  const commit = useCommit();
+  const mayPlan = isAdult(useViewer());
+  const data = useAppSelector(selectFamily);
+  const title = describeChange(change, data);
   const typed = typedTextOf(change);
+  const deleted = refusal.code === "deleted" && deletedSubjectOf(change, data);
 
   function retry() {
     const again = dispatch(retryParked(change));
     showToast(again ? wordRefusal(again) : t("sync.unsent.retried"));
+  }
+
+  function bringBack(record: Goal | Step) {
+    const isBack = commit(
+      "goalId" in record
+        ? { type: "step.delete", stepId: record.id, deleted: false }
+        : { type: "goal.delete", goalId: record.id, deleted: false },
+    );
+    if (!isBack) return;
+    dispatch(queueReplayed());
+    showToast(t("sync.unsent.broughtBack", { title: record.title }));
   }
 
   async function discard() {
@@ -35,37 +53,28 @@ export function ParkedCard({ parked: { change, refusal } }: ParkedCardProps) {
     if (isSure) dispatch(parkedDiscarded([change.id]));
   }
 
-  const named = (action: string) => t("sync.changeOf", { action, subject: title });
   return (
     <Card>
       <View>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" tone="secondary">
-          {formatDay("date" in change ? change.date : change.day, "long")}
+          {describeDay(change, data)}
         </AppText>
       </View>
       {!!typed && <AppText selectable>{typed}</AppText>}
-      <AppText tone="secondary">{wordRefusal(refusal)}</AppText>
-      <View style={styles.actions}>
-        <Button
-          compact
-          variant="quiet"
-          label={t("sync.unsent.discard")}
-          aria-label={named(t("sync.unsent.discard"))}
-          onPress={discard}
-        />
-        <Button
-          compact
-          variant="secondary"
-          label={t("sync.tryAgain")}
-          aria-label={named(t("sync.tryAgain"))}
-          onPress={retry}
-        />
-      </View>
+      <AppText tone="secondary">
+        {deleted ? t("sync.unsent.wasDeleted", { title: deleted.title }) : wordRefusal(refusal)}
+      </AppText>
+      <CardActions
+        subject={title}
+        actions={[
+          { label: t("sync.unsent.discard"), onPress: discard },
+          !!typed && copyAction(typed),
+          deleted && mayPlan
+            ? { label: t("sync.unsent.bringBack"), onPress: () => bringBack(deleted) }
+            : { label: t("sync.tryAgain"), onPress: retry },
+        ]}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: spacing.sm },
-});

@@ -6,7 +6,7 @@ import { Button, EmptyState } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-export const STATUS_ICONS = {
+const ICONS = {
   opening: "clock",
   unreadable: "hard-drive",
   damaged: "tool",
@@ -26,7 +26,7 @@ interface Action {
 }
 
 interface WaitingScreenProps {
-  topic: keyof typeof STATUS_ICONS;
+  topic: keyof typeof ICONS;
   /** Shows only a spinner at first, since the wait is usually short. */
   waiting?: boolean;
   action?: Action;
@@ -57,7 +57,7 @@ export function WaitingScreen({ topic, waiting = false, action, otherAction }: W
         <ActivityIndicator size="large" color={palette.accent} aria-label={title} />
       ) : (
         <EmptyState
-          icon={STATUS_ICONS[topic]}
+          icon={ICONS[topic]}
           title={title}
           message={t(`sync.waiting.${topic}.message`)}
           action={action}

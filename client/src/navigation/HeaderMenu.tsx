@@ -5,18 +5,20 @@ import { useTranslation } from "react-i18next";
 import { IconButton, ListRow, Sheet } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useViewer } from "@/hooks/useFamily";
-import { selectParked, selectUnsentCount } from "@/src/store/selectors";
+import { selectLostTexts, selectParked, selectUnsentCount } from "@/src/store/selectors";
 
 export function HeaderMenu() {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const hasParked = useAppSelector((state) => selectParked(state).length > 0);
+  const needsAttention = useAppSelector(
+    (state) => selectParked(state).length + selectLostTexts(state).length > 0,
+  );
   return (
     <>
       <IconButton
         icon="menu"
-        label={t(hasParked ? "common.header.menuAttention" : "common.header.menu")}
-        marked={hasParked}
+        label={t(needsAttention ? "common.header.menuAttention" : "common.header.menu")}
+        marked={needsAttention}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={t("common.header.menu")} onClose={() => setOpen(false)}>
@@ -30,7 +32,9 @@ function MenuRows({ onChoose }: { onChoose: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useViewer();
-  const hasUnsent = useAppSelector((state) => selectUnsentCount(state) > 0);
+  const hasUnsent = useAppSelector(
+    (state) => selectUnsentCount(state) + selectLostTexts(state).length > 0,
+  );
   const rows = [
     // First, so that the other rows stay put in the sheet when it goes.
     { route: "UnsentChanges", icon: "upload-cloud", shown: hasUnsent },

@@ -9,7 +9,7 @@ function share(before: unknown, after: unknown): unknown {
   let shared = after;
   for (const key of keys) {
     const value = share(before[key], after[key]);
-    isSame &&= value === before[key];
+    isSame &&= key in before && value === before[key];
     if (value === after[key]) continue;
     if (shared === after) shared = Object.assign(Array.isArray(after) ? [] : {}, after);
     shared[key] = value;

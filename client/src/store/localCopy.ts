@@ -5,13 +5,14 @@ import {
   type ChangeResult,
   emptyFamilyData,
   type FamilyData,
+  FORMAT,
   holdToServerTime,
-  type Patch,
   type Refusal,
   type RefusalCode,
 } from "@family-trail/core";
 import { createAction, type UnknownAction } from "@reduxjs/toolkit";
 import { keepIdentities } from "./keepIdentities";
+import { type Received, unreadAfter, type UnreadRecords } from "./unreadRecords";
 
 export interface Queued {
   /** Its place in line, which storage does not otherwise keep. */
@@ -23,15 +24,29 @@ export interface Parked extends Queued {
   refusal: Refusal;
 }
 
-/** One member's copy of their family on this phone. */
-export interface LocalCopy {
-  accountId: string;
-  memberId: string;
+interface Fetched {
   /** The server's data at `cursor`. */
   confirmed: FamilyData | null;
+  unread: UnreadRecords;
   cursor: string | null;
   /** False until the last page of the first sync. */
   whole: boolean;
+  /** The format of the app that fetched it. Format 1 stripped the fields that it did not know. */
+  fetchedIn: number;
+}
+
+export const NOTHING_FETCHED: Fetched = {
+  confirmed: null,
+  unread: {},
+  cursor: null,
+  whole: false,
+  fetchedIn: FORMAT,
+};
+
+/** One member's copy of their family on this phone. */
+export interface LocalCopy extends Fetched {
+  accountId: string;
+  memberId: string;
   queue: Queued[];
   parked: Parked[];
   /** What screens show: the confirmed data plus the queue. It is worked out, never stored. */
@@ -45,9 +60,7 @@ export interface LocalCopy {
 export const blankCopy = (accountId: string, memberId: string): LocalCopy => ({
   accountId,
   memberId,
-  confirmed: null,
-  cursor: null,
-  whole: false,
+  ...NOTHING_FETCHED,
   queue: [],
   parked: [],
   visible: null,
@@ -56,8 +69,7 @@ export const blankCopy = (accountId: string, memberId: string): LocalCopy => ({
 });
 
 /** What the server said, by an answer or a socket event. */
-export interface ServerUpdate {
-  patch: Patch;
+export interface ServerUpdate extends Received {
   cursor: string;
   serverTime: number;
   clockOffset?: number;
@@ -71,9 +83,15 @@ export interface ServerUpdate {
 }
 
 /** These can mend by themselves, as when a parent's phone brings back a step after a restore. */
-const MAY_MEND: RefusalCode[] = ["unknownRecord", "notTicked", "notYourStep", "consentNeeded"];
+const MAY_MEND: RefusalCode[] = [
+  "unknownRecord",
+  "deleted",
+  "notTicked",
+  "notYourStep",
+  "consentNeeded",
+];
 
-const appended = <Entry>(list: (Entry & { serial: number })[], entries: Entry[]) => {
+export const appended = <Entry>(list: (Entry & { serial: number })[], entries: Entry[]) => {
   const next = (list.at(-1)?.serial ?? 0) + 1;
   if (entries.length === 0) return list;
   return [...list, ...entries.map((entry, index) => ({ ...entry, serial: next + index }))];
@@ -109,8 +127,10 @@ function withServerUpdate(copy: LocalCopy, update: ServerUpdate): LocalCopy {
   return {
     ...copy,
     confirmed: update.replaces ? keepIdentities(copy.confirmed, patched) : patched,
+    unread: unreadAfter(update.replaces ? {} : copy.unread, update),
     cursor: update.cursor,
     whole: !update.partial,
+    fetchedIn: update.replaces ? FORMAT : copy.fetchedIn,
     queue: results.length ? queue : copy.queue,
     parked: appended(copy.parked, [...unwanted, ...refused]),
     // A clock that ran ahead comes back only once its stamps have left the queue. Until then new
@@ -120,14 +140,20 @@ function withServerUpdate(copy: LocalCopy, update: ServerUpdate): LocalCopy {
   };
 }
 
+/** The data with one more change, or null if the change is refused. */
+export function afterChange(data: FamilyData, change: Change, memberId: string) {
+  const outcome = applyChange(data, change, memberId);
+  return outcome.ok ? applyPatch(data, outcome.patch) : null;
+}
+
 /** Plays the queue over the confirmed data, and sends again what was refused but would now pass. */
 export function rebased(copy: LocalCopy): LocalCopy {
   if (!copy.confirmed || !copy.whole) return copy;
   let data = copy.confirmed;
   const play = ({ change }: Queued) => {
-    const outcome = applyChange(data, change, copy.memberId);
-    if (outcome.ok) data = applyPatch(data, outcome.patch);
-    return outcome.ok;
+    const played = afterChange(data, change, copy.memberId);
+    data = played ?? data;
+    return played;
   };
   copy.queue.forEach(play);
   const mended = copy.parked

@@ -3,9 +3,13 @@ import {
   emptyFamilyData,
   type FamilyData,
   FORMER_MEMBER,
+  isEmpty,
+  lostTextsOf,
   type Member,
   MEMBER_COLORS,
+  memoBySources,
   newMember,
+  type OfferedText,
 } from "@family-trail/core";
 import type { Connection } from "./healthSlice";
 import type { LocalCopy, Parked, Queued } from "./localCopy";
@@ -63,5 +67,16 @@ export const selectQueuedCount = (state: PhoneState): number => selectQueue(stat
 /** Everything that a sign-out would lose. */
 export const selectUnsentCount = (state: PhoneState): number =>
   selectQueuedCount(state) + selectParked(state).length;
+
+const lostTexts = memoBySources<FamilyData["goals"], OfferedText[]>();
+
+/** The signed-in member's notes and reviews that another phone's write replaced unseen. */
+export function selectLostTexts(state: PhoneState): OfferedText[] {
+  const [data, member] = [selectFamily(state), selectSignedInMember(state)];
+  return lostTexts(data.goals, [data.reviews, member], () => lostTextsOf(data, member.id));
+}
+
+export const selectHasUnread = (state: PhoneState): boolean =>
+  !isEmpty(selectLocalCopy(state)?.unread ?? {});
 
 export const selectConnection = (state: PhoneState): Connection => state.health.connection;

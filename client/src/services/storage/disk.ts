@@ -1,7 +1,16 @@
-import { blankCopy } from "@/src/store/localCopy";
-import { changedShards, joinShards, type Sections } from "./sections";
+/** Saves the state as shards, writing only those that changed. */
+import { groupBy, memoByIdentity } from "@family-trail/core";
+import { NOTHING_FETCHED, type Queued } from "@/src/store/localCopy";
+import {
+  FLAT_TABLES,
+  fromSections,
+  joinShards,
+  type Records,
+  revived,
+  type Sections,
+  type StoredState,
+} from "./readState";
 import { type KeyValueStore, openShards, StoreRefusal } from "./shardStore";
-import { fromSections, copyIn, revived, type StoredState, toSections } from "./storedForm";
 
 export interface Disk {
   /** What was there at opening. If `damaged`, what could be rescued of it. */
@@ -13,17 +22,102 @@ export interface Disk {
   save(state: StoredState): Promise<boolean>;
 }
 
+const byChangeId = memoByIdentity((entries: Queued[]) =>
+  Object.fromEntries(entries.map((entry) => [entry.change.id, entry])),
+);
+
+const copiesIn = ({ localCopy, sealedCopies }: StoredState) =>
+  localCopy ? [localCopy, ...sealedCopies] : sealedCopies;
+
+const copyOf = (memberId: string, state: StoredState) =>
+  copiesIn(state).find((copy) => copy.memberId === memberId);
+
+/** Leaves out the histories that `other` shares, so that a tick need not compare every step. */
+function toSections(state: StoredState, other?: StoredState): Sections {
+  const sections: Sections = new Map<string, Records>([
+    ["account", state.account],
+    ["prefs", state.prefs],
+  ]);
+  for (const copy of copiesIn(state)) {
+    const { memberId, confirmed, unread, queue, parked, visible: _derived, ...progress } = copy;
+    sections.set(`${memberId}/progress`, { ...progress, family: confirmed?.family });
+    sections.set(`${memberId}/queue`, byChangeId(queue));
+    sections.set(`${memberId}/parked`, byChangeId(parked));
+    if (!confirmed) continue;
+    sections.set(`${memberId}/unread`, unread);
+    for (const table of FLAT_TABLES) sections.set(`${memberId}/${table}`, confirmed[table]);
+    const shared = other && copyOf(memberId, other)?.confirmed?.history;
+    if (shared === confirmed.history) continue;
+    for (const [stepId, months] of Object.entries(confirmed.history)) {
+      if (months !== shared?.[stepId]) sections.set(`${memberId}/history/${stepId}`, months);
+    }
+  }
+  return sections;
+}
+
+const NO_RECORDS: Records = {};
+const BUCKETS = 32;
+
+function bucketOf(id: string): string {
+  let hash = 0;
+  for (let index = 0; index < id.length; index++)
+    hash = (hash * 33 + id.charCodeAt(index)) % 65_521;
+  return String(hash % BUCKETS);
+}
+
+/** Records that change together share a shard, and no shard grows with the years. */
+function groupOf(section: string, key: string): string {
+  const [owner, kind = owner] = section.split("/");
+  switch (kind) {
+    case "history":
+      return key.slice(0, 4);
+    case "goals":
+    case "steps":
+    case "rests":
+    case "reviews":
+    case "gone":
+    case "unread":
+      return bucketOf(key);
+    case "prefs":
+    case "photos":
+    case "queue":
+    case "parked":
+      return key;
+    default:
+      return "all";
+  }
+}
+
+/** The shards that differ, found by identity. An emptied shard is given as null. */
+function changedShards(before: Sections, after: Sections): Map<string, string | null> {
+  const changes = new Map<string, string | null>();
+  for (const section of new Set([...before.keys(), ...after.keys()])) {
+    const [old, now] = [before.get(section) ?? NO_RECORDS, after.get(section) ?? NO_RECORDS];
+    if (old === now) continue;
+    const changed = Object.keys({ ...old, ...now }).filter((key) => old[key] !== now[key]);
+    if (changed.length === 0) continue;
+    const groups = groupBy(Object.entries(now), ([key]) => groupOf(section, key));
+    for (const group of new Set(changed.map((key) => groupOf(section, key)))) {
+      const entries = groups.get(group);
+      const text = entries ? JSON.stringify(Object.fromEntries(entries)) : null;
+      changes.set(`${section}/${group}`, text);
+    }
+  }
+  return changes;
+}
+
 /** The state with the server's data as it is on disk. The server can send the rest again. */
 function withSavedData(state: StoredState, saved: StoredState): StoredState {
-  if (!state.localCopy) return state;
-  const { accountId, memberId } = state.localCopy;
-  const { confirmed, cursor, whole } = copyIn(saved, memberId) ?? blankCopy(accountId, memberId);
-  return { ...state, localCopy: { ...state.localCopy, confirmed, cursor, whole } };
+  const { localCopy: copy } = state;
+  if (!copy) return state;
+  const { confirmed, unread, cursor, whole, fetchedIn } =
+    copyOf(copy.memberId, saved) ?? NOTHING_FETCHED;
+  return { ...state, localCopy: { ...copy, confirmed, unread, cursor, whole, fetchedIn } };
 }
 
 /** Reads the stored state without writing anything. Calls to the result must not overlap. */
 export async function openDisk(storage: KeyValueStore): Promise<Disk> {
-  const { texts, intact, writer } = await openShards(storage);
+  const { texts, version, intact, writer } = await openShards(storage);
   const { sections, garbled } = joinShards(texts);
   const found = fromSections(sections, false);
   const damaged = !intact || garbled.length > 0 || !found.isWhole;
@@ -48,7 +142,7 @@ export async function openDisk(storage: KeyValueStore): Promise<Disk> {
   }
 
   return {
-    state: revived(saved),
+    state: revived(saved, version),
     damaged,
     tidy: () => writer.tidy(),
     async save(state) {

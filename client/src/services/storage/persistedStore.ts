@@ -3,8 +3,8 @@ import { createAppStore, type ClockAndIds } from "@/src/store/createAppStore";
 import { diskChanged, type DiskStatus } from "@/src/store/healthSlice";
 import { type PhoneState, rootReducer } from "@/src/store/rootReducer";
 import { type Disk, openDisk } from "./disk";
+import { STORED_SLICES, type StoredState } from "./readState";
 import { type KeyValueStore, STORED_VERSION, StoreRefusal } from "./shardStore";
-import { STORED_SLICES, type StoredState } from "./storedForm";
 
 /**
  * The store under redux-persist, whose defaults would lose data. Here it never times out, and it

@@ -17,7 +17,7 @@ export interface KeyValueStore {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-export const STORED_VERSION = 1;
+export const STORED_VERSION = 2;
 const PREFIX = "trail/";
 export const HEAD_KEY = `${PREFIX}head`;
 
@@ -89,6 +89,7 @@ export async function openShards(storage: KeyValueStore) {
   const read = new Map(shardKeys.length ? await storage.multiGet(shardKeys) : []);
   return {
     texts: new Map(names.map((name, index) => [name, read.get(shardKeys[index] ?? "")])),
+    version,
     intact: headText === null || head?.checksum === sumOf(found.shards),
     writer: new ShardWriter(storage, { head: headText, generation, ...found }),
   };

@@ -1,9 +1,11 @@
 import {
   applyPatch,
   emptyFamilyData,
+  FORMAT,
   LIMITS,
   offerBack,
   type PushMessage,
+  UPDATE_REQUIRED,
 } from "@family-trail/core";
 import type { AppStore, ClockAndIds } from "@/src/store/createAppStore";
 import { connectionChanged } from "@/src/store/healthSlice";
@@ -13,8 +15,9 @@ import {
   type ServerUpdate,
   serverUpdateReceived,
 } from "@/src/store/localCopy";
+import { unreadAfter } from "@/src/store/unreadRecords";
 import type { Network } from "./network";
-import { type Answer, syncRequests } from "./syncRequests";
+import { type Answer, formatError, syncRequests } from "./syncRequests";
 
 export interface SyncParts extends Network {
   store: AppStore;
@@ -47,18 +50,16 @@ export async function syncOnce(parts: SyncParts, signal: AbortSignal): Promise<n
     if (localCopy().whole) store.dispatch(connectionChanged("offline"));
   });
 
-  function takeIn(
-    { patch, cursor, serverTime, pushes }: Answer,
-    details: Partial<ServerUpdate>,
-  ): void {
+  function takeIn(answer: Answer, details: Partial<ServerUpdate>): void {
+    const { patch, unread, cursor, serverTime, pushes } = answer;
     const { cursor: held, queue, clockOffset: heldOffset } = localCopy();
     heardAt = serverTime;
     const clockOffset = serverTime - clockAndIds.now();
     const answered = details.results?.length ?? 0;
     const isSameClock = Math.abs(clockOffset - heldOffset) < CLOCK_NOISE_MS;
-    if (cursor === held && answered === 0 && isSameClock) return;
+    if (cursor === held && answered === 0 && isSameClock && !details.replaces) return;
     isRebaseOwed = answered > 0 && queue.length - answered >= LIMITS.changesPerRequest;
-    const update = { patch, cursor, serverTime, clockOffset, ...details };
+    const update = { patch, unread, cursor, serverTime, clockOffset, ...details };
     store.dispatch(serverUpdateReceived({ ...update, more: isRebaseOwed }));
     announce(pushes);
   }
@@ -77,26 +78,39 @@ export async function syncOnce(parts: SyncParts, signal: AbortSignal): Promise<n
       day: clockAndIds.today(),
     }));
     const unwanted: ServerUpdate["unwanted"] = [];
-    let answer = restored;
+    let [answer, unread] = [restored, restored.unread ?? {}];
     for (let sent = 0; sent < offers.length; sent += answer.results.length) {
       answer = await ask(answer.cursor, offers.slice(sent));
       if (answer.behind) return offerTo(answer);
       data = applyPatch(data, answer.patch);
+      unread = unreadAfter(unread, answer);
       for (const [index, { refusal }] of answer.results.entries()) {
         const change = offers[sent + index];
         if (change && refusal) unwanted.push({ change, refusal });
       }
     }
-    takeIn({ ...answer, patch: data }, { replaces: true, unwanted });
+    takeIn({ ...answer, patch: data, unread }, { replaces: true, unwanted });
   }
 
   /** Each page is stored as it comes, so a first sync goes on where it stopped. */
   async function firstSync(): Promise<void> {
     while (!localCopy().whole) {
       const page = await pullPage(localCopy().cursor ?? "");
+      if (page.unread?.family && !localCopy().confirmed) throw formatError(UPDATE_REQUIRED);
       takeIn(page, { replaces: page.behind, partial: page.more });
       if (localCopy().cursor !== page.cursor) throw new Error("The first page had no family.");
     }
+  }
+
+  /**
+   * Replaces what an older app fetched. The old cursor is tried afterwards, because a server that
+   * was restored meanwhile needs the old copy first.
+   */
+  async function fetchAgain(): Promise<void> {
+    const everything = await ask("");
+    const since = await ask(localCopy().cursor ?? "");
+    if (since.behind) await offerTo(since);
+    else takeIn(everything, { replaces: true });
   }
 
   const wasWhole = localCopy().whole;
@@ -110,6 +124,7 @@ export async function syncOnce(parts: SyncParts, signal: AbortSignal): Promise<n
       const answer = await ask(cursor ?? "", changes);
       if (answer.behind) await offerTo(answer);
       else takeIn(answer, { results: answer.results });
+      if (localCopy().fetchedIn < FORMAT && localCopy().queue.length === 0) await fetchAgain();
     } while (localCopy().queue.length > 0);
   } finally {
     if (isRebaseOwed) store.dispatch(queueReplayed());

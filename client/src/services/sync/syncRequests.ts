@@ -5,12 +5,14 @@ import {
   FORMAT,
   LIMITS,
   pullAnswerSchema,
+  pushMessageSchema,
   SERVER_OUTDATED,
   syncAnswerSchema,
   UPDATE_REQUIRED,
 } from "@family-trail/core";
 import * as z from "zod";
 import { readReply, type Reply, ServerError } from "@/src/services/http/serverError";
+import { readRecords, unreadAfter } from "@/src/store/unreadRecords";
 import type { Network } from "./network";
 
 /** A character takes up to three bytes, which leaves room for the rest of the request. */
@@ -20,19 +22,31 @@ const PATIENCE_MS = 4000;
 /** The first release named no format. */
 const formatSchema = z.object({ format: z.int().default(1) });
 
-const answerSchema = pullAnswerSchema.extend({
-  results: syncAnswerSchema.shape.results.default([]),
-});
+/** Records and cheers are read one by one, so that an unreadable one never stops the rest. */
+const oneByOne = {
+  patch: z.looseObject({}).transform(readRecords),
+  pushes: z
+    .array(z.unknown())
+    .transform((pushes) => pushes.flatMap((push) => pushMessageSchema.safeParse(push).data ?? [])),
+};
+
+const answerSchema = pullAnswerSchema
+  .extend({ ...oneByOne, results: syncAnswerSchema.shape.results.default([]) })
+  .transform((answer) => ({ ...answer, ...answer.patch }));
 export type Answer = z.infer<typeof answerSchema>;
 
-export const eventSchema = familyEventSchema.extend({ format: z.literal(FORMAT) });
+export const eventSchema = familyEventSchema
+  .extend({ ...oneByOne, format: z.literal(FORMAT) })
+  .transform((event) => ({ ...event, ...event.patch }));
 export type SocketEvent = z.infer<typeof eventSchema>;
+
+export const formatError = ({ status, code }: { status: number; code: string }) =>
+  new ServerError(status, code, "The app and the server use different formats.");
 
 function readAnswer(reply: Reply): Answer {
   const { format } = readReply(reply, formatSchema);
   if (format === FORMAT) return readReply(reply, answerSchema);
-  const { status, code } = format > FORMAT ? UPDATE_REQUIRED : SERVER_OUTDATED;
-  throw new ServerError(status, code, `The server uses format ${format}.`);
+  throw formatError(format > FORMAT ? UPDATE_REQUIRED : SERVER_OUTDATED);
 }
 
 function fitBatch(changes: Change[]): Change[] {
@@ -106,6 +120,7 @@ export function syncRequests(network: Network, signal: AbortSignal, onSilence: (
             behind: answer.behind,
             results: answer.results,
             patch: applyPatch(answer.patch, page.patch),
+            unread: unreadAfter(answer.unread ?? {}, page),
             pushes: [...answer.pushes, ...page.pushes],
           };
     }
