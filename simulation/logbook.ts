@@ -37,6 +37,7 @@ export class Logbook {
   private readonly accepted: Accepted[] = [];
   private knownToServer = new Set<string>();
   private readonly refused = new Set<string>();
+  private latestStamp = 0;
   private wasRestored = false;
 
   constructor(private readonly start: FamilyData) {}
@@ -65,9 +66,12 @@ export class Logbook {
 
   /** A repeat means nothing, and what is offered back may only restore what is noted here. */
   noteAccepted(change: Change, senderId: string, serverTime: number): void {
-    if (!this.made.has(change.id) || this.knownToServer.has(change.id)) return;
+    if (this.knownToServer.has(change.id)) return;
+    const stamp = Math.min(change.at, Math.max(serverTime, this.latestStamp + 1));
+    this.latestStamp = Math.max(this.latestStamp, stamp);
+    if (!this.made.has(change.id)) return;
     this.knownToServer.add(change.id);
-    this.accepted.push({ change, senderId, stamp: Math.min(change.at, serverTime) });
+    this.accepted.push({ change, senderId, stamp });
   }
 
   /** An accepted change whose reply was lost comes again, and a restored server may refuse it. */
@@ -77,8 +81,9 @@ export class Logbook {
 
   /** Gives the function to call when that backup is restored. */
   noteBackup(): () => void {
-    const known = [...this.knownToServer];
+    const [known, latestStamp] = [[...this.knownToServer], this.latestStamp];
     return () => {
+      this.latestStamp = latestStamp;
       this.knownToServer = new Set(known);
       this.wasRestored = true;
     };

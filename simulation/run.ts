@@ -1,3 +1,4 @@
+import { forChildren } from "@family-trail/core";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import { deepStrictEqual, equal, ok } from "node:assert/strict";
 import { retryParked } from "@/src/store/commitDrafts";
@@ -106,11 +107,12 @@ async function check(world: World, phones: SimulatedPhone[]): Promise<void> {
   const parked = phones.flatMap((phone) => selectParked(phone.state));
   for (const [index, phone] of phones.entries()) {
     equal(selectQueuedCount(phone.state), 0, `Phone ${index} still has a queue.`);
-    deepStrictEqual(phone.data, onServer, `Phone ${index} differs from the server.`);
+    const owed = phone.memberId === TEEN ? forChildren(onServer) : onServer;
+    deepStrictEqual(phone.data, owed, `Phone ${index} differs from the server.`);
     phone.isOnline = false;
     phone.launch();
     await world.timeline.pass(100);
-    deepStrictEqual(phone.data, onServer, `Phone ${index}'s disk differs from the server.`);
+    deepStrictEqual(phone.data, owed, `Phone ${index}'s disk differs from the server.`);
   }
   world.logbook.audit(onServer, new Set(parked.map(({ change }) => change.id)));
 }

@@ -9,6 +9,7 @@ import type { Route } from "./lib/route";
 import { admitPhones, createSocketServer } from "./realtime/phones";
 import { openRelay } from "./realtime/relay";
 import { allRoutes } from "./routes";
+import { upgradeFamilies } from "./services/families/upgrade";
 import { scheduleHousekeeping } from "./services/housekeeping";
 import type { SyncService } from "./services/sync";
 import type { Settings } from "./settings";
@@ -48,6 +49,7 @@ export async function launchServer(
   try {
     const database = await openDatabase(settings, logger);
     closers.push(database.close);
+    await upgradeFamilies(database);
 
     const io = createSocketServer();
     const { relay, endRelay } = await openRelay(io, database, logger);

@@ -1,4 +1,4 @@
-import { FORMAT, goalDraft, LIMITS } from "@family-trail/core";
+import { forChildren, FORMAT, goalDraft, LIMITS } from "@family-trail/core";
 import { GOAL, GUARDIAN, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { createMemoryServer } from "./standIns/memoryServer";
@@ -16,7 +16,7 @@ import {
 } from "./support/phones";
 
 const PER_MINUTE = 40;
-let now = Date.UTC(2100, 0, 1);
+let now = Date.now() + 30 * 60_000;
 const clock = () => now;
 
 const BACKENDS = {
@@ -67,7 +67,7 @@ describe.each(Object.keys(BACKENDS))("%s", (name) => {
       });
       await organizer.send(rename("Written last"));
 
-      const phone = await phoneOf(TEEN);
+      const phone = await phoneOf(GUARDIAN);
       const first = await phone.pullPage();
       expect(first).toMatchObject({ more: true, patch: { family: { name: "Written last" } } });
       await organizer.send(
@@ -239,6 +239,38 @@ describe.each(Object.keys(BACKENDS))("%s", (name) => {
         expect((await phone.pull()).pushes).toEqual([]);
       }
     });
+  });
+
+  test("gives a teen no notes of a goal in any answer or event, and an adult all", async () => {
+    const { organizer, guardian, teen, teenStep, phoneOf } = await seedFamily(backend, (family) =>
+      family.do({ type: "goal.edit", goalId: GOAL, fields: { notes: "Secret 1" } }),
+    );
+    const [teenHeard, adultHeard] = [await teen.listen(), await guardian.listen()];
+    const received = [teen.data, teenHeard];
+    const drafts = [
+      goalDraft(newTestId(), { title: "Drive", childId: TEEN, notes: "Secret 2" }),
+      // It had not seen the first notes, so the goal keeps those as a lost text.
+      { type: "goal.edit", goalId: GOAL, fields: { notes: "Secret 3" }, replaces: null },
+      { type: "goal.pause", goalId: GOAL, through: null },
+      { type: "treat.set", goalId: GOAL, place: "end", treat: { title: "Lake", picture: "🏊" } },
+    ];
+    for (const [index, draft] of drafts.entries()) {
+      await organizer.send(asChange(draft), rename(`Mixed ${index}`));
+      received.push(await teen.get(), await teen.post([tickOf(teenStep, index, TEEN)]));
+      await teen.pull();
+    }
+    const dismiss = { type: "text.dismiss", about: { goalId: GOAL }, writtenAt: 0 };
+    received.push(await teen.post([asChange(dismiss)]), await teen.post([], "1.abcdef"));
+    received.push(await teen.get("1.abcdef"), await (await phoneOf(TEEN)).get());
+
+    await eventually(() => expect([teenHeard.length, adultHeard.length]).toEqual([8, 8]));
+    expect(JSON.stringify(received)).not.toContain("Secret");
+    expect(teenHeard.map(({ patch }) => patch)).toEqual(
+      adultHeard.map(({ patch }) => forChildren(patch)),
+    );
+    for (const held of [adultHeard, (await guardian.pull()).data]) {
+      expect(new Set(JSON.stringify(held).match(/Secret \d/g)).size).toBe(3);
+    }
   });
 
   describe("sessions", () => {

@@ -1,5 +1,5 @@
 import { applyPatch, purgePatch } from "@family-trail/core";
-import { KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
+import { GOAL, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { familyActions, playActions } from "../../core/test/support/randomFamily";
@@ -26,8 +26,8 @@ afterAll(() => server.close());
 
 const renamed = (data, name) => ({ family: { ...data.family, name } });
 
-async function seedCheeredFamily() {
-  const seeded = await seedFamily(backend);
+async function seedCheeredFamily(prepare?) {
+  const seeded = await seedFamily(backend, prepare);
   const { organizer, teenStep: stepId } = seeded;
   await organizer.send(
     tickOf(stepId, 0, TEEN),
@@ -83,7 +83,9 @@ test("a write that throws takes its queries back", async () => {
 });
 
 test("a purge leaves only ids behind", async () => {
-  const { familyId, organizer, teenStep } = await seedCheeredFamily();
+  const { familyId, organizer, teenStep } = await seedCheeredFamily((family) =>
+    family.do({ type: "goal.edit", goalId: GOAL, fields: { childId: TEEN } }),
+  );
   await organizer.send(asChange({ type: "member.purge", memberId: TEEN }));
 
   const rows = await prisma.familyRecord.findMany({ where: { familyId } });

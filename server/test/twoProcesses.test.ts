@@ -1,4 +1,4 @@
-import { goalDraft } from "@family-trail/core";
+import { forChildren, goalDraft } from "@family-trail/core";
 import { KID, TEEN } from "@family-trail/core/testing";
 import { describe, expect, test, vi } from "vitest";
 import { networkAccess } from "./support/backends";
@@ -32,7 +32,7 @@ const RECONNECT = { name: "disconnect", reason: "transport close" };
 describe.runIf(TEST_DATABASE_URL)("two processes on one PostgreSQL", () => {
   test("relay small and large commits, and lose no write in a race", async () => {
     const { organizer, guardian, teen, kidStep } = await splitFamily();
-    const heard = await teen.listen();
+    const heard = await guardian.listen();
     const large = await organizer.send(...longGoals());
     await eventually(() =>
       expect(heard).toMatchObject([{ name: "goal:changed", patch: large.patch }]),
@@ -45,6 +45,18 @@ describe.runIf(TEST_DATABASE_URL)("two processes on one PostgreSQL", () => {
     expect(answers.filter(({ status }) => status !== 200)).toEqual([]);
     await eventually(() => expect(heard).toHaveLength(201));
     expect((await teen.pull()).ticksOf(kidStep)).toHaveLength(200);
+  });
+
+  test("relay a goal to a teen without its notes", async () => {
+    const { organizer, teen } = await splitFamily();
+    const heard = await teen.listen();
+    const [small, ...large] = longGoals();
+    const answers = [await organizer.send(small), await organizer.send(...large)];
+    await eventually(() => expect(heard).toHaveLength(2));
+    for (const { patch } of answers) {
+      expect(heard.map((event) => event.patch)).toContainEqual(forChildren(patch));
+    }
+    expect(JSON.stringify([heard, await teen.get()])).not.toContain("nnnn");
   });
 
   test("apply a change once when both receive it", async () => {

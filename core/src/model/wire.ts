@@ -2,7 +2,7 @@ import * as z from "zod";
 import { patchSchema } from "./familyData";
 import { LIMITS } from "./limits";
 import { refusalSchema } from "./refusals";
-import { daySchema, idSchema, instantSchema } from "./values";
+import { daySchema, idSchema, instantSchema, listSchema } from "./values";
 
 /** The version of the records and of the protocol that carries them. */
 export const FORMAT = 2;
@@ -46,7 +46,7 @@ export type PullAnswer = z.infer<typeof pullAnswerSchema>;
 /** The body of `POST /sync`. Changes are read one by one, so that a bad one is refused alone. */
 export const syncRequestSchema = z.object({
   since: cursorSchema,
-  changes: z.array(z.looseObject({ id: z.string().max(100) })).max(LIMITS.changesPerRequest),
+  changes: listSchema(z.looseObject({ id: z.string().max(100) }), LIMITS.changesPerRequest),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 

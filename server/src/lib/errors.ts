@@ -25,5 +25,8 @@ export function errorCodeOf(error: unknown): string | undefined {
 
 /** The first thing wrong with an input, as "path: reason". */
 export function firstIssueOf({ issues: [issue] }: z.ZodError): string {
-  return [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
+  const problem = [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
+  const limit =
+    issue?.code === "too_big" ? issue.maximum : issue?.code === "custom" && issue.params?.max;
+  return limit && !problem.includes(`${limit}`) ? `${problem} (at most ${limit})` : problem;
 }

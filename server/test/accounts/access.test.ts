@@ -5,6 +5,7 @@ import {
   FAMILY_EVENTS,
   goalDraft,
   newMember,
+  shiftDay,
   stepDraft,
 } from "@family-trail/core";
 import { CONSENT_POLICY_VERSION } from "@family-trail/core/accounts";
@@ -27,7 +28,7 @@ afterAll(() => world.server.close());
 
 const CALLERS = ["organizer", "guardian", "teen", "removed", "otherFamily", "signedOut"] as const;
 const FORMER = idOf("former");
-const YESTERDAY = "2027-02-28";
+const YESTERDAY = shiftDay(TODAY, -1);
 
 /** A fresh family and the six callers. The other family's Organizer shares no id with it. */
 async function stage() {
@@ -173,6 +174,25 @@ const CHANGES: Record<string, [expected: string[], draft: (home) => object]> = {
   ],
   "cheer.send": [forAll(), () => ({ stepId: kidStep, date: YESTERDAY, toId: KID, emoji: "👏" })],
   "review.write": [forAll("ok"), () => ({ weekStart: TODAY, text: "A good week" })],
+  "occurrence.move": [forAdults(), () => ({ ...occurrence, to: shiftDay(TODAY, -2) })],
+  "goal.pause": [forAdults(), () => ({ goalId: GOAL, through: shiftDay(TODAY, 7) })],
+  "goal.finish": [forAdults(), () => ({ goalId: GOAL, finished: true })],
+  "treat.set": [
+    forAdults(),
+    () => ({ goalId: GOAL, place: "end", treat: { title: "Lake", picture: "🏊" } }),
+  ],
+  "member.style": [forAdults(), () => ({ memberId: KID, fields: { look: "map" } })],
+  "member.style of the teen's own": [forAll(), () => ({ memberId: TEEN, fields: { look: "map" } })],
+  "pin.ask": [forAdults("ok"), () => ({ requestId: idOf("new") })],
+  "pin.answer": [
+    forAdults(),
+    () => ({ memberId: GUARDIAN, requestId: idOf("new"), approved: true }),
+  ],
+  "text.dismiss": [forAdults(), () => ({ about: { goalId: GOAL }, writtenAt: 0 })],
+  "record.recall": [
+    forAdults(),
+    () => ({ recordId: kidStep, lateDays: [YESTERDAY], formerOwners: [] }),
+  ],
 };
 
 const typeOf = (row: string) => row.split(" ")[0];

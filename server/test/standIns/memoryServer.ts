@@ -8,7 +8,7 @@ import { checkFormat } from "../../src/middleware/protocol";
 import { CLOSED_EVENT, roomOf, roomsFor } from "../../src/realtime/relay";
 import { syncQuerySchema } from "../../src/routes/sync";
 import { createSyncService } from "../../src/services/sync";
-import { commitOf, ORIGIN, type Commit } from "../../src/services/sync/commits";
+import { ORIGIN, ownCommitOf, type Commit } from "../../src/services/sync/commits";
 import { FamilyCache } from "../../src/services/sync/familyCache";
 import type { Membership, Relay } from "../../src/services/sync/types";
 import { MemoryStore } from "./memoryStore";
@@ -113,8 +113,9 @@ export function createMemoryServer({ clock = Date.now, pageBytes }: MemoryServer
     },
 
     async addFamily(data: FamilyData): Promise<void> {
-      const start = { from: ORIGIN, changeIds: [], pushes: [], latestStamp: 0, savedAt: clock() };
-      await store.save(commitOf(data, { familyId: data.family.id, ...start }));
+      await store.save(
+        ownCommitOf(data.family.id, { head: ORIGIN, latestStamp: 0 }, data, clock()),
+      );
     },
 
     readFamily: async (familyId: string) =>

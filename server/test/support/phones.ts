@@ -10,7 +10,8 @@ import {
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import { expect, onTestFinished, vi } from "vitest";
 
-export const TODAY = "2027-03-01";
+/** The real date, since the server holds a change's day to its clock. */
+export const TODAY = new Date().toISOString().slice(0, 10);
 export const newTestId = () => randomBytes(8).toString("hex");
 export const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interval: 10 });
 
@@ -102,6 +103,10 @@ export async function seedFamily(backend, prepare = (_family: TestFamily) => {})
   return { familyId, data, kidStep, teenStep, organizer, guardian, teen, phoneOf };
 }
 
-/** Family data without its empty tables, which a pull leaves out. */
+/** Family data without its empty tables and undefined fields, which a pull leaves out. */
 export const filled = (data) =>
-  Object.fromEntries(Object.entries(data).filter(([, table]) => Object.keys(table).length > 0));
+  Object.fromEntries(
+    Object.entries(JSON.parse(JSON.stringify(data))).filter(
+      ([, table]) => Object.keys(table).length > 0,
+    ),
+  );

@@ -1,31 +1,30 @@
-import { applyPatch, FORMAT, type Patch } from "@family-trail/core";
-import { commitOf, ORIGIN, type Commit } from "../sync/commits";
-import type { Snapshot } from "../sync/familyCache";
+import { applyPatch, FORMAT, LIMITS, readPatch, type Patch } from "@family-trail/core";
+import { HttpError } from "../../lib/errors";
+import { growthOf, ORIGIN, ownCommitOf } from "../sync/commits";
 import { announce } from "../sync/push";
 import type { SqlStore } from "../sync/sqlStore";
-import type { LockedStore } from "../sync/store";
 import type { SyncParts } from "../sync/types";
 import type { Families } from "./types";
 
-export function createFamilies({ store, cache, relay, clock }: SyncParts<SqlStore>): Families {
-  async function save(
-    locked: LockedStore,
-    familyId: string,
-    { head: from, latestStamp }: Pick<Snapshot, "head" | "latestStamp">,
-    patch: Patch,
-  ): Promise<Commit> {
-    const facts = { familyId, from, changeIds: [], pushes: [], latestStamp, savedAt: clock() };
-    // Merging drops any record that the same patch purges.
-    const commit = commitOf(applyPatch({}, patch), facts);
-    await locked.save(commit);
-    return commit;
-  }
+function checkReadable(patch: Patch): void {
+  const [table] = Object.keys(readPatch(patch).passedOver ?? {});
+  if (table) throw new HttpError(400, "bad_request", `${table}: a phone could not read a record.`);
+}
 
+function checkSize(family: Patch): void {
+  if (growthOf({}, family) <= LIMITS.familyBytes) return;
+  throw new HttpError(413, "too_large", `The family is larger than ${LIMITS.familyBytes} bytes.`);
+}
+
+export function createFamilies({ store, cache, relay, clock }: SyncParts<SqlStore>): Families {
   return {
     create: (familyId, make) =>
       store.lock(familyId, async (locked) => {
         await locked.tx.familyCounter.create({ data: { id: familyId, ...ORIGIN, format: FORMAT } });
-        await save(locked, familyId, { head: ORIGIN, latestStamp: 0 }, await make(locked.tx));
+        const family = await make(locked.tx);
+        checkSize(family);
+        checkReadable(family);
+        await locked.save(ownCommitOf(familyId, { head: ORIGIN, latestStamp: 0 }, family, clock()));
       }),
 
     read: async (familyId) => (await cache.catchUp(store, familyId)).data,
@@ -35,7 +34,9 @@ export function createFamilies({ store, cache, relay, clock }: SyncParts<SqlStor
         const { commit, result, ...written } = await store.lock(familyId, async (locked) => {
           const before = await cache.catchUp(locked, familyId);
           const { patch = {}, result } = await edit(before.data, locked.tx);
-          const commit = await save(locked, familyId, before, patch);
+          checkReadable(patch);
+          const commit = ownCommitOf(familyId, before, patch, clock());
+          await locked.save(commit);
           return { commit, result, patch, data: applyPatch(before.data, patch), accepted: [] };
         });
         announce(relay, commit, written);

@@ -1,6 +1,6 @@
 // The stored form of a family: a chain of commits, each of which writes some records.
 import { randomUUID } from "node:crypto";
-import { TABLES, type Patch, type PushMessage } from "@family-trail/core";
+import { applyPatch, TABLES, type Patch, type PushMessage } from "@family-trail/core";
 
 /**
  * One commit of a family. The counter alone would not do: after a restore it passes the same
@@ -122,6 +122,18 @@ export function commitOf(patch: Patch, facts: CommitFacts): Commit {
   const next = { seq: seq + records.length, mark: randomUUID().slice(-12) };
   const to = records.length > 0 ? next : facts.from;
   return { ...facts, to, records, goneIds: Object.keys(patch.gone ?? {}) };
+}
+
+/** A commit that the server makes by itself, from no change of a phone's. */
+export function ownCommitOf(
+  familyId: string,
+  { head, latestStamp }: { head: Position; latestStamp: number },
+  patch: Patch,
+  now: number,
+): Commit {
+  const facts = { familyId, from: head, changeIds: [], pushes: [], latestStamp, savedAt: now };
+  // Merging drops any record that the same patch purges.
+  return commitOf(applyPatch({}, patch), facts);
 }
 
 /** A stamp further ahead than this was given by a clock that has since been put right. */

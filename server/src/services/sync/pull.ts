@@ -1,4 +1,4 @@
-import { FORMAT, type PullAnswer } from "@family-trail/core";
+import { FORMAT, visibleTo, type PullAnswer } from "@family-trail/core";
 import { HttpError } from "../../lib/errors";
 import { noFamily } from "../accounts/access";
 import { patchOf, readCursor, serverTimeOf, writeCursor } from "./commits";
@@ -38,7 +38,7 @@ export async function pull(
   if (!reader?.hasSignIn) throw noFamily();
   return {
     format: FORMAT,
-    patch,
+    patch: visibleTo(reader, patch),
     cursor,
     more,
     behind,

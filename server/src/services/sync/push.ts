@@ -1,23 +1,17 @@
 import {
-  applyChange,
-  applyPatch,
   eventNameOf,
+  forChildren,
   FORMAT,
-  holdToServerTime,
   idSchema,
-  pushOf,
-  readChange,
-  type Change,
-  type ChangeResult,
-  type Patch,
-  type PushMessage,
-  type Refusal,
+  isAdult,
+  membersOf,
+  visibleTo,
   type SyncAnswer,
   type SyncRequest,
 } from "@family-trail/core";
 import { noFamily } from "../accounts/access";
-import { checkPhoto } from "../photos";
-import { commitOf, growthOf, readCursor, serverTimeOf, writeCursor, type Commit } from "./commits";
+import { applyBatch, type Batch } from "./batch";
+import { commitOf, readCursor, serverTimeOf, writeCursor, type Commit } from "./commits";
 import { departureIn } from "./departures";
 import type { Snapshot } from "./familyCache";
 import { pull } from "./pull";
@@ -26,67 +20,16 @@ import type { Membership, Relay, SyncParts } from "./types";
 
 type Push = SyncParts & Membership & SyncRequest;
 
-/** What a request's changes come to so far. */
-interface Batch extends Omit<Snapshot, "head"> {
-  patch: Patch;
-  accepted: Change[];
-  pushes: PushMessage[];
-}
-
-/** Checks one change and adds it to the batch, or says why not. */
-function addChange(
-  batch: Batch,
-  input: unknown,
-  senderId: string,
-  now: number,
-): Refusal | undefined {
-  let read = readChange(input);
-  if (read.ok && read.change.type === "photo.set") read = checkPhoto(read.change);
-  if (!read.ok) return read.refusal;
-
-  // Stamps that are held back keep their order, even when the clock has not moved.
-  const serverTime = serverTimeOf(now, batch.latestStamp + 1);
-  const change = holdToServerTime(read.change, serverTime);
-  const applied = applyChange(batch.data, change, senderId);
-  if (!applied.ok) return applied.refusal;
-  const { patch } = applied;
-
-  batch.bytes += growthOf(batch.data, patch);
-  batch.data = applyPatch(batch.data, patch);
-  batch.patch = applyPatch(batch.patch, patch);
-  batch.latestStamp = Math.min(serverTime, Math.max(batch.latestStamp, change.at));
-  batch.accepted.push(change);
-  const push = pushOf(change, patch, senderId);
-  // Someone without a sign-in has no device, and finds the cheer in the inbox.
-  if (push && batch.data.members[push.toId]?.hasSignIn) batch.pushes.push(push);
-  return undefined;
-}
-
-/** Applies the changes in order, each standing or falling alone. Nothing is saved yet. */
-function applyChanges(request: Push, before: Snapshot, appliedIds: string[] = []) {
-  const { familyId, memberId, changes, clock, logger } = request;
-  if (!before.data.members[memberId]?.hasSignIn) throw noFamily();
+async function prepareCommit(request: Push, before: Snapshot, appliedIds: string[] = []) {
+  const { familyId, memberId: senderId, changes, clock, logger } = request;
+  if (!before.data.members[senderId]?.hasSignIn) throw noFamily();
   const now = clock();
-  const batch: Batch = { ...before, patch: {}, accepted: [], pushes: [] };
-  const doneIds = new Set(appliedIds);
-  const results: ChangeResult[] = [];
-  for (const input of changes) {
-    const { id } = input;
-    try {
-      const refusal = doneIds.has(id) ? undefined : addChange(batch, input, memberId, now);
-      if (!refusal) doneIds.add(id);
-      results.push(refusal ? { id, refusal } : { id });
-    } catch (error) {
-      // A 500 would be retried for ever, and hold up the rest of that phone's queue.
-      logger.error({ error }, "a change could not be applied");
-      results.push({ id, refusal: { code: "invalid" } });
-    }
-  }
+  const batch = await applyBatch(before, changes, { senderId, now, appliedIds, logger });
   const { patch, accepted, pushes, latestStamp } = batch;
   const changeIds = accepted.map(({ id }) => id);
   const facts = { familyId, from: before.head, changeIds, pushes, latestStamp, savedAt: now };
   const departure = (patch.members ?? patch.gone) && departureIn(before.data, patch, now);
-  return { batch, results, departure, commit: commitOf(patch, facts) };
+  return { batch, departure, commit: commitOf(patch, facts) };
 }
 
 /** The family as it is now, or nothing if its history lacks the sender's cursor. */
@@ -103,8 +46,8 @@ async function saveWithoutLock(request: Push) {
   const cached = cache.get(familyId);
   const isLevel = cached && since === writeCursor(cached.head);
   const before = isLevel ? cached : await currentFamily(request, store);
-  const outcome = before && applyChanges(request, before);
-  if (!outcome || outcome.departure || outcome.results.some(({ refusal }) => refusal)) return;
+  const outcome = before && (await prepareCommit(request, before));
+  if (!outcome || outcome.departure || outcome.batch.results.some(({ refusal }) => refusal)) return;
   return (await store.save(outcome.commit)) ? outcome : undefined;
 }
 
@@ -113,7 +56,7 @@ async function saveWithLock(request: Push, store: LockedStore) {
   const before = await currentFamily(request, store);
   if (!before) return undefined;
   const ids = request.changes.map(({ id }) => id).filter((id) => idSchema.safeParse(id).success);
-  const outcome = applyChanges(request, before, await store.findApplied(ids));
+  const outcome = await prepareCommit(request, before, await store.findApplied(ids));
   await store.save(outcome.commit);
   if (outcome.departure) await store.endAccess(outcome.departure);
   return outcome;
@@ -123,10 +66,11 @@ async function saveWithLock(request: Push, store: LockedStore) {
 export function announce(
   relay: Relay,
   { familyId, from, to, changeIds, pushes, savedAt, latestStamp }: Commit,
-  { patch, accepted }: Pick<Batch, "data" | "patch" | "accepted">,
+  { data, patch, accepted }: Pick<Batch, "data" | "patch" | "accepted">,
 ): void {
   if (to.seq === from.seq) return;
-  relay.emit([{ familyId }], eventNameOf(accepted), {
+  const name = eventNameOf(accepted);
+  const event = {
     format: FORMAT,
     from: writeCursor(from),
     cursor: writeCursor(to),
@@ -134,7 +78,16 @@ export function announce(
     changeIds,
     pushes,
     serverTime: serverTimeOf(savedAt, latestStamp),
-  });
+  };
+  const childrensPatch = forChildren(patch);
+  if (childrensPatch === patch) return relay.emit([{ familyId }], name, event);
+
+  const phonesOf = (areAdults: boolean) =>
+    membersOf(data)
+      .filter((member) => isAdult(member) === areAdults)
+      .map(({ id }) => ({ familyId, memberId: id }));
+  relay.emit(phonesOf(true), name, event);
+  relay.emit(phonesOf(false), name, { ...event, patch: childrensPatch });
 }
 
 export async function push(
@@ -160,18 +113,18 @@ export async function push(
   });
 
   if (!saved || since !== writeCursor(saved.commit.from)) {
-    return { ...(await pull(parts, sender, since)), results: saved?.results ?? [] };
+    return { ...(await pull(parts, sender, since)), results: saved?.batch.results ?? [] };
   }
   // The phone was up to date, so its own changes are all that is new. That saves a read.
-  const { commit, batch, results } = saved;
+  const { commit, batch } = saved;
   return {
     format: FORMAT,
-    patch: batch.patch,
+    patch: visibleTo(batch.data.members[memberId], batch.patch),
     cursor: writeCursor(commit.to),
     more: false,
     behind: false,
     pushes: commit.pushes.filter(({ toId }) => toId === memberId),
     serverTime: serverTimeOf(commit.savedAt, commit.latestStamp),
-    results,
+    results: batch.results,
   };
 }
