@@ -1,22 +1,14 @@
 import { shiftDay } from "@family-trail/core";
 import { GOAL, GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
-import type { Page } from "@playwright/test";
 import { expect, test, TODAY } from "./support";
-import { addTrail, familyWithoutGoals, openGoal } from "./trailFamily";
-
-const detail = (page: Page) => page.getByTestId("goal-detail");
-const stone = (page: Page, place: number) =>
-  page.getByRole("button", { name: new RegExp(`^Stone ${place}:`) });
-
-async function expectWalkerOn(page: Page, place: number) {
-  await expect(async () => {
-    const walker = (await detail(page).getByTestId("walker").boundingBox())!;
-    const under = (await stone(page, place).boundingBox())!;
-    expect(Math.abs(walker.x + walker.width / 2 - under.x - under.width / 2)).toBeLessThan(1.5);
-    expect(Math.abs(walker.y + walker.height - under.y)).toBeLessThan(12);
-  }).toPass({ timeout: 15_000 });
-  await expect(stone(page, place)).toBeInViewport();
-}
+import {
+  addTrail,
+  detail,
+  expectWalkerOn,
+  familyWithoutGoals,
+  openGoal,
+  stone,
+} from "./trailFamily";
 
 test(
   "a once step and two of four weekly ticks show 60%",
@@ -54,8 +46,8 @@ test.describe("the trail", { tag: "@trail" }, () => {
     family.addStep("float", { recurrence: "once" }, { milestone: true });
     const page = await (await seed(family.data)).open(ORGANIZER);
     await openGoal(page, "Learn to swim");
-    await expect(page.getByRole("img", { name: "Milestone ahead: float" })).toBeAttached();
-    const landscape = page.getByTestId("stretch").locator("svg").first();
+    await expect(page.getByRole("button", { name: "Milestone ahead: float" })).toBeAttached();
+    const landscape = page.getByTestId("scene").locator("svg").first();
     const before = await landscape.innerHTML();
     const tick = (name: string) => detail(page).getByRole("checkbox", { name }).click();
 
@@ -66,7 +58,7 @@ test.describe("the trail", { tag: "@trail" }, () => {
     await expectWalkerOn(page, 2);
     await expect(stone(page, 1)).toHaveAccessibleName(/Paddle, Mia, Wednesday 3 March/);
     await tick("float");
-    await expect(page.getByRole("img", { name: "Milestone reached: float" })).toBeVisible();
+    await expect(page.getByRole("button", { name: "Milestone reached: float" })).toBeVisible();
     expect(await landscape.innerHTML()).toBe(before);
   });
 
@@ -94,7 +86,7 @@ test.describe("the trail", { tag: "@trail" }, () => {
     await openGoal(page, "Long way");
     await expectWalkerOn(page, 449);
     await expect(page.getByTestId("goal-percent")).toHaveText("49%");
-    expect(await page.getByTestId("stretch").count()).toBeLessThanOrEqual(4);
+    expect(await page.getByTestId("scene").count()).toBeLessThanOrEqual(4);
 
     await send(GUARDIAN, ticksAhead[0]);
     await expect(detail(page).getByRole("heading", { name: /^Reached the/ })).toBeVisible();
@@ -111,7 +103,9 @@ test.describe("the trail", { tag: "@trail" }, () => {
     await expectWalkerOn(page, 458);
   });
 
-  test("five stones fit the smallest phone, and finishing is celebrated once", async ({ seed }) => {
+  test("five stones fit the smallest phone, and each finish is celebrated once", async ({
+    seed,
+  }) => {
     const family = familyWithoutGoals();
     addTrail(family, { title: "Short way", stones: 5, done: 4 });
     const page = await (
@@ -130,12 +124,14 @@ test.describe("the trail", { tag: "@trail" }, () => {
     await expect(page.getByTestId("celebration")).toHaveCount(0);
     await last.click();
     await expect(page.getByTestId("goal-percent")).toHaveText("100%");
-    await page.clock.runFor(2000);
-    await expect(page.getByTestId("celebration")).toHaveCount(0);
+    await expect(page.getByTestId("celebration")).toContainText("Mia made it!");
 
     await page.getByRole("button", { name: "Back", exact: true }).click();
-    await expect(page.getByRole("button", { name: "Short way, finished by Mia" })).toBeVisible();
     await expect(page.getByTestId("goal-card")).toHaveCount(0);
+    await page.getByRole("button", { name: "Short way, finished by Mia" }).click();
+    await expectWalkerOn(page, 5);
+    await page.clock.runFor(2000);
+    await expect(page.getByTestId("celebration")).toHaveCount(0);
   });
 
   test("a deletion that finishes a goal keeps its stones and is not celebrated", async ({

@@ -4,7 +4,7 @@ import { expect, test, vi } from "vitest";
 import * as core from "../src";
 import { inOrderMade, MonthReader } from "../src/history/packedMonth";
 import { benchFamily } from "../src/sample";
-import { stoneFace } from "../src/trail";
+import { marksOn, sceneHolding, storyOf } from "../src/trail";
 import { GOAL, ORGANIZER, TEEN, TestFamily } from "./support";
 import { EVERYONE, longLife, playLongLife } from "./support/randomFamily";
 
@@ -198,7 +198,8 @@ test("Today reads no old page of a three-year family, nor does anything after a 
   const showToday = () => {
     core.listsFor(data, row.ownerId, today);
     core.recentCheerKeys(data, data.members[data.family.organizerId], today);
-    stoneFace(data, goalId, core.goalProgress(data, goalId).done);
+    const { way, ticks } = storyOf(data, goalId);
+    marksOn(data, goalId, sceneHolding(way, ticks.length));
   };
   const countStreaks = () => core.membersOf(data).map(({ id }) => core.streakOf(data, id, today));
   showToday();

@@ -1,6 +1,6 @@
 import { clampTo, type Size } from "@family-trail/core/trail";
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,7 +9,7 @@ import { subtitleOf } from "@/components/goals/goalWords";
 import { useMayPlan } from "@/components/goals/useMayPlan";
 import { Celebration } from "@/components/trail/Celebration";
 import { FullTrail } from "@/components/trail/FullTrail";
-import { StoneSheet } from "@/components/trail/StoneSheet";
+import { TrailSheet, type Opened } from "@/components/trail/TrailSheet";
 import { useMeasuredSize } from "@/components/trail/useMeasuredSize";
 import { useTrail, type Trail } from "@/components/trail/useTrail";
 import { AppText, EmptyState, IconButton, Screen } from "@/components/ui";
@@ -21,29 +21,20 @@ const LEAST_TRAIL = 344;
 
 function TrailAndPanel({ trail, width, height }: Size & { trail: Trail }) {
   const { bottom } = useSafeAreaInsets();
-  // A new object for each tap, so that the sheet opens afresh.
-  const [opened, setOpened] = useState<{ place: number } | null>(null);
-  const onStone = useCallback((place: number) => setOpened({ place }), []);
+  const [opened, setOpened] = useState<Opened | null>(null);
   const low = clampTo(height - LEAST_TRAIL, 120, Math.max(200 + bottom / 2, height * 0.25));
   const view = { width, height: height - low + PANEL_CORNER };
   return (
     <>
-      <FullTrail trail={trail} {...view} onStone={onStone} />
+      <FullTrail trail={trail} {...view} onOpen={setOpened} />
       <Celebration trail={trail} {...view} />
       <GoalPanel
         trail={trail}
         low={low}
         high={height - spacing.xxl - spacing.xs}
-        onStone={onStone}
+        onOpen={setOpened}
       />
-      {opened && (
-        <StoneSheet
-          key={opened.place}
-          trail={trail}
-          place={opened.place}
-          onClose={() => setOpened(null)}
-        />
-      )}
+      {opened && <TrailSheet trail={trail} opened={opened} onClose={() => setOpened(null)} />}
     </>
   );
 }

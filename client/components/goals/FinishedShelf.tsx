@@ -8,7 +8,7 @@ import { radii, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { useTextScale } from "@/hooks/useTextScale";
 
-function Keepsake({ goalId }: { goalId: string }) {
+function FinishedTrail({ goalId }: { goalId: string }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
@@ -21,11 +21,11 @@ function Keepsake({ goalId }: { goalId: string }) {
       aria-label={t("goals.finishedTrail", { title: trail.title, name: trail.childName })}
       onPress={() => navigation.navigate("GoalDetail", { goalId })}
       style={[
-        styles.keepsake,
+        styles.card,
         { width, backgroundColor: palette.tintSoft, borderColor: palette.tintBorder },
       ]}
     >
-      <Postcard trail={trail} height={104} />
+      <Postcard trail={trail} width={width} height={104} />
       <View style={styles.words}>
         <AppText variant="label" numberOfLines={2}>
           {trail.title}
@@ -50,7 +50,7 @@ export function FinishedShelf({ goalIds }: { goalIds: string[] }) {
         horizontal
         data={goalIds}
         keyExtractor={(goalId) => goalId}
-        renderItem={({ item }) => <Keepsake goalId={item} />}
+        renderItem={({ item }) => <FinishedTrail goalId={item} />}
         initialNumToRender={3}
         showsHorizontalScrollIndicator={false}
         style={styles.shelf}
@@ -61,7 +61,7 @@ export function FinishedShelf({ goalIds }: { goalIds: string[] }) {
 
 const styles = StyleSheet.create({
   shelf: { marginHorizontal: -spacing.gutter },
-  keepsake: { flexGrow: 1, overflow: "hidden", borderWidth: 1, borderRadius: radii.md },
+  card: { flexGrow: 1, overflow: "hidden", borderWidth: 1, borderRadius: radii.md },
   words: { flexGrow: 1, justifyContent: "space-between", gap: spacing.xs, padding: 10 },
   owner: { flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flex: 1 },

@@ -2,46 +2,52 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Postcard } from "@/components/trail/Postcard";
+import { standingAt } from "@/components/trail/leg";
+import { StripScene } from "@/components/trail/StripScene";
 import { useTrail, type Trail } from "@/components/trail/useTrail";
-import { headlineOf, spokenProgress } from "@/components/trail/words";
+import { countWords, headlineOf, pauseWords, spokenProgress } from "@/components/trail/words";
 import { AppText, ProgressBar, Touchable } from "@/components/ui";
 import { radii, shadows, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { spoken } from "@/src/i18n/lists";
 
 const CardFace = memo(function CardFace({ trail }: { trail: Trail }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const { goalId, title, done, total } = trail;
+  const { goalId, title, done, total, stones } = trail;
   return (
     <Touchable
       role="button"
       testID="goal-card"
-      aria-label={t("trail.open", { title, progress: spokenProgress(trail) })}
+      aria-label={spoken(title, spokenProgress(trail))}
       onPress={() => navigation.navigate("GoalDetail", { goalId })}
       style={[styles.card, { backgroundColor: palette.raised, borderColor: palette.border }]}
     >
-      <Postcard trail={trail} height={108} />
+      <StripScene
+        trail={trail}
+        place={stones}
+        leg={standingAt(stones)}
+        arrived={false}
+        height={108}
+      />
       <View style={styles.body}>
         <View style={styles.line}>
           <AppText variant="heading" style={styles.wide}>
             {title}
           </AppText>
-          <AppText variant="heading" tone="accent">
+          <AppText variant="heading" tone="accent" maxFontSizeMultiplier={1.3}>
             {t("goals.percent", { percent: trail.percent })}
           </AppText>
         </View>
         <ProgressBar value={total ? done / total : 0} label={t("goals.progressOf", { title })} />
         <View style={[styles.line, styles.wrapping]}>
           <AppText variant="caption" tone="secondary">
-            {headlineOf(trail)}
+            {pauseWords(trail) ?? headlineOf(trail)}
           </AppText>
-          {total > 0 && (
-            <AppText variant="caption" tone="secondary">
-              {t("trail.count", { done, total })}
-            </AppText>
-          )}
+          <AppText variant="caption" tone="secondary">
+            {countWords(trail)}
+          </AppText>
         </View>
       </View>
     </Touchable>

@@ -1,9 +1,12 @@
+import { dayDone, type Look } from "@family-trail/core";
 import { cheersOfGoal, storyOf } from "@family-trail/core/trail";
 import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
+import { OwnerAvatar } from "@/components/trail/OwnerAvatar";
+import type { OnOpen } from "@/components/trail/TrailSheet";
 import { useNameOf } from "@/components/trail/useNameOf";
-import { AppText, Button, Emoji, ListRow, MemberAvatar, Section } from "@/components/ui";
+import { AppText, Button, Emoji, ListRow, Section } from "@/components/ui";
 import { useFamily } from "@/hooks/useFamily";
 import { formatDay } from "@/src/i18n/dates";
 import { dotted } from "@/src/i18n/lists";
@@ -40,11 +43,12 @@ function Recent({ title, empty, count, row }: RecentProps) {
 
 interface GoalHistoryProps {
   goalId: string;
-  onStone: (place: number) => void;
+  look: Look;
+  onOpen: OnOpen;
 }
 
 /** A goal's completions and the cheers that they received, newest first. */
-export const GoalHistory = memo(function GoalHistory({ goalId, onStone }: GoalHistoryProps) {
+export const GoalHistory = memo(function GoalHistory({ goalId, look, onOpen }: GoalHistoryProps) {
   const { t } = useTranslation();
   const nameOf = useNameOf();
   const steps = useFamily((data) => data.steps);
@@ -54,14 +58,15 @@ export const GoalHistory = memo(function GoalHistory({ goalId, onStone }: GoalHi
   function completion(nth: number) {
     const place = ticks.length - nth;
     const tick = ticks.at(place - 1);
+    const step = tick && steps[tick.stepId];
     return (
-      tick && (
+      step && (
         <ListRow
-          key={tick.stepId + tick.date}
-          start={<MemberAvatar memberId={tick.memberId} size={36} />}
-          title={steps[tick.stepId]?.title ?? ""}
-          detail={dotted(nameOf(tick.memberId), formatDay(tick.date))}
-          onPress={() => onStone(place)}
+          key={place}
+          start={<OwnerAvatar memberId={tick.memberId} size={36} />}
+          title={step.title}
+          detail={dotted(nameOf(tick.memberId), formatDay(dayDone(step, tick)))}
+          onPress={() => onOpen({ stone: place })}
         />
       )
     );
@@ -85,13 +90,13 @@ export const GoalHistory = memo(function GoalHistory({ goalId, onStone }: GoalHi
     <>
       <Recent
         title={t("goals.detail.completions")}
-        empty={t("goals.detail.noCompletions")}
+        empty={t("goals.detail.noCompletions", { context: look })}
         count={ticks.length}
         row={completion}
       />
       <Recent
         title={t("goals.detail.cheers")}
-        empty={t("goals.detail.noCheers")}
+        empty={t("goals.detail.noCheers", { context: look })}
         count={cheers.length}
         row={cheer}
       />

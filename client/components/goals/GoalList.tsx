@@ -64,6 +64,7 @@ function NoGoals({ hasChildren, onAdd }: { hasChildren: boolean } & Pick<GoalLis
 /** Each child's goals under their name, then the finished ones. It scrolls by itself. */
 export function GoalList({ view, onAdd, header }: GoalListProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const viewerId = useViewer().id;
   const isViewer = ({ id }: Member) => Number(id === viewerId);
   // A child finds their own goals first.
@@ -102,6 +103,11 @@ export function GoalList({ view, onAdd, header }: GoalListProps) {
           <AppText variant="heading" role="heading" style={styles.name}>
             {child.displayName}
           </AppText>
+          <IconButton
+            icon="book-open"
+            label={t("album.title", { name: child.displayName })}
+            onPress={() => navigation.navigate("Album", { memberId: child.id })}
+          />
           {onAdd && (
             <IconButton
               icon="plus"
@@ -122,7 +128,7 @@ export function GoalList({ view, onAdd, header }: GoalListProps) {
       data={goals.length > 0 ? items : []}
       extraData={view}
       renderItem={renderItem}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={2}
       ListHeaderComponent={goals.length > 0 ? header : null}
       ListEmptyComponent={<NoGoals hasChildren={children.length > 0} onAdd={onAdd} />}

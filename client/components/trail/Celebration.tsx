@@ -1,4 +1,4 @@
-import { isFinishedByTick, type Size } from "@family-trail/core/trail";
+import { treatAt, type Size } from "@family-trail/core/trail";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,11 +11,11 @@ import Animated, {
 } from "react-native-reanimated";
 import { AppText, Button, Card, useAnnouncement } from "@/components/ui";
 import { shadows, spacing } from "@/constants/theme";
-import { useFamily } from "@/hooks/useFamily";
 import { usePref } from "@/hooks/usePref";
+import { haptic } from "@/src/services/haptics";
 import { Sparkles } from "./Sparkles";
 import type { Trail } from "./useTrail";
-import { destinationName } from "./words";
+import { siteName } from "./words";
 
 interface CelebrationProps extends Size {
   trail: Trail;
@@ -26,7 +26,9 @@ const PAUSE_MS = 650;
 
 function Party({ trail, width, height, onClose }: CelebrationProps & { onClose: () => void }) {
   const { t } = useTranslation();
-  const title = t("trail.celebration.title", { name: trail.childName });
+  const context = trail.look;
+  const title = t("trail.celebration.title", { name: trail.childName, context });
+  const treat = treatAt(trail.treats, "end");
   useAnnouncement(title);
   const opacity = useSharedValue(0);
   useEffect(
@@ -51,35 +53,42 @@ function Party({ trail, width, height, onClose }: CelebrationProps & { onClose: 
             </AppText>
             <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
               {t("trail.celebration.message", {
-                count: trail.total,
-                landmark: destinationName(trail),
+                count: trail.destination,
+                landmark: siteName(trail, "end"),
+                context,
               })}
             </AppText>
+            {treat && (
+              <AppText variant="label" maxFontSizeMultiplier={1.3}>
+                {treat.picture} {t("trail.treatReached", { treat: treat.title })}
+              </AppText>
+            )}
           </View>
-          <Button compact label={t("trail.celebration.close")} onPress={onClose} />
+          <Button compact label={t("trail.celebration.close", { context })} onPress={onClose} />
         </Card>
       </Animated.View>
     </View>
   );
 }
 
-/** Confetti and a few words over a finished trail, once on each phone. It blocks nothing. */
+/** Confetti and a few words over a finished trail, once on each phone for each finish. It blocks nothing. */
 export function Celebration(props: CelebrationProps) {
-  const { goalId } = props.trail;
+  const { goalId, arrivedAt, arrivedBy } = props.trail;
   const focused = useIsFocused();
-  const earned = useFamily((data) => isFinishedByTick(data, goalId));
-  const [celebrated, setCelebrated] = usePref("celebratedGoalIds");
+  const earned = arrivedAt !== null && arrivedBy !== "edit";
+  const [celebrated, setCelebrated] = usePref("celebratedFinishes");
   const [open, setOpen] = useState(false);
-  const due = focused && earned && !celebrated.includes(goalId);
+  const due = focused && earned && celebrated[goalId] !== arrivedAt;
 
   useEffect(() => {
     if (!due) return;
     const pause = setTimeout(() => {
       setOpen(true);
-      setCelebrated((ids) => [...ids, goalId]);
+      setCelebrated((before) => ({ ...before, [goalId]: arrivedAt }));
+      if (arrivedBy === "weDidIt") haptic("celebrate");
     }, PAUSE_MS);
     return () => clearTimeout(pause);
-  }, [due, goalId, setCelebrated]);
+  }, [arrivedAt, arrivedBy, due, goalId, setCelebrated]);
 
   if (open && !earned) setOpen(false);
   return open && <Party {...props} onClose={() => setOpen(false)} />;

@@ -1,8 +1,11 @@
 import {
   frameTrail,
-  stretchCount,
-  stretchHolding,
-  walkerOnTrail,
+  heightBelow,
+  sceneCount,
+  sceneHolding,
+  standOnTrail,
+  WALKER_SIZE,
+  windingCourse,
   type Size,
 } from "@family-trail/core/trail";
 import { useMemo } from "react";
@@ -11,8 +14,10 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip, MemberAvatar } from "@/components/ui";
 import { shadows, sizes, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { scenePicture } from "./art/looks";
 import { Overview } from "./Overview";
-import { StretchView } from "./StretchView";
+import { SceneView } from "./SceneView";
+import type { OnOpen } from "./TrailSheet";
 import { useCamera } from "./useCamera";
 import type { Trail } from "./useTrail";
 import { useWalk } from "./useWalk";
@@ -21,72 +26,76 @@ import { spokenProgress } from "./words";
 
 interface FullTrailProps extends Size {
   trail: Trail;
-  onStone: (place: number) => void;
+  onOpen: OnOpen;
 }
 
 const OVERVIEW_HEIGHT = sizes.touch - spacing.sm;
 
-/** The whole trail under its overview strip. Only the stretches near the view exist. */
-export function FullTrail({ trail, width, height, onStone }: FullTrailProps) {
+/** The whole trail under its overview strip. Only the scenes near the view exist. */
+export function FullTrail({ trail, width, height, onOpen }: FullTrailProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { goalId, done, total } = trail;
-  const stretches = stretchCount(total);
-  const viewHeight = height - (stretches > 1 ? OVERVIEW_HEIGHT : 0);
+  const { goalId, stones, destination, length } = trail;
+  const scenes = sceneCount(trail);
+  const viewHeight = height - (scenes > 1 ? OVERVIEW_HEIGHT : 0);
   const frame = useMemo(
-    () => frameTrail(goalId, total, { width, height: viewHeight }),
-    [goalId, total, viewHeight, width],
+    () => frameTrail(goalId, { destination, length }, { width, height: viewHeight }),
+    [destination, goalId, length, viewHeight, width],
   );
-  const walk = useWalk(trail);
-  const { scrollRef, opening, sight, onScroll, showWalker, showStretch } = useCamera(
+  const { leg, arrived } = useWalk(trail);
+  const { scrollRef, contentOffset, whole, sight, onScroll, showWalker, showScene } = useCamera(
     frame,
-    viewHeight,
-    done,
+    stones,
   );
   // An edit can shorten the trail a frame before the camera follows.
   const near = Array.from({ length: sight.to - sight.from + 1 }, (_, n) => sight.from + n).filter(
-    (index) => index < stretches,
+    (index) => index < scenes,
   );
-  const arrivedIn = walk.arrivedAt === null ? null : stretchHolding(total, walk.arrivedAt).index;
+  const walkerIn = sceneHolding(trail, stones).index;
+  const walker = useMemo(
+    () => (
+      <Walker
+        trail={trail}
+        leg={leg}
+        locate={(place) => standOnTrail(frame, place)}
+        size={WALKER_SIZE}
+        scale={frame.scale}
+        label={spokenProgress(trail)}
+      />
+    ),
+    [frame, leg, trail],
+  );
 
   return (
     <View style={{ height }}>
-      {stretches > 1 && (
-        <Overview
-          trail={trail}
-          shown={Math.min(sight.middle, stretches - 1)}
-          onJump={showStretch}
-        />
+      {scenes > 1 && (
+        <Overview trail={trail} shown={Math.min(sight.middle, scenes - 1)} onJump={showScene} />
       )}
       <ScrollView
         ref={scrollRef}
         testID="trail"
         tabIndex={0}
-        contentOffset={{ x: 0, y: opening }}
+        contentOffset={contentOffset}
         onScroll={onScroll}
         scrollEventThrottle={48}
         bounces={false}
         showsVerticalScrollIndicator={false}
         style={{ backgroundColor: palette.muted }}
       >
-        <View style={[styles.world, { height: stretches * frame.height * frame.scale }]}>
+        <View style={[styles.world, { height: whole * frame.scale }]}>
           {near.map((index) => (
-            <StretchView
+            <SceneView
               key={index}
-              frame={frame}
-              index={index}
-              scenery={trail.scenery}
-              arrived={index === arrivedIn}
-              onStone={onStone}
+              picture={scenePicture(trail, windingCourse(frame, index))}
+              above={heightBelow(frame, index)}
+              scale={frame.scale}
+              treats={trail.treats}
+              walkerAt={index === walkerIn ? stones : null}
+              arrived={arrived && index === walkerIn}
+              onOpen={onOpen}
             />
           ))}
-          <Walker
-            memberId={trail.childId}
-            leg={walk.leg}
-            locate={(place) => walkerOnTrail(frame, place)}
-            scale={frame.scale}
-            label={spokenProgress(trail)}
-          />
+          <View style={styles.foot}>{walker}</View>
         </View>
       </ScrollView>
       {!sight.walkerInView && (
@@ -103,6 +112,7 @@ export function FullTrail({ trail, width, height, onStone }: FullTrailProps) {
 
 const styles = StyleSheet.create({
   world: { overflow: "hidden" },
+  foot: { position: "absolute", start: 0, bottom: 0 },
   back: {
     ...shadows.floating,
     position: "absolute",

@@ -2,14 +2,16 @@ import { LANDMARK_SIZE, type Course } from "@family-trail/core/trail";
 import { Sparkles } from "./Sparkles";
 
 interface LandmarkMomentProps {
-  landmark: Course["landmark"];
+  course: Course;
   scale: number;
 }
 
 /** The small moment when the walker comes to a landmark. */
-export function LandmarkMoment({ landmark: { x, y, size }, scale }: LandmarkMomentProps) {
-  const height = LANDMARK_SIZE.height * size * scale;
-  const from = { x: x * scale, y: y * scale - height / 2 };
+export function LandmarkMoment({ course, scale }: LandmarkMomentProps) {
+  const site = course.destination ?? course.landmark;
+  if (!site) return null;
+  const height = LANDMARK_SIZE.height * site.size * scale;
+  const from = { x: site.x * scale, y: site.y * scale - height / 2 };
   return (
     <Sparkles
       testID="landmark-moment"

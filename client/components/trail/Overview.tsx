@@ -1,4 +1,4 @@
-import { clampTo, storyOf, stretchAt, stretchCount } from "@family-trail/core/trail";
+import { clampTo, sceneAt, sceneCount, storyOf } from "@family-trail/core/trail";
 import type { KeyboardEvent } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -17,7 +17,7 @@ import type { Trail } from "./useTrail";
 
 interface OverviewProps {
   trail: Trail;
-  /** The stretch in view. */
+  /** The scene in view. */
   shown: number;
   onJump: (index: number) => void;
 }
@@ -40,17 +40,18 @@ const SLIDER: ViewProps =
 const ADJUSTING = [{ name: "increment" }, { name: "decrement" }];
 
 /** The whole way as one strip. A tap, a drag, arrow keys or a screen reader's swipe jumps along it. */
-export function Overview({ trail: { goalId, done, total }, shown, onJump }: OverviewProps) {
+export function Overview({ trail, shown, onJump }: OverviewProps) {
+  const { goalId, stones, length: total, look } = trail;
   const { t } = useTranslation();
   const palette = usePalette();
   const [size, onLayout] = useMeasuredSize();
   const flags = useFamily((data) => storyOf(data, goalId).flags);
-  const stretches = stretchCount(total);
-  const { before, count } = stretchAt(total, shown);
-  const share = (stones: number) => `${(stones / total) * 100}%` as const;
-  const jump = (index: number) => onJump(clampTo(index, 0, stretches - 1));
+  const scenes = sceneCount(trail);
+  const { before, count } = sceneAt(trail, shown);
+  const share = (place: number) => `${(place / total) * 100}%` as const;
+  const jump = (index: number) => onJump(clampTo(index, 0, scenes - 1));
   const touch = ({ nativeEvent }: GestureResponderEvent) =>
-    size && jump(Math.floor((nativeEvent.locationX / size.width) * stretches));
+    size && jump(Math.floor((nativeEvent.locationX / size.width) * scenes));
   const keyboard = Platform.OS === "web" && {
     onKeyDown(event: KeyboardEvent) {
       const by = KEY_STEPS[event.key];
@@ -59,7 +60,7 @@ export function Overview({ trail: { goalId, done, total }, shown, onJump }: Over
       jump(shown + by);
     },
   };
-  const notches = stretches > MOST_NOTCHES ? 0 : stretches - 1;
+  const notches = scenes > MOST_NOTCHES ? 0 : scenes - 1;
 
   return (
     <View
@@ -69,9 +70,14 @@ export function Overview({ trail: { goalId, done, total }, shown, onJump }: Over
       tabIndex={0}
       aria-label={t("trail.overview")}
       aria-valuemin={1}
-      aria-valuemax={stretches}
+      aria-valuemax={scenes}
       aria-valuenow={shown + 1}
-      aria-valuetext={t("trail.overviewValue", { from: before + 1, to: before + count, total })}
+      aria-valuetext={t("trail.overviewValue", {
+        from: before + 1,
+        to: before + count,
+        total,
+        context: look,
+      })}
       accessibilityActions={ADJUSTING}
       onAccessibilityAction={({ nativeEvent }) =>
         jump(shown + (nativeEvent.actionName === "increment" ? 1 : -1))
@@ -83,13 +89,13 @@ export function Overview({ trail: { goalId, done, total }, shown, onJump }: Over
       style={styles.strip}
     >
       <View style={[styles.track, { backgroundColor: palette.border }]}>
-        <View style={[styles.fill, { width: share(done), backgroundColor: palette.accent }]} />
+        <View style={[styles.fill, { width: share(stones), backgroundColor: palette.accent }]} />
         {Array.from({ length: notches }, (_, n) => (
           <View
             key={n}
             style={[
               styles.notch,
-              { start: share(stretchAt(total, n + 1).before), backgroundColor: palette.page },
+              { start: share(sceneAt(trail, n + 1).before), backgroundColor: palette.page },
             ]}
           />
         ))}

@@ -1,50 +1,53 @@
-import { isAtLandmark, LANDMARK_SIZE, stretchHolding } from "@family-trail/core/trail";
+import { LANDMARK_SIZE, stretchHolding } from "@family-trail/core/trail";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { Companion } from "@/components/companions/Companion";
 import { usePalette } from "@/hooks/usePalette";
+import { paintMapVista } from "./art/map";
 import { Painting } from "./art/Painting";
-import { settingOf } from "./art/sceneries";
+import { destinationSetting } from "./art/sceneries";
 import { paintPostcard } from "./art/scenes";
-import { useMeasuredSize } from "./useMeasuredSize";
 import type { Trail } from "./useTrail";
 
 interface PostcardProps {
   trail: Trail;
+  width: number;
   height: number;
 }
 
 const UNITS_HIGH = LANDMARK_SIZE.height + 10;
 
-/** A still picture of the walker's landmark, as wide as its place allows. A reached one's way is gold. */
-export const Postcard = memo(function Postcard({ trail, height }: PostcardProps) {
-  const { goalId, scenery, done, total } = trail;
+/** A still picture of a finished trail's destination. */
+export const Postcard = memo(function Postcard({ trail, ...points }: PostcardProps) {
+  const { goalId, seed, scenery, look, color, destination } = trail;
   const night = usePalette().isDark;
-  const [size, onLayout] = useMeasuredSize();
-  const scale = height / UNITS_HIGH;
-  const width = (size?.width ?? 0) / scale;
-  const { index, isLast } = stretchHolding(total, done);
-  const reached = isAtLandmark(total, done);
-  const setting = useMemo(
-    () => settingOf(scenery, goalId, { index, isLast }),
-    [goalId, index, isLast, scenery],
+  const scale = points.height / UNITS_HIGH;
+  const size = useMemo(
+    () => ({ width: points.width / scale, height: UNITS_HIGH }),
+    [points.width, scale],
   );
   const drawing = useMemo(
-    () => width > 0 && paintPostcard(setting, goalId, { width, height: UNITS_HIGH }, reached),
-    [goalId, reached, setting, width],
+    () =>
+      look === "map"
+        ? paintMapVista(seed, size, color, true)
+        : paintPostcard(
+            destinationSetting({ goalId, seed, scenery }, stretchHolding(destination)),
+            seed,
+            size,
+            true,
+          ),
+    [color, destination, goalId, look, scenery, seed, size],
   );
   return (
-    <View
-      testID={`postcard-${setting.landmark}`}
-      onLayout={onLayout}
-      style={[styles.frame, { height }]}
-    >
-      {drawing && (
-        <Painting drawing={drawing} night={night} width={width} height={UNITS_HIGH} scale={scale} />
+    <View style={[styles.frame, points]}>
+      <Painting drawing={drawing} night={night} scale={scale} {...size} />
+      {look === "storybook" && (
+        <Companion memberId={trail.childId} pose="glad" size={points.height / 2} />
       )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: "stretch", overflow: "hidden" },
+  frame: { justifyContent: "flex-end", overflow: "hidden" },
 });

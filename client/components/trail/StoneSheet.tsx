@@ -1,4 +1,4 @@
-import { cheersOn, type Tick } from "@family-trail/core";
+import { cheersOn, dayDone, type Step, type Tick } from "@family-trail/core";
 import { storyOf } from "@family-trail/core/trail";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +9,7 @@ import { AppText, Emoji, ListRow, MemberAvatar, Notice, Sheet } from "@/componen
 import { useFamily } from "@/hooks/useFamily";
 import { useLargeText } from "@/hooks/useTextScale";
 import { formatDay } from "@/src/i18n/dates";
+import { OwnerAvatar } from "./OwnerAvatar";
 import { useNameOf } from "./useNameOf";
 import type { Trail } from "./useTrail";
 
@@ -18,17 +19,17 @@ interface StoneSheetProps {
   onClose: () => void;
 }
 
-function StoneFacts({ tick }: { tick: Tick }) {
+function StoneFacts({ step, tick }: { step: Step; tick: Tick }) {
   const { t } = useTranslation();
   const nameOf = useNameOf();
   const cheers = useFamily((data) => cheersOn(data, tick), shallowEqual);
   const largeText = useLargeText();
   const cheer = <CheerButton stepId={tick.stepId} memberId={tick.memberId} date={tick.date} />;
-  const day = formatDay(tick.date, "long");
+  const day = formatDay(dayDone(step, tick), "long");
   return (
     <>
       <ListRow
-        start={<MemberAvatar memberId={tick.memberId} />}
+        start={<OwnerAvatar memberId={tick.memberId} />}
         title={nameOf(tick.memberId)}
         detail={
           tick.byMemberId === tick.memberId
@@ -52,7 +53,7 @@ function StoneFacts({ tick }: { tick: Tick }) {
 }
 
 /** What a stone was, whose and when, with its cheers. */
-export function StoneSheet({ trail: { goalId, total }, place: tapped, onClose }: StoneSheetProps) {
+export function StoneSheet({ trail: { goalId, look }, place: tapped, onClose }: StoneSheetProps) {
   const { t } = useTranslation();
   const { ticks, flags } = useFamily((data) => storyOf(data, goalId));
   // Follows the tick rather than the place: an untick elsewhere moves later stones back by one.
@@ -66,13 +67,13 @@ export function StoneSheet({ trail: { goalId, total }, place: tapped, onClose }:
     <Sheet
       visible
       title={`${step.picture} ${step.title}`.trim()}
-      subtitle={t("trail.sheet.place", { place, total })}
+      subtitle={t("trail.sheet.place", { place, context: look })}
       onClose={onClose}
     >
       {flags.some((flag) => flag.planted && flag.place === place) && (
-        <Notice icon="flag" text={t("trail.sheet.milestone")} />
+        <Notice icon="flag" text={t("trail.flagPlanted", { title: step.title })} />
       )}
-      <StoneFacts tick={tick} />
+      <StoneFacts step={step} tick={tick} />
     </Sheet>
   );
 }

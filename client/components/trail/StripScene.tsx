@@ -1,102 +1,101 @@
 import {
-  stretchHolding,
+  frameStrip,
+  pennantsOn,
+  sceneHolding,
+  standAt,
   stripCourse,
-  stripPan,
-  walkerAt,
-  type Course,
+  wordsBox,
   type Size,
+  type StripCourse,
 } from "@family-trail/core/trail";
-import { memo, useMemo } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
 import { usePalette } from "@/hooks/usePalette";
-import { paintEmptyStones, paintPennant } from "./art/markers";
-import { Painting } from "./art/Painting";
-import { paintPath } from "./art/path";
-import { settingOf } from "./art/sceneries";
-import { paintVista } from "./art/scenes";
-import { FilledStone } from "./FilledStone";
+import { stripPicture, type Picture } from "./art/looks";
+import { paintPennants } from "./art/markers";
+import { LayeredPainting, Painting } from "./art/Painting";
 import { LandmarkMoment } from "./LandmarkMoment";
-import { alongLeg } from "./leg";
-import { useMarkers } from "./useMarkers";
+import { Sites } from "./Sites";
+import { StonePictures } from "./StonePictures";
+import { useMarks } from "./useMarks";
+import { useMeasuredSize } from "./useMeasuredSize";
 import type { Trail } from "./useTrail";
-import { useWalk } from "./useWalk";
+import type { Walk } from "./useWalk";
 import { Walker } from "./Walker";
 
-interface StripSceneProps extends Size {
+interface StripSceneProps extends Walk {
   trail: Trail;
-  scale: number;
+  /** The stone whose scene is shown. */
+  place: number;
+  height: number;
+  /** Words for the sky, which are kept clear of the walker. */
+  children?: ReactNode;
 }
 
-interface LaneProps {
-  goalId: string;
-  course: Course;
-  ground: string;
+const Progress = memo(function Progress({
+  picture,
+  scale,
+}: {
+  picture: Picture<StripCourse>;
   scale: number;
-}
-
-const Lane = memo(function Lane({ goalId, course, ground, scale }: LaneProps) {
+}) {
   const night = usePalette().isDark;
-  const { markers, flags } = useMarkers(goalId, course);
-  const path = useMemo(
-    () => [...paintPath(course.route, ground), ...paintEmptyStones(course.stones)],
-    [course, ground],
+  const { subject, course } = picture;
+  const marks = useMarks(subject.goalId, course.scene);
+  const drawing = useMemo(
+    () => [...picture.progress(marks), ...paintPennants(pennantsOn(course, marks.flags))],
+    [course, marks, picture],
   );
-  const progress = useMemo(() => {
-    const pennants = flags.flatMap(({ place, planted }) =>
-      course.stones.flatMap((stone) => (stone.place === place ? paintPennant(stone, planted) : [])),
-    );
-    return [...markers, ...pennants];
-  }, [course, flags, markers]);
-  const sheet = { night, scale, width: course.width, height: course.height };
   return (
     <>
-      <Painting drawing={path} {...sheet} />
-      <Painting drawing={progress} {...sheet} />
-      {course.stones.map((stone) => (
-        <FilledStone key={stone.place} goalId={goalId} stone={stone} scale={scale} />
-      ))}
+      <Painting {...{ drawing, night, scale }} width={course.width} height={course.height} />
+      <StonePictures {...{ subject, marks, scale }} stones={course.stones} />
     </>
   );
 });
 
-/** The walker's stretch from the side. The landmark stays in view while the path slides past. */
-export const StripScene = memo(function StripScene({ trail, scale, ...points }: StripSceneProps) {
-  const { goalId, scenery, done, total } = trail;
+function Strip({ trail, place, leg, arrived, children, ...view }: StripSceneProps & Size) {
   const night = usePalette().isDark;
-  const walk = useWalk(trail);
-  const [width, height] = [points.width / scale, points.height / scale];
-  const { index } = stretchHolding(total, done);
-
-  const { course, landmark, vista, ground } = useMemo(() => {
-    const course = stripCourse(goalId, total, index, { width, height });
-    const setting = settingOf(scenery, goalId, course.stretch);
-    const landmark = { ...course.landmark, x: course.landmark.x - (course.width - width) };
-    const vista = paintVista(setting, `${goalId}/${index}`, { ...course, width, landmark });
-    return { course, landmark, vista, ground: setting.land.ground[1] };
-  }, [goalId, height, index, scenery, total, width]);
-
-  const panning = alongLeg(walk.leg, (place) => ({
-    transform: [{ translateX: -stripPan(course, width, place) * scale }],
-  }));
-
+  const { scale, ...size } = frameStrip(view);
+  const picture = stripPicture(trail, stripCourse(sceneHolding(trail, place), size, trail.look));
+  const { subject, course } = picture;
+  const words = wordsBox(course, place);
   return (
-    <View aria-hidden style={styles.scene}>
-      <Painting drawing={vista} night={night} width={width} height={height} scale={scale} />
-      <Animated.View style={[{ width: course.width * scale, height: points.height }, panning]}>
-        <Lane goalId={goalId} course={course} ground={ground} scale={scale} />
-        <Walker
-          memberId={trail.childId}
-          leg={walk.leg}
-          locate={(at) => walkerAt(course, at)}
-          scale={scale}
-        />
-      </Animated.View>
-      {walk.arrivedAt !== null && <LandmarkMoment landmark={landmark} scale={scale} />}
+    <>
+      <LayeredPainting layers={picture.landscape} night={night} scale={scale} {...size} />
+      <Progress key={course.scene.before} picture={picture} scale={scale} />
+      <Sites {...{ subject, course, scale }} treats={trail.treats} />
+      <Walker
+        {...{ trail, leg, scale }}
+        locate={(at) => standAt(course, at)}
+        size={course.walkerSize}
+      />
+      {children && (
+        <View style={[styles.words, { start: words.x * scale, width: words.width * scale }]}>
+          {children}
+        </View>
+      )}
+      {arrived && <LandmarkMoment course={course} scale={scale} />}
+    </>
+  );
+}
+
+/** The stones that lead to a landmark, seen from the side. Whatever holds it speaks for it. */
+export function StripScene(props: StripSceneProps) {
+  const [size, onLayout] = useMeasuredSize();
+  return (
+    <View
+      aria-hidden
+      testID="strip"
+      onLayout={onLayout}
+      style={[styles.scene, { height: props.height }]}
+    >
+      {size && <Strip {...props} width={size.width} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  scene: { flex: 1, overflow: "hidden", pointerEvents: "none" },
+  scene: { overflow: "hidden", pointerEvents: "none" },
+  words: { position: "absolute", top: 4, alignItems: "flex-start" },
 });

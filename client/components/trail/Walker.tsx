@@ -1,75 +1,127 @@
 import { memoByKey } from "@family-trail/core";
-import { WALKER_RADIUS, type Point } from "@family-trail/core/trail";
+import { between, type Stand } from "@family-trail/core/trail";
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
+import type { Pose } from "@/components/companions/art/poses";
+import { Companion } from "@/components/companions/Companion";
 import { MemberAvatar } from "@/components/ui";
 import { radii } from "@/constants/theme";
 import { INK } from "./art/colour";
 import { alongLeg, type Leg } from "./leg";
+import { motion } from "./motion";
+import { overBox, overDisc } from "./placing";
+import { siteAt } from "./sites";
+import type { Trail } from "./useTrail";
 
 interface WalkerProps {
-  memberId: string;
+  trail: Trail;
   leg: Leg;
-  /** Where the head is over a stone, in drawing units. */
-  locate: (place: number) => Point;
+  /** Where the feet are on a stone, in drawing units. */
+  locate: (place: number) => Stand;
+  /** The side of its square, in drawing units. */
+  size: number;
   scale: number;
   /** What a screen reader says of it. Leave out where its card speaks for it. */
   label?: string;
 }
 
-const HOP_HEIGHT = 22;
+/** As shares of the walker's square. */
+const HOP_HEIGHT = 0.26;
+const FEET = 0.96;
+const BALLOON = { x: 0.03, y: 0.17, radius: 0.19 };
+const STRING = { x: 0.17, y: 0.3, width: 0.016, height: 0.54 };
+const PIN = { x: 0.5, y: 0.58, radius: 0.3 };
+const PIN_TIP = { x: 0.5, y: 0.84, radius: 0.09 };
 
-/** The child's avatar, as a pin over its stone. */
-export function Walker({ memberId, leg, locate, scale, label }: WalkerProps) {
-  const radius = WALKER_RADIUS * scale;
-  const headAt = memoByKey(locate);
+function poseOf(trail: Trail, { to, duration, fades }: Leg): Pose {
+  if (duration > 0 && !fades) return "walking";
+  const site = siteAt(trail, to);
+  if (trail.resting && site !== "end") return "resting";
+  return site === null ? "standing" : "glad";
+}
+
+interface FigureProps {
+  memberId: string;
+  side: number;
+}
+
+/** The child's companion, who carries their avatar as a balloon. */
+function Carrier({ memberId, side, pose, facing }: FigureProps & { pose: Pose; facing: number }) {
+  const calm = useReducedMotion();
+  const turned = { transform: [{ scaleX: facing }] };
+  const jumping = motion(pose === "glad" && !calm ? 900 : 0, 12, (time) => ({
+    transform: [
+      { translateY: -Math.abs(Math.sin(time * Math.PI * 2)) * side * 0.12 },
+      { scaleX: facing },
+    ],
+  }));
+  return (
+    <Animated.View style={jumping}>
+      <View style={[overBox(STRING, side), styles.string]} />
+      <View style={[overDisc(BALLOON, side), styles.rim, turned]}>
+        <MemberAvatar memberId={memberId} size={side * BALLOON.radius * 1.72} />
+      </View>
+      <Companion memberId={memberId} pose={pose} size={side} />
+    </Animated.View>
+  );
+}
+
+function Pin({ memberId, side }: FigureProps) {
+  return (
+    <>
+      <View style={[overDisc(PIN, side), styles.rim, styles.raised]} />
+      <View style={[overDisc(PIN_TIP, side), styles.tip]} />
+      <View style={overDisc(PIN, side)}>
+        <MemberAvatar memberId={memberId} size={side * PIN.radius * 1.7} />
+      </View>
+    </>
+  );
+}
+
+/** The child on their stone: a companion in a landscape, and a pin on a map. */
+export function Walker({ trail, leg, locate, size, scale, label }: WalkerProps) {
+  const side = size * scale;
+  const isMap = trail.look === "map";
+  const standAt = memoByKey(locate);
   const moving = alongLeg(leg, (place, time) => {
-    const [behind, ahead] = [headAt(Math.floor(place)), headAt(Math.ceil(place))];
+    const [behind, ahead] = [standAt(Math.floor(place)), standAt(Math.ceil(place))];
     const share = place - Math.floor(place);
-    const air = Math.sin(share * Math.PI);
-    const x = behind.x + (ahead.x - behind.x) * share;
-    const y = behind.y + (ahead.y - behind.y) * share - air * HOP_HEIGHT;
+    const air = isMap ? 0 : Math.sin(share * Math.PI);
     return {
       opacity: leg.fades ? time : 1,
       transform: [
-        { translateX: x * scale - radius },
-        { translateY: y * scale - radius },
-        { scaleY: 1 + air * 0.08 },
+        { translateX: between(behind.x, ahead.x, share) * scale - side / 2 },
+        {
+          translateY: between(behind.y, ahead.y, share) * scale - side * (FEET + air * HOP_HEIGHT),
+        },
+        { scaleY: 1 + air * 0.06 },
       ],
     };
   });
 
-  const tip = radius * 0.7;
+  const figure = { memberId: trail.childId, side };
+  const { facing } = standAt(leg.from < leg.to ? leg.to - 1 : leg.to);
   return (
     <Animated.View
       accessible={!!label}
       role="img"
       aria-label={label}
       testID="walker"
-      style={[styles.walker, { width: radius * 2, height: radius * 2 }, moving]}
+      style={[styles.walker, { width: side, height: side }, moving]}
     >
-      <View style={[styles.pointer, { width: tip, height: tip, bottom: -tip * 0.22 }]} />
-      <MemberAvatar memberId={memberId} size={radius * 1.7} />
+      {isMap ? (
+        <Pin {...figure} />
+      ) : (
+        <Carrier {...figure} pose={poseOf(trail, leg)} facing={facing} />
+      )}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  walker: {
-    position: "absolute",
-    top: 0,
-    start: 0,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.pill,
-    backgroundColor: INK.white,
-    boxShadow: `0 2px 6px ${INK.shadow}55`,
-    pointerEvents: "none",
-  },
-  pointer: {
-    position: "absolute",
-    borderRadius: 2,
-    backgroundColor: INK.white,
-    transform: [{ rotate: "45deg" }],
-  },
+  walker: { position: "absolute", top: 0, start: 0, pointerEvents: "none" },
+  string: { backgroundColor: INK.white, transform: [{ rotate: "-32deg" }] },
+  rim: { borderRadius: radii.pill, backgroundColor: INK.white },
+  raised: { boxShadow: `0 2px 6px ${INK.shadow}66` },
+  tip: { borderRadius: 2, backgroundColor: INK.white, transform: [{ rotate: "45deg" }] },
 });

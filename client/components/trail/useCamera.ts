@@ -1,9 +1,11 @@
 import {
   cameraOn,
-  stretchesNear,
-  stretchHolding,
+  sceneHolding,
+  sceneIndexAt,
   skyTop,
-  walkerOnTrail,
+  standOnTrail,
+  STRETCH_HEIGHT,
+  trailHeight,
   type TrailFrame,
 } from "@family-trail/core/trail";
 import {
@@ -11,6 +13,7 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useMemo,
   useRef,
   useState,
 } from "react";
@@ -18,30 +21,31 @@ import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from "react-
 import { useReducedMotion } from "react-native-reanimated";
 import { shallowEqual } from "react-redux";
 
-/** Stretches are drawn this many drawing units before they scroll into view. */
+/** Scenes are drawn this many drawing units before they scroll into view. */
 const DRAW_AHEAD = 330;
-/** The walker is brought back into view when it comes this close to an edge. */
-const EDGE = 60;
+/** The walker is brought back into view when its feet come this close to an edge. */
+const EDGE = { top: 150, bottom: 62 };
 
-/** Scrolls the full trail, and tells which stretches are near enough to draw. */
-export function useCamera(frame: TrailFrame, viewPoints: number, done: number) {
+/** Scrolls the full trail, and tells which scenes are near enough to draw. */
+export function useCamera(frame: TrailFrame, place: number) {
   const calm = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const { scale } = frame;
-  const viewHeight = viewPoints / scale;
-  const walkerY = walkerOnTrail(frame, done).y;
+  const { scale, width, height } = frame;
+  const whole = useMemo(() => trailHeight(frame), [frame]);
+  const walkerY = useMemo(() => standOnTrail(frame, place).y, [frame, place]);
 
   const sightFrom = (top: number, margin = DRAW_AHEAD) => ({
-    ...stretchesNear(frame, top, viewHeight, margin),
-    middle: stretchesNear(frame, top + viewHeight / 2, 0, 0).from,
-    walkerInView: walkerY > top && walkerY < top + viewHeight,
+    from: sceneIndexAt(frame, top + height + margin),
+    middle: sceneIndexAt(frame, top + Math.min(height, STRETCH_HEIGHT) / 2),
+    to: sceneIndexAt(frame, top - margin),
+    walkerInView: walkerY > top && walkerY < top + height,
   });
 
-  const [opening] = useState(() => cameraOn(frame, viewHeight, done));
+  const [opening] = useState(() => cameraOn(frame, place));
+  const [contentOffset] = useState({ x: 0, y: (opening + whole) * scale });
   const top = useRef(opening);
   // The first frame draws only what shows.
   const [sight, setSight] = useState(() => sightFrom(opening, -1));
-
   const asked = useRef(sight);
 
   function look(from: number) {
@@ -49,35 +53,37 @@ export function useCamera(frame: TrailFrame, viewPoints: number, done: number) {
     const next = sightFrom(from);
     if (shallowEqual(asked.current, next)) return;
     asked.current = next;
-    // In a transition, so that drawing a stretch gives way to the frames of a scroll.
+    // In a transition, so that drawing a scene gives way to the frames of a scroll.
     startTransition(() => setSight(next));
   }
 
   function moveTo(to: number, glide: boolean) {
-    const animated = glide && !calm && Math.abs(to - top.current) < frame.height * 1.5;
-    scrollRef.current?.scrollTo({ y: to * scale, animated });
+    const animated = glide && !calm && Math.abs(to - top.current) < STRETCH_HEIGHT * 1.5;
+    scrollRef.current?.scrollTo({ y: (to + whole) * scale, animated });
     if (!animated) look(to);
   }
 
-  const showWalker = (glide = true) => moveTo(cameraOn(frame, viewHeight, done), glide);
+  const showWalker = (glide = true) => moveTo(cameraOn(frame, place), glide);
 
-  // Opening, turning the tablet or editing steps lays the trail out anew.
+  // The trail grows and shrinks at its top, which is where a scroll view counts from.
+  const holdStill = useEffectEvent(() => moveTo(Math.max(top.current, -whole), false));
+  useLayoutEffect(() => holdStill(), [whole]);
+
   const settle = useEffectEvent(() => showWalker(false));
-  useLayoutEffect(() => settle(), [frame]);
+  useLayoutEffect(() => settle(), [scale, width, height]);
 
   const follow = useEffectEvent(() => {
-    const landmarkTop = skyTop(frame, stretchHolding(frame.total, done).index);
+    const landmarkTop = skyTop(frame, sceneHolding(frame, place).index);
     const fromTop = walkerY - top.current;
-    const wantsLandmark =
-      cameraOn(frame, viewHeight, done) === landmarkTop && top.current > landmarkTop;
-    if (wantsLandmark || fromTop < EDGE * 2 || fromTop > viewHeight - EDGE * 1.5) showWalker();
+    const wantsLandmark = cameraOn(frame, place) === landmarkTop && top.current > landmarkTop;
+    if (wantsLandmark || fromTop < EDGE.top || fromTop > height - EDGE.bottom) showWalker();
   });
-  useEffect(() => follow(), [done]);
+  useEffect(() => follow(), [place, whole]);
 
   const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-    look(event.nativeEvent.contentOffset.y / scale);
+    look(event.nativeEvent.contentOffset.y / scale - whole);
 
-  const showStretch = (index: number) => moveTo(skyTop(frame, index), false);
+  const showScene = (index: number) => moveTo(skyTop(frame, index), false);
 
-  return { scrollRef, opening: opening * scale, sight, onScroll, showWalker, showStretch };
+  return { scrollRef, contentOffset, whole, sight, onScroll, showWalker, showScene };
 }

@@ -1,8 +1,9 @@
+import { membersOf } from "@family-trail/core";
 import { t } from "i18next";
 import { useFamily } from "@/hooks/useFamily";
 
-/** Names members by id. Ticks outlive a member whose data was deleted, who is then "Someone". */
+/** Names members by id. Ticks outlive a member who has left, who is then "Someone". */
 export function useNameOf(): (memberId: string) => string {
-  const members = useFamily((data) => data.members);
-  return (memberId) => members[memberId]?.displayName ?? t("trail.someone");
+  const members = useFamily(membersOf);
+  return (memberId) => members.find(({ id }) => id === memberId)?.displayName ?? t("trail.someone");
 }

@@ -1,36 +1,62 @@
-import { goalProgress, type FamilyData, type GoalStatus } from "@family-trail/core";
-import { nextMilestone } from "@family-trail/core/trail";
-import { useDeferredValue } from "react";
+import {
+  goalProgress,
+  pausedThrough,
+  restOn,
+  type Day,
+  type FamilyData,
+  type Goal,
+  type Progress,
+} from "@family-trail/core";
+import {
+  countryOf,
+  lookOf,
+  nextMilestone,
+  storyOf,
+  type Arrival,
+  type Way,
+} from "@family-trail/core/trail";
+import { useCallback, useDeferredValue } from "react";
 import { shallowEqual } from "react-redux";
 import { useFamily } from "@/hooks/useFamily";
-import type { SceneryId } from "./art/sceneries";
+import { useToday } from "@/hooks/useToday";
+import type { Subject } from "./art/looks";
 
-/** A goal as its trail needs it. The goal's id seeds the scenery. */
-export interface Trail {
-  goalId: string;
+/** A goal as its trail needs it, in values that are cheap to compare. */
+export interface Trail extends Subject, Progress, Way {
   title: string;
   childId: string;
   childName: string;
-  scenery: SceneryId;
-  done: number;
-  total: number;
-  percent: number;
-  status: GoalStatus;
   milestone: string | undefined;
+  treats: Goal["treats"];
+  /** Both are null unless the goal is at 100%. */
+  arrivedAt: number | null;
+  arrivedBy: Arrival["by"] | null;
+  pausedThrough: Day | null;
+  /** The child has a rest day, or the goal is paused. */
+  resting: boolean;
 }
 
-function trailIn(data: FamilyData, goalId: string): Trail | null {
+function trailIn(data: FamilyData, goalId: string, today: Day): Trail | null {
   const goal = data.goals[goalId];
   const child = goal && data.members[goal.childId];
   if (!goal || !child || goal.deletedOn || child.removedAt !== null) return null;
+  const { way, arrival } = storyOf(data, goalId);
+  const paused = pausedThrough(goal, today);
   return {
     ...goalProgress(data, goalId),
-    goalId,
+    ...countryOf(goal),
+    ...way,
     title: goal.title,
     childId: child.id,
     childName: child.displayName,
-    scenery: goal.category ?? "scratch",
+    color: child.color,
+    look: lookOf(child),
     milestone: nextMilestone(data, goalId)?.title,
+    treats: goal.treats,
+    arrivedAt: arrival?.at ?? null,
+    arrivedBy: arrival?.by ?? null,
+    pausedThrough: paused,
+    resting: !!paused || !!restOn(data, child.id, today),
   };
 }
 
@@ -38,5 +64,8 @@ function trailIn(data: FamilyData, goalId: string): Trail | null {
  * Null once the goal is gone, as when another phone deletes it. The value is deferred, so a tick
  * is painted before any of the trail's work, even when it also changes which goal is shown.
  */
-export const useTrail = (goalId: string) =>
-  useDeferredValue(useFamily((data) => trailIn(data, goalId), shallowEqual));
+export function useTrail(goalId: string): Trail | null {
+  const today = useToday();
+  const select = useCallback((data: FamilyData) => trailIn(data, goalId, today), [goalId, today]);
+  return useDeferredValue(useFamily(select, shallowEqual));
+}

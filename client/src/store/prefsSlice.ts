@@ -52,7 +52,8 @@ export const prefsSchema = z.object({
   drafts: byName(z.unknown()),
   /** How many stones of each goal's trail this phone has shown. */
   seenProgress: byName(z.number()),
-  celebratedGoalIds: names,
+  /** When each goal was finished, as of its last celebration on this phone. */
+  celebratedFinishes: byName(z.number()),
   readCheers: names,
   notifiedCheers: names,
 });

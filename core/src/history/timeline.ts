@@ -95,20 +95,6 @@ export class Timeline {
     return inRun < 0 ? this.slice().findIndex(isSame) : lengthOf(this.runs.slice(0, at)) + inRun;
   }
 
-  /** The first `limit` ticks. */
-  upTo(limit: number): Timeline {
-    if (limit >= this.length) return this;
-    let left = limit;
-    return new Timeline(
-      this.runs.map((run) => {
-        const length = Math.min(run.length, left);
-        left -= length;
-        if (length === run.length) return run;
-        return { ...run, length, decoded: undefined, decode: () => ticksIn(run).slice(0, length) };
-      }),
-    );
-  }
-
   /** Whom the ticks were made for, with repeats. */
   memberIds(): string[] {
     return this.runs.flatMap((run) => run.soleMemberId ?? ticksIn(run).map((t) => t.memberId));

@@ -75,11 +75,3 @@ export function goalProgress(data: FamilyData, goalId: string): Progress {
   const stones = everyStepOf(data, goalId).reduce((sum, step) => sum + stoneCount(data, step), 0);
   return { done, total, percent, status, stones, ahead: total - done };
 }
-
-/** A step's stones up to its target. The last of a full set earned its milestone. */
-export const earnedByStep = (data: FamilyData, step: Step): Timeline =>
-  stonesOfStep(data, step).upTo(targetOf(currentPlan(step)));
-
-/** The ticks that count towards a goal, in the order they were earned. */
-export const earnedTicks = (data: FamilyData, goalId: string): Timeline =>
-  Timeline.merge(stepsOf(data, goalId).map((step) => earnedByStep(data, step)));

@@ -1,10 +1,9 @@
 import type { FamilyData } from "../model/familyData";
 import type { Day } from "../model/values";
 import { countryOf, stopAt, type Country, type LandId, type LandmarkKind } from "./places";
+import { isLandmarkPlace, STONES_PER_LANDMARK } from "./scenes";
 import { storyOf } from "./story";
-
-/** A landmark stands after every tenth stone, whatever the plan. */
-export const STONES_PER_LANDMARK = 10;
+import type { SiteId } from "./treats";
 
 export interface Landmark {
   /** From 1. */
@@ -32,7 +31,7 @@ export function landmarksReached(data: FamilyData, goalId: string): ReachedLandm
   const country = countryIn(data, goalId);
   return storyOf(data, goalId)
     .ticks.slice()
-    .filter((_, index) => (index + 1) % STONES_PER_LANDMARK === 0)
+    .filter((_, index) => isLandmarkPlace(index + 1))
     .map((tick, index) => ({ ...landmarkAt(country, index + 1), day: tick.tickedOn }));
 }
 
@@ -41,4 +40,12 @@ export function nextLandmark(data: FamilyData, goalId: string): Landmark & { sto
   const stones = storyOf(data, goalId).ticks.length;
   const next = landmarkAt(countryIn(data, goalId), Math.floor(stones / STONES_PER_LANDMARK) + 1);
   return { ...next, stonesLeft: next.place - stones };
+}
+
+/** Null while it lies ahead. */
+export function dayReached(data: FamilyData, goalId: string, site: SiteId): Day | null {
+  const { ticks, arrival } = storyOf(data, goalId);
+  return (
+    (site === "end" ? arrival?.day : ticks.at(site * STONES_PER_LANDMARK - 1)?.tickedOn) ?? null
+  );
 }

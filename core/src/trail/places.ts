@@ -75,11 +75,13 @@ export const SCENERIES: Record<SceneryId, Scenery> = {
 /** What decides a trail's country. No step and no tick is part of it. */
 export interface Country {
   goalId: string;
+  seed: string;
   scenery: SceneryId;
 }
 
 export const countryOf = ({ id, category }: Pick<Goal, "id" | "category">): Country => ({
   goalId: id,
+  seed: id,
   scenery: category ?? "scratch",
 });
 
@@ -94,9 +96,9 @@ export interface Stop {
 /** A land comes round again only after this many others. */
 const LANDS_BETWEEN = 10;
 
-function* tour({ goalId, scenery }: Country): Generator<Stop, never> {
+function* tour(seed: string, scenery: SceneryId): Generator<Stop, never> {
   const { destination, lands } = SCENERIES[scenery];
-  const dice = seededDice(`${goalId}/tour`);
+  const dice = seededDice(`${seed}/tour`);
   const lastSeen = new Map<LandId | LandmarkKind, number>();
   const visits = new Map<LandId, number>();
   const seenAt = (place: LandId | LandmarkKind) => lastSeen.get(place) ?? -LAND_IDS.length;
@@ -116,12 +118,12 @@ function* tour({ goalId, scenery }: Country): Generator<Stop, never> {
 }
 
 const tours = memoByKey((scenery: SceneryId) =>
-  memoByKey((goalId: string) => ({ coming: tour({ goalId, scenery }), stops: [] as Stop[] })),
+  memoByKey((seed: string) => ({ coming: tour(seed, scenery), stops: [] as Stop[] })),
 );
 
 /** The stop of a stretch, counted from 0. Every phone gets the same. */
-export function stopAt({ goalId, scenery }: Country, stretch: number): Stop {
-  const { coming, stops } = tours(scenery)(goalId);
+export function stopAt({ seed, scenery }: Omit<Country, "goalId">, stretch: number): Stop {
+  const { coming, stops } = tours(scenery)(seed);
   for (;;) {
     const stop = stops[Math.max(0, stretch)];
     if (stop) return stop;

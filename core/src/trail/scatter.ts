@@ -1,5 +1,13 @@
-import { landmarkBox, type Course } from "./course";
-import { between, boxesMeet, discMeetsBox, standingBox, type Box, type Point } from "./geometry";
+import {
+  between,
+  boxesMeet,
+  discMeetsBox,
+  standingBox,
+  type Box,
+  type Disc,
+  type Point,
+  type Size,
+} from "./geometry";
 import { seededDice } from "./random";
 
 /** The room each kind of scenery takes at size 1, and how many fit on a phone's stretch at most. */
@@ -27,13 +35,21 @@ const PHONE_GROUND = 390 * 460;
 const VERGE = 3;
 const TRIES_EACH = 26;
 
-/** Scenery for a course: clear of the path, the stones, the landmark and each other. */
-export function scatterScenery(seed: string, course: Course): Spot[] {
-  const { width, height, horizon, route } = course;
-  const dice = seededDice(`${seed}/scenery/${course.stretch.index}`);
-  const keepOff = [...route, ...course.stones].map((at) => ({ ...at, radius: at.radius + VERGE }));
-  const taken = [landmarkBox(course)];
-  const room = Math.max(0.6, (width * (height - horizon)) / PHONE_GROUND);
+interface Ground extends Size {
+  horizon: number;
+  route: Disc[];
+  stones: Disc[];
+  landmark: Box;
+}
+
+/** Scenery that is clear of the path, the stones, the landmark and each other. */
+export function scatterScenery(seed: string, ground: Ground): Spot[] {
+  const { width, height, horizon, route } = ground;
+  const dice = seededDice(seed);
+  const keepOff = [...route, ...ground.stones].map((at) => ({ ...at, radius: at.radius + VERGE }));
+  const taken = [ground.landmark];
+  const firstPick = Math.floor(dice(0, 12));
+  const room = (width * (height - horizon)) / PHONE_GROUND;
   const spots: Spot[] = [];
 
   const footFor = (kind: SpotKind, share: [from: number, to: number]): Point => {
@@ -58,7 +74,7 @@ export function scatterScenery(seed: string, course: Course): Spot[] {
       if (taken.some((other) => boxesMeet(box, other))) continue;
       if (keepOff.some((disc) => discMeetsBox(disc, box))) continue;
       taken.push(box);
-      spots.push({ ...foot, kind, size, box, pick: course.stretch.index + placed++ });
+      spots.push({ ...foot, kind, size, box, pick: firstPick + placed++ });
     }
   }
   return spots;

@@ -1,97 +1,151 @@
 /** What a family's records put on a goal's trail. */
-import type { Cheer } from "../history/packedMonth";
+import type { Cheer, Tick } from "../history/packedMonth";
 import type { Timeline } from "../history/timeline";
 import { memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
-import type { Plan } from "../model/plan";
-import type { Member, Step } from "../model/records";
+import type { Look, Member, Step } from "../model/records";
+import type { Day } from "../model/values";
 import { cheersOfStep, cheersOn } from "../rules/completions";
-import { stepsOf } from "../rules/goals";
-import { membersOf } from "../rules/members";
-import { currentPlan, targetOf } from "../rules/plans";
-import { earnedByStep, earnedTicks, goalProgress, stepProgress } from "../rules/progress";
-import { placeFlags, type Flag } from "./flags";
+import { everyStepOf, stepsOf } from "../rules/goals";
+import { isPresent, membersOf } from "../rules/members";
+import { currentPlan, isOnceStep, ownersOf } from "../rules/plans";
+import {
+  dayDone,
+  goalProgress,
+  isStepMet,
+  stepProgress,
+  stonesOf,
+  stonesOfStep,
+} from "../rules/progress";
+import { findArrival, type Arrival } from "./arrival";
+import type { NamedFlag } from "./banners";
+import { placeFlags, type Flag, type Milestone } from "./flags";
+import { endOf, landmarkAfter, type Scene, type Way } from "./scenes";
 
 export interface TrailStory {
-  /** One per filled stone, in order. */
+  /** One per stone, in order. */
   ticks: Timeline;
   flags: Flag[];
+  way: Way;
+  arrival: Arrival | null;
+}
+
+function isPracticeMet(data: FamilyData, goalId: string): boolean {
+  const childId = data.goals[goalId]?.childId ?? "";
+  const practice = stepsOf(data, goalId).filter(
+    (step) => !isOnceStep(step) && ownersOf(currentPlan(step)).includes(childId),
+  );
+  return practice.length > 0 && practice.every((step) => isStepMet(data, step));
+}
+
+function wayOf(data: FamilyData, goalId: string, arrival: Arrival | null): Way {
+  const { stones, ahead, done } = goalProgress(data, goalId);
+  if (arrival) {
+    return {
+      destination: arrival.place,
+      length: stones > arrival.place ? landmarkAfter(stones) : stones,
+    };
+  }
+  // More practice brings the destination no nearer, so a child who goes on heads for a landmark.
+  const goesOn = stones > done && isPracticeMet(data, goalId);
+  const destination = (goesOn ? landmarkAfter(stones) : stones) + ahead;
+  return { destination, length: destination };
+}
+
+function milestonesOf(data: FamilyData, goalId: string, ticks: Timeline): Milestone[] {
+  return everyStepOf(data, goalId)
+    .filter((step) => step.milestone)
+    .flatMap((step): Milestone[] => {
+      const { done, target } = stepProgress(data, step);
+      const earning = done === target && stonesOfStep(data, step).at(target - 1);
+      if (earning) return [{ stepId: step.id, earnedAt: ticks.indexOf(earning) + 1 }];
+      const waits = stepsOf(data, goalId).includes(step) && !isStepMet(data, step);
+      return waits ? [{ stepId: step.id, earnedAt: null }] : [];
+    });
 }
 
 function tellStory(data: FamilyData, goalId: string): TrailStory {
-  const ticks = earnedTicks(data, goalId);
-  const milestones = stepsOf(data, goalId)
-    .filter((step) => step.milestone)
-    .map((step) => {
-      const { done, target } = stepProgress(data, step);
-      const last = done === target && earnedByStep(data, step).at(-1);
-      return { stepId: step.id, earnedAt: last ? ticks.indexOf(last) + 1 : null };
-    });
-  return { ticks, flags: placeFlags(milestones, ticks.length, goalProgress(data, goalId).total) };
+  const goal = data.goals[goalId];
+  const ticks = stonesOf(data, goalId);
+  const arrival =
+    goal && goalProgress(data, goalId).percent === 100 ? findArrival(data, goal, ticks) : null;
+  const way = wayOf(data, goalId, arrival);
+  const flags = placeFlags(milestonesOf(data, goalId, ticks), ticks.length, way.destination);
+  return { ticks, flags, way, arrival };
 }
 
 const stories = memoBySources<Step[], TrailStory>();
 
-/** The same object until the goal's own steps or their history change. */
+/** The same object until the family's plans or the goal's own history change. */
 export function storyOf(data: FamilyData, goalId: string): TrailStory {
-  const steps = stepsOf(data, goalId);
+  const steps = everyStepOf(data, goalId);
   const histories = steps.map((step) => data.history[step.id]);
   return stories(steps, histories, () => tellStory(data, goalId));
 }
 
-/** What a filled stone shows, in plain values that are cheap to compare. */
-export function stoneFace(data: FamilyData, goalId: string, place: number) {
-  const [tick] = storyOf(data, goalId).ticks.slice(place - 1, place);
-  const step = tick && data.steps[tick.stepId];
-  if (!tick || !step) return null;
-  const owner = data.members[tick.memberId];
+/** Null unless the goal is at 100%. */
+export const arrivalOf = (data: FamilyData, goalId: string) => storyOf(data, goalId).arrival;
+
+/** What a stone shows, in plain values that are cheap to compare. */
+export interface StoneFace {
+  title: string;
+  picture: string;
+  day: Day;
+  /** Both are null for someone who has left the family. */
+  ownerName: string | null;
+  color: string | null;
+  cheers: number;
+}
+
+export function stoneFace(data: FamilyData, tick: Tick): StoneFace {
+  const step = data.steps[tick.stepId];
+  const owner = isPresent(data, tick.memberId) ? data.members[tick.memberId] : undefined;
   return {
-    title: step.title,
-    picture: step.picture,
-    date: tick.date,
+    title: step?.title ?? "",
+    picture: step?.picture ?? "",
+    day: step ? dayDone(step, tick) : tick.date,
     ownerName: owner?.displayName ?? null,
     color: owner?.color ?? null,
     cheers: cheersOn(data, tick).length,
   };
 }
 
-export function nextMilestone(data: FamilyData, goalId: string): Step | undefined {
-  return stepsOf(data, goalId).find((step) => {
-    const { done, target } = stepProgress(data, step);
-    return step.milestone && done < target;
-  });
+/** What progress has put on one scene. */
+export interface SceneMarks {
+  /** The last stone laid, held to the scene. It is before the scene while that is not reached. */
+  walked: number;
+  faces: StoneFace[];
+  flags: NamedFlag[];
 }
+
+export function marksOn(data: FamilyData, goalId: string, scene: Scene): SceneMarks {
+  const { ticks, flags } = storyOf(data, goalId);
+  return {
+    walked: Math.max(scene.before - 1, Math.min(ticks.length, endOf(scene))),
+    faces: ticks.slice(scene.before, endOf(scene)).map((tick) => stoneFace(data, tick)),
+    flags: flags
+      .filter(({ place }) => place > scene.before && place <= endOf(scene))
+      .map((flag) => ({ ...flag, title: data.steps[flag.stepId]?.title ?? "" })),
+  };
+}
+
+export const nextMilestone = (data: FamilyData, goalId: string): Step | undefined =>
+  stepsOf(data, goalId).find((step) => step.milestone && !isStepMet(data, step));
 
 /** Everyone with a stone on the trail, in the family's own order rather than by count. */
 export function walkersOf(data: FamilyData, goalId: string): Member[] {
   const ids = new Set(
-    stepsOf(data, goalId).flatMap((step) => earnedByStep(data, step).memberIds()),
+    everyStepOf(data, goalId).flatMap((step) => stonesOfStep(data, step).memberIds()),
   );
   return membersOf(data).filter((member) => ids.has(member.id));
 }
 
 /** Newest first. */
 export const cheersOfGoal = (data: FamilyData, goalId: string): Cheer[] =>
-  stepsOf(data, goalId)
+  everyStepOf(data, goalId)
     .flatMap((step) => cheersOfStep(data, step.id))
     .sort((a, b) => b.createdAt - a.createdAt);
 
-/** An edit on a step's first day leaves no earlier plan to compare with. */
-const mayHaveShrunk = (plan: Plan, before?: Plan) => !before || targetOf(plan) < targetOf(before);
-
-/** True when a tick finished the goal, and false when the trail was cut short to meet the walker. */
-export function isFinishedByTick(data: FamilyData, goalId: string): boolean {
-  const last = storyOf(data, goalId).ticks.at(-1);
-  if (!last || goalProgress(data, goalId).status !== "completed") return false;
-  const reshapedAt = (step: Step) => [
-    ...step.plans
-      .filter(({ plan }, index) => mayHaveShrunk(plan, step.plans[index - 1]?.plan))
-      .map((version) => version.stamps.targetCount ?? step.createdAt),
-    step.stamps.deletedOn ?? 0,
-    data.members[currentPlan(step).ownerId]?.removedAt ?? 0,
-  ];
-  return Object.values(data.steps)
-    .filter((step) => step.goalId === goalId)
-    .flatMap(reshapedAt)
-    .every((at) => at <= last.completedAt);
-}
+/** How a child's trails are drawn, on every phone. */
+export const lookOf = ({ look, ageBand }: Member): Look =>
+  look ?? (ageBand === "Kid" ? "storybook" : "map");

@@ -17,8 +17,8 @@ const leastGap = (values: string[]) =>
 
 describe.each(Object.keys(SCENERIES) as SceneryId[])("a long %s trail", (scenery) => {
   it("sees every land and landmark, none twice in a hundred stones, and saves its destination", () => {
-    for (const goalId of "abcdefgh") {
-      const stops = Array.from({ length: 120 }, (_, n) => stopAt({ goalId, scenery }, n));
+    for (const seed of "abcdefgh") {
+      const stops = Array.from({ length: 120 }, (_, n) => stopAt({ seed, scenery }, n));
       const [lands, kinds] = [stops.map(({ land }) => land), stops.map(({ kind }) => kind)];
       expect(lands.slice(0, 5)).toEqual(SCENERIES[scenery].lands);
       expect(new Set(lands)).toEqual(new Set(LAND_IDS));

@@ -1,13 +1,15 @@
-/** What progress adds to a scene: flags, flowers and the ring around the next stone. */
+/** What progress adds to a scene: stones, flags, flowers and the ring around the next stone. */
 import {
   cycled,
   flowersBeside,
   type Banner,
   type Disc,
+  type Pennant,
   type Stone,
+  type StoneFace,
 } from "@family-trail/core/trail";
 import { INK } from "./colour";
-import { bright, coat, joined, stroke, type Drawing } from "./drawing";
+import { bright, coat, joined, placed, stroke, type Drawing } from "./drawing";
 import { blade, disc, oval, pair, polygon, repeated } from "./outline";
 
 /** Stones are seen at a slant, so they are this much less deep than wide. */
@@ -27,30 +29,41 @@ export const paintNextStone = (stone: Stone): Drawing => [
   stroke(INK.teal, 2.5, face(stone, 0.9, 0.5), { night: "#5eead4" }),
 ];
 
+/** Draws something for each stone that has been laid. */
+export const paintEachLaid = (
+  stones: readonly Stone[],
+  faces: readonly StoneFace[],
+  paint: (stone: Stone, face: StoneFace) => Drawing[],
+): Drawing => joined(stones.flatMap((stone, at) => (faces[at] ? paint(stone, faces[at]) : [])));
+
+/** A rim in the owner's colour around a white face. The step's picture is laid on it as text. */
+export const paintLaidStone = ({ x, y, radius }: Stone, { color }: StoneFace): Drawing[] => [
+  [
+    bright(color ?? INK.slate, oval(x, y, radius * 0.97, radius * 0.9)),
+    bright(INK.white, oval(x, y - radius * 0.06, radius * 0.85, radius * 0.73)),
+  ],
+];
+
 const PETALS = ["#ff6fa5", "#a98af5", "#ff9447"] as const;
 
-export function paintFlowers(stones: readonly Stone[], cheers: readonly number[]): Drawing {
-  const flowers = stones.flatMap((stone, at) =>
-    flowersBeside(stone, cheers[at] ?? 0).map(({ x, y }, n): Drawing => {
-      const ring = (radius: number) =>
-        repeated(5, (petal) =>
-          disc(x + Math.sin(petal * 1.257) * 4.4, y - 11 - Math.cos(petal * 1.257) * 4.4, radius),
-        );
-      return [
-        bright(
-          "#2f9a6a",
-          blade(x, y + 2, x - 8, y - 3, 3) +
-            blade(x, y + 2, x + 8, y - 3, 3) +
-            polygon(x - 1, y + 2, x, y - 11, x + 1, y + 2),
-        ),
-        bright(INK.white, ring(4.4)),
-        bright(cycled(PETALS, stone.place + n), ring(3.3)),
-        bright("#ffe680", disc(x, y - 11, 2.6)),
-      ];
-    }),
-  );
-  return joined(flowers);
+function flower(colour: string): Drawing {
+  const ring = (radius: number) =>
+    repeated(5, (n) => disc(Math.sin(n * 1.257) * 4.4, -11 - Math.cos(n * 1.257) * 4.4, radius));
+  return [
+    bright(
+      "#2f9a6a",
+      blade(0, 2, -8, -3, 3) + blade(0, 2, 8, -3, 3) + polygon(-1, 2, 0, -11, 1, 2),
+    ),
+    bright(INK.white, ring(4.4)),
+    bright(colour, ring(3.3)),
+    bright("#ffe680", disc(0, -11, 2.6)),
+  ];
 }
+
+export const paintFlowers = (stone: Stone, { cheers }: StoneFace): Drawing[] =>
+  flowersBeside(stone, cheers).map(({ x, y, size }, n) =>
+    placed(flower(cycled(PETALS, stone.place + n)), x, y, size),
+  );
 
 export const FLAG_INK = { planted: "#4a2c00", waiting: "#33415c", waitingAtNight: "#eef1ff" };
 
@@ -90,12 +103,11 @@ export function paintBanners(banners: readonly Banner[]): Drawing {
   );
 }
 
-/** For a flag with no room for its name, as on the low card. */
-export function paintPennant({ x, y, radius }: Stone, planted: boolean): Drawing {
-  const foot = x + radius + 2;
-  return flagOf(
-    planted,
-    `M${pair(foot, y - 8)}L${pair(foot, y - 46)}`,
-    polygon(foot, y - 45, foot + 21, y - 37, foot, y - 29),
-  );
+/** A flag without its name. It waits in the middle of its stone, and is planted on the rim. */
+function paintPennant({ stone: { x, y, radius }, flag: { planted } }: Pennant): Drawing {
+  const flag = flagOf(planted, "M0 0L0 -30", polygon(0, -29, 19, -22, 0, -15));
+  const foot = planted ? { x: x + radius * 0.8, y: y - radius * 0.3 } : { x: x - radius * 0.2, y };
+  return placed(flag, foot.x, foot.y, Math.max(0.7, radius / 27));
 }
+
+export const paintPennants = (pennants: readonly Pennant[]) => joined(pennants.map(paintPennant));

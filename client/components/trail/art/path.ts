@@ -1,4 +1,4 @@
-import type { Disc } from "@family-trail/core/trail";
+import { routeThrough, type Course, type Disc } from "@family-trail/core/trail";
 import { blend, shaded } from "./colour";
 import { coat, type Drawing } from "./drawing";
 import { disc, oval, pair } from "./outline";
@@ -42,4 +42,14 @@ export function paintWalked(route: readonly Disc[]): Drawing {
     coat("#f0b546", lane(0), { night: "#c98f45" }),
     coat("#ffd978", lane(-3), { night: "#f3c56d" }),
   ];
+}
+
+/** Where a landmark and the destination share a horizon, a lane runs from one to the other. */
+export function spurOf({ landmark, destination }: Course): Disc[] {
+  if (!landmark || !destination) return [];
+  return routeThrough([
+    { x: landmark.x, y: landmark.y + 6, radius: 7 },
+    { x: (landmark.x + destination.x * 2) / 3, y: landmark.y + 14, radius: 8 },
+    { x: destination.x, y: destination.y, radius: 7 },
+  ]);
 }

@@ -3,13 +3,18 @@ import { groupBy, memoByIdentity } from "@family-trail/core";
 import {
   between,
   cycled,
+  endOf,
   routeThrough,
-  scatterScenery,
+  sceneryOn,
   seededDice,
+  sitesOf,
+  STRETCH_HORIZON,
+  type Country,
   type Course,
-  type Dice,
+  type Site,
   type Size,
   type Spot,
+  type WindingCourse,
 } from "@family-trail/core/trail";
 import { blend, shaded, sunlit } from "./colour";
 import { DISTANCES, skyline, treeLine } from "./distance";
@@ -18,52 +23,63 @@ import { LANDMARKS } from "./landmarks";
 import type { Land } from "./lands/land";
 import { paintEmptyStones } from "./markers";
 import { slope } from "./outline";
-import { paintPath, paintWalked } from "./path";
-import type { Setting } from "./sceneries";
+import { paintPath, paintWalked, spurOf } from "./path";
+import { destinationSetting, settingOf, type Setting } from "./sceneries";
 import { fireflies, paintCloudBank, paintSky } from "./sky";
 
-export type Vista = Size & Pick<Course, "horizon" | "landmark">;
+type View = Size & { horizon: number };
+export type Vista = View & { landmark: Site };
 
-const FOLD_DEPTH = 105;
+/** How far below a stretch's horizon the crests of its nearer folds lie. */
+const FOLDS = [141, 250, 358];
 const LAMPLIGHT = { landmark: 0.45, props: 0.12 };
 
 /** The ground in folds, each lit along its crest and darker where the next one hides it. */
 function paintGround(
   { ground: [far, near] }: Land,
-  { width, height, horizon }: Vista,
-  dice: Dice,
+  seed: string,
+  view: View,
+  crests: number[],
 ): Drawing {
-  const folds = Math.max(2, Math.round((height - horizon) / FOLD_DEPTH));
-  const depth = (height - horizon) / folds;
-  return Array.from({ length: folds }, (_, fold) => {
-    const colour = blend(far, near, fold / Math.max(2, folds - 1));
-    const swell = fold === 0 ? 14 : Math.min(56, depth * 0.5);
-    const y = horizon + 6 + fold * depth + (fold === 0 ? 0 : swell / 2);
-    const floor = horizon + (fold + 1) * depth + 32;
-    return coat(sunlit(colour, 0.24), slope(skyline(width, y, swell, 210, dice), floor), {
+  const { width, height, horizon } = view;
+  const folds = [horizon + 6, ...crests]
+    .map((y, fold) => ({ y, fold, swell: fold === 0 ? Math.min(14, horizon / 7) : 54 }))
+    .filter(({ y, fold, swell }) => fold === 0 || y - swell > horizon + 24);
+  return folds.map(({ y, fold, swell }, at) => {
+    const colour = blend(far, near, fold / FOLDS.length);
+    const crest = skyline(width, y, swell, 210, seededDice(`${seed}/fold/${fold}`));
+    return coat(sunlit(colour, 0.24), slope(crest, folds[at + 1]?.y ?? Math.max(y, height + 32)), {
       fade: shaded(blend(colour, near, 0.85), 0.1),
     });
   });
 }
 
-/** Everything behind the path. */
-function paintBackdrop({ land, sky }: Setting, seed: string, vista: Vista): Drawing {
-  const { width, horizon, landmark } = vista;
+/** The sky and what lies far off. The sun takes the open side, from 0 to 1. */
+function paintBackdrop(
+  { land, sky }: Setting,
+  seed: string,
+  { width, horizon }: View,
+  openSide: number,
+): Drawing {
   const dice = seededDice(`${seed}/backdrop`);
   const [shape, colour] = land.distance;
   const far = { width, base: horizon, rise: Math.min(horizon * 0.58, 130), haze: sky.haze, dice };
-  const openSide = landmark.x > width / 2 ? 0 : 1;
   return [
     ...paintSky(sky, { width, horizon, openSide, dice: seededDice(`${seed}/sky`) }, land.sight),
     ...DISTANCES[shape]({ ...far, colour }),
     ...(land.woods ? treeLine(land.woods[0], { ...far, colour: land.woods[1] }) : []),
-    ...paintGround(land, vista, dice),
   ];
 }
 
-function paintLandmark({ landmark }: Setting, { x, y, size }: Course["landmark"]): Drawing {
-  return placed(floodlit(LANDMARKS[landmark](), LAMPLIGHT.landmark), x, y, size);
-}
+const paintLandmark = ({ landmark }: Setting, site: Site | null): Drawing =>
+  site
+    ? placed(floodlit(LANDMARKS[landmark](), LAMPLIGHT.landmark), site.x, site.y, site.size)
+    : [];
+
+const paintSites = (country: Country, { scene, landmark, destination }: Course): Drawing => [
+  ...paintLandmark(settingOf(country, scene.stretch), landmark),
+  ...paintLandmark(destinationSetting(country, scene.stretch), destination),
+];
 
 const propsOf = memoByIdentity((land: Land) => land.props());
 
@@ -75,49 +91,78 @@ function paintProps(land: Land, spots: readonly Omit<Spot, "box">[]): Drawing {
   return floodlit(joined(standing), LAMPLIGHT.props);
 }
 
-/** One stretch of the full trail, without anything that a tick changes. */
-export function paintStretch(setting: Setting, seed: string, course: Course): Layer[] {
-  const { width, height, horizon, stretch } = course;
-  const own = `${seed}/${stretch.index}`;
-  const kinds = groupBy(scatterScenery(seed, course), (spot) => spot.kind);
+const paintWay = ({ ground }: Land, course: Course): Drawing => [
+  ...joined([course.route, spurOf(course)].map((route) => paintPath(route, ground[1]))),
+  ...paintEmptyStones(course.stones),
+];
+
+/** One scene of the full trail, without anything that a tick changes. */
+export function paintScene(country: Country, course: WindingCourse): Layer[] {
+  const { width, height, horizon, top, scene } = course;
+  const setting = settingOf(country, scene.stretch);
+  const seed = `${country.seed}/${scene.stretch}`;
+  const [site, second] = sitesOf(course);
+  const openSide = second ? 0.5 : Number(!!site && site.x < width / 2);
+  const crests = FOLDS.map((depth) => STRETCH_HORIZON + depth - top);
+  const kinds = groupBy(sceneryOn(country.seed, course), (spot) => spot.kind);
   return [
-    () => paintBackdrop(setting, own, course),
-    () => [...paintPath(course.route, setting.land.ground[1]), ...paintEmptyStones(course.stones)],
-    () => paintLandmark(setting, course.landmark),
+    () => paintBackdrop(setting, seed, course, openSide),
+    () => [...paintGround(setting.land, seed, course, crests), ...paintWay(setting.land, course)],
+    () => paintSites(country, course),
     ...[...kinds.values()].map((spots) => () => paintProps(setting.land, spots)),
-    () => fireflies(width, horizon, height, seededDice(own)),
+    () => fireflies(width, horizon, height, seededDice(seed)),
   ];
 }
 
-/** The clouds at a stretch's edges, which lie over the path. */
-export function paintSeams(seed: string, { width, height, stretch }: Course): Drawing {
-  const bank = (above: number, y: number) =>
-    paintCloudBank(width, y, seededDice(`${seed}/seam/${above}`));
+/** The clouds at a scene's edges, which lie over the path. */
+export function paintSeams(seed: string, { width, height, scene }: Course): Drawing {
+  const bank = (place: number, y: number) =>
+    paintCloudBank(width, y, seededDice(`${seed}/seam/${place}`));
   return [
-    ...(stretch.isLast ? [] : bank(stretch.index, 0)),
-    ...(stretch.index === 0 ? [] : bank(stretch.index - 1, height)),
+    ...(scene.isLast ? [] : bank(endOf(scene), 0)),
+    ...(scene.index === 0 ? [] : bank(scene.before, height)),
   ];
 }
 
-/** A low, wide view of a landmark, with a row of scenery leading up to it. */
-export function paintVista(setting: Setting, seed: string, vista: Vista): Drawing {
+/** Few kinds, since each kind of prop costs a small picture as many nodes as a large one. */
+const ROW = ["tall", "tall", "low", "tall", "low"] as const;
+
+/** A low, wide view, with a row of scenery leading up to where its landmark will stand. */
+function paintCountryside(setting: Setting, seed: string, vista: Vista, openSide: number): Drawing {
   const { width, height, horizon, landmark } = vista;
   const dice = seededDice(`${seed}/row`);
   const room = landmark.x - 75 * landmark.size;
-  const count = Math.max(1, Math.floor(room / 44));
-  const kinds = ["grove", "low", "tall", "lamp", "tall", "low"] as const;
+  const count = Math.max(1, Math.floor(room / (landmark.size * 104)));
   const row = Array.from({ length: count }, (_, n) => ({
-    kind: cycled(kinds, n),
-    pick: Math.floor(n / 2),
-    x: between(0, room, (n + 0.55) / count) + dice(-5, 5),
-    y: horizon + dice(9, 18),
-    size: landmark.size * dice(0.85, 1.05),
+    kind: cycled(ROW, n),
+    pick: 0,
+    x: between(0, room, (n + 0.55) / count) + dice(-26, 26) * landmark.size,
+    y: horizon + dice(16, 26) * landmark.size,
+    size: landmark.size * dice(0.75, 1.1),
   }));
   return [
-    ...paintBackdrop(setting, seed, vista),
+    ...paintBackdrop(setting, seed, vista, openSide),
+    ...paintGround(setting.land, seed, vista, []),
     ...paintProps(setting.land, row),
-    ...paintLandmark(setting, landmark),
     ...fireflies(width, horizon - 10, height, dice),
+  ];
+}
+
+export const paintVista = (setting: Setting, seed: string, vista: Vista): Drawing => [
+  ...paintCountryside(setting, seed, vista, Number(vista.landmark.x < vista.width / 2)),
+  ...paintLandmark(setting, vista.landmark),
+];
+
+/** The small trail, without anything that a tick changes. Its sun keeps clear of the words. */
+export function paintStrip(country: Country, course: Course): Layer[] {
+  const setting = settingOf(country, course.scene.stretch);
+  const seed = `${country.seed}/${course.scene.stretch}`;
+  return [
+    () =>
+      sitesOf(course).flatMap((landmark) =>
+        paintCountryside(setting, seed, { ...course, landmark }, 1),
+      ),
+    () => [...paintWay(setting.land, course), ...paintSites(country, course)],
   ];
 }
 

@@ -1,7 +1,6 @@
 import type { SpotKind } from "@family-trail/core/trail";
 import type { DISTANCES } from "../distance";
 import type { Drawing } from "../drawing";
-import type { LandmarkId } from "../landmarks";
 import type { SKIES, SKY_SIGHTS } from "../sky";
 
 export type Some<T> = readonly [T, ...T[]];
@@ -14,7 +13,6 @@ export interface Land {
   woods?: readonly [shape: "pointed" | "round", colour: string];
   /** Far and near. */
   ground: readonly [string, string];
-  landmarks: Some<LandmarkId>;
   /** Drawn on demand, so that launching the app draws nothing. */
   props: () => Record<SpotKind, Some<Drawing>>;
 }

@@ -25,7 +25,6 @@ export const meadow: Land = {
   distance: ["hills", "#6fbfb0"],
   woods: ["round", "#5cb78d"],
   ground: ["#c9eda2", "#72c97f"],
-  landmarks: ["wishingWell", "treehouse", "watermill"],
   props: () => ({
     patch: [duckPond("#dff2b4")],
     grove: [grove(broadleaf("#4cb56f"), poplar("#2a9470"))],
@@ -41,7 +40,6 @@ export const autumnValley: Land = {
   distance: ["hills", "#d99a86"],
   woods: ["round", "#dd8552"],
   ground: ["#f5dd94", "#dba55a"],
-  landmarks: ["watermill", "logCabin", "marketStall"],
   props: () => ({
     patch: [duckPond("#f3dfa5"), cropField("#a9744d", "#f79240")],
     grove: [
@@ -61,7 +59,6 @@ export const blossomGarden: Land = {
   distance: ["crags", "#a9a4dc"],
   woods: ["round", "#f2b5cf"],
   ground: ["#d8f2c9", "#8fd4ac"],
-  landmarks: ["gazebo", "fountain", "wishingWell"],
   props: () => ({
     patch: [lilyPond("#e9f0dc")],
     grove: [grove(broadleaf("#fbaccb", INK.white), broadleaf("#ea8bb8"))],
@@ -77,7 +74,6 @@ export const farmland: Land = {
   distance: ["hills", "#a3c46c"],
   woods: ["round", "#6fae62"],
   ground: ["#f3e88f", "#a3c95c"],
-  landmarks: ["marketStall", "watermill", "wishingWell"],
   props: () => ({
     patch: [cropField("#a9744d", "#7cc457"), cropField("#d9a441", "#fbe07a")],
     grove: [grove(broadleaf("#5aa850", INK.red), poplar("#3c8c55"))],
@@ -93,7 +89,6 @@ export const orchard: Land = {
   distance: ["hills", "#9cb98a"],
   woods: ["pointed", "#6b9f72"],
   ground: ["#dfeb9f", "#8cc470"],
-  landmarks: ["treehouse", "gazebo", "marketStall"],
   props: () => ({
     patch: [cropField("#8fb862", "#a98ae8"), cottages("#d9604f", INK.slate)],
     grove: [grove(broadleaf("#4fa35c", "#ffa53b"), broadleaf("#398c5c", "#ffa53b"))],
@@ -108,7 +103,6 @@ export const village: Land = {
   sky: "morning",
   distance: ["rooftops", "#8fbfc9"],
   ground: ["#c6ebbd", "#7cc9a0"],
-  landmarks: ["fountain", "marketStall", "bigWheel"],
   props: () => ({
     patch: [cottages("#d9604f", "#4f7fb8")],
     grove: [grove(broadleaf("#47ad7f"), poplar("#2c8f78")), cottageRow("#e8915c")],

@@ -23,7 +23,6 @@ export const coast: Land = {
   sky: "noon",
   distance: ["sea", "#45b1e3"],
   ground: ["#bdeab4", "#6fcb9b"],
-  landmarks: ["sailingShip", "lookout", "beachHuts"],
   props: () => ({
     patch: [duckPond("#e9e6b8")],
     grove: [grove(pine("#1f9580"), pine("#1b7d73"))],
@@ -38,7 +37,6 @@ export const beach: Land = {
   sky: "morning",
   distance: ["sea", "#2fbfd6"],
   ground: ["#fdeec2", "#f0cd8e"],
-  landmarks: ["beachHuts", "sailingShip", "bigWheel"],
   props: () => ({
     patch: [lilyPond("#fff6dc")],
     grove: [grove(palm("#37b07c"), palm("#23946f"))],
@@ -55,7 +53,6 @@ export const snowfield: Land = {
   distance: ["peaks", "#8299dd"],
   woods: ["pointed", "#7fa6cf"],
   ground: ["#fbfdff", "#cfe0f7"],
-  landmarks: ["igloo", "snowman", "logCabin", "crystalCave"],
   props: () => ({
     patch: [frozenPond()],
     grove: [grove(pine("#2f8291", true), pine("#35688f", true))],
@@ -71,7 +68,6 @@ export const highlands: Land = {
   distance: ["peaks", "#6d8fc4"],
   woods: ["pointed", "#4f9c92"],
   ground: ["#c3e59c", "#68b877"],
-  landmarks: ["campsite", "logCabin", "lookout"],
   props: () => ({
     patch: [rockyOutcrop("#b4bccd"), duckPond("#cfe8b0")],
     grove: [grove(pine("#25806a"), pine("#1f6a63"))],
@@ -87,7 +83,6 @@ export const deepWoods: Land = {
   distance: ["hills", "#4e9d94"],
   woods: ["pointed", "#2c7f73"],
   ground: ["#8fd3a0", "#3f9f7c"],
-  landmarks: ["treehouse", "crystalCave", "campsite", "standingStones"],
   props: () => ({
     patch: [lilyPond("#9fd9a5")],
     grove: [grove(birch("#a6d96f"), pine("#17665f")), grove(pine("#1d7a68"), pine("#17665f"))],
@@ -103,7 +98,6 @@ export const jungle: Land = {
   distance: ["crags", "#35a999"],
   woods: ["round", "#35a57c"],
   ground: ["#a8e68f", "#3dba84"],
-  landmarks: ["treehouse", "lookout", "crystalCave"],
   props: () => ({
     patch: [lilyPond("#f3e9b4")],
     grove: [grove(palm("#12936a"), broadleaf("#1a8468"))],
@@ -118,7 +112,6 @@ export const canyon: Land = {
   sky: "golden",
   distance: ["mesas", "#dc7f5f"],
   ground: ["#fbd9a0", "#eba56c"],
-  landmarks: ["rockArch", "marketStall", "crystalCave"],
   props: () => ({
     patch: [rockyOutcrop("#d9815a")],
     grove: [grove(palm("#3f9f74"), palm("#2f8570"))],
@@ -134,7 +127,6 @@ export const savanna: Land = {
   distance: ["mesas", "#b592b5"],
   woods: ["round", "#b5b56e"],
   ground: ["#f3e49a", "#d6b95c"],
-  landmarks: ["lookout", "campsite", "rockArch"],
   props: () => ({
     patch: [duckPond("#e0b877")],
     grove: [grove(acacia("#6fa24f"), acacia("#548c52"))],
@@ -150,7 +142,6 @@ export const heath: Land = {
   distance: ["hills", "#8f86d1"],
   woods: ["pointed", "#7d86bd"],
   ground: ["#ddd0f2", "#a596dc"],
-  landmarks: ["standingStones", "wishingWell", "gazebo"],
   props: () => ({
     patch: [duckPond("#e9e0f7")],
     grove: [grove(birch("#f7d774"), pine("#4a6f9c"))],
