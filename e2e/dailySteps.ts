@@ -1,6 +1,7 @@
 import { GOAL, idOf, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Locator, Page } from "@playwright/test";
 import { TODAY } from "./support";
+import { button } from "./support/accountSteps";
 
 const startingWith = (words: string) => new RegExp(`^${words}`);
 
@@ -13,6 +14,19 @@ export const choice = (page: Page, name: string) =>
 
 export const heading = (page: Page, name: string) =>
   page.getByRole("heading", { name, exact: true });
+
+export async function fromMenu(page: Page, title: string, entry: string) {
+  await button(page, `Options for ${title}`).click();
+  await button(page, startingWith(entry)).click();
+}
+
+export async function goToDay(page: Page, day: string) {
+  await button(page, /choose another day/).click();
+  await page
+    .getByRole("dialog")
+    .getByRole("radio", { name: startingWith(day) })
+    .click();
+}
 
 /** Where each is on the screen, and how large. */
 export const boxesOf = (all: Locator) =>

@@ -1,14 +1,8 @@
 import { allCheers, allTicks, stepDraft } from "@family-trail/core";
 import { idOf, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
-import type { Page } from "@playwright/test";
-import { boxesOf, choice, everydayFamily, heading, row } from "./dailySteps";
+import { boxesOf, choice, everydayFamily, fromMenu, goToDay, heading, row } from "./dailySteps";
 import { expect, test, TODAY } from "./support";
 import { button } from "./support/accountSteps";
-
-async function fromMenu(page: Page, title: string, entry: string) {
-  await button(page, `Options for ${title}`).click();
-  await button(page, new RegExp(`^${entry}`)).click();
-}
 
 test.describe("Today", { tag: "@daily" }, () => {
   test("ticks offline, cheers once, and no row moves", async ({ seed }) => {
@@ -108,13 +102,11 @@ test.describe("Today", { tag: "@daily" }, () => {
   test("a forgotten step of an earlier week is credited to its own day", async ({ seed }) => {
     const family = await seed(everydayFamily(TODAY, "2027-02-01").data);
     const page = await family.open(ORGANIZER);
-    await button(page, /choose another day/).click();
-    await choice(page, "Tuesday 2 March").click();
+    await goToDay(page, "Tuesday 2 March");
     await button(page, "Earlier week").click();
     await expect(heading(page, "Sunday")).toBeVisible();
     await row(page, "Brush teeth").click();
-    await button(page, /choose another day/).click();
-    await choice(page, "Tuesday 9 February").click();
+    await goToDay(page, "Tuesday 9 February");
     await row(page, "Brush teeth").click();
     await button(page, "Back to today").click();
     await expect(row(page, "Brush teeth")).not.toBeChecked();
@@ -123,40 +115,45 @@ test.describe("Today", { tag: "@daily" }, () => {
       .toEqual(["2027-02-28", "2027-02-09"]);
   });
 
-  test("quick add keeps a title through a slip, and folds are remembered", async ({ seed }) => {
-    const data = new TestFamily("2027-03-01");
-    data.addStep("Buy goggles", { recurrence: "once" }, { dueDate: data.today });
-    const page = await (await seed(data.data)).open(ORGANIZER);
-    await choice(page, "Mia").click();
-    await expect(page.getByText("Nothing planned today")).toBeVisible();
-    await button(page, "Add a step").click();
-    await page.getByLabel("What is the step?").fill("x".repeat(81));
-    await button(page, "Add").click();
-    await expect(page.getByText("Keep it to 80 characters")).toBeVisible();
-    const browser = await page.context().newCDPSession(page);
-    await page.getByLabel("What is the step?").fill("");
-    await browser.send("Input.imeSetComposition", {
-      text: "たお",
-      selectionStart: 2,
-      selectionEnd: 2,
-    });
-    await page.keyboard.press("Escape");
-    await browser.send("Input.insertText", { text: "" });
-    await page.getByLabel("What is the step?").fill("Find a towel");
-    await page.keyboard.press("Escape");
-    await button(page, "Add a step").click();
-    await button(page, "Add").click();
-    await expect(row(page, "Find a towel, Learn to swim")).toBeVisible();
+  test(
+    "quick add keeps a title through a slip, and folds are remembered",
+    { tag: "@honest" },
+    async ({ seed }) => {
+      const data = new TestFamily("2027-03-01");
+      data.addStep("Buy goggles", { recurrence: "once" }, { dueDate: data.today });
+      const page = await (await seed(data.data)).open(ORGANIZER);
+      await choice(page, "Mia").click();
+      await expect(page.getByText("Nothing planned today")).toBeVisible();
+      await button(page, "Add a step").click();
+      await page.getByLabel("What is the step?").fill("x".repeat(81));
+      await button(page, "Add").click();
+      await expect(page.getByText("Keep it to 80 characters")).toBeVisible();
+      const browser = await page.context().newCDPSession(page);
+      await page.getByLabel("What is the step?").fill("");
+      await browser.send("Input.imeSetComposition", {
+        text: "たお",
+        selectionStart: 2,
+        selectionEnd: 2,
+      });
+      await page.keyboard.press("Escape");
+      await expect(page.getByRole("dialog")).toBeVisible();
+      await browser.send("Input.insertText", { text: "" });
+      await page.getByLabel("What is the step?").fill("Find a towel");
+      await page.keyboard.press("Escape");
+      await button(page, "Add a step").click();
+      await button(page, "Add").click();
+      await expect(row(page, "Find a towel, Learn to swim")).toBeVisible();
 
-    await row(page, "Buy goggles").click();
-    await button(page, "Still open, 1").click();
-    await expect(row(page, "Buy goggles")).toHaveCount(0);
-    await expect
-      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-      .toContain("today.stillOpen");
-    await page.reload();
-    await expect(button(page, "Still open, 1")).toHaveAttribute("aria-expanded", "false");
-  });
+      await row(page, "Buy goggles").click();
+      await button(page, "Still open, 1").click();
+      await expect(row(page, "Buy goggles")).toHaveCount(0);
+      await expect
+        .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+        .toContain("today.stillOpen");
+      await page.reload();
+      await expect(button(page, "Still open, 1")).toHaveAttribute("aria-expanded", "false");
+    },
+  );
 
   test("works by keyboard, and says each row in full", async ({ seed }) => {
     const page = await (await seed(everydayFamily().data)).open(ORGANIZER);

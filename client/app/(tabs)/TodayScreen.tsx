@@ -20,7 +20,7 @@ import { useShownList } from "@/hooks/useShownList";
 import { useToday } from "@/hooks/useToday";
 
 /** Window heights below which the week strip gives way, and the trail goes beside the switcher. */
-const ROOM_FOR = { strip: 640, stacking: 480 };
+const ROOM_FOR = { strip: 700, stacking: 480 };
 
 export function TodayScreen() {
   const today = useToday();

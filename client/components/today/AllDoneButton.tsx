@@ -7,6 +7,7 @@ import { useAppStore } from "@/hooks/useAppStore";
 import { useActor, useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { useToday } from "@/hooks/useToday";
+import { formatList } from "@/src/i18n/lists";
 import { selectFamily } from "@/src/store/selectors";
 import { mayTap, type Row, tickOf } from "./useRow";
 import { useTickRows } from "./useTickRows";
@@ -35,8 +36,10 @@ export function AllDoneButton({ rows, label, what }: AllDoneButtonProps) {
     const data = selectFamily(store.getState());
     const due = dueIn(data);
     const ticked = t("today.allDone.toast", { count: due.length });
-    const count = openIn(data).length - due.length;
-    tick(due, count > 0 ? t("today.allDone.leavesFlexible", { ticked, count }) : ticked);
+    const left = openIn(data).filter((row) => !due.includes(row));
+    const titles = formatList(left.map((row) => data.steps[row.stepId]?.title ?? ""));
+    const words = { ticked, titles, count: left.length };
+    tick(due, left.length > 0 ? t("today.allDone.leavesFlexible", words) : ticked);
   }
 
   if (!hasDue) return null;

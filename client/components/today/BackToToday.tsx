@@ -1,6 +1,8 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, useBottomClearance } from "@/components/ui";
+import { Button, keepToastsAbove, useBottomClearance } from "@/components/ui";
 import { shadows, spacing } from "@/constants/theme";
 
 interface BackToTodayProps {
@@ -11,8 +13,18 @@ interface BackToTodayProps {
 export function BackToToday({ onPress }: BackToTodayProps) {
   const { t } = useTranslation();
   const bottom = useBottomClearance() - spacing.md;
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      keepToastsAbove(height + spacing.sm);
+      return () => keepToastsAbove(0);
+    }, [height]),
+  );
   return (
-    <View style={[styles.place, { bottom }]}>
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.place, { bottom }]}
+    >
       <Button
         compact
         icon="corner-up-left"

@@ -1,5 +1,4 @@
-import { type Day, momentOf, weekdayOf } from "@family-trail/core";
-import { format } from "date-fns/format";
+import { type Day, weekdayOf } from "@family-trail/core";
 import { t } from "i18next";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -22,7 +21,7 @@ const ROOMY_FROM = 385;
 
 function wordsFor(day: Day, today: Day, isRoomy: boolean) {
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-  const date = format(momentOf(day), t(isThisYear ? "today.days.pill" : "today.days.pillWithYear"));
+  const date = formatDay(day, isThisYear ? "brief" : "briefWithYear");
   if (day === today)
     return { title: t("today.dayTitles.today"), pill: isRoomy ? formatDay(day) : date };
   const title =

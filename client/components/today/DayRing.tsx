@@ -14,7 +14,7 @@ interface DayRingProps {
 }
 
 const STROKE = 2.5;
-export const RING_INSET = 9;
+export const RING_INSET = 8;
 
 /** Fills as a day's steps are ticked. A finished or resting day also gets a badge. */
 export function DayRing({ state, size, children }: DayRingProps) {

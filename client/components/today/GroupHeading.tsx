@@ -26,6 +26,6 @@ export function GroupHeading({ title, picture }: GroupHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingTop: 2 },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingTop: 6 },
   title: { flexShrink: 1 },
 });

@@ -16,8 +16,8 @@ interface MemberSwitcherProps extends ListScope {
   onChoose: (memberId: string | null) => void;
 }
 
-const FACE = sizes.touch - RING_INSET;
-const GAP = 2;
+const RING = 40;
+const FACE = RING - RING_INSET;
 
 /** One line of faces, each in the ring of its day. The chosen one has its name beside it. */
 export function MemberSwitcher({ memberId, day, onChoose }: MemberSwitcherProps) {
@@ -25,7 +25,7 @@ export function MemberSwitcher({ memberId, day, onChoose }: MemberSwitcherProps)
   const members = useFamily(membersOf);
   const scroller = useRef<ScrollView>(null);
   // In a large family, the person last shown may lie beyond the edge.
-  const [x] = useState(() => members.findIndex(({ id }) => id === memberId) * (sizes.touch + GAP));
+  const [x] = useState(() => members.findIndex(({ id }) => id === memberId) * sizes.touch);
   return (
     <ScrollView
       ref={scroller}
@@ -73,7 +73,7 @@ const Choice = memo(function Choice({ member, day, chosen, onChoose }: ChoicePro
         chosen && [styles.chosen, { backgroundColor: palette.tint, borderColor: palette.accent }],
       ]}
     >
-      <DayRing state={state} size={sizes.touch}>
+      <DayRing state={state} size={RING}>
         {memberId ? (
           <MemberAvatar memberId={memberId} size={FACE} />
         ) : (
@@ -92,9 +92,14 @@ const Choice = memo(function Choice({ member, day, chosen, onChoose }: ChoicePro
 });
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: "row", alignItems: "center", gap: GAP, paddingStart: spacing.lg },
-  choice: { flexDirection: "row", alignItems: "center", borderRadius: radii.pill },
-  chosen: { gap: spacing.xs, padding: 1, paddingEnd: 10, borderWidth: 1.5 },
+  choices: { flexDirection: "row", alignItems: "center", paddingStart: spacing.lg },
+  choice: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: (sizes.touch - RING) / 2,
+    borderRadius: radii.pill,
+  },
+  chosen: { gap: spacing.xs, marginHorizontal: 1, paddingEnd: 9, borderWidth: 1.5 },
   everyone: {
     width: FACE,
     height: FACE,

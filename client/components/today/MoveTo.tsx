@@ -19,6 +19,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, Chip, DateField, Field } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
+import { useTextScale } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
 import { fieldErrors } from "@/src/i18n/problems";
@@ -60,6 +61,7 @@ function problemWith(data: FamilyData, step: Step, { date, ownerId }: Occurrence
 export function MoveTo({ step, row, onMove }: MoveToProps) {
   const today = useToday();
   const data = useFamily((all) => all);
+  const textScale = useTextScale();
   const [other, setOther] = useState<Day | null>(null);
   const error = other ? problemWith(data, step, row, other) : undefined;
   return (
@@ -71,7 +73,7 @@ export function MoveTo({ step, row, onMove }: MoveToProps) {
               key={day}
               label={nearDayTitle(day, today) ?? formatDay(day)}
               onPress={() => onMove(day)}
-              style={styles.day}
+              style={[styles.day, { flexBasis: 100 * textScale }]}
             />
           ))}
         </View>
@@ -89,5 +91,5 @@ export function MoveTo({ step, row, onMove }: MoveToProps) {
 
 const styles = StyleSheet.create({
   days: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  day: { flexGrow: 1, minWidth: "30%", paddingHorizontal: spacing.sm },
+  day: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -4,6 +4,7 @@ import {
   type Goal,
   goalProgress,
   isAdult,
+  laterDay,
   type Member,
   pausedThrough,
   type Rhythm,
@@ -111,17 +112,12 @@ function QuickAddSheet({ memberId, day, title, setTitle, onClose }: QuickAddShee
         ...settingsOf(rhythmsFrom(day)[kind]),
         ...(recurs && { targetCount: USUAL_TARGET, keepGoing: true }),
         ownerId: member.id,
-        firstDay: day,
+        firstDay: recurs ? laterDay(day, today) : day,
       },
     );
     const edit = undoable(draft, { type: "step.delete", stepId, deleted: true });
-    // Deleting applies from today, so Undo first takes the step off any earlier day.
-    edit.undo.unshift({
-      type: "step.edit",
-      stepId,
-      fields: { dueDate: null },
-      plan: { firstDay: today },
-    });
+    // Deleting applies from today, so Undo first takes away a date that lies before it.
+    if (day < today) edit.undo.unshift({ type: "step.edit", stepId, fields: { dueDate: null } });
     if (!make(edit, (after) => whereStepIs(after, stepId, today))) return;
     setTitle("");
     onClose();

@@ -16,9 +16,12 @@ export function nearDayTitle(day: Day, today: Day): string | undefined {
 export const dayTitle = (day: Day, today: Day): string =>
   nearDayTitle(day, today) ?? formatDay(day, "long");
 
-/** Inside a sentence: "tomorrow", "Friday" within six days, and else "Fri 19 Mar". */
+/** "Friday" within six days of another day, and else "Fri 19 Mar". */
+export const weekdayOrDate = (day: Day, near: Day): string =>
+  Math.abs(daysBetween(near, day)) < 7 ? weekdayName(weekdayOf(day)) : formatDay(day);
+
+/** Inside a sentence: "tomorrow", "Friday" or "Fri 19 Mar". */
 export function dayWord(day: Day, today: Day): string {
   const near = nearDay(day, today);
-  if (near) return t(`today.dayWords.${near}`);
-  return Math.abs(daysBetween(today, day)) < 7 ? weekdayName(weekdayOf(day)) : formatDay(day);
+  return near ? t(`today.dayWords.${near}`) : weekdayOrDate(day, today);
 }

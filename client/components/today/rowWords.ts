@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { formatTime } from "@/src/i18n/dates";
 import { dotted, spoken } from "@/src/i18n/lists";
-import { dayWord } from "./dayWords";
+import { dayWord, weekdayOrDate } from "./dayWords";
 import type { ShownRow } from "./useRow";
 
 export const timeWords = ({ step }: ShownRow): string =>
@@ -27,7 +27,7 @@ export function rowNotes(facts: ShownRow): string {
   const { today, movedFrom, coveringFor, nextTurnName, nextTurnOn } = facts;
   return dotted(
     weekWords(facts),
-    movedFrom && t("today.row.movedFrom", { when: dayWord(movedFrom, today) }),
+    movedFrom && t("today.row.movedFrom", { when: weekdayOrDate(movedFrom, today) }),
     coveringFor && t("today.row.coveringFor", { name: coveringFor }),
     nextTurnOn && t("today.row.nextTurn", { name: nextTurnName, when: dayWord(nextTurnOn, today) }),
     facts.isLastTime && t("today.row.lastTime"),

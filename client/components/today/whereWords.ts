@@ -1,4 +1,7 @@
-/** Toasts that say where a step is, read from the lists as they are after an edit. */
+/**
+ * Toasts that say where a step is, read from the lists as they are after an edit.
+ * The title comes last, where a long one can be cut short.
+ */
 import {
   type Day,
   type FamilyData,

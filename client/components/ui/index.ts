@@ -27,5 +27,5 @@ export { SwitchRow } from "./SwitchRow";
 export { shieldRecentTap, TapShield } from "./TapShield";
 export { TextField } from "./TextField";
 export { TickBox } from "./TickBox";
-export { hideToast, showToast, ToastHost } from "./toast";
+export { hideToast, keepToastsAbove, showToast, ToastHost } from "./toast";
 export { Touchable } from "./Touchable";

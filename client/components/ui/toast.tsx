@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -33,9 +33,24 @@ export function showToast(text: string, options: ToastOptions = {}): void {
 
 export const hideToast = (): void => Toast.hide();
 
+let lift = 0;
+const hosts = new Set<() => void>();
+
+function watchLift(host: () => void) {
+  hosts.add(host);
+  return () => hosts.delete(host);
+}
+
+/** Keeps toasts clear of something this high that floats over the tab bar. Zero lets them down. */
+export function keepToastsAbove(height: number): void {
+  lift = height;
+  hosts.forEach((host) => host());
+}
+
 /** Mounted at the root and in each sheet, because nothing else can draw above a native modal. */
 export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
   const insets = useSafeAreaInsets();
+  const above = useSyncExternalStore(watchLift, () => lift);
   // A toast raised by a closing sheet moves to the host below it.
   useEffect(
     () => () => {
@@ -50,7 +65,7 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
       animationConfig={AT_ONCE}
       position={inSheet ? "top" : "bottom"}
       topOffset={insets.top + spacing.lg}
-      bottomOffset={insets.bottom + sizes.tabBar.height + sizes.tabBar.margin + spacing.md}
+      bottomOffset={insets.bottom + sizes.tabBar.height + sizes.tabBar.margin + spacing.md + above}
     />
   );
 }
@@ -120,6 +135,6 @@ const styles = StyleSheet.create({
   },
   // With nothing to press, a toast lets taps through to what it covers.
   untouchable: { pointerEvents: "none" },
-  text: { flex: 1, padding: spacing.md },
+  text: { flex: 1, margin: spacing.md },
   button: { minHeight: sizes.touch, justifyContent: "center", paddingHorizontal: spacing.md },
 });

@@ -3,8 +3,8 @@ import { format } from "date-fns/format";
 import { t } from "i18next";
 import { localeTag, uses24HourClock } from "./region";
 
-/** "Wed 3 Mar", "Wednesday 3 March", "3 March", "3 March 2027" and "March 2027". */
-export type DayStyle = "short" | "long" | "dayMonth" | "full" | "month";
+/** "Wed 3 Mar", "Wednesday 3 March", "3 Mar", "3 Mar 27", "3 March", "3 March 2027" and "March 2027". */
+export type DayStyle = "short" | "long" | "brief" | "briefWithYear" | "dayMonth" | "full" | "month";
 
 const WEEKDAY_PATTERNS = { long: "EEEE", short: "EEE", narrow: "EEEEE" };
 

@@ -37,7 +37,7 @@ export function RestForm({ value, errors, childName, onChange }: RestFormProps) 
     errors.from || errors.to ? null : { from: shiftDay(from, period), to: shiftDay(to, period) };
 
   return (
-    <>
+    <View style={styles.form}>
       <View style={styles.wrap}>
         <View style={half}>
           <DateField
@@ -124,11 +124,12 @@ export function RestForm({ value, errors, childName, onChange }: RestFormProps) 
           <Chip key={words} label={words} onPress={() => set({ label: words })} />
         ))}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: spacing.md, paddingTop: spacing.xs },
   wrap: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   half: { flexGrow: 1, flexShrink: 1 },
   quarter: { flexGrow: 1, minWidth: "20%" },
