@@ -46,7 +46,6 @@ command(async () => {
   });
   metro.stdout?.pipe(process.stdout);
   metro.on("exit", (code) => process.exit(code ?? 1));
-  process.on("exit", () => metro.kill());
 
   showCode("In the phone's browser", link);
   showCode("As an app, in Expo Go", `exp://${host}:${values["metro-port"]}`);

@@ -18,7 +18,14 @@ export function startTool(tool: keyof typeof TOOLS, args: string[], options: Spa
   const cwd = tool === "expo" || tool === "jest" ? CLIENT_DIR : ROOT;
   const env = { ...process.env, ...QUIET_TOOLS, ...options.env };
   const entry = path.join(ROOT, "node_modules", TOOLS[tool]);
-  return spawn(process.execPath, [entry, ...args], { cwd, stdio: "inherit", ...options, env });
+  const child = spawn(process.execPath, [entry, ...args], {
+    cwd,
+    stdio: "inherit",
+    ...options,
+    env,
+  });
+  process.on("exit", () => child.kill());
+  return child;
 }
 
 export async function runTool(...[tool, args, options]: Parameters<typeof startTool>) {
@@ -26,8 +33,19 @@ export async function runTool(...[tool, args, options]: Parameters<typeof startT
   if (code !== 0) throw new Error(`${tool} failed; its output is above.`);
 }
 
+/** npm passes a signal on to its shell only, which ends and would leave this process behind. */
+function endWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    if (!process.emit("SIGTERM")) process.exit(1);
+  }, 500).unref();
+}
+
 /** Runs a command's body, and turns a failure into one line and a failing exit code. */
 export function command(body: () => Promise<unknown>) {
+  endWithParent();
   body().catch((error: unknown) => {
     console.error(error instanceof Error ? error.message : error);
     process.exit(1);

@@ -5,6 +5,7 @@ import { existsSync, readFileSync, readdirSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import "./emptyDatabase.mjs";
 
 const require = createRequire(import.meta.url);
 const serverDir = fileURLToPath(new URL("..", import.meta.url));

@@ -27,6 +27,7 @@ export function assembleServices({ settings, database, relay, clock, logger }: S
   const context: ServerContext = {
     settings,
     prisma: database.prisma,
+    probeDatabase: database.probe,
     clock,
     logger,
     families: createFamilies(syncParts),

@@ -17,6 +17,7 @@ export interface Sockets {
 export interface ServerContext {
   settings: Settings;
   prisma: PrismaClient;
+  probeDatabase(): Promise<void>;
   clock: Clock;
   logger: Logger;
   families: Families;

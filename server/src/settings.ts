@@ -1,3 +1,5 @@
+import { homedir } from "node:os";
+import path from "node:path";
 import * as z from "zod";
 import { firstIssueOf, LaunchError } from "./lib/errors";
 import { WEB_BUILD_DIR } from "./paths";
@@ -8,10 +10,12 @@ function wholeNumber(least: number, most: number) {
   return z.coerce.number({ error }).int({ error }).min(least, { error }).max(most, { error });
 }
 
+export const usualDataDir = (): string => path.join(homedir(), ".family-trail");
+
 export const settingsSchema = z.object({
   PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().optional(),
-  DATA_DIR: z.string().default("data"),
+  DATA_DIR: z.string().default(usualDataDir),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must start with postgres:// or postgresql://")

@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler, RequestHandler, Response } from "express";
+import { outageOf } from "../lib/database/outage";
 import { HttpError } from "../lib/errors";
 import type { Logger } from "../lib/logger";
 
@@ -28,13 +29,18 @@ export function answerFailures(logger: Logger): ErrorRequestHandler {
   // Express recognises an error handler by its four parameters.
   return (error: unknown, request, response, _next) => {
     const refusal = error instanceof HttpError ? error : asCallersMistake(error);
+    const outage = outageOf(error);
     if (!refusal) {
-      logger.error({ error, method: request.method, route: request.route?.path }, "request failed");
+      const facts = { error, method: request.method, route: request.route?.path };
+      logger.error(facts, outage?.message ?? "request failed");
     }
     if (response.headersSent) {
       response.destroy();
       return;
     }
-    sendFailure(response, refusal ?? new HttpError(500, "internal", "The server had a problem."));
+    sendFailure(
+      response,
+      refusal ?? outage ?? new HttpError(500, "internal", "The server had a problem."),
+    );
   };
 }

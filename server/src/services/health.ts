@@ -1,9 +1,14 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { ServerContext } from "../context";
+import { noAnswer } from "../lib/database/outage";
 import { HttpError } from "../lib/errors";
 
-export async function checkHealth({ prisma }: ServerContext): Promise<{ status: "ok" }> {
-  await prisma.$queryRaw`SELECT 1`.catch(() => {
-    throw new HttpError(503, "unavailable", "The database does not answer.");
-  });
+/** A frozen database keeps its connections open, so only a time limit tells. */
+const PATIENCE_MS = 3000;
+
+export async function checkHealth({ probeDatabase }: ServerContext): Promise<{ status: "ok" }> {
+  const tooLate = sleep(PATIENCE_MS, noAnswer(), { ref: false });
+  const failure = await Promise.race([probeDatabase().catch((error: unknown) => error), tooLate]);
+  if (failure) throw failure instanceof HttpError ? failure : noAnswer();
   return { status: "ok" };
 }

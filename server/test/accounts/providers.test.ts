@@ -201,6 +201,32 @@ describe("the code flow", () => {
     world.advance(DAY);
     await world.server.housekeep();
     expect((await world.tableRows()).pending_revocations).toBeUndefined();
+    expect(world.log.join()).toMatch(/"code":"http_500".*an Apple token was not revoked/);
+    expect(world.log.join()).toContain("gave up revoking Apple tokens");
+  });
+
+  test("logs an Apple account that leaves no token to revoke", async () => {
+    const claims = { sub: "never-exchanged", aud: APPLE_BUNDLE_ID };
+    const { token } = dataOf(
+      await open(await proofWith(claims, { signer: "apple", provider: "apple" })),
+    );
+    dataOf(await world.personWith(token).call("DELETE /account"));
+    expect(world.log.at(-1)).toContain("an Apple token cannot be revoked");
+  });
+
+  test("logs credentials that the provider refuses, without them or its free text", async () => {
+    const body = { error: "invalid_client", error_description: "google-secret is wrong" };
+    mocks.google.server.service.once("beforeResponse", (response) =>
+      Object.assign(response, { statusCode: 401, body }),
+    );
+    const reply = await world.nobody.call("POST /auth/token", { provider: "google", code: "any" });
+    expect(outcomeOf(reply)).toBe("401 bad_code");
+    expect(JSON.parse(world.log.at(-1))).toMatchObject({
+      provider: "google",
+      reason: "invalid_client",
+      msg: "the sign-in settings look wrong: run family-trail check",
+    });
+    expect(world.log.join()).not.toContain("google-secret");
   });
 });
 

@@ -31,7 +31,7 @@ async function embeddedTemplate(): Promise<string> {
   for (const name of fs.readdirSync(MIGRATIONS_DIR).sort()) {
     hash.update(name).update(fs.readFileSync(path.join(MIGRATIONS_DIR, name)));
   }
-  const template = path.join(tmpdir(), `family-trail-template-${hash.digest("hex").slice(0, 16)}`);
+  const template = path.join(tmpdir(), `family-trail-sealed-${hash.digest("hex").slice(0, 16)}`);
   if (fs.existsSync(template)) return template;
 
   const draft = temporaryFolder();

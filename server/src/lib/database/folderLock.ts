@@ -39,10 +39,10 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     .catch((error: unknown) => {
       throw errorCodeOf(error) === "ELOCKED" ? inUse : error;
     });
-  await writeFile(ownerFile, `${process.pid} ${hostname()}`);
-
-  return async () => {
-    await rm(ownerFile, { force: true });
-    await release();
-  };
+  const unlock = () => rm(ownerFile, { force: true }).then(() => release());
+  await writeFile(ownerFile, `${process.pid} ${hostname()}`).catch(async (error: unknown) => {
+    await unlock();
+    throw error;
+  });
+  return unlock;
 }

@@ -51,6 +51,7 @@ export async function openPostgres(url: string, size: number, logger: Logger): P
     async runScript(script) {
       await pool.query(script);
     },
+    probe: async () => void (await pool.query("SELECT 1")),
     compact: async () => undefined,
     async close() {
       await prisma.$disconnect();

@@ -13,6 +13,8 @@ export interface Database {
   runSql: RunSql;
   /** Runs several statements as one transaction. */
   runScript(script: string): Promise<void>;
+  /** Resolves if the database answers and has room to write. */
+  probe(): Promise<void>;
   /** Reclaims space where the database does not do so by itself. */
   compact(): Promise<void>;
   /** Opens more connections, which the caller ends. Set when processes can share the database. */

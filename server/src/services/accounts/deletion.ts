@@ -12,15 +12,15 @@ import { queueRevocations, revoke } from "./revocations";
 import { dismiss, type Caller } from "./sessions";
 
 async function eraseAccounts(
+  context: ServerContext,
   tx: Transaction,
   where: Prisma.AccountWhereInput,
   reason: Farewell,
-  now: number,
 ): Promise<PendingRevocation[]> {
   const accounts = await tx.account.findMany({ where });
-  await dismiss(tx, where, reason, now);
+  await dismiss(tx, where, reason, context.clock());
   await tx.account.deleteMany({ where });
-  return queueRevocations(tx, accounts, now);
+  return queueRevocations(context, tx, accounts);
 }
 
 export async function deleteFamily(
@@ -36,7 +36,7 @@ export async function deleteFamily(
     await tx.joinCode.deleteMany({ where });
     await tx.consentRecord.deleteMany({ where });
     await tx.pendingPurge.deleteMany({ where });
-    return eraseAccounts(tx, where, "family_deleted", context.clock());
+    return eraseAccounts(context, tx, where, "family_deleted");
   });
   await revoke(context, identity, pending);
   return null;
@@ -51,7 +51,7 @@ export async function deleteAccount(
   const { prisma, families, sockets, clock } = context;
   const { accountId: id, membership } = caller;
   const erase = (tx: Transaction, familyId: string | null) =>
-    eraseAccounts(tx, { id, familyId }, "account_deleted", clock());
+    eraseAccounts(context, tx, { id, familyId }, "account_deleted");
 
   const pending = membership
     ? await families.update(membership.familyId, async (data, tx) => {

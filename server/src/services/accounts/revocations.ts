@@ -8,11 +8,14 @@ const GIVE_UP_MS = 30 * DAY_MS;
 
 /** Call in the transaction that deletes the accounts, so that a crash cannot lose their tokens. */
 export function queueRevocations(
+  { clock, logger }: Pick<ServerContext, "clock" | "logger">,
   tx: Transaction,
   accounts: Account[],
-  now: number,
 ): Promise<PendingRevocation[]> {
-  const expiresAt = new Date(now + GIVE_UP_MS);
+  if (accounts.some((account) => account.provider === "apple" && !account.appleRefreshToken)) {
+    logger.error("an Apple token cannot be revoked, since none was obtained at sign-in");
+  }
+  const expiresAt = new Date(clock() + GIVE_UP_MS);
   const data = accounts.flatMap(({ appleRefreshToken: token, appleClientId: clientId }) =>
     token && clientId ? { token, clientId, expiresAt } : [],
   );

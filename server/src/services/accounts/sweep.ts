@@ -19,7 +19,8 @@ async function purgeRemovedMembers({ prisma, families, clock, logger }: ServerCo
 }
 
 /** Accounts without a family: soon once signed out, and in any case after the purge period. */
-async function deleteIdleAccounts({ prisma, clock }: ServerContext) {
+async function deleteIdleAccounts(context: ServerContext) {
+  const { prisma, clock } = context;
   const before = (ms: number) => ({ lt: new Date(clock() - ms) });
   const where = {
     familyId: null,
@@ -31,18 +32,19 @@ async function deleteIdleAccounts({ prisma, clock }: ServerContext) {
   await prisma.$transaction(async (tx) => {
     const idle = await tx.account.findMany({ where });
     await tx.account.deleteMany({ where: { ...where, id: { in: idle.map(({ id }) => id) } } });
-    await queueRevocations(tx, idle, clock());
+    await queueRevocations(context, tx, idle);
   });
 }
 
 export async function sweepAccounts(context: ServerContext, identity: Identity): Promise<void> {
-  const { prisma, clock } = context;
+  const { prisma, clock, logger } = context;
   const where = { expiresAt: { lte: new Date(clock()) } };
   await prisma.session.deleteMany({ where });
   await prisma.farewell.deleteMany({ where });
   await prisma.usedNonce.deleteMany({ where });
   await prisma.joinCode.deleteMany({ where });
-  await prisma.pendingRevocation.deleteMany({ where });
+  const { count } = await prisma.pendingRevocation.deleteMany({ where });
+  if (count > 0) logger.error({ count }, "gave up revoking Apple tokens after 30 days");
   await prisma.joinMiss.deleteMany({ where: { missedAt: { lte: new Date(clock() - HOUR_MS) } } });
   await purgeRemovedMembers(context);
   await deleteIdleAccounts(context);

@@ -12,7 +12,12 @@ import { HttpError, LaunchError } from "../../../lib/errors";
 import { hashToken } from "../sessions";
 import { localProvider, storedLocalKey } from "./localProvider";
 import { appleSettingsOf, googleSettingsOf, usesLocalProvider } from "./providerSettings";
-import { appleProvider, googleProvider, type RemoteProvider } from "./remoteProvider";
+import {
+  appleProvider,
+  googleProvider,
+  ProviderRefusal,
+  type RemoteProvider,
+} from "./remoteProvider";
 
 const CLOCK_TOLERANCE_SECONDS = 30;
 const MOST_TOKEN_AGE_SECONDS = 600;
@@ -23,9 +28,6 @@ export const accountIdOf = (provider: IssuerName, subject: string): string =>
   hashToken(`${provider}:${subject}`).slice(0, 32);
 
 const refused = (why: string) => new HttpError(401, "bad_id_token", `The ID token ${why}.`);
-
-const unreachable = () =>
-  new HttpError(503, "provider_unreachable", "The sign-in provider does not answer.");
 
 /** jose raises its base error for a failed key download, and a subclass for a bad token. */
 function isTokensFault(error: unknown): error is errors.JOSEError {
@@ -59,6 +61,15 @@ export function createIdentity({ settings, prisma, clock, logger }: ServerContex
     return issuer;
   }
 
+  function unreachable(provider: IssuerName, error: unknown): HttpError {
+    logger.warn({ provider, error }, "a sign-in provider does not answer");
+    return new HttpError(503, "provider_unreachable", "The sign-in provider does not answer.");
+  }
+
+  function blameSettings(provider: IssuerName, reason: string): void {
+    logger.error({ provider, reason }, "the sign-in settings look wrong: run family-trail check");
+  }
+
   async function claimsOf(provider: IssuerName, idToken: string) {
     const issuer = issuerNamed(provider);
     const { payload } = await jwtVerify(idToken, issuer.keys, {
@@ -70,7 +81,11 @@ export function createIdentity({ settings, prisma, clock, logger }: ServerContex
       clockTolerance: CLOCK_TOLERANCE_SECONDS,
       currentDate: new Date(clock()),
     }).catch((error: unknown) => {
-      throw isTokensFault(error) ? refused(`was refused: ${error.message}`) : unreachable();
+      if (!isTokensFault(error)) throw unreachable(provider, error);
+      if (error instanceof errors.JWTClaimValidationFailed && error.claim === "aud") {
+        blameSettings(provider, "token_for_another_client");
+      }
+      throw refused(`was refused: ${error.message}`);
     });
     const claims = claimsSchema.safeParse(payload);
     if (!claims.success) throw refused("lacks a subject or a nonce");
@@ -119,10 +134,12 @@ export function createIdentity({ settings, prisma, clock, logger }: ServerContex
         ...(!native && { redirect_uri: callbackUrl() }),
         ...(codeVerifier && { code_verifier: codeVerifier }),
       };
-      const tokens = await remote.redeem(clientId, fields).catch(() => {
-        throw unreachable();
+      const tokens = await remote.redeem(clientId, fields).catch((error: unknown) => {
+        if (!(error instanceof ProviderRefusal)) throw unreachable(provider, error);
+        if (error.blamesSettings) blameSettings(provider, error.code);
+        else logger.warn({ provider, reason: error.code }, "a sign-in provider refused a code");
+        throw new HttpError(401, "bad_code", "The provider refused the code.");
       });
-      if (!tokens) throw new HttpError(401, "bad_code", "The provider refused the code.");
       if (provider === "apple" && tokens.refresh_token) {
         const id = accountIdOf(provider, (await claimsOf(provider, tokens.id_token)).sub);
         const signedInAt = new Date(clock());

@@ -6,17 +6,28 @@ import type { TokenIssuer } from "./types";
 
 const tokensSchema = z.object({ id_token: z.string(), refresh_token: z.string().optional() });
 
+const refusalSchema = z.object({ error: z.string().regex(/^[a-z_]{1,40}$/) });
+
+/** A provider's "no". Its reason is one of OAuth's fixed words, so it is safe to log. */
+export class ProviderRefusal extends Error {
+  constructor(readonly code: string) {
+    super(`The provider refused: ${code}.`);
+  }
+
+  /** Whether our own id or secret is at fault, and not what the person brought. */
+  get blamesSettings(): boolean {
+    return ["invalid_client", "unauthorized_client", "redirect_uri_mismatch"].includes(this.code);
+  }
+}
+
 export interface RemoteProvider extends TokenIssuer {
   /** The client that signs in through a browser. */
   browserClientId: string;
   /** The client that signs in through the system's own sheet, where there is one. */
   nativeClientId: string | undefined;
   authorizationEndpoint(): Promise<string>;
-  /** Undefined when the provider refuses the code. */
-  redeem(
-    clientId: string,
-    fields: Record<string, string>,
-  ): Promise<z.infer<typeof tokensSchema> | undefined>;
+  /** This and `revoke` throw a `ProviderRefusal` when the provider answers and says no. */
+  redeem(clientId: string, fields: Record<string, string>): Promise<z.infer<typeof tokensSchema>>;
   revoke(clientId: string, refreshToken: string): Promise<void>;
 }
 
@@ -32,11 +43,16 @@ function remoteProvider(client: Client): RemoteProvider {
 
   async function post(url: string, clientId: string, fields: Record<string, string>) {
     const credentials = { client_id: clientId, client_secret: await client.secretFor(clientId) };
-    return fetch(url, {
+    const response = await fetch(url, {
       method: "POST",
       body: new URLSearchParams({ ...fields, ...credentials }),
       signal: AbortSignal.timeout(PROVIDER_TIMEOUT_MS),
     });
+    if (response.ok) return response;
+    const status = `http_${response.status}`;
+    if (response.status > 401) throw Object.assign(new Error(status), { code: status });
+    const refusal = refusalSchema.safeParse(await response.json().catch(() => undefined));
+    throw new ProviderRefusal(refusal.data?.error ?? status);
   }
 
   return {
@@ -50,13 +66,11 @@ function remoteProvider(client: Client): RemoteProvider {
     async redeem(clientId, fields) {
       const grant = { ...fields, grant_type: "authorization_code" };
       const response = await post((await discover()).token_endpoint, clientId, grant);
-      if (response.status === 400 || response.status === 401) return undefined;
       return tokensSchema.parse(await response.json());
     },
     async revoke(clientId, token) {
       const endpoint = (await discover()).revocation_endpoint ?? `${issuer}/auth/revoke`;
-      const response = await post(endpoint, clientId, { token, token_type_hint: "refresh_token" });
-      if (!response.ok) throw new Error(`The provider answered ${response.status}.`);
+      await post(endpoint, clientId, { token, token_type_hint: "refresh_token" });
     },
   };
 }
