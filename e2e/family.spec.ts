@@ -229,7 +229,7 @@ test("export, then deletion reaches every phone", { tag: "@check11" }, async ({ 
     if (rows.length > 0) filled.push(name);
   }
   // What stays names nobody: why a token died, and short-lived counts of requests under a hash.
-  expect(filled).toEqual(["applied_migrations", "farewells", "rate_windows"]);
+  expect(filled).toEqual(["applied_migrations", "endings", "farewells", "rate_windows"]);
 });
 
 test("an uncaught error is reported without its message", async ({ seed, faults }) => {

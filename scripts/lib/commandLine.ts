@@ -52,6 +52,12 @@ function refuseToOverlookData(): void {
   );
 }
 
+function load() {
+  // Ending through `exit` lets a command take its half-written files away.
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => process.exit(1));
+  return import("../../server/src/commands");
+}
+
 interface Checkout {
   /** The folder in which the command was typed, which npm leaves. */
   typedIn?: string;
@@ -68,9 +74,10 @@ export async function runCommandLine({ typedIn = ".", beforeServing }: Checkout 
   const [name = "", ...files] = positionals;
   const file = path.resolve(typedIn, ...files);
   const settings = () => readSettings(process.env);
-  const load = () => import("../../server/src/commands");
   const commands = new Map<string, [fileCount: number, run: () => Promise<unknown>]>([
     ["", [0, async () => (await beforeServing?.(), import("../../server/src/main"))]],
+    ["backup", [1, async () => (await load()).backUp(settings(), file)]],
+    ["restore", [1, async () => (await load()).restore(settings(), file, options)]],
     ["check", [0, async () => (await load()).check(settings())]],
   ]);
   const [fileCount, run] = commands.get(name) ?? refuseUsage(`Unknown command '${name}'`);

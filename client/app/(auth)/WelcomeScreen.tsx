@@ -1,4 +1,4 @@
-import { FAREWELLS } from "@family-trail/core/accounts";
+import { WIPE_REASONS } from "@family-trail/core/accounts";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { TealScreen } from "@/components/auth/TealScreen";
@@ -10,7 +10,7 @@ import { usePref } from "@/hooks/usePref";
 import { useTextScale } from "@/hooks/useTextScale";
 import type { RouteProps } from "@/src/navigation/routes";
 
-const ENDINGS = ["sealed", ...FAREWELLS] as const;
+const ENDINGS = ["sealed", ...WIPE_REASONS] as const;
 /** About what the words and buttons take, so that the picture gives way on a short screen. */
 const WORDS_HEIGHT = 420;
 /** Breaks the tagline at its second comma. */

@@ -9,13 +9,13 @@ export const issuerNameSchema = z.enum([...PROVIDERS, "local"]);
 export type IssuerName = z.infer<typeof issuerNameSchema>;
 
 /** The server's explicit word that a phone must forget its family. Sent as 410 error codes. */
-export const FAREWELLS = [
+export const WIPE_REASONS = [
   "family_deleted",
   "member_removed",
   "account_deleted",
   "sign_in_unlinked",
 ] as const;
-export type Farewell = (typeof FAREWELLS)[number];
+export type WipeReason = (typeof WIPE_REASONS)[number];
 
 export const tryOutPersonSchema = z.object({
   name: memberNameSchema,

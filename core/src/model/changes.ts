@@ -52,6 +52,7 @@ export const changeSchema = z.discriminatedUnion("type", [
   change("member.edit", { memberId: idSchema, fields: memberFieldsSchema.partial() }),
   change("member.style", { memberId: idSchema, fields: memberStyleSchema }),
   change("member.remove", { memberId: idSchema }),
+  change("member.unlink", { memberId: idSchema }),
   change("member.purge", { memberId: idSchema }),
   change("photo.set", { memberId: idSchema, jpeg: jpegSchema.nullable() }),
   change("pin.ask", { requestId: idSchema }),

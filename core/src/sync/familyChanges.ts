@@ -1,3 +1,4 @@
+import { unlinkPatch } from "../accounts/membership";
 import type { FamilyData } from "../model/familyData";
 import { LIMITS } from "../model/limits";
 import type { Member, MemberFields } from "../model/records";
@@ -32,6 +33,7 @@ export const familyChanges: Handlers<
   | "member.edit"
   | "member.style"
   | "member.remove"
+  | "member.unlink"
   | "member.purge"
   | "photo.set"
 > = {
@@ -65,6 +67,13 @@ export const familyChanges: Handlers<
     needRemovable(data, memberId, actor);
     if (member.removedAt !== null) return {};
     return { members: { [memberId]: { ...member, hasSignIn: false, removedAt: at } } };
+  },
+
+  // An adult's phone tells a restored server that a teen's sign-in had ended.
+  "member.unlink": (data, { memberId, at }) => {
+    const member = need(data, data.members, memberId);
+    refuseIf(isAdult(member), "notAChild");
+    return unlinkPatch(member, at);
   },
 
   "member.purge": (data, { memberId, firstBy }, actor) => {

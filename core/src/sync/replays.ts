@@ -68,6 +68,9 @@ function* familyReplays(held: FamilyData, server: FamilyData): Generator<Replay>
     const known = server.members[memberId];
     if (!known)
       yield { type: "member.add", memberId, fields: pick(member, keys), at: member.createdAt };
+    const { unlinked = 0 } = member.stamps;
+    if (unlinked > (known?.stamps.unlinked ?? 0))
+      yield { type: "member.unlink", memberId, at: unlinked };
     for (const edit of laterEdits(member, known, keys))
       yield { type: "member.edit", memberId, ...edit };
     for (const edit of laterEdits(member, known, memberStyleSchema.keyof().options)) {

@@ -33,7 +33,7 @@ model Session {
 }
 
 /// Tells the holder of a dead session token why it died. It names no family, member or account.
-model Farewell {
+model WipeNote {
   id        String   @id
   reason    String
   expiresAt DateTime @map("expires_at") @db.Timestamptz(3)
@@ -102,7 +102,7 @@ model PendingRevocation {
   @@map("pending_revocations")
 }
 
-/// That a family, member or sign-in was ended, as ids and a time. It outlives a restore.
+/// That a family, member or sign-in was ended, as hashed ids and a time. It outlives a restore.
 model Ending {
   kind      String
   familyId  String   @map("family_id")

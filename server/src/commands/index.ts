@@ -1,1 +1,3 @@
+export { backUp } from "./backUp";
 export { check } from "./check";
+export { restore } from "./restore";

@@ -11,6 +11,9 @@ const BATCH_MS = 20;
 /** PostgreSQL's limit. The adapter's default is one byte more, and loses a message of that size. */
 const MOST_NOTIFY_BYTES = 7999;
 
+/** A larger message waits in a table. It holds names, so it must not outlast an erasure for long. */
+const ATTACHMENT_MS = 2000;
+
 export interface PeerLink<Message> {
   send(message: Message): void;
   /** Sends what is waiting, then lets go of the database. */
@@ -72,7 +75,13 @@ export async function linkToPeers<Message>(
     doubt();
     logger.warn({ error }, "relay between processes failed");
   }
-  io.adapter(createAdapter(pool, { errorHandler, payloadThreshold: MOST_NOTIFY_BYTES }));
+  io.adapter(
+    createAdapter(pool, {
+      errorHandler,
+      payloadThreshold: MOST_NOTIFY_BYTES,
+      cleanupInterval: ATTACHMENT_MS,
+    }),
+  );
   // The adapter's first connection falls idle when its LISTEN has been answered.
   await once((await listener)[0], "drain");
   await sleep(0);

@@ -133,6 +133,7 @@ const CHANGES: Record<string, [expected: string[], draft: (home) => object]> = {
       fields: { displayName: "Kai", ageBand: "Kid", color: "#000000" },
     }),
   ],
+  "member.unlink": [forAdults(), () => ({ memberId: TEEN })],
   "member.edit": [forAdults(), () => ({ memberId: TEEN, fields: { displayName: "Renamed" } })],
   "member.remove": [forAdults(), () => ({ memberId: KID })],
   "member.purge": [forAdults(), () => ({ memberId: KID })],

@@ -64,6 +64,8 @@ describe("deleting the family", () => {
   test("leaves nothing of it in any table, and tells every phone", async () => {
     const { organizer, guardian, teen, familyId, tokens } = await markedFamily();
     await organizer.change({ type: "member.remove", memberId: KID });
+    const payload = Buffer.from(`family:${familyId} Kidmarker`);
+    await world.server.context.prisma.socketAttachment.create({ data: { payload } });
     const rowsBefore = await world.tableRows();
     expect(JSON.stringify(rowsBefore)).toMatch(/marker/);
     const closing = closingOf(await guardian.connect());
@@ -71,10 +73,11 @@ describe("deleting the family", () => {
     dataOf(await organizer.call("DELETE /family"));
 
     expect(await closing).toBe("family_deleted");
-    const { farewells, rate_windows: counts = [], ...others } = await world.tableRows();
+    const { farewells, endings, rate_windows: counts = [], ...others } = await world.tableRows();
     expect(others).toEqual({});
     expect(farewells).toHaveLength(Object.keys(tokens).length);
-    const left = JSON.stringify([farewells, counts]);
+    expect(endings).toEqual([expect.stringContaining("family_deleted")]);
+    const left = JSON.stringify([farewells, endings, counts]);
     expect(left).not.toMatch(new RegExp(`marker|${familyId}`));
     const knownHashes = JSON.stringify([rowsBefore.accounts, rowsBefore.sessions]).match(
       /[0-9a-f]{32,}/g,

@@ -2,7 +2,7 @@ import { ServerError } from "@/src/services/http/serverError";
 import { accountWiped } from "@/src/store/accountSlice";
 import { connectionChanged } from "@/src/store/healthSlice";
 import { serverUpdateReceived } from "@/src/store/localCopy";
-import { isFarewell, outdatedSideFor, sessionEndFor } from "./failures";
+import { isWipeReason, outdatedSideFor, sessionEndFor } from "./failures";
 import { syncOnce, type SyncParts } from "./syncOnce";
 import { eventSchema, type SocketEvent } from "./syncRequests";
 
@@ -136,7 +136,7 @@ export class SyncSession {
       onClose: (code) => {
         if (this.socket !== socket) return;
         this.closeSocket();
-        if (isFarewell(code)) this.parts.store.dispatch(accountWiped(code));
+        if (isWipeReason(code)) this.parts.store.dispatch(accountWiped(code));
         // The pull finds out whether the server is away or the session has ended.
         else if (socket.isLive) void this.sync();
       },

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { PrismaPg } from "@prisma/adapter-pg";
 import pg from "pg";
 import { PrismaClient } from "../../generated/prisma/client";
@@ -5,9 +6,9 @@ import { errorCodeOf, LaunchError } from "../errors";
 import type { Logger } from "../logger";
 import { TRANSACTION_OPTIONS, type Database } from "./types";
 
-function poolFor(url: string, size: number, logger: Logger): pg.Pool {
+function poolFor(address: pg.PoolConfig, size: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: url,
+    ...address,
     max: size,
     connectionTimeoutMillis: 10_000,
     // A connection holds the compiled sync functions and their plans, so idle ones are kept.
@@ -25,7 +26,8 @@ function poolFor(url: string, size: number, logger: Logger): pg.Pool {
 
 /** A PostgreSQL server, which several processes may share. */
 export async function openPostgres(url: string, size: number, logger: Logger): Promise<Database> {
-  const pool = poolFor(url, size, logger);
+  const address = { connectionString: url, application_name: `family-trail ${randomUUID()}` };
+  const pool = poolFor(address, size, logger);
   try {
     await pool.query("SELECT 1");
   } catch (error) {
@@ -42,7 +44,7 @@ export async function openPostgres(url: string, size: number, logger: Logger): P
 
   return {
     prisma,
-    openPool: (extraSize) => poolFor(url, extraSize, logger),
+    openPool: (extraSize) => poolFor(address, extraSize, logger),
     async runSql(text, values) {
       const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
       statementNames.set(text, name);
@@ -53,6 +55,12 @@ export async function openPostgres(url: string, size: number, logger: Logger): P
     },
     probe: async () => void (await pool.query("SELECT 1")),
     compact: async () => undefined,
+    async isUsedByOthers() {
+      const { rows } = await pool.query(`SELECT FROM pg_stat_activity
+        WHERE datname = current_database() AND application_name LIKE 'family-trail %'
+          AND application_name <> current_setting('application_name')`);
+      return rows.length > 0;
+    },
     async close() {
       await prisma.$disconnect();
       await pool.end();

@@ -19,6 +19,8 @@ export interface Database {
   compact(): Promise<void>;
   /** Opens more connections, which the caller ends. Set when processes can share the database. */
   openPool?(size: number): Pool;
+  /** Whether another of our processes is connected. The embedded database has a lock instead. */
+  isUsedByOthers?(): Promise<boolean>;
   close(): Promise<void>;
 }
 

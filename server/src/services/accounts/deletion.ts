@@ -1,21 +1,22 @@
 import { isAdult, purgePatch } from "@family-trail/core";
-import { signInPatch, type Farewell } from "@family-trail/core/accounts";
+import { unlinkNowPatch, type WipeReason } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
 import type { PendingRevocation, Prisma } from "../../generated/prisma/client";
 import type { Transaction } from "../../lib/database";
 import { HttpError } from "../../lib/errors";
 import { familyIdOf, memberOf, organizerOf } from "./access";
-import { detachMembers } from "./departures";
+import { membersLeft } from "./departures";
+import { recordEndings } from "./endings";
 import type { Identity } from "./identity";
 import { accountTriesKey } from "./joinTries";
 import { queueRevocations, revoke } from "./revocations";
 import { dismiss, type Caller } from "./sessions";
 
-async function eraseAccounts(
-  context: ServerContext,
+export async function eraseAccounts(
+  context: Pick<ServerContext, "clock" | "logger">,
   tx: Transaction,
   where: Prisma.AccountWhereInput,
-  reason: Farewell,
+  reason: WipeReason,
 ): Promise<PendingRevocation[]> {
   const accounts = await tx.account.findMany({ where });
   await dismiss(tx, where, reason, context.clock());
@@ -23,20 +24,34 @@ async function eraseAccounts(
   return queueRevocations(context, tx, accounts);
 }
 
+/** Erases what is kept of a family outside its own records. */
+export async function eraseFamilyAccounts(
+  context: Pick<ServerContext, "clock" | "logger">,
+  tx: Transaction,
+  familyId: string,
+): Promise<PendingRevocation[]> {
+  const where = { familyId };
+  const keys = (await tx.account.findMany({ where })).map(({ id }) => accountTriesKey(id));
+  await tx.joinMiss.deleteMany({ where: { who: { in: keys } } });
+  await tx.joinCode.deleteMany({ where });
+  await tx.consentRecord.deleteMany({ where });
+  await tx.pendingPurge.deleteMany({ where });
+  // Large events wait here on their way to other processes, with the names that they carry.
+  await tx.$executeRaw`DELETE FROM socket_io_attachments
+    WHERE position(convert_to(${familyId}, 'UTF8') IN payload) > 0`;
+  return eraseAccounts(context, tx, where, "family_deleted");
+}
+
 export async function deleteFamily(
   context: ServerContext,
   identity: Identity,
   caller: Caller,
 ): Promise<null> {
-  const where = { familyId: familyIdOf(caller) };
-  const pending = await context.families.remove(where.familyId, async (data, tx) => {
+  const familyId = familyIdOf(caller);
+  const pending = await context.families.remove(familyId, async (data, tx) => {
     organizerOf(data, caller);
-    const keys = (await tx.account.findMany({ where })).map(({ id }) => accountTriesKey(id));
-    await tx.joinMiss.deleteMany({ where: { who: { in: keys } } });
-    await tx.joinCode.deleteMany({ where });
-    await tx.consentRecord.deleteMany({ where });
-    await tx.pendingPurge.deleteMany({ where });
-    return eraseAccounts(context, tx, where, "family_deleted");
+    await recordEndings(tx, "family_deleted", { familyId, now: context.clock() }, [familyId]);
+    return eraseFamilyAccounts(context, tx, familyId);
   });
   await revoke(context, identity, pending);
   return null;
@@ -50,8 +65,10 @@ export async function deleteAccount(
 ): Promise<null> {
   const { prisma, families, sockets, clock } = context;
   const { accountId: id, membership } = caller;
-  const erase = (tx: Transaction, familyId: string | null) =>
-    eraseAccounts(context, tx, { id, familyId }, "account_deleted");
+  async function erase(tx: Transaction, familyId: string | null) {
+    await recordEndings(tx, "account_deleted", { now: clock() }, [id]);
+    return eraseAccounts(context, tx, { id, familyId }, "account_deleted");
+  }
 
   const pending = membership
     ? await families.update(membership.familyId, async (data, tx) => {
@@ -61,8 +78,11 @@ export async function deleteAccount(
           throw new HttpError(409, "organizer_stays", advice);
         }
         const result = await erase(tx, data.family.id);
-        await detachMembers(tx, data.family.id, [member.id], "account_deleted", clock());
-        const patch = isAdult(member) ? purgePatch(data, member.id) : signInPatch(member, false);
+        const how = isAdult(member) ? "purgedIds" : "unlinkedIds";
+        await membersLeft(tx, { familyId: data.family.id, [how]: [member.id], now: clock() });
+        const patch = isAdult(member)
+          ? purgePatch(data, member.id)
+          : unlinkNowPatch(member, clock());
         return { patch, result };
       })
     : await prisma.$transaction((tx) => erase(tx, null));

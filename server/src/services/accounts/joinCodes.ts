@@ -11,7 +11,7 @@ import {
   CODE_LENGTH,
   codeKindFor,
   joinCodeSchema,
-  signInPatch,
+  linkPatch,
   type Account,
   type CodeRequest,
   type JoinCode,
@@ -125,7 +125,7 @@ async function redeem(context: ServerContext, caller: Caller, request: JoinReque
     const member = joinerOf(data, code, request.displayName, now);
     const membership = { familyId, memberId: member.id };
     await linkAccount(tx, caller.accountId, membership);
-    return { patch: signInPatch(member, true), result: membership };
+    return { patch: linkPatch(member, now), result: membership };
   });
 }
 

@@ -11,7 +11,7 @@ import {
 import {
   mayBecomeOrganizer,
   organizerPatch,
-  signInPatch,
+  unlinkNowPatch,
   type Account,
   type FamilyStartRequest,
 } from "@family-trail/core/accounts";
@@ -27,7 +27,8 @@ import {
   randomId,
 } from "./access";
 import { consentMethodOf } from "./consent";
-import { detachMembers } from "./departures";
+import { membersLeft } from "./departures";
+import { recordEndings } from "./endings";
 import { checkPhoto } from "../photos";
 import { accountOf, type Caller } from "./sessions";
 
@@ -95,16 +96,18 @@ export async function startFamily(
 }
 
 export function handOverOrganizer(
-  { families }: ServerContext,
+  { families, clock }: ServerContext,
   caller: Caller,
   memberId: string,
 ): Promise<null> {
-  return families.update(familyIdOf(caller), async (data) => {
+  const familyId = familyIdOf(caller);
+  return families.update(familyId, async (data, tx) => {
     const organizer = organizerOf(data, caller);
     const successor = namedMember(data, memberId);
     if (!mayBecomeOrganizer(successor)) {
       throw new HttpError(409, "not_a_guardian", "The role goes to another adult with a sign-in.");
     }
+    await recordEndings(tx, "organizer_replaced", { familyId, now: clock() }, [memberId]);
     return { patch: organizerPatch(data, organizer, successor), result: null };
   });
 }
@@ -120,8 +123,8 @@ export async function unlinkTeen(
     adultOf(data, caller);
     const teen = namedMember(data, memberId);
     if (isAdult(teen)) throw new HttpError(409, "not_a_teen", "Only a teen can be unlinked.");
-    await detachMembers(tx, familyId, [memberId], "sign_in_unlinked", clock());
-    return { patch: signInPatch(teen, false), result: null };
+    await membersLeft(tx, { familyId, unlinkedIds: [memberId], now: clock() });
+    return { patch: unlinkNowPatch(teen, clock()), result: null };
   });
   sockets.close({ familyId, memberId }, "sign_in_unlinked");
   return null;

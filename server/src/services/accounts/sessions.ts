@@ -1,10 +1,10 @@
 import { hash, randomBytes } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
 import {
-  FAREWELLS,
+  WIPE_REASONS,
   issuerNameSchema,
   type Account,
-  type Farewell,
+  type WipeReason,
   type IssuerName,
 } from "@family-trail/core/accounts";
 import { parse as parseCookies } from "cookie";
@@ -18,9 +18,9 @@ import { groupedSqlFunction } from "../../lib/sqlFunctions";
 
 /** The longest that browsers keep a cookie. Every launch of the app starts it again. */
 export const SESSION_MS = 400 * DAY_MS;
-const FAREWELL_ROUNDING_MS = 30 * DAY_MS;
+const NOTE_ROUNDING_MS = 30 * DAY_MS;
 
-const FAREWELL_MESSAGES: Record<Farewell, string> = {
+const WIPE_MESSAGES: Record<WipeReason, string> = {
   family_deleted: "The family was deleted.",
   member_removed: "This member was removed from the family.",
   account_deleted: "The account was deleted.",
@@ -69,7 +69,7 @@ export function describeAccount(row: AccountFacts): Account {
   };
 }
 
-const farewellIdOf = (sessionId: string) => hashToken(`farewell:${sessionId}`);
+const wipeNoteIdOf = (sessionId: string) => hashToken(`farewell:${sessionId}`);
 
 /**
  * Ends the sessions of some accounts and leaves word for their phones. Only the holder of a dead
@@ -78,15 +78,15 @@ const farewellIdOf = (sessionId: string) => hashToken(`farewell:${sessionId}`);
 export async function dismiss(
   tx: Transaction,
   accounts: Prisma.AccountWhereInput,
-  reason: Farewell,
+  reason: WipeReason,
   now: number,
 ): Promise<void> {
   const where = { account: accounts };
   const sessions = await tx.session.findMany({ where, select: { id: true } });
-  const periods = Math.ceil((now + SESSION_MS) / FAREWELL_ROUNDING_MS);
-  const expiresAt = new Date(periods * FAREWELL_ROUNDING_MS);
-  const data = sessions.map(({ id }) => ({ id: farewellIdOf(id), reason, expiresAt }));
-  await tx.farewell.createMany({ data, skipDuplicates: true });
+  const periods = Math.ceil((now + SESSION_MS) / NOTE_ROUNDING_MS);
+  const expiresAt = new Date(periods * NOTE_ROUNDING_MS);
+  const data = sessions.map(({ id }) => ({ id: wipeNoteIdOf(id), reason, expiresAt }));
+  await tx.wipeNote.createMany({ data, skipDuplicates: true });
   await tx.session.deleteMany({ where });
 }
 
@@ -142,9 +142,9 @@ export function createAuthenticator(
       if (session.hits > requestsPerMinute) throw tooManyRequests(session.waitMs);
       return { sessionId, ...describeAccount(session.account) };
     }
-    const word = await prisma.farewell.findUnique({ where: { id: farewellIdOf(sessionId) } });
-    const reason = FAREWELLS.find((farewell) => farewell === word?.reason);
-    if (reason) throw new HttpError(410, reason, FAREWELL_MESSAGES[reason]);
+    const word = await prisma.wipeNote.findUnique({ where: { id: wipeNoteIdOf(sessionId) } });
+    const reason = WIPE_REASONS.find((each) => each === word?.reason);
+    if (reason) throw new HttpError(410, reason, WIPE_MESSAGES[reason]);
     throw signedOut();
   };
 }

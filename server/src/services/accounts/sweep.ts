@@ -1,6 +1,7 @@
 import { purgePatch } from "@family-trail/core";
 import { PURGE_AFTER_DAYS } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
+import { ENDING_MS } from "./endings";
 import type { Identity } from "./identity";
 import { queueRevocations, revoke } from "./revocations";
 import { DAY_MS, HOUR_MS } from "../../lib/clock";
@@ -40,12 +41,13 @@ export async function sweepAccounts(context: ServerContext, identity: Identity):
   const { prisma, clock, logger } = context;
   const where = { expiresAt: { lte: new Date(clock()) } };
   await prisma.session.deleteMany({ where });
-  await prisma.farewell.deleteMany({ where });
+  await prisma.wipeNote.deleteMany({ where });
   await prisma.usedNonce.deleteMany({ where });
   await prisma.joinCode.deleteMany({ where });
   const { count } = await prisma.pendingRevocation.deleteMany({ where });
   if (count > 0) logger.error({ count }, "gave up revoking Apple tokens after 30 days");
   await prisma.joinMiss.deleteMany({ where: { missedAt: { lte: new Date(clock() - HOUR_MS) } } });
+  await prisma.ending.deleteMany({ where: { endedAt: { lte: new Date(clock() - ENDING_MS) } } });
   await purgeRemovedMembers(context);
   await deleteIdleAccounts(context);
   await revoke(context, identity, await prisma.pendingRevocation.findMany());

@@ -25,5 +25,7 @@ export interface Departure {
   familyId: string;
   removedIds: string[];
   purgedIds: string[];
+  /** Those who stay in the family, but without their sign-in. */
+  unlinkedIds: string[];
   now: number;
 }

@@ -108,6 +108,9 @@ export async function push(
     for (const id of departure ? [...departure.removedIds, ...departure.purgedIds] : []) {
       relay.close({ familyId, memberId: id }, "member_removed");
     }
+    for (const id of departure?.unlinkedIds ?? []) {
+      relay.close({ familyId, memberId: id }, "sign_in_unlinked");
+    }
     announce(relay, commit, batch);
     return outcome;
   });
