@@ -205,7 +205,7 @@ test("export, then deletion reaches every phone", { tag: "@check11" }, async ({ 
   expect((await download).suggestedFilename()).toBe(`family-trail-${TODAY}.json`);
   const exported = JSON.parse(await readFile(await (await download).path(), "utf8"));
   expect(exported).toMatchObject({
-    version: 1,
+    version: 2,
     goals: [{ title: "Learn to swim" }],
     steps: [{ title: "Blow bubbles" }, { title: "Swim a length" }, { title: "Book lessons" }],
     completions: [{ memberId: KID, occurrenceDate: TODAY }],

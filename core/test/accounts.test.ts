@@ -4,13 +4,12 @@ import { planOn, shiftDay } from "../src";
 import {
   buildCrashReport,
   crashReportSchema,
-  exportJsonOf,
-  familyExportSchema,
   memberDrafts,
   reassignDrafts,
   recordsOf,
   stepsOwnedBy,
 } from "../src/accounts";
+import { exportJsonOf, familyExportSchema } from "../src/export";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "./support";
 
 describe("a crash report", () => {
@@ -114,6 +113,16 @@ test("review and export show what is deleted but still kept", () => {
   ]);
   expect(exported.completions).toHaveLength(2);
   expect(exported.occurrenceChanges).toEqual([
-    { stepId, date: "2027-03-02", skipped: true, handedTo: null },
+    {
+      stepId,
+      date: "2027-03-02",
+      skipped: true,
+      skippedAt: "2027-01-01T00:00:00.006Z",
+      handedTo: null,
+      handedAt: null,
+      movedTo: null,
+      movedFor: null,
+      movedAt: null,
+    },
   ]);
 });

@@ -1,6 +1,4 @@
 export * from "./crashReport";
-export * from "./exportWire";
-export * from "./familyExport";
 export * from "./familyWire";
 export * from "./memberEdits";
 export * from "./memberRecords";

@@ -133,6 +133,8 @@ export const goalSchema = z.object({
   treats: z
     .record(z.string(), z.object({ treat: treatSchema.nullable(), at: instantSchema }))
     .optional(),
+  /** The id that the goal had before an import, which keeps its trail the same. */
+  trailSeed: idSchema.optional(),
   notesBy: idSchema.optional(),
   lostNotes: z.array(lostTextSchema).optional(),
   lateDays: lateDaysSchema.optional(),

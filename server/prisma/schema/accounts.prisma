@@ -83,7 +83,8 @@ model JoinMiss {
   @@map("join_misses")
 }
 
-/// A removed member whose data is erased when the time comes.
+/// A removed member whose data is erased when the time comes. Under the family's own id, an import
+/// that has not finished.
 model PendingPurge {
   familyId String   @map("family_id")
   memberId String   @map("member_id")

@@ -1,13 +1,13 @@
 import {
   accountSchema,
   codeRequestSchema,
-  familyExportSchema,
   familyStartSchema,
   joinCodeSchema,
   joinRequestSchema,
   memberRefSchema,
   typedCodeSchema,
 } from "@family-trail/core/accounts";
+import { familyExportSchema, importQuerySchema } from "@family-trail/core/export";
 import * as z from "zod";
 import type { ServerContext } from "../context";
 import { JsonPieces } from "../lib/jsonPieces";
@@ -15,6 +15,7 @@ import { declareRoute, type Route } from "../lib/route";
 import { deleteAccount, deleteFamily } from "../services/accounts/deletion";
 import { exportFamily } from "../services/accounts/exportFamily";
 import type { Identity } from "../services/accounts/identity";
+import { importFamily } from "../services/accounts/importFamily";
 import { cancelCode, issueCode, joinFamily, openCodes } from "../services/accounts/joinCodes";
 import { handOverOrganizer, startFamily, unlinkTeen } from "../services/accounts/roles";
 
@@ -28,6 +29,16 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       body: familyStartSchema,
       response: accountSchema,
       handle: ({ caller, body }) => startFamily(context, caller, body),
+    }),
+    declareRoute({
+      method: "post",
+      path: "/family/import",
+      summary: "Starts a family from the export file in the body, after consent",
+      needsSession: true,
+      query: importQuerySchema,
+      response: accountSchema,
+      handle: ({ caller, query, request }) =>
+        importFamily(context, caller, request, query.memberId),
     }),
     declareRoute({
       method: "post",

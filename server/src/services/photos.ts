@@ -23,7 +23,7 @@ function endOfScan(bytes: Buffer, from: number): number {
 }
 
 /** The picture without EXIF, comments or trailing bytes, or undefined if it is not a whole JPEG. */
-function readJpeg(base64: string): { jpeg: string; longestSide: number } | undefined {
+export function readJpeg(base64: string): { jpeg: string; longestSide: number } | undefined {
   const bytes = Buffer.from(base64, "base64");
   const kept: Buffer[] = [START_OF_IMAGE];
   let longestSide = 0;

@@ -100,6 +100,7 @@ const ROUTES: Record<string, [expected: string[], body?: (caller, home) => unkno
     members(TAKEN, TAKEN, TAKEN, TAKEN),
     () => ({ familyName: "X", displayName: "X" }),
   ],
+  "POST /family/import": [members(TAKEN, TAKEN, TAKEN, TAKEN)],
   "POST /join": [
     members(TAKEN, TAKEN, TAKEN, TAKEN),
     (_caller, { code }) => ({ code, deviceId: newTestId(), displayName: "X" }),
@@ -116,6 +117,8 @@ const ROUTES: Record<string, [expected: string[], body?: (caller, home) => unkno
   "DELETE /family": [members("200", ORGANIZERS, ORGANIZERS, "200")],
   "DELETE /account": [members("409 organizer_stays", "200", "200", "409 organizer_stays")],
 };
+
+const QUERIES = { "POST /family/import": { memberId: ORGANIZER } };
 
 const kidStep = idOf("Float");
 const forAdults = (otherFamily = "unknownRecord") => members("ok", "ok", "adultsOnly", otherFamily);
@@ -244,7 +247,7 @@ describe(`for ${CALLERS.join(", ")}`, () => {
   test.each(Object.keys(ROUTES))("%s", async (route) => {
     const [expected, bodyOf] = ROUTES[route];
     const outcomes = await outcomesOf(async (caller, home) => {
-      const reply = await caller.call(route, await bodyOf?.(caller, home));
+      const reply = await caller.call(route, await bodyOf?.(caller, home), QUERIES[route]);
       return [outcomeOf(reply), reply.body];
     });
     expect(outcomes).toEqual(expected);

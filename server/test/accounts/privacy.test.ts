@@ -1,9 +1,6 @@
 import { allCheers, allTicks, goalDraft } from "@family-trail/core";
-import {
-  buildCrashReport,
-  CONSENT_POLICY_VERSION,
-  familyExportSchema,
-} from "@family-trail/core/accounts";
+import { buildCrashReport, CONSENT_POLICY_VERSION } from "@family-trail/core/accounts";
+import { familyExportSchema } from "@family-trail/core/export";
 import { benchFamily } from "@family-trail/core/sample";
 import { GOAL, GUARDIAN, idOf, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
@@ -76,7 +73,10 @@ describe("deleting the family", () => {
     const { farewells, endings, rate_windows: counts = [], ...others } = await world.tableRows();
     expect(others).toEqual({});
     expect(farewells).toHaveLength(Object.keys(tokens).length);
-    expect(endings).toEqual([expect.stringContaining("family_deleted")]);
+    expect(endings.map((row) => /\w+/.exec(row)[0]).sort()).toEqual([
+      "family_deleted",
+      "member_removed",
+    ]);
     const left = JSON.stringify([farewells, endings, counts]);
     expect(left).not.toMatch(new RegExp(`marker|${familyId}`));
     const knownHashes = JSON.stringify([rowsBefore.accounts, rowsBefore.sessions]).match(
@@ -204,7 +204,7 @@ test("the export has the records under their documented names", async () => {
   const instant = expect.stringMatching(/^\d{4}-.*Z$/);
   const completionId = `${teenStep}:${TEEN}:${TODAY}`;
 
-  expect(exported).toMatchObject({ version: 1, family: { id: familyId, organizerId: ORGANIZER } });
+  expect(exported).toMatchObject({ version: 2, family: { id: familyId, organizerId: ORGANIZER } });
   expect(exported.completions).toEqual([
     {
       id: completionId,
@@ -213,6 +213,8 @@ test("the export has the records under their documented names", async () => {
       occurrenceDate: TODAY,
       completedAt: instant,
       byMemberId: TEEN,
+      tickedOn: TODAY,
+      tag: expect.stringMatching(/^\w{5}$/),
     },
   ]);
   expect(exported.cheers).toEqual([

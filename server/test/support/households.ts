@@ -36,9 +36,9 @@ export async function launchWorld(options: Parameters<typeof launchTestServer>[0
   const { prisma } = server.context;
 
   function personWith(token?: string, name = "") {
-    const call = (route: string, body?: object) => {
+    const call = (route: string, body?: object, query?: object) => {
       const [method, path] = route.split(" ");
-      return network.request({ method, path, token, body });
+      return network.request({ method, path, token, body, query });
     };
     return {
       token,

@@ -18,6 +18,9 @@ export const noFamily = () => new HttpError(403, "no_family", "Start or join a f
 export const alreadyInFamily = () =>
   new HttpError(409, "already_in_family", "This account already belongs to a family.");
 
+export const consentNeeded = () =>
+  new HttpError(403, "consent_needed", "Give consent before adding a child.");
+
 export function familyIdOf(caller: Caller): string {
   if (!caller.membership) throw noFamily();
   return caller.membership.familyId;

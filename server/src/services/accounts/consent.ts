@@ -1,9 +1,11 @@
+import type { Family } from "@family-trail/core";
 import type { Account, ConsentRecord } from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
-import { adultOf, randomId } from "./access";
+import type { Transaction } from "../../lib/database";
+import { adultOf, consentNeeded, linkAccount, randomId } from "./access";
 import { accountOf, describeAccount, type Caller } from "./sessions";
 
-export const consentMethodOf = (provider: string): string =>
+const consentMethodOf = (provider: string): string =>
   `reauthentication:${provider}+checkbox+typed-name`;
 
 /** Call only after the adult has signed in again. Without a family yet, consent waits for one. */
@@ -32,5 +34,26 @@ export async function recordConsent(
       data: { id, familyId, adultMemberId, signatureName, method, policyVersion, grantedAt },
     });
     return { patch: { family: { ...data.family, consentId: id } }, result };
+  });
+}
+
+/** Puts an account in a new family. The consent that it gave beforehand becomes the family's. */
+export async function becomeOrganizer(tx: Transaction, accountId: string, family: Family) {
+  const { id: familyId, organizerId: memberId, consentId } = family;
+  const account = await tx.account.findUniqueOrThrow({ where: { id: accountId } });
+  await linkAccount(tx, accountId, { familyId, memberId });
+  if (!consentId) return;
+  const { pendingSignature, pendingPolicy, pendingSince } = account;
+  if (!pendingSignature || !pendingPolicy || !pendingSince) throw consentNeeded();
+  await tx.consentRecord.create({
+    data: {
+      id: consentId,
+      familyId,
+      adultMemberId: memberId,
+      signatureName: pendingSignature,
+      method: consentMethodOf(account.provider),
+      policyVersion: pendingPolicy,
+      grantedAt: pendingSince,
+    },
   });
 }

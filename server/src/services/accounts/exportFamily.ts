@@ -1,4 +1,4 @@
-import { exportJsonOf } from "@family-trail/core/accounts";
+import { exportJsonOf } from "@family-trail/core/export";
 import type { ServerContext } from "../../context";
 import { adultOf, familyIdOf } from "./access";
 import { codesOf } from "./joinCodes";

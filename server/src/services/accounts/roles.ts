@@ -20,13 +20,13 @@ import { HttpError } from "../../lib/errors";
 import {
   adultOf,
   alreadyInFamily,
+  consentNeeded,
   familyIdOf,
-  linkAccount,
   namedMember,
   organizerOf,
   randomId,
 } from "./access";
-import { consentMethodOf } from "./consent";
+import { becomeOrganizer } from "./consent";
 import { membersLeft } from "./departures";
 import { recordEndings } from "./endings";
 import { checkPhoto } from "../photos";
@@ -49,7 +49,7 @@ function withChild(data: FamilyData, child: NonNullable<FamilyStartRequest["firs
     }
     const outcome = applyChange(before, checked.change, organizerId);
     if (!outcome.ok) {
-      throw new HttpError(403, "consent_needed", "Give consent before adding a child.");
+      throw consentNeeded();
     }
     return applyPatch(before, outcome.patch);
   }, data);
@@ -65,31 +65,15 @@ export async function startFamily(
   const membership = { familyId: randomId(), memberId: randomId() };
   const { familyId, memberId } = membership;
   await families.create(familyId, async (tx) => {
-    const account = await tx.account.findUniqueOrThrow({ where: { id: caller.accountId } });
-    await linkAccount(tx, account.id, membership);
-    const { pendingSignature, pendingPolicy, pendingSince } = account;
-    const consent =
-      pendingSignature && pendingPolicy && pendingSince
-        ? await tx.consentRecord.create({
-            data: {
-              id: randomId(),
-              familyId,
-              adultMemberId: memberId,
-              signatureName: pendingSignature,
-              method: consentMethodOf(account.provider),
-              policyVersion: pendingPolicy,
-              grantedAt: pendingSince,
-            },
-          })
-        : undefined;
     const family = newFamily({
       familyId,
       name: familyName,
       organizerId: memberId,
       organizerName: displayName,
-      consentId: consent?.id ?? null,
+      consentId: caller.consentPending ? randomId() : null,
       at: clock(),
     });
+    await becomeOrganizer(tx, caller.accountId, family.family);
     return firstChild ? withChild(family, firstChild) : family;
   });
   return { ...accountOf(caller), membership, consentPending: false };

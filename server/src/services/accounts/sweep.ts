@@ -6,16 +6,28 @@ import type { Identity } from "./identity";
 import { queueRevocations, revoke } from "./revocations";
 import { DAY_MS, HOUR_MS } from "../../lib/clock";
 
-async function purgeRemovedMembers({ prisma, families, clock, logger }: ServerContext) {
+function purge({ families }: ServerContext, familyId: string, memberId: string): Promise<null> {
+  // The family's own id stands for an import that never finished.
+  if (memberId === familyId) {
+    return families.remove(familyId, async (_data, tx) => {
+      await tx.pendingPurge.delete({ where: { familyId_memberId: { familyId, memberId } } });
+      return null;
+    });
+  }
+  return families.update(familyId, async (data, tx) => {
+    await tx.pendingPurge.deleteMany({ where: { familyId, memberId } });
+    const isRemoved = typeof data.members[memberId]?.removedAt === "number";
+    return { patch: isRemoved ? purgePatch(data, memberId) : undefined, result: null };
+  });
+}
+
+async function purgeWhatIsDue(context: ServerContext) {
+  const { prisma, clock, logger } = context;
   const due = await prisma.pendingPurge.findMany({ where: { dueAt: { lte: new Date(clock()) } } });
   for (const { familyId, memberId } of due) {
-    await families
-      .update(familyId, async (data, tx) => {
-        await tx.pendingPurge.deleteMany({ where: { familyId, memberId } });
-        const isRemoved = typeof data.members[memberId]?.removedAt === "number";
-        return { patch: isRemoved ? purgePatch(data, memberId) : undefined, result: null };
-      })
-      .catch((error: unknown) => logger.error({ error }, "a removed member was not purged"));
+    await purge(context, familyId, memberId).catch((error: unknown) =>
+      logger.error({ error }, "data that was due for erasing was not erased"),
+    );
   }
 }
 
@@ -48,7 +60,7 @@ export async function sweepAccounts(context: ServerContext, identity: Identity):
   if (count > 0) logger.error({ count }, "gave up revoking Apple tokens after 30 days");
   await prisma.joinMiss.deleteMany({ where: { missedAt: { lte: new Date(clock() - HOUR_MS) } } });
   await prisma.ending.deleteMany({ where: { endedAt: { lte: new Date(clock() - ENDING_MS) } } });
-  await purgeRemovedMembers(context);
+  await purgeWhatIsDue(context);
   await deleteIdleAccounts(context);
   await revoke(context, identity, await prisma.pendingRevocation.findMany());
 }

@@ -1,0 +1,4 @@
+export * from "./exportWire";
+export * from "./importProblem";
+export * from "./readExport";
+export * from "./writeExport";
