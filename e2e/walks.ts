@@ -61,6 +61,9 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Consent", "Your consent");
     await press("Not now");
     await see("Family setup", "Set up your family");
+    await press("Start from an export");
+    await see("Start from an export", "Start from an export");
+    await press("Back");
     await page.getByLabel("Family name").fill("Made-up family");
     await page.getByLabel("Your name").fill("Robin");
     await press("Create family");

@@ -6,7 +6,12 @@ import type { RouteProps } from "@/src/navigation/routes";
 export function ConsentScreen({ navigation }: RouteProps<"Consent">) {
   const inFamily = useAppSelector(({ account }) => account.status === "inFamily");
   const [, setPutOff] = usePref("consentPutOff");
-  const carryOn = () => (inFamily ? navigation.goBack() : navigation.popTo("FamilySetup"));
+
+  function carryOn() {
+    const isForImport = navigation.getState().routes.some(({ name }) => name === "FamilyImport");
+    if (inFamily || isForImport) navigation.goBack();
+    else navigation.popTo("FamilySetup");
+  }
 
   function putOff() {
     setPutOff(true);

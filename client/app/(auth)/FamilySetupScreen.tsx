@@ -113,6 +113,12 @@ export function FamilySetupScreen({ navigation }: RouteProps<"FamilySetup">) {
           />
         )}
       </Section>
+      <Button
+        variant="quiet"
+        icon="upload"
+        label={t("auth.import.title")}
+        onPress={() => navigation.navigate("FamilyImport")}
+      />
     </Screen>
   );
 }

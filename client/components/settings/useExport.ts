@@ -1,22 +1,24 @@
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/ui";
+import { useAppStore } from "@/hooks/useAppStore";
 import { useServerTask } from "@/hooks/useServerTask";
 import { useToday } from "@/hooks/useToday";
-import { accountApi } from "@/src/services/auth/accountApi";
+import { exportFromPhone, exportFromServer } from "@/src/services/export/exportText";
 import { handOut } from "@/src/services/export/handOut";
-import { syncNow } from "@/src/services/sync";
+import { selectFamily } from "@/src/store/selectors";
 
 export function useExport() {
   const { t } = useTranslation();
+  const store = useAppStore();
   const today = useToday();
   const { busy, run } = useServerTask();
 
   const start = () =>
     run(async () => {
-      const isUpToDate = await syncNow();
-      const json = JSON.stringify(await accountApi.exportFamily(), null, 2);
+      const fromServer = await exportFromServer();
+      const json = fromServer ?? (await exportFromPhone(selectFamily(store.getState())));
       await handOut.file(`family-trail-${today}.json`, json);
-      if (!isUpToDate) showToast(t("settings.export.unsent"));
+      if (!fromServer) showToast(t("settings.export.fromPhone"));
     });
 
   return { busy, start };

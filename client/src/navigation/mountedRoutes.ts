@@ -21,7 +21,7 @@ const SHARED = [
  */
 export const MOUNTED_ROUTES = {
   signedOut: ["Welcome", "ProviderSignIn"],
-  noFamily: ["Consent", "FamilySetup", "CodeEntry"],
+  noFamily: ["Consent", "FamilySetup", "FamilyImport", "CodeEntry"],
   childView: ["ChildHome", "ChildTrails", "ChildUnlock", "GoalDetail", "Album", "Cheers"],
   teen: SHARED,
   adult: [

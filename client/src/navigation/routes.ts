@@ -14,6 +14,7 @@ export type StackRoutes = {
   ProviderSignIn: undefined;
   Consent: undefined;
   FamilySetup: undefined;
+  FamilyImport: undefined;
   CodeEntry: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -9,6 +9,7 @@ export const screens: ScreenLoaders = {
   ProviderSignIn: () => require("@/app/(auth)/ProviderSignInScreen").ProviderSignInScreen,
   Consent: () => require("@/app/(auth)/ConsentScreen").ConsentScreen,
   FamilySetup: () => require("@/app/(auth)/FamilySetupScreen").FamilySetupScreen,
+  FamilyImport: () => require("@/app/(auth)/FamilyImportScreen").FamilyImportScreen,
   CodeEntry: () => require("@/app/(auth)/CodeEntryScreen").CodeEntryScreen,
   GoalDetail: () => require("@/app/goal/GoalDetailScreen").GoalDetailScreen,
   GoalEditor: () => require("@/app/goal/GoalEditorScreen").GoalEditorScreen,

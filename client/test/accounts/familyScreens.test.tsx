@@ -7,6 +7,7 @@ import { shareAsync } from "expo-sharing";
 import { Linking, Share } from "react-native";
 import { accountApi } from "@/src/services/auth/accountApi";
 import { handOut } from "@/src/services/export/handOut";
+import { ServerError } from "@/src/services/http";
 import { renderApp, setToday } from "../support/render";
 
 jest.mock("@/src/services/auth/accountApi");
@@ -108,6 +109,20 @@ test("the export goes to the share sheet as a file, which is later removed", asy
   expect(JSON.parse(FileSystem.files.get(uri))).toEqual({ version: 1 });
   handOut.tidyUp();
   expect(FileSystem.files.size).toBe(0);
+});
+
+test("without the server, the export is made from the phone's copy and says so", async () => {
+  accountApi.exportFamily.mockRejectedValue(new ServerError(null, "unreachable", ""));
+  const family = new TestFamily();
+  await open("Settings", { data: family.tick(family.addStep("Float")).data });
+  await press(/^Export data/);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(JSON.parse(FileSystem.files.get(shareAsync.mock.calls[0][0]))).toMatchObject({
+    version: 2,
+    completions: [{ memberId: KID, occurrenceDate: "2027-03-01" }],
+    consentRecords: [],
+  });
+  expect(screen.getByText(/Made from this phone's copy/)).toBeOnTheScreen();
 });
 
 test("a code goes to the share sheet", async () => {

@@ -18,6 +18,7 @@ import { sessionToken } from "./sessionToken";
 
 /** These calls use something up, so a slow answer is worth a longer wait than a second try. */
 const PATIENT_MS = 45_000;
+const UPLOAD_MS = 300_000;
 
 const nothing = z.null();
 
@@ -51,6 +52,20 @@ export const accountApi = {
   },
   startFamily: (request: FamilyStartRequest) =>
     withRetries(() => ask("post", "/family", accountSchema, request)),
+  /** Sends the file's text as it is. */
+  importFamily: (text: string, memberId: string) =>
+    callServer(
+      {
+        method: "post",
+        url: "/family/import",
+        params: { memberId },
+        headers: { "Content-Type": "application/json" },
+        data: text,
+        transformRequest: [],
+        timeout: UPLOAD_MS,
+      },
+      accountSchema,
+    ),
   join: (request: JoinRequest) => withRetries(() => ask("post", "/join", accountSchema, request)),
   openCodes: () => ask("get", "/family/codes", z.array(joinCodeSchema)),
   issueCode: (request: CodeRequest) => ask("post", "/family/codes", joinCodeSchema, request),

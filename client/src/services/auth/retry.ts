@@ -2,7 +2,7 @@ import { ServerError } from "@/src/services/http";
 
 const PAUSES_MS = [500, 2000];
 
-const isUnreachable = (error: unknown): boolean =>
+export const isUnreachable = (error: unknown): boolean =>
   error instanceof ServerError && (error.status === null || error.status >= 500);
 
 /** Tries again while the server is slow or away. A refusal is final. */

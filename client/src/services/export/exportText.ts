@@ -1,0 +1,27 @@
+import type { FamilyData } from "@family-trail/core";
+import { exportJsonOf, NO_ACCOUNT_RECORDS } from "@family-trail/core/export";
+import { accountApi } from "@/src/services/auth/accountApi";
+import { isUnreachable } from "@/src/services/auth/retry";
+import { syncNow } from "@/src/services/sync";
+
+const PIECES_BETWEEN_FRAMES = 20;
+
+/** The server's export, unless it cannot be had or would lack what this phone has not sent. */
+export async function exportFromServer(): Promise<string | undefined> {
+  if (!(await syncNow())) return undefined;
+  try {
+    return JSON.stringify(await accountApi.exportFamily(), null, 2);
+  } catch (error) {
+    if (isUnreachable(error)) return undefined;
+    throw error;
+  }
+}
+
+/** The same file from the phone's copy, without the records that only the server keeps. */
+export async function exportFromPhone(data: FamilyData): Promise<string> {
+  const pieces: string[] = [];
+  for (const piece of exportJsonOf(data, NO_ACCOUNT_RECORDS, Date.now())) {
+    if (pieces.push(piece) % PIECES_BETWEEN_FRAMES === 0) await new Promise(requestAnimationFrame);
+  }
+  return pieces.join("");
+}
