@@ -4,6 +4,7 @@ import { applyMigrations } from "../../lib/database/migrate";
 import type { Logger } from "../../lib/logger";
 import { MIGRATIONS_DIR } from "../../paths";
 import { createFamilies } from "../families";
+import { upgradeFamilies } from "../families/upgrade";
 import { FamilyCache } from "../sync/familyCache";
 import { createSqlStore } from "../sync/sqlStore";
 import { carryAccessOver, readAccess } from "./carryOver";
@@ -24,6 +25,7 @@ export function restoreBackup(
     await applyMigrations(inside, MIGRATIONS_DIR);
     const access = await readAccess(inside.prisma);
     await replaceTables(inside, file);
+    await upgradeFamilies(inside);
 
     const parts = { prisma: inside.prisma, clock: Date.now, logger };
     const [store, cache] = [createSqlStore(inside), new FamilyCache(CACHE_MB)];
