@@ -16,12 +16,17 @@ import {
 } from "../src";
 import { companionOf } from "../src/album";
 import { exportJsonOf, ExportReader, familyExportSchema, NO_ACCOUNT_RECORDS } from "../src/export";
+import { busyFamily } from "../src/sample";
+import { landmarksReached } from "../src/trail";
 import { familyActions, longLife, playActions, playLongLife } from "./support/randomFamily";
 import { GOAL, GUARDIAN, idOf, KID, ORGANIZER, TEEN, TestFamily } from "./support/testFamily";
 
 const NOW = Date.UTC(2030, 0, 1);
 
 const exportOf = (data) => JSON.parse([...exportJsonOf(data, NO_ACCOUNT_RECORDS, NOW)].join(""));
+
+let idCount = 0;
+const newId = () => idOf(`new${(++idCount * 7919) % 100_000}x`);
 
 function importOf(file, memberId = ORGANIZER, now = NOW) {
   const reader = new ExportReader(now);
@@ -30,8 +35,6 @@ function importOf(file, memberId = ORGANIZER, now = NOW) {
     for (const [key, row] of rows) reader.takeRow(field, key, row);
     reader.takeField(field, value);
   }
-  let count = 0;
-  const newId = () => `new${(++count * 7919) % 1000}x`.padEnd(16, "0");
   const finishing = reader.finish({ memberId, consentId: idOf("newconsent"), newId });
   for (;;) {
     const { done, value } = finishing.next();
@@ -55,6 +58,7 @@ function whatIsSeen(data, today) {
     goals: goalsOf(data).map(({ id, treats }) => ({
       treats,
       progress: goalProgress(data, id),
+      landmarks: landmarksReached(data, id),
       stones: stonesOf(data, id)
         .slice()
         .map((tick) => [tick, dayDone(data.steps[tick.stepId], tick)]),
@@ -119,6 +123,12 @@ describe("lists, stones and streaks are the same after an export and an import",
       expectSameAfterRoundTrip(family);
     }
     fc.assert(fc.property(longLife, holds), { seed: 17, numRuns: 15, endOnFailure: true });
+  });
+
+  test("of half a year with every rhythm, also when it is imported twice", () => {
+    const today = "2027-03-03";
+    const data = expectSameAfterRoundTrip({ ...busyFamily({ today }), today });
+    expectSameAfterRoundTrip({ data, today });
   });
 
   test("of turns, moves, rests, pauses, treats, companions and kept texts", () => {

@@ -77,7 +77,7 @@ export const familyExportSchema = z.object({
     lostTexts: keptTexts,
   }),
   restDays: list({ ...restSchema.omit({ cancelled: true }).shape, at: instant }),
-  /** Rests that were taken back after some of their days had passed. Those count against nobody. */
+  /** Rests that were taken back. Their days that had already passed count against nobody. */
   cancelledRestDays: list({ ...restSchema.omit({ cancelled: true }).shape, at: instant }),
   completions: list({
     id: text,

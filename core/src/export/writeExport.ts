@@ -69,7 +69,7 @@ function recordLists(data: FamilyData, { authUids, ...accountLists }: AccountRec
     steps: stepRows(data),
     weekReviews: Object.values(data.reviews).map((review) => ({ ...review, familyId })),
     restDays: rests(false),
-    cancelledRestDays: rests(true).filter((rest) => rest.lateDays?.length),
+    cancelledRestDays: rests(true),
   } satisfies { [List in keyof FamilyExport]?: Iterable<object> };
 }
 

@@ -79,9 +79,13 @@ export interface Country {
   scenery: SceneryId;
 }
 
-export const countryOf = ({ id, category }: Pick<Goal, "id" | "category">): Country => ({
+export const countryOf = ({
+  id,
+  category,
+  trailSeed,
+}: Pick<Goal, "id" | "category" | "trailSeed">): Country => ({
   goalId: id,
-  seed: id,
+  seed: trailSeed ?? id,
   scenery: category ?? "scratch",
 });
 
