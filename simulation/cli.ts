@@ -31,7 +31,7 @@ const options = readOptions();
 let [failed, accepted] = [0, 0];
 for (let seed = options.seed; seed < options.seed + options.runs; seed++) {
   try {
-    accepted += await simulate(seed, options.break);
+    accepted += (await simulate(seed, options.break)).length;
   } catch (error) {
     failed++;
     console.log(`seed ${seed}:`, options.runs === 1 ? error : String(error).split("\n")[0]);

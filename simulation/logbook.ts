@@ -1,4 +1,13 @@
-import { type Change, type FamilyData, groupBy, logOf, TAG_LENGTH } from "@family-trail/core";
+import {
+  type Change,
+  compareText,
+  type FamilyData,
+  groupBy,
+  isOnceStep,
+  logOf,
+  lostTextsOf,
+  TAG_LENGTH,
+} from "@family-trail/core";
 import { deepStrictEqual, ok } from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
 import { type FieldWrite, fieldWritesOf } from "./fields";
@@ -8,6 +17,8 @@ interface Made {
   /** What the phone showed when the change was made. */
   seen: FamilyData;
   senderId: string;
+  /** Whether its phone had the right date and time. */
+  isTimely: boolean;
   isSaved: boolean;
 }
 
@@ -30,6 +41,12 @@ const historyOf = (data: FamilyData) => {
 const isShownIn = (data: FamilyData, { read, value }: FieldWrite) =>
   isDeepStrictEqual(read(data), value);
 
+const textOf = ({ value }: FieldWrite) => (value === null ? "" : JSON.stringify(value));
+
+/** Equal stamps go to the longer value, and then to the one that sorts later. */
+const inWinningOrder = <Write extends FieldWrite & { stamp: number }>(a: Write, b: Write) =>
+  a.stamp - b.stamp || textOf(a).length - textOf(b).length || compareText(textOf(a), textOf(b));
+
 /** What people did and what the server accepted, kept apart from both to check them against. */
 export class Logbook {
   private readonly made = new Map<string, Made>();
@@ -37,21 +54,25 @@ export class Logbook {
   private readonly accepted: Accepted[] = [];
   private knownToServer = new Set<string>();
   private readonly refused = new Set<string>();
-  private latestStamp = 0;
   private wasRestored = false;
 
   constructor(private readonly start: FamilyData) {}
 
-  get acceptedCount(): number {
-    return this.accepted.length;
+  get acceptedTypes(): Change["type"][] {
+    return this.accepted.map(({ change }) => change.type);
   }
 
   isKnownToServer(id: string): boolean {
     return this.knownToServer.has(id);
   }
 
-  noteMade(change: Change, senderId: string, seen: FamilyData): void {
-    this.made.set(change.id, { change, senderId, seen, isSaved: false });
+  isTimely({ id, at }: Change): boolean {
+    const made = this.made.get(id);
+    return !!made?.isTimely && made.change.at === at;
+  }
+
+  noteMade(made: Omit<Made, "isSaved">): void {
+    this.made.set(made.change.id, { ...made, isSaved: false });
   }
 
   noteSaved(id: string): void {
@@ -65,11 +86,8 @@ export class Logbook {
   }
 
   /** A repeat means nothing, and what is offered back may only restore what is noted here. */
-  noteAccepted(change: Change, senderId: string, serverTime: number): void {
-    if (this.knownToServer.has(change.id)) return;
-    const stamp = Math.min(change.at, Math.max(serverTime, this.latestStamp + 1));
-    this.latestStamp = Math.max(this.latestStamp, stamp);
-    if (!this.made.has(change.id)) return;
+  noteAccepted(change: Change, senderId: string, stamp: number): void {
+    if (!this.made.has(change.id) || this.knownToServer.has(change.id)) return;
     this.knownToServer.add(change.id);
     this.accepted.push({ change, senderId, stamp });
   }
@@ -81,9 +99,8 @@ export class Logbook {
 
   /** Gives the function to call when that backup is restored. */
   noteBackup(): () => void {
-    const [known, latestStamp] = [[...this.knownToServer], this.latestStamp];
+    const known = [...this.knownToServer];
     return () => {
-      this.latestStamp = latestStamp;
       this.knownToServer = new Set(known);
       this.wasRestored = true;
     };
@@ -92,12 +109,15 @@ export class Logbook {
   /** Throws unless the server holds exactly what the accepted changes come to. */
   audit(server: FamilyData, parkedIds: Set<string>): void {
     const acceptedIds = new Set(this.accepted.map(({ change }) => change.id));
-    for (const [id, { change, isSaved }] of this.made) {
+    for (const [id, { change, isSaved, senderId }] of this.made) {
+      // Removal wipes a phone, queue and all.
+      if (server.members[senderId]?.removedAt !== null) continue;
       const isAccountedFor = !isSaved || acceptedIds.has(id) || parkedIds.has(id);
       ok(isAccountedFor, `A saved ${change.type} was neither accepted nor parked.`);
     }
     this.auditHistory(server, parkedIds);
     this.auditFields(server);
+    this.auditTexts(server);
   }
 
   private auditHistory(server: FamilyData, parkedIds: Set<string>): void {
@@ -109,11 +129,22 @@ export class Logbook {
         const key = `${change.stepId} ${change.date} ${change.id.slice(0, TAG_LENGTH)}`;
         // Its reply was lost, then the server lost it, then refused it: the phone lists it as unsent.
         const isParked = parkedIds.has(change.id) && !this.knownToServer.has(change.id);
-        if (!isParked || found.ticks.includes(key)) ticks.add(key);
+        // A purge keeps one tick of each completion, which the count of stones checks.
+        const mayBeSpare = server.gone[change.memberId];
+        if (!(isParked || mayBeSpare) || found.ticks.includes(key)) ticks.add(key);
       } else if (change.type === "tick.unset") {
         for (const { date, tag } of change.seen) unticks.add(`${change.stepId} ${date} ${tag}`);
       } else if (change.type === "cheer.send") {
-        cheers.add(`${change.stepId} ${change.date} ${change.toId} ${change.as ?? senderId}`);
+        const { stepId, date, toId } = change;
+        const people = `${toId} ${change.as ?? senderId}`;
+        const [key, step] = [`${stepId} ${date} ${people}`, server.steps[stepId]];
+        // A once step takes one cheer from each sender, whatever the date.
+        const isSecond =
+          step &&
+          isOnceStep(step) &&
+          found.cheers.some((each) => each.startsWith(stepId) && each.endsWith(people));
+        if (found.cheers.includes(key) || !(isSecond || this.wasLostAndRefused(change.id)))
+          cheers.add(key);
       } else if (change.type === "member.purge") {
         ok(server.gone[change.memberId] && !server.members[change.memberId], "A purge was lost.");
       }
@@ -133,29 +164,65 @@ export class Logbook {
   }
 
   private auditFields(server: FamilyData): void {
-    const writes = this.accepted.flatMap(({ change, senderId, stamp }) =>
-      fieldWritesOf(change, senderId).map((write) => ({ ...write, stamp, id: change.id })),
+    const moves = this.accepted.flatMap(({ change }) =>
+      change.type === "occurrence.move"
+        ? [change.stepId + change.date, change.stepId + change.to]
+        : [],
     );
-    const fields = groupBy(writes, ({ ownerId, name }) => `${name} of ${ownerId}`);
-    for (const [field, rivals] of fields) {
-      const last = rivals.reduce((best, write) => (write.stamp >= best.stamp ? write : best));
-      const neverReturned =
-        this.refused.has(last.id) &&
-        !this.knownToServer.has(last.id) &&
-        last.read(server) === undefined;
-      if (server.gone[last.ownerId] || neverReturned) continue;
-      // Only arrival orders equal stamps of phones that never saw each other, and a restore forgets it.
-      const tied = rivals.filter(
-        (write) => this.wasRestored && write.stamp === last.stamp && !this.hadSeen(last.id, write),
-      );
-      const winner = tied.find((write) => isShownIn(server, write)) ?? last;
-      deepStrictEqual(winner.read(server), winner.value, `The last write did not win ${field}.`);
+    // A skip or a hand-over travels with a move, so its date does not say where it is kept.
+    const travels = (change: Change) =>
+      (change.type === "occurrence.skip" || change.type === "occurrence.hand") &&
+      moves.includes(change.stepId + change.date);
+    const writes = this.accepted
+      .filter(({ change }) => !travels(change))
+      .flatMap(({ change, senderId, stamp }) =>
+        fieldWritesOf(change, senderId).map((write) => ({
+          ...write,
+          id: change.id,
+          // Any edit beats a first value.
+          stamp: change.type.endsWith(".add") ? -1 : stamp,
+        })),
+      )
+      .filter((write) => !this.wasLostAndRefused(write.id) || isShownIn(server, write));
+
+    for (const [field, rivals] of groupBy(writes, ({ ownerId, name }) => `${name} of ${ownerId}`)) {
+      const last = rivals.reduce((best, write) => (inWinningOrder(write, best) > 0 ? write : best));
+      if (server.gone[last.ownerId] || server.gone[String(last.value)]) continue;
+      deepStrictEqual(last.read(server), last.value, `The last write did not win ${field}.`);
 
       // Texts are never repeated. A restored server stamps a resent change anew, which may reorder.
       if (this.wasRestored || !String(last.value).startsWith("Text ")) continue;
       const overwritten = rivals.some(({ id }) => this.hadSeen(id, last));
       ok(!overwritten, `An edit of ${field} lost to the very text that it replaced.`);
     }
+  }
+
+  /** Notes and reviews are in use, on offer, dismissed, or replaced by someone who had read them. */
+  private auditTexts(server: FamilyData): void {
+    const held = JSON.stringify([server.goals, server.reviews]);
+    const givenUp = this.accepted.flatMap(({ change, senderId }) => {
+      const seen = this.made.get(change.id)?.seen;
+      if (change.type !== "text.dismiss" || !seen)
+        return "replaces" in change ? change.replaces : [];
+      return lostTextsOf(seen, senderId).flatMap(({ at, text }) =>
+        at === change.writtenAt ? text : [],
+      );
+    });
+    for (const { change, senderId } of this.accepted) {
+      for (const { ownerId, name, value } of fieldWritesOf(change, senderId)) {
+        if (!["notes", "text"].includes(name) || typeof value !== "string") continue;
+        if (server.gone[ownerId] || server.gone[senderId] || this.wasLostAndRefused(change.id))
+          continue;
+        ok(
+          held.includes(value) || givenUp.includes(value),
+          `A text vanished from ${ownerId}: ${value}`,
+        );
+      }
+    }
+  }
+
+  private wasLostAndRefused(id: string): boolean {
+    return this.refused.has(id) && !this.knownToServer.has(id);
   }
 
   private hadSeen(changeId: string, write: FieldWrite): boolean {

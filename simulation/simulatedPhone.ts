@@ -1,9 +1,15 @@
-import { type ChangeDraft, dayOf, type FamilyData, type Refusal } from "@family-trail/core";
+import {
+  type ChangeDraft,
+  type Day,
+  dayOf,
+  type FamilyData,
+  type Refusal,
+} from "@family-trail/core";
 import { createPhone, type Phone } from "@/src/services/sync/phone";
 import { accountOpened } from "@/src/store/accountSlice";
 import { commitDrafts } from "@/src/store/commitDrafts";
 import type { PhoneState } from "@/src/store/rootReducer";
-import { selectFamily } from "@/src/store/selectors";
+import { selectFamily, selectQueue } from "@/src/store/selectors";
 import { memoryStorage, type Obstacle } from "./memoryStorage";
 import { type Handset, simulatedNetwork } from "./network";
 import type { World } from "./world";
@@ -45,6 +51,10 @@ export class SimulatedPhone implements Handset {
     return selectFamily(this.state);
   }
 
+  get today(): Day {
+    return dayOf(this.world.timeline.now + this.clockErrorMs);
+  }
+
   launch(): void {
     this.kill();
     const { timeline, dice, weather } = this.world;
@@ -60,7 +70,7 @@ export class SimulatedPhone implements Handset {
     });
     const now = () => timeline.now + this.clockErrorMs;
     const { network, cutSockets } = simulatedNetwork(this.world, this, isAlive);
-    const clockAndIds = { now, today: () => dayOf(now()), newId: dice.id };
+    const clockAndIds = { now, today: () => this.today, newId: dice.id };
     const app: Phone = createPhone({ ...network, storage, clockAndIds });
     this.launched = { app, cutSockets };
     void app.open();
@@ -76,10 +86,10 @@ export class SimulatedPhone implements Handset {
   }
 
   signInAs(memberId = this.memberId): void {
-    const seat = { familyId: this.world.familyId, memberId };
+    const membership = { familyId: this.world.familyId, memberId };
     this.memberId = memberId;
-    this.token = this.world.server.openSession(seat);
-    this.app.store.dispatch(accountOpened({ ...seat, accountId: `account of ${memberId}` }));
+    this.token = this.world.server.openSession(membership);
+    this.app.store.dispatch(accountOpened({ ...membership, accountId: `account of ${memberId}` }));
   }
 
   setOnline(isOnline: boolean): void {
@@ -91,12 +101,18 @@ export class SimulatedPhone implements Handset {
   /** Makes changes as a screen does, and writes them into the logbook. */
   commit(...drafts: ChangeDraft[]): Refusal | null {
     const { app, data: seen, memberId } = this;
-    const { logbook } = this.world;
+    const { logbook, timeline } = this.world;
+    const queued = selectQueue(this.state).length;
     const refusal = app.store.dispatch(commitDrafts(drafts));
     if (refusal) return refusal;
-    const made =
-      this.state.localCopy?.queue.slice(-drafts.length).map(({ change }) => change) ?? [];
-    made.forEach((change) => logbook.noteMade(change, memberId, seen));
+    const made = selectQueue(this.state)
+      .slice(queued)
+      .map(({ change }) => change);
+    for (const change of made) {
+      const isTimely =
+        change.day === dayOf(timeline.now) && Math.abs(change.at - timeline.now) < 60_000;
+      logbook.noteMade({ change, senderId: memberId, seen, isTimely });
+    }
     void app.flush().then(() => {
       if (app.store.getState().health.disk === "ready")
         made.forEach(({ id }) => logbook.noteSaved(id));

@@ -1,21 +1,28 @@
+import { changeSchema } from "@family-trail/core";
 import { expect, test } from "vitest";
 import { simulate } from "./run";
 import { SABOTAGES } from "./world";
 
 const seeds = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
+const accepted = new Set<string>();
 
-/** In these, a restore falls between two phones' edits that have the same stamp. */
-const TIED = [131, 1577];
-
-test.each([...seeds(25), ...TIED])(
+test.each([...seeds(25), 131, 1577])(
   "seed %i ends with every phone equal and nothing lost",
   async (seed) => {
-    expect(await simulate(seed)).toBeGreaterThan(10);
+    const types = await simulate(seed);
+    expect(types.length).toBeGreaterThan(10);
+    types.forEach((type) => accepted.add(type));
   },
 );
 
+test("those runs made every kind of change that a person can", () => {
+  const all = changeSchema.options.map(({ shape }) => shape.type.value);
+  const onlyOfferedBack = ["member.unlink", "record.recall"];
+  expect(all.filter((type) => !accepted.has(type) && !onlyOfferedBack.includes(type))).toEqual([]);
+});
+
 test("a seed always gives the same run", async () => {
-  expect(await simulate(7)).toBe(await simulate(7));
+  expect(await simulate(7)).toEqual(await simulate(7));
 });
 
 test.each(SABOTAGES)("it notices when the server's %s rule is broken", async (sabotage) => {

@@ -169,6 +169,31 @@ describe("clocks", () => {
 });
 
 describe("a restored backup", () => {
+  test.each([0, 1])("does not decide between equal stamps (phone %i first)", async (first) => {
+    const { world, phone, pass } = await scene();
+    const phones = [phone, await signedInPhone(world, GUARDIAN)];
+    // One event gives both the same latest stamp, and their slow clocks then count on from it.
+    (await signedInPhone(world, GUARDIAN)).commit(rename("Ours"));
+    await pass();
+    for (const [index, each] of phones.entries()) {
+      Object.assign(each, { clockErrorMs: -60_000 }).setOnline(false);
+      each.commit(rename(["The Riveras", "The Okafors"][index]));
+    }
+    expect(new Set(phones.map((each) => each.data.family.stamps.name)).size).toBe(1);
+
+    const backups = [];
+    for (const each of [phones[first], phones[1 - first]]) {
+      each.setOnline(true);
+      await pass();
+      backups.push(world.backUp());
+    }
+    expect(phones.map((each) => each.data.family.name)).toEqual(["The Riveras", "The Riveras"]);
+    backups[0]();
+    phones.forEach((each) => each.cutSockets());
+    await pass(10_000);
+    expect((await world.readFamily()).family.name).toBe("The Riveras");
+  });
+
   test.each(["teen", "parent"])("loses nothing when the %s connects first", async (first) => {
     const { world, phone, pass } = await scene();
     const teen = await signedInPhone(world, TEEN);

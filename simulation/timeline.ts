@@ -23,6 +23,12 @@ export class Timeline {
     return new Promise((resolve) => this.after(delayMs, resolve));
   }
 
+  /** Time in which nothing happens, as when every phone sleeps through a night. */
+  skip(durationMs: number): void {
+    this.now += durationMs;
+    for (const appointment of this.appointments) appointment.at += durationMs;
+  }
+
   async pass(durationMs: number): Promise<void> {
     const end = this.now + durationMs;
     await afterPromises();

@@ -1,16 +1,22 @@
 import {
+  asReceived,
+  type Change,
   changeSchema,
+  dayOf,
   type FamilyData,
   logOf,
+  memoByIdentity,
   momentOf,
   syncAnswerSchema,
   syncRequestSchema,
 } from "@family-trail/core";
 import { deepStrictEqual } from "node:assert/strict";
 import { readReply } from "@/src/services/http/serverError";
+import { afterChange } from "@/src/store/localCopy";
 import { createMemoryServer, type MemoryRequest } from "../server/test/standIns/memoryServer";
 import { Dice } from "./dice";
 import { Logbook } from "./logbook";
+import { checkOnceSteps, checkStones, checkStreaks } from "./principles";
 import { Timeline } from "./timeline";
 
 export const FIRST_DAY = "2027-03-01";
@@ -35,6 +41,7 @@ export interface WorldOptions {
   pageBytes?: number;
   requestsPerMinute?: number;
   sabotage?: Sabotage;
+  checksPrinciples?: boolean;
 }
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
@@ -50,7 +57,8 @@ export async function createWorld(start: FamilyData, options: WorldOptions = {})
     server.store.save = (commit) => save({ ...commit, changeIds: [] });
   }
   await server.addFamily(start);
-  const readFamily = () => server.readFamily(start.family.id);
+  const familyAt = memoByIdentity((_commit: object) => server.readFamily(start.family.id));
+  const readFamily = () => familyAt(server.store.commits.at(-1) ?? {});
 
   const requestsByMinute = new Map<number, number>();
   function isOverLimit(): boolean {
@@ -78,7 +86,19 @@ export async function createWorld(start: FamilyData, options: WorldOptions = {})
     return { since, changes: blind };
   }
 
+  /** Holds each of some changes, which came one after another, to the principles. */
+  function checkEach(start: FamilyData, changes: Change[], senderId: string): void {
+    changes.reduce((before, change) => {
+      const after = afterChange(before, change, senderId) ?? before;
+      checkStones(before, after, change);
+      // A wrong date cannot be told from another time zone, where it would be right.
+      if (logbook.isTimely(change)) checkStreaks(before, after, change, dayOf(timeline.now));
+      return after;
+    }, start);
+  }
+
   return {
+    checkEach,
     timeline,
     logbook,
     server,
@@ -93,17 +113,30 @@ export async function createWorld(start: FamilyData, options: WorldOptions = {})
     async receive(request: MemoryRequest, senderId: string) {
       this.requests.push(request);
       if (isOverLimit()) return { status: 429, body: "" };
-      if (request.method !== "POST") return server.request(request);
+      const isDeleted = server.store.commits.length === 0;
+      if (request.method !== "POST" || isDeleted) return server.request(request);
       const sent = changeSchema.array().parse(syncRequestSchema.parse(request.body).changes);
-      const before = sent.every(({ id }) => logbook.isKnownToServer(id)) && (await readFamily());
+      const isRepeat = sent.every(({ id }) => logbook.isKnownToServer(id));
+      const before = await readFamily();
+      let latest = server.store.commits.at(-1)?.latestStamp ?? 0;
       const body = sabotage === "untick" ? await withBlindUnticks(request.body) : request.body;
       const reply = await server.request({ ...request, body });
-      if (before) deepStrictEqual(await readFamily(), before, "A repeated request changed data.");
+      if (isRepeat) deepStrictEqual(await readFamily(), before, "A repeated request changed data.");
       if (reply.status !== 200) return reply;
+      const accepted: Change[] = [];
       for (const [index, { refusal }] of readReply(reply, syncAnswerSchema).results.entries()) {
         const change = sent[index];
-        if (change && !refusal) logbook.noteAccepted(change, senderId, timeline.now);
         if (change && refusal) logbook.noteRefused(change.id);
+        if (!change || refusal || logbook.isKnownToServer(change.id)) continue;
+        const serverTime = Math.max(timeline.now, latest + 1);
+        const stamp = Math.min(change.at, serverTime);
+        latest = Math.max(latest, stamp);
+        logbook.noteAccepted(change, senderId, stamp);
+        accepted.push(asReceived(before, change, serverTime));
+      }
+      if (options.checksPrinciples) {
+        checkEach(before, accepted, senderId);
+        checkOnceSteps(await readFamily(), dayOf(timeline.now));
       }
       return reply;
     },
