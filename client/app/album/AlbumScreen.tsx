@@ -1,33 +1,53 @@
-import { keepsakesOf, nextKeepsake } from "@family-trail/core/album";
+import { finishedGoals, nextKeepsake } from "@family-trail/core/album";
 import { useTranslation } from "react-i18next";
-import { TileGrid } from "@/components/album/TileGrid";
-import { Companion } from "@/components/companions/Companion";
-import { KeepsakeTile, NextKeepsakeTile } from "@/components/keepsakes/KeepsakeTile";
-import { Screen, Section } from "@/components/ui";
+import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
+import { AlbumCover } from "@/components/album/AlbumCover";
+import { AlbumGone } from "@/components/album/AlbumGone";
+import { LatestKeepsakes } from "@/components/album/LatestKeepsakes";
+import { useAlbum } from "@/components/album/useAlbum";
+import { PrintButton } from "@/components/print/PrintButton";
+import { TrailReplay } from "@/components/trail/TrailReplay";
+import { CardList, Screen, Section } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useToday";
 import type { RouteProps } from "@/src/navigation/routes";
 
-export function AlbumScreen({ navigation, route }: RouteProps<"Album">) {
+export function AlbumScreen({ route }: RouteProps<"Album">) {
   const { t } = useTranslation();
   const { memberId } = route.params;
-  const name = useFamily((data) => data.members[memberId]?.displayName);
-  const found = useFamily((data) => keepsakesOf(data, memberId).slice(0, 8).reverse());
-  const next = useFamily((data) => nextKeepsake(data, memberId));
-  const tiles = found.map((keepsake) => (
-    <KeepsakeTile
-      key={keepsake.goalId + keepsake.place}
-      keepsake={keepsake}
-      onOpen={({ goalId }) => navigation.navigate("GoalDetail", { goalId })}
-    />
-  ));
+  const today = useToday();
+  const { member, keepsakes } = useAlbum(memberId);
+  const next = useFamily((data) => nextKeepsake(data, memberId, today), shallowEqual);
+  const finished = useFamily((data) => finishedGoals(data, memberId), shallowEqual);
+  if (!member) return <AlbumGone />;
+
   return (
-    <Screen title={t("album.title", { name })}>
-      <Companion memberId={memberId} size={160} />
-      <Section title={t("album.keepsakes.title")}>
-        <TileGrid>
-          {next ? [...tiles, <NextKeepsakeTile key="next" keepsake={next} />] : tiles}
-        </TileGrid>
-      </Section>
+    <Screen
+      scroll={false}
+      padded={false}
+      title={t("album.title", { name: member.displayName })}
+      headerEnd={<PrintButton member={member} />}
+    >
+      <CardList
+        tabIndex={0}
+        data={finished}
+        renderItem={({ item }) => <TrailReplay goalId={item.id} />}
+        initialNumToRender={1}
+        maxToRenderPerBatch={2}
+        ListHeaderComponent={
+          <View style={styles.head}>
+            <AlbumCover member={member} place={next ?? keepsakes[0]} />
+            <LatestKeepsakes member={member} keepsakes={keepsakes} next={next} />
+            {finished.length > 0 && <Section title={t("album.finished")}>{null}</Section>}
+          </View>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  head: { gap: spacing.md },
+});

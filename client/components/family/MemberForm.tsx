@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CompanionRow } from "@/components/companions/CompanionRow";
 import { Button, Screen, TextField } from "@/components/ui";
 import { textProps } from "@/components/ui/textProps";
 import { useCommit } from "@/hooks/useCommit";
@@ -80,6 +81,7 @@ export function MemberForm({ member }: MemberFormProps) {
         onChange={(picked) => form.setFieldValue("jpeg", picked)}
       />
       <ColorPicker value={values.color} onChange={(color) => form.setFieldValue("color", color)} />
+      {member && !isAdult(member) && <CompanionRow member={member} />}
       {member && <MemberActions member={member} onRemoved={leave} />}
     </Screen>
   );

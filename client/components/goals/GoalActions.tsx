@@ -2,6 +2,7 @@ import { earlyFinishOf, finishGoal } from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { PrintTrailRow } from "@/components/print/PrintTrailRow";
 import { useEditWithUndo } from "@/components/today/useEditWithUndo";
 import { LookSwitch } from "@/components/trail/LookSwitch";
 import type { Trail } from "@/components/trail/useTrail";
@@ -50,6 +51,7 @@ export function GoalActions({ trail, onPause }: { trail: Trail; onPause: () => v
           title={t("album.title", { name: trail.childName })}
           onPress={() => navigation.navigate("Album", { memberId: trail.childId })}
         />
+        <PrintTrailRow goalId={trail.goalId} />
         <LookSwitch memberId={trail.childId} />
       </View>
     </Section>

@@ -1,3 +1,4 @@
+import type { Look } from "@family-trail/core";
 import type { FoundKeepsake, NextKeepsake } from "@family-trail/core/album";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
@@ -60,13 +61,13 @@ export const KeepsakeTile = memo(function KeepsakeTile({ keepsake, onOpen }: Kee
 });
 
 /** An empty place in the album, which leads to the trail that will fill it. */
-export function NextKeepsakeTile({ keepsake }: { keepsake: NextKeepsake }) {
+export function NextKeepsakeTile({ keepsake, look }: { keepsake: NextKeepsake; look: Look }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { paperShade } = usePalette();
   const { goalId, stonesLeft } = keepsake;
   const title = useFamily((data) => data.goals[goalId]?.title);
-  const stones = t("album.keepsakes.stones", { count: stonesLeft });
+  const stones = t("album.keepsakes.stones", { count: stonesLeft, context: look });
   return (
     <Tile
       name={t("album.keepsakes.next")}

@@ -7,6 +7,7 @@ const SHARED = [
   "Tabs",
   "GoalDetail",
   "Album",
+  "Keepsakes",
   "Cheers",
   "Insights",
   "WeekReview",
@@ -22,7 +23,15 @@ const SHARED = [
 export const MOUNTED_ROUTES = {
   signedOut: ["Welcome", "ProviderSignIn"],
   noFamily: ["Consent", "FamilySetup", "FamilyImport", "CodeEntry"],
-  childView: ["ChildHome", "ChildTrails", "ChildUnlock", "GoalDetail", "Album", "Cheers"],
+  childView: [
+    "ChildHome",
+    "ChildTrails",
+    "ChildUnlock",
+    "GoalDetail",
+    "Album",
+    "Keepsakes",
+    "Cheers",
+  ],
   teen: SHARED,
   adult: [
     ...SHARED,

@@ -24,6 +24,7 @@ export type StackRoutes = {
   TemplatePicker: { childId?: string } | undefined;
   TemplatePreview: { templateId: string; childId?: string };
   Album: { memberId: string };
+  Keepsakes: { memberId: string };
   Cheers: undefined;
   Insights: undefined;
   WeekReview: undefined;

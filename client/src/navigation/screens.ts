@@ -17,6 +17,7 @@ export const screens: ScreenLoaders = {
   TemplatePicker: () => require("@/app/goal/TemplatePickerScreen").TemplatePickerScreen,
   TemplatePreview: () => require("@/app/goal/TemplatePreviewScreen").TemplatePreviewScreen,
   Album: () => require("@/app/album/AlbumScreen").AlbumScreen,
+  Keepsakes: () => require("@/app/album/KeepsakesScreen").KeepsakesScreen,
   Cheers: () => require("@/app/review/CheersScreen").CheersScreen,
   Insights: () => require("@/app/review/InsightsScreen").InsightsScreen,
   WeekReview: () => require("@/app/review/WeekReviewScreen").WeekReviewScreen,

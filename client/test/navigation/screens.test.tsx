@@ -19,6 +19,7 @@ const goalId = goalsOf(data)[0].id;
 const PARAMS = {
   Tabs: [{ screen: "Today" }, { screen: "Goals" }, { screen: "Schedule" }],
   GoalDetail: [{ goalId }],
+  Keepsakes: [{ memberId: cast.kid }],
   Album: [{ memberId: cast.kid }, { memberId: cast.teen }],
   GoalEditor: [undefined, { goalId }],
   StepEditor: [{ goalId }, { stepId: stepsOf(data, goalId)[0].id }],

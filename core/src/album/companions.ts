@@ -36,6 +36,8 @@ const defaultCompanions = memoByIdentity((members: FamilyData["members"]) => {
   return given;
 });
 
+/** A choice that only a newer app knows falls back to the default. */
 export function companionOf(data: FamilyData, memberId: string): CompanionId {
-  return defaultCompanions(data.members).get(memberId) ?? COMPANIONS[0];
+  const chosen = COMPANIONS.find((companion) => companion === data.members[memberId]?.companion);
+  return chosen ?? defaultCompanions(data.members).get(memberId) ?? COMPANIONS[0];
 }

@@ -51,13 +51,12 @@ function marksOn(data: FamilyData, step: Step, day: Day, today: Day): [string, D
   return coveringFor ? [[coveringFor, "resting"], ...marks] : marks;
 }
 
-function linesByMember(data: FamilyData, days: Day[], today: Day): Map<string, StepLine[]> {
+/** Each member's steps of these days, unfolded and in the order of a day. Once steps too. */
+export function linesByMember(data: FamilyData, days: Day[], today: Day): Map<string, StepLine[]> {
   const timeOf = (step: Step) => step.timeOfDay ?? "24:00";
   const steps = [
     ...new Set([...new Set(days.map(monthOf))].flatMap((month) => stepsInMonth(data, month))),
-  ]
-    .filter((step) => !isOnceStep(step))
-    .sort((a, b) => compareText(timeOf(a), timeOf(b)));
+  ].sort((a, b) => compareText(timeOf(a), timeOf(b)));
   const lines = new Map(membersOf(data).map(({ id }): [string, StepLine[]] => [id, []]));
   for (const step of steps) {
     days.forEach((day, index) => {
@@ -98,8 +97,10 @@ function routineAmong(lines: StepLine[]): StepLine[] {
 export function weekGrid(data: FamilyData, monday: Day, today: Day): MemberBlock[] {
   const days = daysFrom(monday, sundayOf(monday));
   const byMember = linesByMember(data, days, today);
+  const recurring = ({ id }: Member) =>
+    (byMember.get(id) ?? []).filter(({ step }) => !isOnceStep(step));
   const parts = membersOf(data).flatMap((member) =>
-    [...groupBy(byMember.get(member.id) ?? [], ({ step }) => partOfDay(step.timeOfDay))].map(
+    [...groupBy(recurring(member), ({ step }) => partOfDay(step.timeOfDay))].map(
       ([part, lines]) => ({
         member,
         part,

@@ -14,8 +14,9 @@ import {
   SMILES,
   torso,
   type Animal,
+  type Mood,
 } from "./parts";
-import { both, symmetric } from "./shapes";
+import { both, symmetric, turned } from "./shapes";
 
 export function penguin(): Animal {
   const [feathers, orange] = ["#3d4f7c", "#fba53b"];
@@ -43,10 +44,10 @@ export function panda(): Animal {
     head: (mood) => [
       coat(black, both(disc(18, -16.5, 8.4))),
       coat(fur, symmetric("M0 -21C14 -21 22 -13 25 -1C28 13 15 20 0 20")),
-      coat(black, both(shifted(oval(0, 0, 6.2, 7.8), 11, -0.4, 1, -0.5))),
-      ...(mood === "content" ? [coat(INK.white, both(oval(10.4, -1, 3.5, 4)))] : []),
+      coat(black, both(shifted(oval(0, 0, 6.8, 8.2), 11, -0.2, 1, -0.5))),
+      ...(mood === "content" ? [coat(INK.white, both(oval(10.4, -1, 3.9, 4.6)))] : []),
       cheeks(18, 9.6),
-      ...eyes(mood, 10.3, -0.9, 0.85, INK.white),
+      ...eyes(mood, 10, -1.1, 1.08, INK.white),
       ...mouth(mood, 11.2),
       nose(6.8),
     ],
@@ -60,10 +61,10 @@ export function panda(): Animal {
   };
 }
 
-const TRUNKS = {
-  down: "M-5.4 3C-6 13 -3 23 7 23C12 23 15.4 20 16 16Q14 12.6 10.6 14.4C9 18 5 16.6 5.2 3",
-  up: "M-5 3C-4 13 10 15.6 19 11C26 7.4 29 0 28 -7Q24.4 -10 21 -6.6C21 2 11 7 4.6 1.4",
-};
+const TRUNK = "M-5.4 3C-6 13 -3 23 7 23C12 23 15.4 20 16 16Q14 12.6 10.6 14.4C9 18 5 16.6 5.2 3";
+
+/** A glad elephant swings it aside, which shows its mouth. */
+const trunk = (mood: Mood) => shifted(TRUNK, 0, 0, 1, mood === "glad" ? -0.5 : 0);
 
 export function elephant(): Animal {
   const hide = "#94b9e6";
@@ -76,10 +77,10 @@ export function elephant(): Animal {
       cheeks(14.6, 6),
       ...eyes(mood, 10, -3),
       ...(mood === "glad"
-        ? mouth(mood, 11.6)
+        ? turned(mouth(mood, 0), [-4.6, 10.4, 0.25])
         : [stroke(shaded(hide, 0.6), 1.4, "M-11 10.4Q-8.6 13.6 -4.6 13.4")]),
-      coat(hide, mood === "glad" ? TRUNKS.up : TRUNKS.down),
-      stroke(shaded(hide, 0.3), 1.2, mood === "glad" ? TRUNKS.up : TRUNKS.down),
+      coat(hide, trunk(mood)),
+      stroke(shaded(hide, 0.3), 1.2, trunk(mood)),
     ],
     torso: [coat(hide, oval(0, -24, 18.5, 17.5)), coat("#cfe2f8", oval(1, -20.5, 11, 11))],
     arm: arm(hide),

@@ -140,9 +140,8 @@ function paintAir(pose: Pose): Drawing {
 }
 
 /** With its feet on the origin. It keeps its colours after dark. */
-export function paintCompanion(id: CompanionId, pose: Pose, memberColour: string): Drawing {
+export function paintCompanion(id: CompanionId, pose: Pose, colour: string): Drawing {
   const animal = ANIMALS[id]();
-  const colour = sunlit(memberColour, 0.1);
   const figure = pose === "resting" ? asleep(animal, colour) : upright(animal, pose, colour);
   const shadow = { standing: 23, walking: 23, glad: 17, resting: 46 }[pose];
   return undimmed([shadeOver(oval(2, 0, shadow, 3.8), 0.18), ...rimmed(figure), ...paintAir(pose)]);

@@ -3,9 +3,8 @@ import { rimmed, undimmed } from "@/components/companions/art/finish";
 import { INK, shaded } from "@/components/trail/art/colour";
 import { atHour, coat, placed, stroke, type Drawing } from "@/components/trail/art/drawing";
 import { LANDMARKS } from "@/components/trail/art/landmarks";
-import * as settled from "@/components/trail/art/lands/settled";
-import * as wild from "@/components/trail/art/lands/wild";
 import { disc, sparkle } from "@/components/trail/art/outline";
+import { LANDS } from "@/components/trail/art/sceneries";
 import { SKIES } from "@/components/trail/art/sky";
 import * as farms from "./farms";
 import * as gardens from "./gardens";
@@ -21,7 +20,6 @@ const FINDS: Record<FindKind, (variant: number) => Drawing> = {
   ...shores,
   ...tropics,
 };
-const LANDS = { ...settled, ...wild };
 
 /** Large enough for a landmark to stand in its globe at nearly its own size, with its lines whole. */
 export const KEEPSAKE_SIDE = 256;
@@ -53,7 +51,7 @@ export function paintKeepsake({ kind, variant, land }: KeepsakeLook): Drawing {
   ];
   return undimmed([
     ...enlarged(rimmed(glass)),
-    ...placed(atHour(LANDMARKS[kind](), false), MIDDLE, 174, 0.96).map(
+    ...placed(atHour(LANDMARKS[kind](), false), MIDDLE, 180, 1.06).map(
       ({ night, only, ...byDay }) => byDay,
     ),
     ...enlarged(shine),
