@@ -71,7 +71,7 @@ function whatIsSeen(data, today) {
 function expectSameAfterRoundTrip({ data, today }) {
   const file = exportOf(data);
   expect(familyExportSchema.parse(file)).toEqual(file);
-  const imported = importOf(file);
+  const imported = importOf(file, data.family.organizerId);
   expect(familyDataSchema.parse(imported)).toEqual(imported);
   expect(idsIn(imported).filter((id) => idsIn(data).includes(id))).toEqual([]);
   expect(whatIsSeen(imported, today)).toEqual(whatIsSeen(data, today));
