@@ -4,7 +4,8 @@ import { createServer } from "node:net";
 import path from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { readSettings } from "../src/settings";
-import { freshDatabase, launchTestServer } from "./support/harness";
+import { databaseForTest } from "./support/backups";
+import { launchTestServer } from "./support/harness";
 import { spawnServer } from "./support/processes";
 
 async function takePort() {
@@ -12,12 +13,6 @@ async function takePort() {
   await once(holder, "listening");
   onTestFinished(() => void holder.close());
   return String(holder.address().port);
-}
-
-async function databaseForTest() {
-  const database = await freshDatabase();
-  onTestFinished(database.remove);
-  return database;
 }
 
 test("empty settings count as unset", () => {

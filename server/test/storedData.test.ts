@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from "node:fs";
+import { gunzipSync } from "node:zlib";
 import {
   applyPatch,
   compareText,
@@ -11,6 +12,7 @@ import { GOAL, GUARDIAN, idOf, ORGANIZER, TEEN } from "@family-trail/core/testin
 import { describe, expect, onTestFinished, test } from "vitest";
 import { Prisma } from "../src/generated/prisma/client";
 import { networkAccess } from "./support/backends";
+import { backupForTest, databaseForTest } from "./support/backups";
 import { openTestDatabase } from "./support/databases";
 import { freshDatabase, launchTestServer } from "./support/harness";
 import { BarePhone, tickOf } from "./support/phones";
@@ -74,6 +76,15 @@ describe.each(readdirSync(FIXTURES))("a database written by release %s", (releas
     const { results } = await organizer.send(...changes, { ...tickOf(stepId), date: "2027-02-24" });
     expect(results.filter(({ refusal }) => refusal)).toEqual([]);
     expect(organizer.ticksOf(stepId)).toHaveLength(ticksBefore + 1);
+  });
+
+  test("is backed up as it is, and upgraded by its restore", async () => {
+    const [backup, target] = [backupForTest(), await databaseForTest()];
+    await backup.takeFrom(await load());
+    expect(gunzipSync(readFileSync(backup.file)).toString()).toContain('0003_sync_functions.sql"]');
+    await backup.restoreInto(target);
+    const organizer = await (await launch(target)).phoneOf(ORGANIZER).pull();
+    expect(organizer.data).toEqual(upgradePatch(data));
   });
 
   test("is upgraded to the end after a run that stopped half-way, and then no more", async () => {
