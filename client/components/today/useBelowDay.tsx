@@ -24,6 +24,9 @@ const FEW_STILL_OPEN = 3;
 
 const noRows = () => [];
 
+const without = (rows: Row[], shown: Row[]) =>
+  rows.filter((row) => !shown.some((each) => rowKey(each) === rowKey(row)));
+
 const titled = (key: string, title: string, items: ReactElement[]) =>
   items.length > 0 ? [<GroupHeading key={key} title={title} />, ...items] : [];
 
@@ -42,8 +45,9 @@ export function useBelowDay(scope: ListScope, lists: Lists, actions?: PlanAction
   const isToday = scope.day === today;
   const members = useFamily((data) => data.members);
   const [opened, setOpened] = usePref("folds");
-  const oneMore = useKeptRows(lists.oneMore);
-  const awaited = useKeptRows(useList(isToday && actions ? awaitedList : noRows, scope));
+  const offered = useKeptRows(useList(isToday && actions ? awaitedList : noRows, scope));
+  const awaited = without(offered, lists.day);
+  const oneMore = without(useKeptRows(lists.oneMore), [...lists.day, ...awaited]);
   const skipped = useList(actions ? skippedList : noRows, scope);
   const movedAway = useList(actions ? movedAwayList : noRows, scope);
 
@@ -60,7 +64,7 @@ export function useBelowDay(scope: ListScope, lists: Lists, actions?: PlanAction
     drawRow(row, row.date && row.date > today ? formatDay(row.date) : undefined);
 
   function fold(name: (typeof FOLDS)[number]) {
-    const rows = lists[name].filter((row) => !awaited.some((each) => rowKey(each) === rowKey(row)));
+    const rows = without(lists[name], awaited);
     if (name === "stillOpen" && rows.length === 0) return [];
     const key = `today.${name}`;
     const open = opened[key] ?? (name === "stillOpen" && rows.length <= FEW_STILL_OPEN);

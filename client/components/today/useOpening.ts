@@ -1,4 +1,4 @@
-import { type Day, dayList, type FamilyData } from "@family-trail/core";
+import { type Day, dayList, type FamilyData, partOfDay } from "@family-trail/core";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useAppStore } from "@/hooks/useAppStore";
 import { currentTime, watchClock } from "@/src/services/localDay";
@@ -44,12 +44,17 @@ export function useOpening(day: Day): Opening {
 
   useEffect(() => {
     function reopenIfAway() {
-      const since = Math.max(at, usedAt.current, store.getState().shownList.askedAt);
-      if (Date.now() - since >= AWAY_MS) store.dispatch(dayShown(null));
+      const state = store.getState();
+      const { day: askedDay, askedAt } = state.shownList;
+      if (Date.now() - Math.max(at, usedAt.current, askedAt) < AWAY_MS) return;
+      // A screen reader keeps its place in a list that would open just as it is.
+      const isAsOpened =
+        selectFamily(state) === data && partOfDay(currentTime()) === partOfDay(time);
+      if (askedDay || usedAt.current || !isAsOpened) store.dispatch(dayShown(null));
     }
     reopenIfAway();
     return watchClock(reopenIfAway);
-  }, [store, at]);
+  }, [store, at, data, time]);
 
   return { data, time, noteUse, isUsed: () => usedAt.current > 0 };
 }

@@ -61,6 +61,13 @@ describe("rows", () => {
     expect(shownTitles()).toEqual(["Practise", "Book the test"]);
     expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
   });
+
+  it("an awaited step that recurs is shown once when it gets its extra tick", async () => {
+    family.addStep("Drive", { recurrence: "weekly", weekdays: [5], ownerId: ORGANIZER });
+    openToday(family, { shown: ORGANIZER });
+    await press(/^Drive/, "checkbox");
+    expect(rowOf("Drive")).toBeChecked();
+  });
 });
 
 describe("toasts say where a step went", () => {
