@@ -16,7 +16,7 @@ async function writeStep(page: Page, title: string, owner: string) {
   await textbox(page, "Step title").fill(title);
   await page.getByRole("radio", { name: owner, exact: true }).click();
   await page.getByRole("radio", { name: "Once", exact: true }).click();
-  await button(page, "Save step").click();
+  await button(page, "Add to goal").click();
 }
 
 const trail = (page: Page) => page.getByTestId("mini-trail");

@@ -122,7 +122,7 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Template picker", "Ready-made goals");
     await press(/^Learn to swim/);
     await see("Template preview", "Learn to swim");
-    await peek(/Change who does it$/, "Step owner");
+    await peek(/^Change Swimming lesson/, "Template step");
     await press(/^Save goal/);
     await expect(page.getByRole("button", { name: "Edit goal" })).toBeVisible();
     await see("Goal detail", "Learn to swim");
@@ -130,9 +130,12 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Goal editor", "Edit goal");
     await press("Add a step");
     await press("Weekly", "radio");
-    await press("Save step");
+    await press("Add to goal");
     await see("Step editor", "New step");
     await peek(/^Picture/, "Pictures");
+    await press("Add several");
+    await page.getByLabel("Steps, one on each line").fill("1. Pack the bag\n2. Shower");
+    await see("Several steps");
     await press("Back");
     await see("Question", "Leave without saving?");
   },

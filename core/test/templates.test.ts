@@ -10,16 +10,25 @@ import {
   stepsOf,
   tickDraft,
 } from "../src";
-import { allTemplates, copyTemplate, suggestedChild, templatesIn } from "../src/templates";
+import { weekLoad } from "../src/planning";
+import {
+  AGE_GROUPS,
+  allTemplates,
+  copyTemplate,
+  outlineOfTemplate,
+  searchTemplates,
+  suggestedChild,
+  templatesIn,
+} from "../src/templates";
 import { GUARDIAN, idOf, KID, ORGANIZER, TEEN, TestFamily } from "./support";
 
 const templates = allTemplates();
 const named = (id: string) => templates.find((template) => template.id === id)!;
 
-function save(template, today = "2027-03-01", ownerIds = {}) {
+function save(template, today = "2027-03-01", steps = {}) {
   const family = new TestFamily(today);
   let made = 0;
-  const casting = { childId: KID, adultId: ORGANIZER, ownerIds };
+  const casting = { childId: KID, adultId: ORGANIZER, steps };
   const { goalId, drafts } = copyTemplate(template, casting, today, () => idOf(`new${made++}x`));
   for (const draft of drafts) family.do(draft);
   return { family, goalId, steps: stepsOf(family.data, goalId) };
@@ -121,7 +130,9 @@ describe.each(templates)("$title", (template) => {
 describe("a saved copy", () => {
   it("keeps the order, and gives each step to the child, the adult or whoever was picked", () => {
     const template = named("learn-to-swim");
-    const { steps } = save(template, "2027-03-01", { 1: GUARDIAN });
+    const { steps } = save(template, "2027-03-01", {
+      1: { edit: { fields: {}, plan: { ownerId: GUARDIAN } } },
+    });
     expect(steps.map((step) => step.title)).toEqual(template.steps.map((step) => step.title));
     expect(steps.slice(0, 3).map((s) => currentPlan(s).ownerId)).toEqual([
       ORGANIZER,
@@ -139,6 +150,17 @@ describe("a saved copy", () => {
     ]);
   });
 
+  it("leaves steps out, and starts with a stone for each that is done already", () => {
+    const template = named("ride-a-bike");
+    const choices = { 0: { done: true }, 2: { leftOut: true }, 4: { done: true } };
+    const { family, goalId, steps } = save(template, "2027-03-01", choices);
+    expect(steps.map(({ title }) => title)).toEqual(
+      template.steps.map(({ title }) => title).toSpliced(2, 1),
+    );
+    expect(goalProgress(family.data, goalId)).toMatchObject({ done: 2, total: 21 });
+    expect(dayList(family.data, "2027-03-01")).toEqual([]);
+  });
+
   it("can be changed without changing the original", () => {
     const before = structuredClone(named("learn-to-swim"));
     const { family, steps } = save(named("learn-to-swim"));
@@ -146,5 +168,65 @@ describe("a saved copy", () => {
     family.do({ type: "step.edit", stepId: steps[2].id, fields: { title: "Splash" }, plan });
     expect(family.data.steps[steps[2].id].title).toBe("Splash");
     expect(named("learn-to-swim")).toEqual(before);
+  });
+});
+
+describe("what a goal adds to a child's busiest day", () => {
+  function load(steps = {}) {
+    const family = new TestFamily();
+    family.addStep("Teeth");
+    family.addStep("Choir", { recurrence: "weekly", weekdays: [4] });
+    for (const title of ["Run", "Cook", "Shop"]) {
+      family.addStep(title, { ownerId: TEEN, recurrence: "weekly", weekdays: [1] });
+    }
+    const choices = { childId: KID, adultId: ORGANIZER, steps };
+    return weekLoad(
+      family.data,
+      outlineOfTemplate(named("ride-a-bike"), choices, family.today),
+      family.today,
+    );
+  }
+
+  it("counts only that child's rows", () => {
+    const { busiest, week } = load();
+    expect(busiest).toEqual({ weekday: 4, planned: 2, added: 1 });
+    expect(week.map(({ added }) => added)).toEqual([0, 1, 0, 1, 0, 1, 1]);
+  });
+
+  it.each([{ leftOut: true }, { edit: { fields: {}, plan: { ownerId: TEEN } } }])(
+    "follows the choice %j",
+    (choice) => {
+      expect(load({ 1: choice, 2: { leftOut: true } }).busiest).toEqual({
+        weekday: 4,
+        planned: 2,
+        added: 0,
+      });
+    },
+  );
+});
+
+describe("search", () => {
+  const found = (text: string, ages = null) =>
+    searchTemplates({ text, ages, groupName: (category) => category }).map(({ id }) => id);
+
+  it.each([
+    ["  SWIMMING ", ["learn-to-swim"]],
+    ["bicyc", ["ride-a-bike"]],
+    ["shoes", ["tie-shoelaces"]],
+    ["books", ["first-books"]],
+    ["dressing", ["get-dressed"]],
+    ["money", ["coins-and-change", "save-for-something", "first-budget"]],
+    ["pocket money", ["save-for-something"]],
+    ["cafe", ["new-language"]],
+    ["🚲", ["ride-a-bike"]],
+    ["swim.* (", []],
+  ])("finds for %j: %j", (text, ids) => {
+    expect(found(text)).toEqual(ids);
+  });
+
+  it("finds all 29 without words, and narrows by age", () => {
+    expect(found(" ")).toHaveLength(29);
+    expect(found("money", AGE_GROUPS[0])).toEqual(["coins-and-change"]);
+    expect(found("money", AGE_GROUPS.at(-1))).toEqual(["first-budget"]);
   });
 });

@@ -1,5 +1,6 @@
 import { childrenOf, goalsOf } from "@family-trail/core";
 import { useTranslation } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { GoneScreen } from "@/components/editor/GoneScreen";
 import { NewGoalEditor } from "@/components/editor/NewGoalEditor";
 import { SavedGoalEditor } from "@/components/editor/SavedGoalEditor";
@@ -7,10 +8,19 @@ import { EmptyState, Screen } from "@/components/ui";
 import { useFamily } from "@/hooks/useFamily";
 import type { RouteProps } from "@/src/navigation/routes";
 
-export function GoalEditorScreen({ route, navigation }: RouteProps<"GoalEditor">) {
+/** Only this screen has gestures, so their root is here and launch loads none of their code. */
+export function GoalEditorScreen(props: RouteProps<"GoalEditor">) {
+  return (
+    <GestureHandlerRootView>
+      <GoalEditor {...props} />
+    </GestureHandlerRootView>
+  );
+}
+
+function GoalEditor({ route, navigation }: RouteProps<"GoalEditor">) {
   const { t } = useTranslation();
-  const { goalId, childId, draftStep } = route.params ?? {};
-  const goal = useFamily((data) => goalsOf(data).find(({ id }) => id === goalId));
+  const { goalId, childId, copyOf } = route.params ?? {};
+  const goal = useFamily((data) => goalsOf(data).find(({ id }) => id === (goalId ?? copyOf)));
   const children = useFamily(childrenOf);
 
   if (goalId) {
@@ -18,7 +28,7 @@ export function GoalEditorScreen({ route, navigation }: RouteProps<"GoalEditor">
   }
 
   const child = children.find(({ id }) => id === childId) ?? children[0];
-  if (child) return <NewGoalEditor childId={child.id} draftStep={draftStep} />;
+  if (child) return <NewGoalEditor childId={child.id} original={goal} />;
 
   const addChild = () => navigation.navigate("MemberEditor");
   return (

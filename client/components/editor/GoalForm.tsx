@@ -1,40 +1,76 @@
 import { CATEGORIES, childrenOf } from "@family-trail/core";
-import type { ReactNode } from "react";
+import { type StepChange, withStepChange } from "@family-trail/core/planning";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { type ReactNode, useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Chip, DateField, Field, Screen, TextField } from "@/components/ui";
+import { AppText, Button, Chip, DateField, Field, Screen, TextField } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
+import type { RouteProps } from "@/src/navigation/routes";
 import { withChild, type GoalValues } from "./goalValues";
 import { OwnerPicker } from "./OwnerPicker";
-import { StepList, type StepListProps } from "./StepList";
-import { useDragScroll } from "./useDragScroll";
+import { StepList } from "./StepList";
 import type { EditorFormOf } from "./useEditorForm";
 
 interface GoalFormProps {
   title: string;
+  goalId: string;
   form: EditorFormOf<GoalValues>;
-  steps: Omit<StepListProps, "page">;
-  isNew?: boolean;
   childHint?: string;
+  saveHint?: string;
   above?: ReactNode;
   below?: ReactNode;
 }
 
-export function GoalForm({ title, form, steps, isNew, childHint, above, below }: GoalFormProps) {
+/** Everything in it, the steps too, is saved together or not at all. */
+export function GoalForm({
+  title,
+  goalId,
+  form,
+  childHint,
+  saveHint,
+  above,
+  below,
+}: GoalFormProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation<RouteProps<"GoalEditor">["navigation"]>();
+  const handedBack = useRoute<RouteProps<"GoalEditor">["route"]>().params?.stepChange;
   const children = useFamily(childrenOf);
   const { values, scrollRef, set, setValues, errorOf, anchor, save } = form;
-  const { page, scrollLocked, onScroll } = useDragScroll(scrollRef);
+
+  const changeSteps = useCallback(
+    (change: StepChange) =>
+      setValues((current) => ({ ...current, steps: withStepChange(current.steps, change) })),
+    [setValues],
+  );
+  useEffect(() => {
+    if (!handedBack) return;
+    void changeSteps(handedBack);
+    navigation.setParams({ stepChange: undefined });
+  }, [handedBack, changeSteps, navigation]);
 
   return (
     <Screen
       title={title}
       scrollRef={scrollRef}
-      scrollLocked={scrollLocked}
-      onScroll={onScroll}
       contentStyle={styles.form}
-      footer={<Button label={t("editor.goal.save")} onPress={save} />}
+      footer={
+        <>
+          {!!saveHint && (
+            <AppText
+              aria-live="polite"
+              variant="caption"
+              tone="secondary"
+              center
+              maxFontSizeMultiplier={1.3}
+            >
+              {saveHint}
+            </AppText>
+          )}
+          <Button label={t("editor.goal.save")} onPress={save} />
+        </>
+      }
     >
       {above}
       <TextField
@@ -43,7 +79,7 @@ export function GoalForm({ title, form, steps, isNew, childHint, above, below }:
         value={values.title}
         error={errorOf("title", values.title.trim() !== "")}
         onChangeText={(text) => set("title", text)}
-        autoFocus={isNew}
+        autoFocus={values.title === ""}
         returnKeyType="done"
       />
       <OwnerPicker
@@ -54,7 +90,12 @@ export function GoalForm({ title, form, steps, isNew, childHint, above, below }:
         error={errorOf("childId")}
         onChange={(childId) => setValues(withChild(values, childId))}
       />
-      <StepList {...steps} page={page} />
+      <StepList
+        goal={{ id: goalId, title: values.title, childId: values.childId }}
+        pending={values.steps}
+        onChange={changeSteps}
+        scrollRef={scrollRef}
+      />
       <View {...anchor("targetDate", "notes")} style={styles.form}>
         <DateField
           clearable
@@ -67,6 +108,7 @@ export function GoalForm({ title, form, steps, isNew, childHint, above, below }:
         <TextField
           multiline
           label={t("editor.goal.notes")}
+          hint={t("editor.goal.notesHint")}
           value={values.notes}
           error={errorOf("notes", true)}
           onChangeText={(text) => set("notes", text)}

@@ -1,73 +1,57 @@
+import type { Goal } from "@family-trail/core";
+import {
+  type GoalOutline,
+  keptSteps,
+  newGoalDrafts,
+  outlineOfCopy,
+} from "@family-trail/core/planning";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { showToast } from "@/components/ui";
+import { Notice } from "@/components/ui";
 import { useCommit } from "@/hooks/useCommit";
+import { useFamily } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useToday";
 import { newId } from "@/src/services/ids";
 import { GoalForm } from "./GoalForm";
-import { blankGoalValues, newGoalDrafts, readGoalValues, withDraft } from "./goalValues";
-import type { StepOutline } from "./stepValues";
+import { goalValuesOf, readGoalValues } from "./goalValues";
 import { useEditorForm } from "./useEditorForm";
 
-interface NewGoalEditorProps {
-  childId: string;
-  /** The draft that the Step editor last handed back. */
-  draftStep?: StepOutline;
-}
+const blankGoal = (childId: string): GoalOutline => ({
+  fields: { title: "", childId, category: null, templateId: null, targetDate: null, notes: null },
+  steps: [],
+});
 
 /** Nothing is stored until the goal is saved, and then its steps go with it. */
-export function NewGoalEditor({ childId, draftStep }: NewGoalEditorProps) {
+export function NewGoalEditor({ childId, original }: { childId: string; original?: Goal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commit = useCommit();
+  const today = useToday();
+  const data = useFamily((family) => family);
   const [goalId] = useState(newId);
+  const [start] = useState(() =>
+    original ? outlineOfCopy(data, original, { childId, today, newId }) : blankGoal(childId),
+  );
   const form = useEditorForm({
-    initialValues: blankGoalValues(childId),
+    initialValues: goalValuesOf(start.fields, start.steps),
     validate: (typed) => readGoalValues(typed).errors,
     onSave(typed, allowLeaving) {
-      const { goal, drafts } = readGoalValues(typed);
-      if (!goal || !commit(...newGoalDrafts(goalId, goal, drafts))) return;
+      const fields = { ...start.fields, ...readGoalValues(typed).goal };
+      const steps = keptSteps(data, goalId, typed.steps);
+      if (!commit(...newGoalDrafts(goalId, { fields, steps }))) return;
       allowLeaving();
       navigation.dispatch(StackActions.popToTop());
       navigation.navigate("GoalDetail", { goalId });
     },
   });
-  const { values, set, setValues } = form;
-
-  useEffect(() => {
-    if (draftStep) setValues((current) => withDraft(current, draftStep));
-  }, [draftStep, setValues]);
-
-  const openDraft = (draft?: StepOutline) =>
-    navigation.navigate("StepEditor", {
-      newGoalTitle: values.title,
-      ownerId: values.childId,
-      draft,
-    });
-
-  function deleteDraft(step: StepOutline) {
-    const index = values.drafts.indexOf(step);
-    set(
-      "drafts",
-      values.drafts.filter((other) => other !== step),
-    );
-    showToast(t("editor.deleted", { title: step.fields.title }), {
-      undo: () => setValues((current) => withDraft(current, step, index)),
-    });
-  }
 
   return (
     <GoalForm
-      isNew
-      title={t("editor.goal.newTitle")}
+      title={t(original ? "editor.goal.copyTitle" : "editor.goal.newTitle")}
+      goalId={goalId}
       form={form}
-      steps={{
-        steps: values.drafts,
-        onAdd: openDraft,
-        onEdit: openDraft,
-        onDelete: deleteDraft,
-        onReorder: (drafts) => set("drafts", drafts),
-      }}
+      above={original && <Notice icon="copy" text={t("editor.goal.copyNotice")} />}
     />
   );
 }

@@ -41,17 +41,27 @@ export function PicturePicker({ value, title, onChange }: PicturePickerProps) {
           <Icon name="edit-2" size={9} color={palette.onAccent} />
         </View>
       </Touchable>
-      <Sheet visible={open} title={t("editor.picture.title")} onClose={() => setOpen(false)}>
-        <PictureGrid
-          value={value}
-          title={title}
-          onChange={(emoji) => {
-            setOpen(false);
-            onChange(emoji);
-          }}
-        />
-      </Sheet>
+      {open && <PictureSheet {...{ value, title, onChange }} onClose={() => setOpen(false)} />}
     </>
+  );
+}
+
+export function PictureSheet({
+  onChange,
+  onClose,
+  ...picture
+}: PicturePickerProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet visible title={t("editor.picture.title")} onClose={onClose}>
+      <PictureGrid
+        {...picture}
+        onChange={(emoji) => {
+          onClose();
+          onChange(emoji);
+        }}
+      />
+    </Sheet>
   );
 }
 

@@ -1,14 +1,14 @@
-import { type Goal, isArchived, stepsOf } from "@family-trail/core";
+import { childrenOf, type Goal, isArchived, stepsOf } from "@family-trail/core";
+import { pendingDrafts } from "@family-trail/core/planning";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ListRow, Notice } from "@/components/ui";
+import { ListRow, Notice, SwitchRow } from "@/components/ui";
 import { useCommit } from "@/hooks/useCommit";
 import { useFamily } from "@/hooks/useFamily";
 import { GoalForm } from "./GoalForm";
 import { goalEditDrafts, goalValuesOf, readGoalValues } from "./goalValues";
-import { outlineOf } from "./stepValues";
 import { useEditorForm } from "./useEditorForm";
 import { useUndoable } from "./useUndoable";
 
@@ -16,21 +16,25 @@ export function SavedGoalEditor({ goal }: { goal: Goal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commit = useCommit();
-  const { deleteStep, deleteGoal, archiveGoal, restoreGoal } = useUndoable();
-  const goalId = goal.id;
-  const steps = useFamily((data) => stepsOf(data, goalId));
-  // Edits are measured from the goal as it was opened, not as a sync has changed it since.
+  const data = useFamily((family) => family);
+  const { deleteGoal } = useUndoable();
   const [opened] = useState(goal);
   const form = useEditorForm({
-    initialValues: goalValuesOf(opened),
+    initialValues: { ...goalValuesOf(opened), archived: isArchived(opened) },
     validate: (typed) => readGoalValues(typed).errors,
     onSave(typed, allowLeaving) {
-      const edited = readGoalValues(typed).goal;
-      if (!edited || !commit(...goalEditDrafts(opened, edited))) return;
+      if (!commit(...goalEditDrafts(data, opened, typed))) return;
       allowLeaving();
       navigation.goBack();
     },
   });
+  const { values, set } = form;
+
+  function copy() {
+    const sibling = childrenOf(data).find(({ id }) => id !== goal.childId);
+    const params = { copyOf: goal.id, childId: sibling?.id };
+    navigation.dispatch(StackActions.replace("GoalEditor", params));
+  }
 
   function remove() {
     if (!deleteGoal(goal)) return;
@@ -38,38 +42,29 @@ export function SavedGoalEditor({ goal }: { goal: Goal }) {
     navigation.dispatch(StackActions.popToTop());
   }
 
-  const archived = isArchived(goal);
-  const restore = { label: t("editor.goal.restore"), onPress: () => restoreGoal(goal) };
-  const movedChild = form.values.childId !== opened.childId && steps.length > 0;
+  const movedChild = values.childId !== opened.childId && stepsOf(data, goal.id).length > 0;
+  const stepsChanged = pendingDrafts(data, goal.id, values.steps).length > 0;
   return (
     <GoalForm
       title={t("editor.goal.editTitle")}
+      goalId={goal.id}
       form={form}
       childHint={movedChild ? t("editor.goal.childChanged") : undefined}
-      steps={{
-        steps: steps.map(outlineOf),
-        hint: t("editor.steps.savedAtOnce"),
-        onAdd: () => navigation.navigate("StepEditor", { goalId, ownerId: form.values.childId }),
-        onEdit: ({ id }) => navigation.navigate("StepEditor", { stepId: id }),
-        onDelete: ({ id, fields }) => deleteStep({ id, title: fields.title }),
-        onReorder: (order) =>
-          commit({ type: "goal.edit", goalId, fields: { stepOrder: order.map(({ id }) => id) } }),
-      }}
-      above={
-        archived &&
-        isArchived(opened) && (
-          <Notice icon="archive" text={t("editor.goal.archivedNotice")} action={restore} />
-        )
-      }
+      saveHint={stepsChanged ? t("editor.steps.notSavedYet") : undefined}
+      above={isArchived(opened) && <Notice icon="archive" text={t("editor.goal.archivedNotice")} />}
       below={
         <View>
-          {/* One row for both, so that Delete never slides under the finger. */}
+          <SwitchRow
+            label={t("editor.goal.archive")}
+            detail={t("editor.goal.archiveDetail")}
+            value={values.archived}
+            onChange={(archived) => set("archived", archived)}
+          />
           <ListRow
-            icon={archived ? "rotate-ccw" : "archive"}
-            title={t(archived ? "editor.goal.restore" : "editor.goal.archive")}
-            detail={t(archived ? "editor.goal.archivedNotice" : "editor.goal.archiveDetail")}
-            end={null}
-            onPress={() => (archived ? restoreGoal : archiveGoal)(goal)}
+            icon="copy"
+            title={t("editor.goal.copy")}
+            detail={t("editor.goal.copyDetail")}
+            onPress={copy}
           />
           <ListRow
             danger

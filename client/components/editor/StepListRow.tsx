@@ -1,104 +1,80 @@
+import type { StepOutline } from "@family-trail/core/planning";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type ViewProps } from "react-native";
-import { Emoji, Icon, IconButton, RowText, Touchable } from "@/components/ui";
-import { radii, shadows, sizes, spacing } from "@/constants/theme";
-import { useFamily } from "@/hooks/useFamily";
+import { AppText, IconButton } from "@/components/ui";
 import { usePalette } from "@/hooks/usePalette";
-import { useLargeText } from "@/hooks/useTextScale";
-import { useToday } from "@/hooks/useToday";
-import { planSummary } from "./planWords";
-import type { StepOutline } from "./stepValues";
+import { Grip } from "./SortableRows";
+import { StepCard } from "./StepCard";
+import { useStepSummary } from "./useStepSummary";
 
 interface StepListRowProps {
   step: StepOutline;
-  lifted: boolean;
-  grip?: ViewProps;
+  draggable: boolean;
+  /** It goes when the goal is saved. */
+  deleted: boolean;
+  /** Whether the goal has room to keep it after all. */
+  canKeep: boolean;
   /** Shows buttons that move the row, in place of the grip and the bin. */
   arrows?: { first: boolean; last: boolean; move: (by: 1 | -1) => void };
   onEdit: () => void;
   onDelete: () => void;
+  onKeep: () => void;
 }
 
-export function StepListRow({ step, lifted, grip, arrows, onEdit, onDelete }: StepListRowProps) {
+export function StepListRow(props: StepListRowProps) {
+  const { step, draggable, deleted, canKeep, arrows, onEdit, onDelete, onKeep } = props;
   const { t } = useTranslation();
   const palette = usePalette();
-  const today = useToday();
-  const largeText = useLargeText();
-  const ownerName = useFamily((data) => data.members[step.plan.ownerId]?.displayName ?? "");
-  const { title, picture, milestone } = step.fields;
-  const summary = planSummary({ ...step.fields, ownerName, plan: step.plan, today });
-  const plan = milestone ? t("editor.steps.milestone", { plan: summary }) : summary;
-  const colors = {
-    backgroundColor: palette.raised,
-    borderColor: lifted ? palette.accent : palette.border,
+  const plan = useStepSummary(step);
+  const { title, picture } = step.fields;
+  const kept = { detail: plan, label: t("editor.steps.edit", { title, plan }), onPress: onEdit };
+  const going = {
+    struck: true,
+    detail: (
+      <>
+        {t("editor.steps.goesOnSave")}{" "}
+        {canKeep && (
+          <AppText variant="label" tone="accent">
+            {t("common.undo")}
+          </AppText>
+        )}
+      </>
+    ),
+    label: t("editor.steps.keep", { title }),
+    disabled: !canKeep,
+    onPress: onKeep,
   };
-  const gripped = grip && !arrows;
 
   return (
-    <View style={[styles.row, colors, lifted ? shadows.floating : shadows.soft]}>
-      {gripped && (
-        <View {...grip} aria-hidden testID="step-grip" style={styles.grip}>
-          <Icon name="menu" size={18} color={palette.outline} />
-        </View>
-      )}
-      <Touchable
-        role="button"
-        aria-label={t("editor.steps.edit", { title, plan })}
-        onPress={onEdit}
-        style={[styles.body, !gripped && styles.inset]}
-      >
-        {!largeText && <Emoji>{picture}</Emoji>}
-        <RowText title={title} detail={plan} />
-      </Touchable>
-      {arrows ? (
-        <>
+    <StepCard
+      {...{ title, picture }}
+      {...(deleted ? going : kept)}
+      start={draggable && !arrows && <Grip />}
+      end={
+        arrows ? (
+          <>
+            <IconButton
+              icon="arrow-up"
+              label={t("editor.steps.up", { title })}
+              disabled={arrows.first}
+              onPress={() => arrows.move(-1)}
+            />
+            <IconButton
+              icon="arrow-down"
+              label={t("editor.steps.down", { title })}
+              disabled={arrows.last}
+              onPress={() => arrows.move(1)}
+            />
+          </>
+        ) : (
           <IconButton
-            icon="arrow-up"
-            label={t("editor.steps.up", { title })}
-            disabled={arrows.first}
-            onPress={() => arrows.move(-1)}
+            icon="trash-2"
+            color={palette.secondary}
+            label={t("editor.steps.delete", { title })}
+            disabled={deleted}
+            onPress={onDelete}
           />
-          <IconButton
-            icon="arrow-down"
-            label={t("editor.steps.down", { title })}
-            disabled={arrows.last}
-            onPress={() => arrows.move(1)}
-          />
-        </>
-      ) : (
-        <IconButton
-          icon="trash-2"
-          color={palette.secondary}
-          label={t("editor.steps.delete", { title })}
-          onPress={onDelete}
-        />
-      )}
-    </View>
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingEnd: spacing.xs,
-    borderWidth: 1,
-    borderRadius: radii.md,
-  },
-  grip: {
-    width: sizes.touch,
-    alignSelf: "stretch",
-    alignItems: "center",
-    justifyContent: "center",
-    touchAction: "none",
-    userSelect: "none",
-  },
-  body: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    paddingVertical: spacing.md,
-  },
-  inset: { paddingStart: spacing.md },
-});

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip, Field } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
@@ -6,6 +5,9 @@ import { useTextScale } from "@/hooks/useTextScale";
 import { weekdayName } from "@/src/i18n/dates";
 
 interface WeekdayPickerProps {
+  label: string;
+  /** Allows one day only. */
+  single?: boolean;
   value: number[];
   onChange: (weekdays: number[]) => void;
   error?: string;
@@ -13,9 +15,7 @@ interface WeekdayPickerProps {
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-export function WeekdayPicker({ value, onChange, error }: WeekdayPickerProps) {
-  const { t } = useTranslation();
-  const label = t("editor.step.weekdays");
+export function WeekdayPicker({ label, single, value, onChange, error }: WeekdayPickerProps) {
   const room = Math.min(useWindowDimensions().width, sizes.column) - 2 * spacing.gutter;
   // Seven thumb-sized days do not fit across a small phone, so there they take two rows.
   const oneRow = room >= WEEKDAYS.length * (sizes.touch * useTextScale() + spacing.xs) - spacing.xs;
@@ -24,15 +24,15 @@ export function WeekdayPicker({ value, onChange, error }: WeekdayPickerProps) {
 
   return (
     <Field label={label} error={error}>
-      <View role="group" aria-label={label} style={styles.days}>
+      <View role={single ? "radiogroup" : "group"} aria-label={label} style={styles.days}>
         {WEEKDAYS.map((day) => (
           <Chip
             key={day}
-            role="checkbox"
+            role={single ? "radio" : "checkbox"}
             label={weekdayName(day, "short")}
             aria-label={weekdayName(day)}
             selected={value.includes(day)}
-            onPress={() => toggle(day)}
+            onPress={() => (single ? onChange([day]) : toggle(day))}
             style={[styles.day, oneRow ? styles.seventh : styles.quarter]}
           />
         ))}

@@ -1,78 +1,57 @@
 import {
   changedFields,
   type ChangeDraft,
+  type FamilyData,
   type Goal,
-  goalDraft,
   type GoalFields,
   goalFieldsSchema,
+  isArchived,
   isEmpty,
 } from "@family-trail/core";
+import {
+  NOTHING_PENDING,
+  pendingDrafts,
+  type PendingSteps,
+  type StepOutline,
+  withMemberReplaced,
+} from "@family-trail/core/planning";
 import { fieldErrors } from "@/src/i18n/problems";
-import type { StepOutline } from "./stepValues";
 
 const typedFieldsSchema = goalFieldsSchema.omit({ templateId: true, stepOrder: true });
 
-export type TypedGoal = Omit<GoalFields, "templateId" | "stepOrder">;
+type TypedGoal = Omit<GoalFields, "templateId" | "stepOrder">;
 
 export interface GoalValues extends Omit<TypedGoal, "notes"> {
   notes: string;
-  /** A new goal's steps, which are saved with it. A saved goal's steps are edited in the store. */
-  drafts: StepOutline[];
+  archived: boolean;
+  steps: PendingSteps;
 }
 
-export function blankGoalValues(childId: string): GoalValues {
-  return { title: "", childId, category: null, targetDate: null, notes: "", drafts: [] };
+export function goalValuesOf(goal: TypedGoal, added: StepOutline[] = []): GoalValues {
+  const { title, childId, category, targetDate, notes } = goal;
+  const steps = { ...NOTHING_PENDING, added };
+  return { title, childId, category, targetDate, notes: notes ?? "", archived: false, steps };
 }
 
-export function goalValuesOf({ title, childId, category, targetDate, notes }: Goal): GoalValues {
-  return { title, childId, category, targetDate, notes: notes ?? "", drafts: [] };
-}
-
-export function readGoalValues({ drafts, ...typed }: GoalValues) {
+export function readGoalValues({ steps, archived, ...typed }: GoalValues) {
   const { data, error } = typedFieldsSchema.safeParse(typed);
-  return {
-    errors: fieldErrors(error),
-    goal: data ? { ...data, notes: data.notes || null } : null,
-    drafts,
-  };
+  return { errors: fieldErrors(error), goal: data ? { ...data, notes: data.notes || null } : null };
 }
 
-/** Steps drafted for the child follow the goal to another child. */
+/** The child's steps that are not saved yet follow the goal to another child. */
 export function withChild(values: GoalValues, childId: string): GoalValues {
-  const drafts = values.drafts.map((step) =>
-    step.plan.ownerId === values.childId
-      ? { ...step, plan: { ...step.plan, ownerId: childId } }
-      : step,
-  );
-  return { ...values, childId, drafts };
+  const added = values.steps.added.map((step) => withMemberReplaced(step, values.childId, childId));
+  return { ...values, childId, steps: { ...values.steps, added } };
 }
 
-/** Replaces the draft with the same id, or adds this one at `index`, which defaults to the end. */
-export function withDraft(values: GoalValues, step: StepOutline, index = Infinity): GoalValues {
-  const known = values.drafts.findIndex(({ id }) => id === step.id);
-  const drafts = [...values.drafts];
-  drafts.splice(known < 0 ? index : known, known < 0 ? 0 : 1, step);
-  return { ...values, drafts };
-}
-
-export function newGoalDrafts(
-  goalId: string,
-  goal: TypedGoal,
-  steps: StepOutline[],
-): ChangeDraft[] {
-  return [
-    goalDraft(goalId, { ...goal, stepOrder: steps.map(({ id }) => id) }),
-    ...steps.map(({ id, fields, plan }): ChangeDraft => ({
-      type: "step.add",
-      stepId: id,
-      goalId,
-      fields,
-      plan,
-    })),
-  ];
-}
-
-export function goalEditDrafts(before: Goal, after: TypedGoal): ChangeDraft[] {
-  const fields = changedFields<TypedGoal>(before, after);
-  return isEmpty(fields) ? [] : [{ type: "goal.edit", goalId: before.id, fields }];
+/** Measured from the goal as it was opened, not as a sync has changed it since. */
+export function goalEditDrafts(data: FamilyData, opened: Goal, values: GoalValues): ChangeDraft[] {
+  const goalId = opened.id;
+  const { archived, steps } = values;
+  const fields = changedFields<TypedGoal>(opened, readGoalValues(values).goal ?? opened);
+  const drafts = pendingDrafts(data, goalId, steps);
+  const seen = "notes" in fields && { replaces: opened.notes };
+  if (!isEmpty(fields)) drafts.push({ type: "goal.edit", goalId, fields, ...seen });
+  if (archived !== isArchived(opened)) drafts.push({ type: "goal.archive", goalId, archived });
+  return drafts;
 }

@@ -1,116 +1,91 @@
 import {
-  changedFields,
-  type ChangeDraft,
   type Day,
-  isEmpty,
   isOnce,
+  ownersOf,
   type Plan,
-  currentPlan,
-  planSchema,
-  type Step,
+  rhythmOf,
   type StepFields,
-  stepFieldsSchema,
 } from "@family-trail/core";
-import { fieldErrors } from "@/src/i18n/problems";
-import { suggestPicture } from "./pictures";
+import { type StepOutline, USUAL_LENGTH } from "@family-trail/core/planning";
+import { type ChosenRhythm, chosenRhythmOf } from "./rhythmChoices";
+import { type TypedList, typedList } from "./typedList";
 
-/** A step as the editors handle it, saved or not. */
-export interface StepOutline {
-  id: string;
-  fields: StepFields;
-  plan: Plan;
-}
-
-/** What the form holds. It keeps what was typed for each recurrence while another is chosen. */
-export interface StepValues extends Omit<StepFields, "picture">, Omit<Plan, "targetCount"> {
+/** What a step's form holds. It keeps what was set for a once step and for a recurring one. */
+export interface StepValues
+  extends
+    Omit<StepFields, "picture">,
+    Pick<Plan, "ownerId" | "targetCount" | "keepGoing" | "firstDay"> {
   /** Null while the picture follows the title. */
   picture: string | null;
-  targetCount: string;
+  /** Takes the place of the title and picture, when several steps are written at once. */
+  list: TypedList | null;
+  rhythm: ChosenRhythm;
+  lastDay: Day | null;
+  /** Those whose turns follow the owner's, in order. Null without turns. */
+  turns: string[] | null;
+  turnBy: NonNullable<Plan["turnBy"]>;
 }
 
-const USUAL_COUNT = "10";
+const SCHOOL_DAYS = [1, 2, 3, 4, 5];
 
-export function outlineOf(step: Step): StepOutline {
-  const { id, title, picture, dueDate, timeOfDay, reminder, milestone } = step;
-  return {
-    id,
-    fields: { title, picture, dueDate, timeOfDay, reminder, milestone },
-    plan: currentPlan(step),
-  };
-}
+const recurringDefaults = (today: Day) => ({
+  firstDay: today,
+  lastDay: null,
+  ...USUAL_LENGTH,
+});
 
 export function blankStepValues(ownerId: string, today: Day): StepValues {
   return {
     title: "",
     picture: null,
+    list: null,
     ownerId,
-    recurrence: "once",
-    weekdays: [],
+    turns: null,
+    turnBy: "time",
+    rhythm: chosenRhythmOf({ kind: "once" }, today),
     dueDate: today,
-    firstDay: today,
+    ...recurringDefaults(today),
     timeOfDay: null,
-    targetCount: USUAL_COUNT,
-    keepGoing: false,
     reminder: false,
     milestone: false,
   };
 }
 
-/** The fields that the step's recurrence does not use start as they do on a new step. */
+/** A typed title becomes the first line. A routine is daily at first, and one tap from school days. */
+export function asRoutine(values: StepValues, today: Day): StepValues {
+  const daily = chosenRhythmOf({ kind: "daily", every: 1 }, today, SCHOOL_DAYS);
+  return {
+    ...values,
+    list: typedList(values.title && `${values.title}\n`),
+    rhythm: values.rhythm.choice === "once" ? daily : values.rhythm,
+  };
+}
+
+/** The fields that the step's rhythm does not use start as they do on a new step. */
 export function stepValuesOf({ fields, plan }: StepOutline, today: Day): StepValues {
-  return isOnce(plan)
-    ? { ...fields, ...plan, firstDay: today, targetCount: USUAL_COUNT }
-    : { ...fields, ...plan, dueDate: today, targetCount: String(plan.targetCount) };
-}
-
-export const pictureOf = (values: StepValues): string =>
-  values.picture ?? suggestPicture(values.title);
-
-export const remindsOf = (values: StepValues): boolean =>
-  values.reminder && values.timeOfDay !== null;
-
-/** The plan as typed, which may not be valid yet. */
-export function planFrom(values: StepValues): Plan {
-  const { ownerId, recurrence, firstDay } = values;
-  const count = /^\s*\d+\s*$/.test(values.targetCount) ? Number(values.targetCount) : 0;
-  const recurs = recurrence !== "once";
+  const { firstDay, lastDay = null, targetCount, keepGoing } = plan;
+  const [ownerId = plan.ownerId, ...others] = ownersOf(plan);
   return {
+    ...fields,
+    list: null,
     ownerId,
-    recurrence,
-    weekdays: recurrence === "weekly" ? values.weekdays : [],
-    targetCount: recurs ? count : 1,
-    keepGoing: recurs && values.keepGoing,
-    firstDay,
+    turns: others.length > 0 ? others : null,
+    turnBy: plan.turnBy ?? "time",
+    rhythm: chosenRhythmOf(rhythmOf(plan), today),
+    ...(isOnce(plan)
+      ? recurringDefaults(today)
+      : { dueDate: today, firstDay, lastDay, targetCount, keepGoing }),
   };
 }
 
-/** Checks the form against the same shapes as the server, and cleans its text. */
-export function readStepValues(values: StepValues, today: Day) {
-  const once = values.recurrence === "once";
-  const plan = planSchema.safeParse(planFrom(once ? { ...values, firstDay: today } : values));
-  const fields = stepFieldsSchema.safeParse({
-    title: values.title,
-    picture: pictureOf(values),
-    dueDate: once ? values.dueDate : null,
-    timeOfDay: values.timeOfDay,
-    reminder: remindsOf(values),
-    milestone: values.milestone,
-  });
+/** When someone else in the round goes first, the round keeps its order. */
+export function withOwner(values: StepValues, ownerId: string): StepValues {
+  const { turns } = values;
+  if (!turns?.includes(ownerId)) return { ...values, ownerId };
+  const place = turns.indexOf(ownerId);
   return {
-    errors: { ...fieldErrors(fields.error), ...fieldErrors(plan.error) },
-    step: fields.success && plan.success ? { fields: fields.data, plan: plan.data } : null,
+    ...values,
+    ownerId,
+    turns: [...turns.slice(place + 1), values.ownerId, ...turns.slice(0, place)],
   };
-}
-
-/** The change that turns one outline into another, or null if they are the same. */
-export function stepEditDraft(before: StepOutline, after: StepOutline): ChangeDraft | null {
-  const fields = changedFields(before.fields, after.fields);
-  // A step that starts to recur keeps its old date, which its earlier days still rest on.
-  if (!isOnce(after.plan)) delete fields.dueDate;
-  const samePlan =
-    isOnce(before.plan) && isOnce(after.plan)
-      ? before.plan.ownerId === after.plan.ownerId
-      : isEmpty(changedFields(before.plan, after.plan));
-  if (samePlan && isEmpty(fields)) return null;
-  return { type: "step.edit", stepId: before.id, fields, ...(!samePlan && { plan: after.plan }) };
 }

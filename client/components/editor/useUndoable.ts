@@ -4,7 +4,7 @@ import { useEditWithUndo } from "@/components/today/useEditWithUndo";
 
 type Titled = { id: string; title: string };
 
-/** Deleting and archiving act at once and offer Undo. Each returns whether it went through. */
+/** These act at once and offer Undo. Each returns whether it went through. */
 export function useUndoable() {
   const { t } = useTranslation();
   const make = useEditWithUndo();
@@ -23,12 +23,6 @@ export function useUndoable() {
         type: "goal.delete",
         goalId: id,
         deleted,
-      })),
-    archiveGoal: ({ id, title }: Titled) =>
-      act(t("editor.goal.archived", { title }), (archived) => ({
-        type: "goal.archive",
-        goalId: id,
-        archived,
       })),
     restoreGoal: ({ id, title }: Titled) =>
       act(t("editor.goal.restored", { title }), (restored) => ({

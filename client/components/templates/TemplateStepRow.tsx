@@ -1,68 +1,44 @@
-import type { Member } from "@family-trail/core";
-import { datedStep, type TemplateStep } from "@family-trail/core/templates";
-import { useState } from "react";
+import type { ChosenStep } from "@family-trail/core/templates";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { OwnerPicker } from "@/components/editor/OwnerPicker";
-import { planSummary } from "@/components/editor/planWords";
-import { Emoji, MemberAvatar, RowText, Sheet, Touchable } from "@/components/ui";
-import { radii, spacing } from "@/constants/theme";
+import { StepCard } from "@/components/editor/StepCard";
+import { useStepSummary } from "@/components/editor/useStepSummary";
+import { IconButton, MemberAvatar, TickBox } from "@/components/ui";
 import { usePalette } from "@/hooks/usePalette";
-import { useLargeText } from "@/hooks/useTextScale";
-import { useToday } from "@/hooks/useToday";
 
 interface TemplateStepRowProps {
-  step: TemplateStep;
-  members: Member[];
-  ownerId: string;
-  onOwnerChange: (memberId: string) => void;
+  step: ChosenStep;
+  onOpen: () => void;
+  onLeaveOut: (leftOut: boolean) => void;
 }
 
-export function TemplateStepRow({ step, members, ownerId, onOwnerChange }: TemplateStepRowProps) {
+export function TemplateStepRow({ step, onOpen, onLeaveOut }: TemplateStepRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const largeText = useLargeText();
-  const today = useToday();
-  const [choosing, setChoosing] = useState(false);
-  const { fields, plan } = datedStep(step, ownerId, today);
-  const ownerName = members.find(({ id }) => id === ownerId)?.displayName ?? t("templates.aChild");
-  const detail = step.milestone
-    ? t("templates.milestone", { name: ownerName })
-    : planSummary({ ...fields, plan, ownerName, today });
+  const summary = useStepSummary(step);
+  const { leftOut, done } = step;
+  const { title } = step.fields;
+  const detail = leftOut ? t("templates.leftOut") : done ? t("templates.done") : summary;
+  const mark = done ? (
+    <TickBox checked size={30} />
+  ) : (
+    <MemberAvatar memberId={step.plan.ownerId} size={30} />
+  );
   return (
-    <>
-      <Touchable
-        role="button"
-        aria-label={t("templates.stepLabel", { title: step.title, plan: detail })}
-        onPress={() => setChoosing(true)}
-        style={[styles.row, { backgroundColor: palette.card, borderColor: palette.border }]}
-      >
-        {!largeText && <Emoji>{step.picture}</Emoji>}
-        <RowText title={step.title} detail={detail} />
-        {!largeText && <MemberAvatar memberId={ownerId} size={34} />}
-      </Touchable>
-      <Sheet visible={choosing} title={step.title} onClose={() => setChoosing(false)}>
-        <OwnerPicker
-          label={t("templates.owner")}
-          members={members}
-          value={ownerId}
-          onChange={(memberId) => {
-            onOwnerChange(memberId);
-            setChoosing(false);
-          }}
+    <StepCard
+      {...step.fields}
+      detail={detail}
+      struck={leftOut}
+      label={t("templates.stepLabel", { title, plan: detail })}
+      onPress={onOpen}
+      mark={!leftOut && mark}
+      end={
+        <IconButton
+          icon={leftOut ? "plus-circle" : "minus-circle"}
+          color={leftOut ? palette.accentStrong : palette.secondary}
+          label={t(leftOut ? "templates.putBack" : "templates.leaveOut", { title })}
+          onPress={() => onLeaveOut(!leftOut)}
         />
-      </Sheet>
-    </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    padding: spacing.md,
-    borderWidth: 1,
-    borderRadius: radii.md,
-  },
-});

@@ -1,3 +1,4 @@
+import "react-native-gesture-handler/jestSetup";
 import "@/src/i18n";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
@@ -6,6 +7,14 @@ jest.mock("react-native-reanimated", () => ({
   css: { keyframes: (frames) => frames },
   cubicBezier: () => "ease",
   useReducedMotion: jest.fn(() => false),
+}));
+// Dragging needs real animations and layout, so the browser tests cover it.
+jest.mock("react-native-sortables", () => ({
+  Grid: ({ data, renderItem }) =>
+    data.map((item, index) =>
+      require("react").cloneElement(renderItem({ item, index }), { key: item.id }),
+    ),
+  Handle: ({ children }) => children,
 }));
 jest.mock(
   "react-native-safe-area-context",

@@ -1,7 +1,8 @@
 import type { ChangeDraft } from "../model/changes";
 import type { FamilyData } from "../model/familyData";
-import type { Goal, Step } from "../model/records";
+import type { Goal } from "../model/records";
 import type { Day } from "../model/values";
+import { cycleOf, nextDates } from "../rhythm";
 import { daysBetween, laterDay, shiftDay } from "../rules/days";
 import { stepsOf } from "../rules/goals";
 import {
@@ -19,15 +20,23 @@ interface CopyRequest {
 }
 
 /** Dates that lie ahead stay. One that has passed is as far off as it was when first planned. */
-function startedAfresh(step: Step, today: Day): Omit<StepOutline, "id"> {
-  const { fields, plan } = outlineOf(step);
+export function startedAfresh(data: FamilyData, step: StepOutline, today: Day): StepOutline {
+  const { id, fields, plan } = step;
+  const plannedOn = data.steps[id]?.createdOn ?? today;
   const dueDate =
     fields.dueDate && fields.dueDate < today
-      ? shiftDay(today, Math.max(0, daysBetween(step.createdOn, fields.dueDate)))
+      ? shiftDay(today, Math.max(0, daysBetween(plannedOn, fields.dueDate)))
       : fields.dueDate;
+  const lastDay = plan.lastDay && plan.lastDay >= today ? plan.lastDay : null;
+  const { cycleFrom, turnsFrom, ...settings } = plan;
+  // Starting on its next date keeps alternate weeks the same weeks.
+  const [firstDay = laterDay(plan.firstDay, today)] = cycleOf(plan)
+    ? nextDates({ ...plan, lastDay }, today, 1)
+    : [];
   return {
+    id,
     fields: { ...fields, dueDate },
-    plan: { ...plan, firstDay: laterDay(plan.firstDay, today) },
+    plan: { ...settings, firstDay, lastDay },
   };
 }
 
@@ -39,7 +48,11 @@ export function outlineOfCopy(data: FamilyData, goal: Goal, request: CopyRequest
   return {
     fields: { title, childId, category, templateId, targetDate, notes },
     steps: stepsOf(data, goal.id).map((step) =>
-      withMemberReplaced({ id: newId(), ...startedAfresh(step, today) }, goal.childId, childId),
+      withMemberReplaced(
+        { ...startedAfresh(data, outlineOf(data, step), today), id: newId() },
+        goal.childId,
+        childId,
+      ),
     ),
   };
 }

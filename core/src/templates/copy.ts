@@ -1,68 +1,95 @@
 import type { ChangeDraft } from "../model/changes";
 import type { FamilyData } from "../model/familyData";
-import type { Plan } from "../model/plan";
-import type { Member, StepFields } from "../model/records";
+import type { Member } from "../model/records";
 import type { Day } from "../model/values";
+import { type GoalOutline, newGoalDrafts, type StepOutline } from "../planning/outlines";
+import { type StepEdit, withEdit } from "../planning/stepEdits";
+import { isOnce, rhythmOf, settingsOf } from "../rhythm";
 import { shiftDay } from "../rules/days";
 import { childrenOf } from "../rules/members";
-import { goalDraft, stepDraft } from "../sync/drafts";
-import type { Template, TemplateStep } from "./template";
+import { tickDraft } from "../sync/drafts";
+import { TEEN_YEARS, type Template, type TemplateStep } from "./template";
 
-const FIRST_TEEN_YEAR = 13;
+/** What a parent decided about one step before saving. */
+export interface StepChoice {
+  edit?: StepEdit;
+  leftOut?: boolean;
+  /** Only a once step can be done already. It is saved with its tick. */
+  done?: boolean;
+}
 
-export interface TemplateCasting {
+export interface TemplateChoices {
   childId: string;
   adultId: string;
-  /** Owners picked for single steps, by the step's index. */
-  ownerIds?: Record<number, string>;
+  /** By the step's index. */
+  steps?: Record<number, StepChoice>;
 }
+
+export type ChosenStep = StepOutline & StepChoice;
 
 /** The first child whose age band holds the middle of the template's ages, else the first child. */
 export function suggestedChild(data: FamilyData, { ages }: Template): Member | undefined {
-  const band = (ages.from + ages.to) / 2 >= FIRST_TEEN_YEAR ? "Teen" : "Kid";
+  const band = (ages.from + ages.to) / 2 >= TEEN_YEARS.from ? "Teen" : "Kid";
   const children = childrenOf(data);
   return children.find((child) => child.ageBand === band) ?? children[0];
 }
 
-export const castOwner = (casting: TemplateCasting, step: TemplateStep, index: number): string =>
-  casting.ownerIds?.[index] ?? (step.ownerKind === "child" ? casting.childId : casting.adultId);
-
 /** A template's step as it would be saved today. A once step without an offset stays undated. */
-export function datedStep(
-  step: TemplateStep,
-  ownerId: string,
-  today: Day,
-): { fields: StepFields; plan: Plan } {
-  const { title, picture, milestone, recurrence, targetCount, startOffset } = step;
+function datedStep(step: TemplateStep, ownerId: string, today: Day): Omit<StepOutline, "id"> {
+  const { title, picture, milestone, targetCount, startOffset } = step;
   const { timeOfDay = null, keepGoing = false } = step;
   const firstDay = shiftDay(today, startOffset ?? 0);
-  const dueDate = recurrence === "once" && startOffset !== undefined ? firstDay : null;
+  const dueDate = isOnce(step) && startOffset !== undefined ? firstDay : null;
   return {
     fields: { title, picture, milestone, dueDate, timeOfDay, reminder: false },
-    plan: { ownerId, recurrence, weekdays: [...step.weekdays], targetCount, keepGoing, firstDay },
+    plan: { ownerId, ...settingsOf(rhythmOf(step)), targetCount, keepGoing, firstDay },
+  };
+}
+
+/** Every step of a template as the parent has set it. Until it is saved, its index is its id. */
+export const chosenSteps = (
+  template: Template,
+  choices: TemplateChoices,
+  today: Day,
+): ChosenStep[] =>
+  template.steps.map((step, index) => {
+    const choice = choices.steps?.[index];
+    const ownerId = step.ownerKind === "child" ? choices.childId : choices.adultId;
+    return {
+      id: String(index),
+      ...withEdit(datedStep(step, ownerId, today), choice?.edit),
+      ...choice,
+    };
+  });
+
+/** The goal that these choices come to. What is done already waits on no day's list. */
+export function outlineOfTemplate(
+  template: Template,
+  choices: TemplateChoices,
+  today: Day,
+): Pick<GoalOutline, "fields"> & { steps: ChosenStep[] } {
+  const { id: templateId, title, category, advice: notes } = template;
+  const undated = { fields: { dueDate: null, reminder: false }, plan: {} };
+  return {
+    fields: { title, childId: choices.childId, category, templateId, targetDate: null, notes },
+    steps: chosenSteps(template, choices, today)
+      .filter((step) => !step.leftOut)
+      .map((step) => (step.done ? withEdit(step, undated) : step)),
   };
 }
 
 /** The changes that save a template as a goal of the family's own, starting today. */
 export function copyTemplate(
   template: Template,
-  casting: TemplateCasting,
+  choices: TemplateChoices,
   today: Day,
   newId: () => string,
 ): { goalId: string; drafts: ChangeDraft[] } {
   const goalId = newId();
-  const steps = template.steps.map((step) => ({ ...step, stepId: newId() }));
-  const goal = goalDraft(goalId, {
-    title: template.title,
-    childId: casting.childId,
-    category: template.category,
-    templateId: template.id,
-    notes: template.advice,
-    stepOrder: steps.map(({ stepId }) => stepId),
-  });
-  const stepDrafts = steps.map(({ stepId, ...step }, index) => {
-    const { fields, plan } = datedStep(step, castOwner(casting, step, index), today);
-    return stepDraft({ stepId, goalId }, fields, plan);
-  });
-  return { goalId, drafts: [goal, ...stepDrafts] };
+  const goal = outlineOfTemplate(template, choices, today);
+  const steps = goal.steps.map((step) => ({ ...step, id: newId() }));
+  const ticks = steps
+    .filter((step) => step.done)
+    .map(({ id, plan }) => tickDraft({ stepId: id, date: null, ownerId: plan.ownerId }, today));
+  return { goalId, drafts: [...newGoalDrafts(goalId, { ...goal, steps }), ...ticks] };
 }

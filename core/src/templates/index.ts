@@ -1,3 +1,4 @@
 export * from "./catalogue";
 export * from "./copy";
-export type { Template, TemplateStep } from "./template";
+export * from "./search";
+export type { Ages, Template } from "./template";

@@ -3,12 +3,12 @@ import { LIMITS } from "../model/limits";
 import { planSchema } from "../model/plan";
 import { goalFieldsSchema, stepFieldsSchema } from "../model/records";
 import { CATEGORIES, paragraphSchema, timeSchema, titleSchema } from "../model/values";
+import { rhythmSettingsSchema } from "../rhythm";
 
 const templateStepSchema = z.strictObject({
   ...stepFieldsSchema.pick({ title: true, picture: true, milestone: true }).shape,
   ownerKind: z.enum(["child", "adult"]),
-  recurrence: planSchema.shape.recurrence,
-  weekdays: planSchema.shape.weekdays,
+  ...rhythmSettingsSchema.shape,
   targetCount: planSchema.shape.targetCount,
   timeOfDay: timeSchema.optional(),
   keepGoing: z.boolean().optional(),
@@ -24,8 +24,14 @@ export const templateSchema = z.strictObject({
   picture: stepFieldsSchema.shape.picture,
   /** A rough guide in years. */
   ages: z.strictObject({ from: z.int(), to: z.int() }),
+  /** What a parent might search for that the title does not say. */
+  keywords: z.array(z.string()),
   /** For the adults. It becomes the goal's notes. */
   advice: paragraphSchema(LIMITS.notes),
   steps: z.array(templateStepSchema),
 });
 export type Template = z.infer<typeof templateSchema>;
+
+export type Ages = Template["ages"];
+export const KID_YEARS: Ages = { from: 3, to: 12 };
+export const TEEN_YEARS: Ages = { from: 13, to: 17 };

@@ -9,6 +9,7 @@ import goals from "./goals.json";
 import insights from "./insights.json";
 import reminders from "./reminders.json";
 import review from "./review.json";
+import rhythm from "./rhythm.json";
 import schedule from "./schedule.json";
 import settings from "./settings.json";
 import sync from "./sync.json";
@@ -29,6 +30,7 @@ export const english = {
   insights,
   reminders,
   review,
+  rhythm,
   schedule,
   settings,
   sync,
