@@ -1,4 +1,4 @@
-import { goalsOf, currentPlan, stepsOf } from "@family-trail/core";
+import { goalProgress, goalsOf, currentPlan, stepsOf } from "@family-trail/core";
 import { GOAL, GUARDIAN, KID, ORGANIZER, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { expect, type SeededFamily, test, TODAY } from "./support";
@@ -77,10 +77,19 @@ test.describe("the editors", { tag: "@daily" }, () => {
     await openGoalEditor(page);
     const row = (title) => button(page, new RegExp(`^Edit ${title},`));
     const topOf = async (title) => (await row(title).boundingBox()).y;
+    const widthOf = async (title) => (await row(title).boundingBox()).width;
     async function drag(title, y, past) {
-      await row(title).locator("..").getByTestId("step-grip").hover();
       const wasAbove = (await topOf(title)) < (await topOf(past));
-      await page.mouse.down();
+      // The list takes no drag until it has measured itself and the last row has settled.
+      await expect(async () => {
+        await page.mouse.up();
+        await expect.poll(() => widthOf(title)).toBe(await widthOf(past));
+        await row(title).locator("..").getByTestId("step-grip").hover();
+        await page.mouse.down();
+        await expect
+          .poll(() => widthOf(title), { timeout: 2000 })
+          .toBeGreaterThan(await widthOf(past));
+      }).toPass();
       await page.mouse.move(40, y, { steps: 12 });
       await expect(row(past)).toBeInViewport();
       await expect.poll(async () => (await topOf(title)) < (await topOf(past))).toBe(!wasAbove);
@@ -129,4 +138,36 @@ test.describe("the editors", { tag: "@daily" }, () => {
       .poll(async () => (await family.read()).steps[stepId])
       .toMatchObject({ title: "Star float", timeOfDay: "21:30", reminder: true });
   });
+});
+
+test("a deletion waits for Save, takes one step, and can be restored later @honest @earned", async ({
+  seed,
+}) => {
+  const plan = new TestFamily(TODAY);
+  plan.tick(plan.addStep("Float"));
+  plan.addStep("Kick");
+  const family = await seed(plan.data);
+  const page = await family.open(ORGANIZER);
+  await openGoalEditor(page);
+  await button(page, "Delete Kick").click();
+  await button(page, "Back").click();
+  await button(page, "Discard changes").click();
+
+  await button(page, "Edit goal").click();
+  await button(page, "Delete Float").dblclick();
+  await button(page, "Add a step").click();
+  await page.getByLabel("Step title").fill("Dive");
+  await button(page, "Add to goal").dblclick();
+  await expect(button(page, /^Edit (Kick|Dive),/)).toHaveCount(2);
+  await titlesOn(family).toEqual(["Float", "Kick"]);
+  await button(page, "Save goal").dblclick();
+  await titlesOn(family).toEqual(["Kick", "Dive"]);
+  expect(goalProgress(await family.read(), GOAL)).toMatchObject({ stones: 1, done: 0 });
+
+  await button(page, "Edit goal").click();
+  await button(page, "Steps to bring back, 1").click();
+  await button(page, "Restore Float").click();
+  await button(page, "Save goal").click();
+  await titlesOn(family).toEqual(["Float", "Kick", "Dive"]);
+  expect(goalProgress(await family.read(), GOAL)).toMatchObject({ stones: 1, done: 1 });
 });

@@ -9,9 +9,8 @@ import {
   onceOccurrence,
   rhythmSettingsSchema,
 } from "@family-trail/core";
-import { t as translate } from "i18next";
+import { t } from "i18next";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DateField, TimeField } from "@/components/ui";
 import { spacing } from "@/constants/theme";
@@ -32,16 +31,15 @@ const RHYTHM_SETTINGS = rhythmSettingsSchema.keyof().options;
 function ownerHint({ data, saved, today }: StepContext, ownerId: string): string | undefined {
   const row = saved && onceOccurrence(data, saved, today);
   if (!saved || !row) return undefined;
-  if (row.tick) return translate("editor.step.tickStays");
+  if (row.tick) return t("editor.step.tickStays");
   const plannedId = currentPlan(saved).ownerId;
   const [name, from] = [ownerId, plannedId].map((id) => data.members[id]?.displayName);
   const isHanded = ownerId === row.ownerId && ownerId !== plannedId;
-  return isHanded && from ? translate("editor.step.handedOver", { name, from }) : undefined;
+  return isHanded && from ? t("editor.step.handedOver", { name, from }) : undefined;
 }
 
 /** Who does a step and when. */
 export function PlanFields({ form, context }: StepFormProps) {
-  const { t } = useTranslation();
   const { values, set, setValues, errorOf, anchor } = form;
   const { data, saved } = context;
   const plan = planFrom(values);
@@ -90,11 +88,7 @@ export function PlanFields({ form, context }: StepFormProps) {
         />
       </View>
       {showsMore && <TurnsFields form={form} context={context} possible={hasSetDays(plan)} />}
-      {isOnce(plan) ? (
-        dueDate
-      ) : (
-        <LengthFields form={form} context={context} asksLastDay={showsMore} />
-      )}
+      {isOnce(plan) && dueDate}
       <TimeField
         clearable
         label={t("editor.step.time")}
@@ -104,6 +98,7 @@ export function PlanFields({ form, context }: StepFormProps) {
         onChange={(time) => set("timeOfDay", time)}
       />
       <ReminderSwitch form={form} context={context} />
+      {!isOnce(plan) && <LengthFields form={form} context={context} asksLastDay={showsMore} />}
     </>
   );
 }

@@ -53,28 +53,31 @@ export function SavedGoalEditor({ goal }: { goal: Goal }) {
       saveHint={stepsChanged ? t("editor.steps.notSavedYet") : undefined}
       above={isArchived(opened) && <Notice icon="archive" text={t("editor.goal.archivedNotice")} />}
       below={
-        <View>
+        <>
           <SwitchRow
             label={t("editor.goal.archive")}
             detail={t("editor.goal.archiveDetail")}
             value={values.archived}
             onChange={(archived) => set("archived", archived)}
           />
-          <ListRow
-            icon="copy"
-            title={t("editor.goal.copy")}
-            detail={t("editor.goal.copyDetail")}
-            onPress={copy}
-          />
-          <ListRow
-            danger
-            icon="trash-2"
-            title={t("editor.goal.delete")}
-            detail={t("editor.goal.deleteDetail")}
-            end={null}
-            onPress={remove}
-          />
-        </View>
+          <View>
+            {" "}
+            <ListRow
+              icon="copy"
+              title={t("editor.goal.copy")}
+              detail={t("editor.goal.copyDetail")}
+              onPress={copy}
+            />
+            <ListRow
+              danger
+              icon="trash-2"
+              title={t("editor.goal.delete")}
+              detail={t("editor.goal.deleteDetail")}
+              end={null}
+              onPress={remove}
+            />
+          </View>
+        </>
       }
     />
   );

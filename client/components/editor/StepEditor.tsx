@@ -1,4 +1,6 @@
+import type { Day } from "@family-trail/core";
 import { startedAfresh, type StepChange, type StepOutline } from "@family-trail/core/planning";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, ListRow, Screen, SwitchRow } from "@/components/ui";
@@ -7,6 +9,7 @@ import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useLargeText } from "@/hooks/useTextScale";
 import { newId } from "@/src/services/ids";
 import type { PendingStepParams } from "./editorParams";
+import { OneDayOffer } from "./OneDayOffer";
 import { PlanFields } from "./PlanFields";
 import { PlanSentence } from "./PlanSentence";
 import { editFrom, stepErrors, stepsFrom } from "./readStepValues";
@@ -16,6 +19,8 @@ import { useEditorForm } from "./useEditorForm";
 import { useStepContext } from "./useStepContext";
 
 interface StepEditorProps extends PendingStepParams {
+  /** The day that was tapped to get here. */
+  date?: Day;
   /** The change goes back to the Goal editor and is not saved yet, which the button must not claim. */
   handsBack?: boolean;
   onChange: (change: StepChange, allowLeaving: () => void) => void;
@@ -24,8 +29,10 @@ interface StepEditorProps extends PendingStepParams {
 
 /** Edits `step`, or without one writes a new step or several. */
 export function StepEditor(props: StepEditorProps) {
-  const { goal, room, step, copyOf, ownerId, several, handsBack, onChange, onDuplicate } = props;
+  const { goal, room, step, date, copyOf, ownerId, several, handsBack, onChange, onDuplicate } =
+    props;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const context = useStepContext(goal, step?.id);
   const keyboardOpen = useKeyboardOpen();
   // Pinned over large text or the keyboard, the sentence would leave no room for the form.
@@ -87,6 +94,14 @@ export function StepEditor(props: StepEditorProps) {
         </>
       }
     >
+      {date && context.saved && (
+        // Whatever was typed stays open, to be saved or dropped on its own.
+        <OneDayOffer
+          step={context.saved}
+          date={date}
+          onDone={() => !form.dirty && navigation.goBack()}
+        />
+      )}
       <StepTitles form={form} room={room} />
       <PlanFields form={form} context={context} />
       {!isList && (

@@ -43,7 +43,7 @@ export function ownerWords(data: FamilyData, plan: Plan): string {
 }
 
 /** The first day on which a recurring step is due, when its plan has not begun. Otherwise null. */
-export function comingStart(plan: Plan, today: Day): Day | null {
+function comingStart(plan: Plan, today: Day): Day | null {
   if (isOnce(plan) || plan.firstDay <= today) return null;
   return nextDates(plan, today, 1)[0] ?? plan.firstDay;
 }

@@ -1,6 +1,7 @@
 import {
   type Day,
   extraRow,
+  type FamilyData,
   isOnceStep,
   isSkippedOn,
   movedTo,
@@ -8,6 +9,7 @@ import {
   occurrenceOn,
   onceOccurrence,
   setSkipped,
+  type Step,
   type Undoable,
 } from "@family-trail/core";
 import { type ReactNode, useState } from "react";
@@ -33,6 +35,21 @@ interface OnlyThisDayProps {
   children?: ReactNode;
 }
 
+function stepOnDay(data: FamilyData, step: Step, date: Day | null, today: Day) {
+  const row = onceOccurrence(data, step, today) ?? occurrenceOn(data, step, date ?? today);
+  const isOpen = !!row && !row.tick;
+  const isSkipped = !!date && !row?.tick && isSkippedOn(data, step, date);
+  const wentTo = date && !row ? movedTo(data, step.id, date) : null;
+  const extra = date && date <= today && !isSkipped && !wentTo ? extraRow(data, step, date) : null;
+  return { row, isOpen, isSkipped, wentTo, extra };
+}
+
+/** Whether `OnlyThisDay` would offer anything for a recurring step. */
+export function hasDayChoices(data: FamilyData, step: Step, date: Day, today: Day): boolean {
+  const { isOpen, isSkipped, wentTo, extra } = stepOnDay(data, step, date, today);
+  return isOpen || isSkipped || !!wentTo || !!extra;
+}
+
 /** What an adult can do to a step on one day, as rows for a sheet or a form. */
 export function OnlyThisDay(props: OnlyThisDayProps) {
   const { stepId, offersForGood, onDone, children } = props;
@@ -47,11 +64,7 @@ export function OnlyThisDay(props: OnlyThisDayProps) {
 
   const once = isOnceStep(step);
   const date = once ? step.dueDate : (props.date ?? today);
-  const row = onceOccurrence(data, step, today) ?? occurrenceOn(data, step, date ?? today);
-  const isOpen = !!row && !row.tick;
-  const isSkipped = !!date && !row?.tick && isSkippedOn(data, step, date);
-  const wentTo = date && !row ? movedTo(data, stepId, date) : null;
-  const extra = date && date <= today && !isSkipped && !wentTo ? extraRow(data, step, date) : null;
+  const { row, isOpen, isSkipped, wentTo, extra } = stepOnDay(data, step, date, today);
 
   function finish(edit: Undoable, said: Said = (after) => whereRowIs(after, stepId, date, today)) {
     if (!make(edit, said)) return;

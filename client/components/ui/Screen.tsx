@@ -5,7 +5,6 @@ import {
   ScrollView,
   StyleSheet,
   View,
-  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
@@ -30,10 +29,7 @@ interface ScreenProps {
   backdrop?: ReactNode;
   /** Turn off when the content is its own list, and pad that with `useBottomClearance`. */
   scroll?: boolean;
-  /** Holds the page still, as during a drag. */
-  scrollLocked?: boolean;
   scrollRef?: Ref<ScrollView>;
-  onScroll?: ScrollViewProps["onScroll"];
   padded?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
@@ -56,9 +52,7 @@ export function Screen({
   footer,
   backdrop,
   scroll = true,
-  scrollLocked = false,
   scrollRef,
-  onScroll,
   padded = true,
   contentStyle,
   testID,
@@ -84,8 +78,6 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
-            scrollEnabled={!scrollLocked}
-            onScroll={onScroll}
             scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
