@@ -120,6 +120,7 @@ test("a lesson moves, and a child has two homes", { tag: "@timetables" }, async 
   await expect(toast(page)).toContainText("On Mia's list for tomorrow: Lesson");
   await goToDay(page, "Thursday 4 March");
   await expect(row(page, "Lesson")).toContainText("moved from Wednesday");
+  expect(await reachable(button(page, "Back to today"))).toBe(1);
   await button(page, "Back to today").click();
   await button(page, "Put back Lesson").press("Enter");
 

@@ -14,6 +14,7 @@ import {
   undoable,
   weekdayOf,
 } from "@family-trail/core";
+import { USUAL_LENGTH } from "@family-trail/core/planning";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -52,9 +53,6 @@ interface QuickAddSheetProps extends ListScope {
 }
 
 const KINDS = ["once", "daily", "weekly"] as const;
-
-/** What a recurring step adds to its trail. It keeps going after that. */
-const USUAL_TARGET = 10;
 
 const rhythmsFrom = (day: Day): Record<(typeof KINDS)[number], Rhythm> => ({
   once: { kind: "once" },
@@ -110,7 +108,7 @@ function QuickAddSheet({ memberId, day, title, setTitle, onClose }: QuickAddShee
       { title, picture, dueDate: recurs ? null : day },
       {
         ...settingsOf(rhythmsFrom(day)[kind]),
-        ...(recurs && { targetCount: USUAL_TARGET, keepGoing: true }),
+        ...(recurs && USUAL_LENGTH),
         ownerId: member.id,
         firstDay: recurs ? laterDay(day, today) : day,
       },

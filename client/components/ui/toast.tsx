@@ -34,23 +34,22 @@ export function showToast(text: string, options: ToastOptions = {}): void {
 export const hideToast = (): void => Toast.hide();
 
 let lift = 0;
-const hosts = new Set<() => void>();
+const lifted = new Set<() => void>();
 
-function watchLift(host: () => void) {
-  hosts.add(host);
-  return () => hosts.delete(host);
+function watchLift(listener: () => void) {
+  lifted.add(listener);
+  return () => lifted.delete(listener);
 }
 
 /** Keeps toasts clear of something this high that floats over the tab bar. Zero lets them down. */
 export function keepToastsAbove(height: number): void {
   lift = height;
-  hosts.forEach((host) => host());
+  lifted.forEach((listener) => listener());
 }
 
 /** Mounted at the root and in each sheet, because nothing else can draw above a native modal. */
 export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
   const insets = useSafeAreaInsets();
-  const above = useSyncExternalStore(watchLift, () => lift);
   // A toast raised by a closing sheet moves to the host below it.
   useEffect(
     () => () => {
@@ -65,7 +64,7 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }) {
       animationConfig={AT_ONCE}
       position={inSheet ? "top" : "bottom"}
       topOffset={insets.top + spacing.lg}
-      bottomOffset={insets.bottom + sizes.tabBar.height + sizes.tabBar.margin + spacing.md + above}
+      bottomOffset={insets.bottom + sizes.tabBar.height + sizes.tabBar.margin + spacing.md}
     />
   );
 }
@@ -78,6 +77,8 @@ function ToastNote({ text, undo, action }: ToastOptions & { text: string }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const button = undo ? { label: t("common.undo"), onPress: undo } : action;
+  // The library fixes its own offset as a toast is shown, and one may be showing already.
+  const marginBottom = useSyncExternalStore(watchLift, () => lift);
   useAnnouncement(text);
   return (
     <View
@@ -86,7 +87,7 @@ function ToastNote({ text, undo, action }: ToastOptions & { text: string }) {
       style={[
         styles.toast,
         !button && styles.untouchable,
-        { backgroundColor: palette.bar, borderColor: palette.barEdge },
+        { backgroundColor: palette.bar, borderColor: palette.barEdge, marginBottom },
       ]}
     >
       <AppText
