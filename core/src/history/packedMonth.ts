@@ -103,18 +103,20 @@ export const hasPart = (packed: string, part: keyof typeof PART_LETTERS): boolea
 
 export const mentions = (packed: string, memberId: string): boolean => packed.includes(memberId);
 
-const [NUMBER, DATE, TAG, CELL] = ["[0-9a-z]{1,11}", "[1-9a-v]", "[0-9a-z]{5}", "[^,;|]*"];
-const MAYBE_DAY = "(?:20\\d\\d-[01]\\d-[0-3]\\d)?";
+const [COUNT, DATE, TAG, CELL] = ["[0-9a-z]{1,3}", "[1-9a-v]", "[0-9a-z]{5}", "[^,;|]*"];
+/** With one digit more, a stamp could lie beyond the last moment that a `Date` holds. */
+const STAMP = "[0-9a-z]{1,10}";
+const MAYBE_DAY = "(?:20\\d\\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01]))?";
 const MORE_CELLS = "(?:,[^;|]*)?";
 const rowsOf = (row: string) => `(?:${row}(?:;${row})*)?`;
 const READABLE = new RegExp(
   [
-    `^[0-9a-z]{1,6},${FORMAT},${NUMBER},[a-z]*${MORE_CELLS}`,
+    `^[0-9a-z]{1,6},${FORMAT},${COUNT},[a-z]*${MORE_CELLS}`,
     "[0-9a-z,]*",
-    rowsOf(`${DATE},${TAG},${NUMBER},${NUMBER},${NUMBER}(?:,${MAYBE_DAY}${MORE_CELLS})?`),
+    rowsOf(`${DATE},${TAG},${COUNT},${COUNT},${STAMP}(?:,${MAYBE_DAY}${MORE_CELLS})?`),
     rowsOf(`${DATE},${TAG}${MORE_CELLS}`),
-    rowsOf(`${DATE},${NUMBER},${NUMBER},${CELL},${NUMBER}${MORE_CELLS}`),
-    `${rowsOf(`${DATE},1?,${NUMBER},${CELL},${NUMBER}(?:,${MAYBE_DAY}${MORE_CELLS})?`)}(?:$|\\|)`,
+    rowsOf(`${DATE},${COUNT},${COUNT},${CELL},${STAMP}${MORE_CELLS}`),
+    `${rowsOf(`${DATE},1?,${STAMP},${CELL},${STAMP},${MAYBE_DAY},${CELL},${STAMP}${MORE_CELLS}`)}(?:$|\\|)`,
   ].join("\\|"),
 );
 

@@ -14,7 +14,7 @@ function recordsAfter(commits: Commit[]) {
   const gone = new Set(commits.flatMap(({ goneIds }) => goneIds));
   const written = commits.flatMap(({ records }) => records);
   return [...new Map(written.map((record) => [record.kind + record.id, record])).values()]
-    .filter(({ kind, id }) => kind === "gone" || !gone.has(id))
+    .filter(({ kind, id }) => !gone.has(id) || kind === "gone" || kind === "family")
     .sort((a, b) => a.seq - b.seq);
 }
 
