@@ -3,6 +3,9 @@ import { withEntitlementsPlist, type ConfigPlugin } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const appId = process.env.APP_ID ?? "app.familytrail";
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+/** The app opens its own server's invitations, if that server has a public HTTPS name. */
+const linkHosts = serverUrl?.startsWith("https://") ? [new URL(serverUrl).hostname] : [];
 const photosReason = "Family Trail opens your photo library only when you choose an avatar.";
 
 const collectedForTheApp = (dataType: string, linked = true) => ({
@@ -35,6 +38,7 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     usesAppleSignIn: true,
+    associatedDomains: linkHosts.length ? linkHosts.map((host) => `applinks:${host}`) : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: true,
@@ -70,6 +74,12 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/monochrome-icon.png",
       backgroundColor: "#0f766e",
     },
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: { scheme: "https", host, path: "/join" },
+    })),
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",

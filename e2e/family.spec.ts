@@ -1,5 +1,5 @@
 import { applyPatch, currentPlan } from "@family-trail/core";
-import { signInPatch } from "@family-trail/core/accounts";
+import { unlinkNowPatch } from "@family-trail/core/accounts";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { readFile } from "node:fs/promises";
@@ -36,7 +36,7 @@ async function shownCode(page: Page): Promise<string> {
 async function enterCode(page: Page, name: string, code: string) {
   await signInLocally(page, name, "Join with a code");
   await textbox(page, "Code").fill(code);
-  await button(page, "Join family").click();
+  await button(page, "Check code").click();
 }
 
 async function takeTour(page: Page, firstWords: string) {
@@ -55,7 +55,7 @@ test(
   { tag: ["@check4", "@check5"] },
   async ({ seed, newPhone, server }) => {
     const { data } = familyWithSteps();
-    const family = await seed(applyPatch(data, signInPatch(data.members[TEEN]!, false)));
+    const family = await seed(applyPatch(data, unlinkNowPatch(data.members[TEEN]!, 0)));
     const parent = await family.open(ORGANIZER);
     await openFromMenu(parent, "Family");
     await button(parent, "Issue teen code for Leo").click();
@@ -63,6 +63,8 @@ test(
 
     const teen = await newPhone({ prefs: { tourDone: false } });
     await enterCode(teen, "Leo", code.toLowerCase());
+    await expect(teen.getByText("You are joining Made-up family as Leo, a teen")).toBeVisible();
+    await button(teen, "Join family").click();
     await takeTour(teen, "today's steps below");
     await expect(teen.getByRole("checkbox", { name: /Swim a length/ }).first()).toBeVisible();
     await expect(teen.getByRole("checkbox", { name: /Blow bubbles|Book lessons/ })).toHaveCount(0);

@@ -73,7 +73,7 @@ test("a streak of three ends the day after a missed step @check10", async ({ see
   await expect(page.getByLabel("Mia: 0 day streak")).toBeVisible();
 });
 
-test("a week review's draft outlasts a restart and a new week", async ({ seed, clock }) => {
+test("a week review's draft outlasts a restart and a new week @honest", async ({ seed, clock }) => {
   const plan = new TestFamily("2027-02-22");
   plan.tick(plan.addStep("Read"));
   const family = await seed(plan.data);
@@ -88,10 +88,14 @@ test("a week review's draft outlasts a restart and a new week", async ({ seed, c
   await clock.moveTo("2027-03-08");
   await page.reload();
   await openFromMenu(page, "Week review");
+  await expect(field).toHaveAccessibleName("What went well last week, 1 – 7 March");
+  await expect(field).toHaveValue("");
+  await button(page, "Open your draft for 22 – 28 February").click();
   await expect(field).toHaveValue("Mia read to the cat");
   await page.context().setOffline(true);
   await button(page, /^Save$/).click();
   await expect(page.getByTestId("entries-2027-02-22")).toContainText("Mia read to the cat");
+  await expect(page.getByText("Saved on this phone.")).toBeVisible();
   await page.context().setOffline(false);
   await expect
     .poll(async () => Object.values((await family.read()).reviews))

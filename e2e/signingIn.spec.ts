@@ -1,8 +1,7 @@
 import { ORGANIZER, TestFamily } from "@family-trail/core/testing";
-import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
 import { startMockProviders } from "../server/test/support/mockProviders";
 import { expect, test, TODAY } from "./support";
+import { addressSettings } from "./support/address";
 import {
   button,
   expectToday,
@@ -136,14 +135,6 @@ test("signing out offline asks about unsent changes, and lasts", async ({ seed, 
   await expectWelcome(page);
 });
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
-}
-
 const withProviders = test.extend<{ mocks: Awaited<ReturnType<typeof startMockProviders>> }>({
   mocks: async ({ clock }, use) => {
     const mocks = await startMockProviders(clock.now);
@@ -152,8 +143,7 @@ const withProviders = test.extend<{ mocks: Awaited<ReturnType<typeof startMockPr
   },
   otherOrigins: ({ mocks }, use) => use([mocks.google.url, mocks.apple.url]),
   serverEnv: async ({ mocks }, use) => {
-    const port = await freePort();
-    await use({ ...mocks.env, PORT: `${port}`, PUBLIC_URL: `http://localhost:${port}` });
+    await use({ ...mocks.env, ...(await addressSettings()) });
   },
 });
 
@@ -162,7 +152,7 @@ for (const [provider, label] of [
   ["apple", "Continue with Apple"],
 ] as const) {
   withProviders(
-    `${label} works against an independent provider`,
+    `${label} goes to an independent provider and back, keeping the form @honest`,
     async ({ newPhone, mocks, server }) => {
       const page = await newPhone();
       const { service } = mocks[provider].server;
@@ -171,15 +161,21 @@ for (const [provider, label] of [
         await button(page, label).click();
       };
 
-      service.once("beforeAuthorizeRedirect", ({ url }) => {
-        url.searchParams.delete("code");
-        url.searchParams.set("error", "access_denied");
-      });
+      const cancelOnce = () =>
+        service.once("beforeAuthorizeRedirect", ({ url }) => {
+          url.searchParams.delete("code");
+          url.searchParams.set("error", "access_denied");
+        });
+      cancelOnce();
       await signInThroughProvider();
       await expectWelcome(page);
 
       await signInThroughProvider();
-      await signConsent(page);
+      await expect(textbox(page, "Your full name")).toBeVisible();
+      cancelOnce();
+      await Promise.all([page.waitForRequest("**/signed-in.js"), signConsent(page)]);
+      await expect(textbox(page, "Your full name")).toHaveValue("Sam Rivera");
+      await button(page, "Confirm and agree").click();
       await setUpFamily(page, "Mia");
       const consent = await server.context.prisma.consentRecord.findFirstOrThrow();
       expect(consent.method).toContain(provider);
@@ -189,7 +185,8 @@ for (const [provider, label] of [
       await button(page, /^Sign out,/).click();
       await signInThroughProvider();
       await expectToday(page);
-      await expect.poll(() => page.context().pages().length).toBe(1);
+      expect(page.context().pages()).toHaveLength(1);
+      expect((await page.reload()).headers()["cross-origin-opener-policy"]).toBe("same-origin");
     },
   );
 }

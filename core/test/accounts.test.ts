@@ -7,7 +7,7 @@ import {
   memberDrafts,
   reassignDrafts,
   recordsOf,
-  stepsOwnedBy,
+  stepsLeftBy,
 } from "../src/accounts";
 import { exportJsonOf, familyExportSchema } from "../src/export";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "./support";
@@ -76,7 +76,7 @@ test("reassigning passes an adult's live steps on from today", () => {
   family.do({ type: "step.delete", stepId, deleted: true });
   family.today = shiftDay(firstDay, 3);
 
-  const drafts = reassignDrafts(stepsOwnedBy(family.data, GUARDIAN), ORGANIZER);
+  const drafts = reassignDrafts(family.data, GUARDIAN, ORGANIZER);
   expect(drafts).toHaveLength(1);
   family.do(drafts[0]);
   const ownerOn = (day) => planOn(family.data.steps[kept], day).ownerId;
@@ -125,4 +125,17 @@ test("review and export show what is deleted but still kept", () => {
       movedAt: null,
     },
   ]);
+});
+
+test("a leaving child drops out of turns, and only their steps in others' goals need an heir", () => {
+  const family = new TestFamily();
+  family.addStep("three", { turns: [TEEN, KID, GUARDIAN] });
+  family.addStep("two", { turns: [TEEN, KID] });
+  const alone = family.addStep("alone", { ownerId: TEEN });
+  expect(stepsLeftBy(family.data, TEEN)).toMatchObject([{ id: alone }]);
+  expect(reassignDrafts(family.data, TEEN).map(({ plan }) => plan)).toEqual([
+    { turns: [KID, GUARDIAN] },
+    { ownerId: KID },
+  ]);
+  expect(reassignDrafts(family.data, KID, ORGANIZER)).toEqual([]);
 });

@@ -6,6 +6,7 @@ import type { Route } from "./lib/route";
 import { answerFailures, refuseUnknownRoute } from "./middleware/failures";
 import { requireProtocol } from "./middleware/protocol";
 import { securityHeaders } from "./middleware/securityHeaders";
+import { publicPageRoutes } from "./routes/publicPages";
 import { webAppRoutes } from "./routes/webApp";
 
 /** Longer than the usual proxies' idle time-outs, so that they never reuse a closed connection. */
@@ -20,6 +21,11 @@ export function createHttpServer(context: ServerContext, routes: Route[]): Serve
     .disable("etag")
     .use(securityHeaders, requireProtocol(settings), compression());
   for (const { method, path, handlers } of routes) app[method](path, handlers(authenticate));
-  app.use(webAppRoutes(settings.WEB_DIR), refuseUnknownRoute, answerFailures(logger));
+  app.use(
+    publicPageRoutes(settings),
+    webAppRoutes(settings.WEB_DIR),
+    refuseUnknownRoute,
+    answerFailures(logger),
+  );
   return createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
 }

@@ -26,6 +26,7 @@ export const settingsSchema = z.object({
   FAMILY_CACHE_MB: wholeNumber(1, 100_000).default(128),
   SYNC_REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(1200),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("warn"),
+  PRIVACY_POLICY_URL: z.url({ protocol: /^https?$/ }).optional(),
   ...accountSettingsShape,
 });
 

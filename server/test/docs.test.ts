@@ -27,6 +27,6 @@ test("docs/api.md lists every route and event, and no route that is gone", () =>
 });
 
 test("docs/hosting.md lists every setting, and no setting that is gone", () => {
-  const listed = [...page("hosting.md").matchAll(/^\| `([A-Z_]+)`/gm)];
+  const listed = [...page("hosting.md").matchAll(/^\| `([A-Z_\d]+)`/gm)];
   expect(listed.map(([, name]) => name).sort()).toEqual(Object.keys(settingsSchema.shape).sort());
 });

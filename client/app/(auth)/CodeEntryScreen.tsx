@@ -1,8 +1,9 @@
-import { joinRequestSchema } from "@family-trail/core/accounts";
+import { type CodePreview, groupedCode, joinRequestSchema } from "@family-trail/core/accounts";
 import { useFormik } from "formik";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { CodeRoleCard } from "@/components/auth/CodeRoleCard";
 import { useLeaveSetup } from "@/components/auth/useLeaveSetup";
 import { AppText, Button, Screen, TextField } from "@/components/ui";
 import { textProps } from "@/components/ui/textProps";
@@ -17,31 +18,40 @@ import { hasCode, wordFailure } from "@/src/services/auth/failures";
 import { enterFamily } from "@/src/services/auth/session";
 
 const formSchema = joinRequestSchema.omit({ deviceId: true });
-const BLANK = { code: "", displayName: "" };
 
 export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const leave = useLeaveSetup();
   const [hasConsent] = usePref("consentPending");
-  // Only the server knows whether a code adds an adult, who needs a name.
-  const [needsName, setNeedsName] = useState(false);
-  const requestOf = (values: typeof BLANK) => (needsName ? values : { code: values.code });
+  const [invitation, setInvitation] = usePref("invitation");
+  const [preview, setPreview] = useState<CodePreview & { code: string }>();
+  const previewOf = (code: string) => (preview?.code === code ? preview : undefined);
+  const requestOf = ({ code, displayName }: { code: string; displayName: string }) =>
+    previewOf(code)?.memberName === null ? { code, displayName } : { code };
 
+  // The first press shows what the code gives, and only the second uses it.
   const form = useFormik({
-    initialValues: BLANK,
+    initialValues: { code: "", displayName: "" },
     validate: (values) => fieldErrors(formSchema.safeParse(requestOf(values)).error),
     validateOnBlur: false,
     async onSubmit(values, { setFieldError }) {
       try {
         const request = { ...requestOf(values), deviceId: await readDeviceId() };
-        await dispatch(enterFamily(() => accountApi.join(request)));
+        if (previewOf(values.code)) await dispatch(enterFamily(() => accountApi.join(request)));
+        else setPreview({ ...(await accountApi.previewCode(request)), code: values.code });
       } catch (error) {
-        if (hasCode(error, "name_needed")) setNeedsName(true);
-        else setFieldError("code", wordFailure(error));
+        setFieldError("code", wordFailure(error));
+        if (hasCode(error, "code_invalid")) setInvitation(null);
       }
     },
   });
+  const { setFieldValue, submitForm } = form;
+  useEffect(() => {
+    if (invitation)
+      void Promise.resolve(setFieldValue("code", groupedCode(invitation))).then(submitForm);
+  }, [invitation, setFieldValue, submitForm]);
+  const shown = previewOf(form.values.code);
 
   return (
     <Screen
@@ -49,7 +59,7 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
       onBack={leave}
       footer={
         <Button
-          label={t("auth.code.submit")}
+          label={t(shown ? "auth.code.submit" : "auth.code.check")}
           loading={form.isSubmitting}
           onPress={form.submitForm}
         />
@@ -62,19 +72,19 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        autoFocus
-        maxLength={30}
+        autoFocus={!invitation}
         style={styles.code}
       />
-      {needsName ? (
+      {shown && <CodeRoleCard {...shown} />}
+      {shown?.memberName === null && (
         <TextField
           {...textProps(form, "displayName")}
           label={t("auth.setup.yourName")}
-          hint={t("auth.code.nameHint")}
+          hint={t("auth.setup.yourNameHint")}
           autoCapitalize="words"
-          autoFocus
         />
-      ) : (
+      )}
+      {!shown && (
         <>
           <AppText tone="secondary">{t("auth.code.lead")}</AppText>
           <Button

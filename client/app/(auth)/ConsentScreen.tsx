@@ -18,5 +18,8 @@ export function ConsentScreen({ navigation }: RouteProps<"Consent">) {
     carryOn();
   }
 
-  return <ConsentForm onGiven={carryOn} onPutOff={putOff} />;
+  const join = inFamily
+    ? undefined
+    : () => navigation.navigate("CodeEntry", undefined, { pop: true });
+  return <ConsentForm onGiven={carryOn} onPutOff={putOff} onJoin={join} />;
 }

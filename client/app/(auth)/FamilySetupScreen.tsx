@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useLeaveSetup } from "@/components/auth/useLeaveSetup";
 import { AgeBandPicker } from "@/components/family/AgeBandPicker";
 import { AvatarPicker } from "@/components/family/AvatarPicker";
+import { usePhotoChoice } from "@/components/family/usePhotoChoice";
 import { AppText, Button, Screen, Section, showToast, TextField } from "@/components/ui";
 import { textProps } from "@/components/ui/textProps";
 import { useAppDispatch } from "@/hooks/useAppStore";
@@ -42,6 +43,7 @@ export function FamilySetupScreen({ navigation }: RouteProps<"FamilySetup">) {
     firstChild: hasConsent ? { ...child, displayName: childName } : undefined,
   });
 
+  const photo = usePhotoChoice();
   const form = useFormik({
     initialValues: BLANK,
     validate(values) {
@@ -49,10 +51,13 @@ export function FamilySetupScreen({ navigation }: RouteProps<"FamilySetup">) {
       const childName = errors["firstChild.displayName"];
       return childName ? { ...errors, childName } : errors;
     },
-    onSubmit: (values) =>
-      dispatch(enterFamily(() => accountApi.startFamily(requestOf(values)))).catch((error) =>
+    async onSubmit(typed) {
+      const values = await photo.completed(typed);
+      if (!values) return;
+      await dispatch(enterFamily(() => accountApi.startFamily(requestOf(values)))).catch((error) =>
         showToast(wordFailure(error)),
-      ),
+      );
+    },
   });
   const leave = useLeaveSetup(form.dirty);
   const { childName, ageBand, jpeg } = form.values;
@@ -101,6 +106,7 @@ export function FamilySetupScreen({ navigation }: RouteProps<"FamilySetup">) {
               name={childName}
               color={MEMBER_COLORS[1]}
               jpeg={jpeg}
+              choice={photo}
               onChange={(picked) => form.setFieldValue("jpeg", picked)}
             />
           </>

@@ -1,6 +1,7 @@
 import { WIPE_REASONS } from "@family-trail/core/accounts";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { PrivacyLink } from "@/components/auth/PrivacyLink";
 import { TealScreen } from "@/components/auth/TealScreen";
 import { WelcomeTrail } from "@/components/auth/WelcomeTrail";
 import { AppText, Button, Notice, Touchable } from "@/components/ui";
@@ -12,7 +13,7 @@ import type { RouteProps } from "@/src/navigation/routes";
 
 const ENDINGS = ["sealed", ...WIPE_REASONS] as const;
 /** About what the words and buttons take, so that the picture gives way on a short screen. */
-const WORDS_HEIGHT = 420;
+const WORDS_HEIGHT = 480;
 /** Breaks the tagline at its second comma. */
 const TAGLINE_WIDTH = 220;
 
@@ -21,6 +22,7 @@ export function WelcomeScreen({ navigation }: RouteProps<"Welcome">) {
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
   const [, setWantsToJoin] = usePref("wantsToJoin");
+  const [invitation] = usePref("invitation");
   const ending = useAppSelector(({ account }) => ENDINGS.find((each) => each === account.endedBy));
   const room = height - WORDS_HEIGHT - (ending ? 80 : 0);
 
@@ -49,8 +51,17 @@ export function WelcomeScreen({ navigation }: RouteProps<"Welcome">) {
         </View>
       </View>
       {ending && <Notice text={t(`auth.welcome.ended.${ending}`)} />}
-      <Button variant="light" label={t("auth.welcome.start")} onPress={() => carryOn(false)} />
-      <Button variant="outline" label={t("auth.welcome.join")} onPress={() => carryOn(true)} />
+      {invitation && (
+        <Button variant="light" label={t("auth.welcome.accept")} onPress={() => carryOn(true)} />
+      )}
+      <Button
+        variant={invitation ? "outline" : "light"}
+        label={t("auth.welcome.start")}
+        onPress={() => carryOn(false)}
+      />
+      {!invitation && (
+        <Button variant="outline" label={t("auth.welcome.join")} onPress={() => carryOn(true)} />
+      )}
       <Touchable
         role="button"
         aria-label={t("auth.welcome.returning")}
@@ -61,6 +72,7 @@ export function WelcomeScreen({ navigation }: RouteProps<"Welcome">) {
           {t("auth.welcome.returning")}
         </AppText>
       </Touchable>
+      <PrivacyLink tone="onGradient" />
     </TealScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { dayOf, isAdult, membersOf } from "@family-trail/core";
-import { mayRemove } from "@family-trail/core/accounts";
+import { mayRemove, reassignDrafts } from "@family-trail/core/accounts";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +11,7 @@ import { RecordFold } from "@/components/settings/RecordFold";
 import { AppText, Button, Card, ListRow, MemberAvatar, Screen, showToast } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useCommit } from "@/hooks/useCommit";
+import { useDelivery } from "@/hooks/useDelivery";
 import { useSignedInMember } from "@/hooks/useFamily";
 import { formatDay } from "@/src/i18n/dates";
 import { selectFamily } from "@/src/store/selectors";
@@ -18,6 +19,7 @@ import { selectFamily } from "@/src/store/selectors";
 export function ReviewDataScreen() {
   const { t } = useTranslation();
   const commit = useCommit();
+  const delivery = useDelivery();
   const data = useAppSelector(selectFamily);
   const self = useSignedInMember();
   const removed = Object.values(data.members).filter(({ removedAt }) => removedAt !== null);
@@ -27,6 +29,15 @@ export function ReviewDataScreen() {
   const member = members.find(({ id }) => id === chosenId) ?? members[0] ?? self;
   const { id: memberId, displayName: name } = member;
   const lists = useMemo(() => wordRecords(data, memberId), [data, memberId]);
+
+  async function erase(heirId?: string) {
+    if (!commit(...reassignDrafts(data, memberId, heirId), { type: "member.purge", memberId }))
+      return;
+    // One's own page has no delete button to come under the finger.
+    choose(self.id);
+    const outcome = await delivery();
+    if (outcome !== "refused") showToast(t(`settings.review.erased.${outcome}`));
+  }
 
   return (
     <Screen title={t("settings.review.action")}>
@@ -76,10 +87,7 @@ export function ReviewDataScreen() {
           title={t("settings.review.eraseTitle", { name })}
           message={t("settings.review.eraseMessage")}
           confirmLabel={t("settings.review.eraseConfirm")}
-          onConfirm={(reassignments) => {
-            const done = commit(...reassignments, { type: "member.purge", memberId });
-            if (done) showToast(t("settings.review.erased"));
-          }}
+          onConfirm={erase}
           onClose={() => setErasingId(undefined)}
         />
       )}

@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { MemberWeekCard } from "@/components/insights/MemberWeekCard";
 import { SavedEntries } from "@/components/insights/SavedEntries";
 import { WentWellForm } from "@/components/insights/WentWellForm";
+import { LostTexts } from "@/components/sync/LostTextCard";
 import { EmptyState, Screen } from "@/components/ui";
 import { WeekStepper } from "@/components/ui/WeekStepper";
 import { useFamily } from "@/hooks/useFamily";
@@ -35,6 +36,7 @@ export function WeekReviewScreen() {
           message={t("review.empty.message")}
         />
       )}
+      <LostTexts about={{ weekStart }} />
       <WentWellForm weekStart={weekStart} today={today} onChangeWeek={setWeekStart} />
       <SavedEntries />
     </Screen>

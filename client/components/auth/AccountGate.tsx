@@ -1,9 +1,12 @@
 import { useEffect, type ReactNode } from "react";
+import { WaitingScreen } from "@/components/sync/WaitingScreen";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { readLocalKey } from "@/src/services/auth/localProof";
 import { clearTraces, resumeSession } from "@/src/services/auth/session";
 import { onWipe } from "@/src/services/sync";
 import { LocalSignInHost } from "./LocalSignInSheet";
+import { useInvitations } from "./useInvitations";
+import { useProviderReturn } from "./useProviderReturn";
 
 interface AccountGateProps {
   children: ReactNode;
@@ -15,16 +18,19 @@ const started = new WeakSet<object>();
 /** Checks the session behind the first screen, which never waits for the network. */
 export function AccountGate({ children }: AccountGateProps) {
   const dispatch = useAppDispatch();
+  const isFinishingSignIn = useProviderReturn();
+  useInvitations();
 
   useEffect(() => {
-    if (started.has(dispatch)) return;
+    if (isFinishingSignIn || started.has(dispatch)) return;
     started.add(dispatch);
     void readLocalKey();
     onWipe(() => void dispatch(clearTraces()));
     // Offline, the cache carries on. A dead session has already sealed or wiped the phone.
     dispatch(resumeSession()).catch(() => undefined);
-  }, [dispatch]);
+  }, [dispatch, isFinishingSignIn]);
 
+  if (isFinishingSignIn) return <WaitingScreen topic="signingIn" waiting />;
   return (
     <>
       {children}

@@ -6,6 +6,7 @@ import {
   Button,
   ChoiceCard,
   FieldError,
+  Notice,
   Screen,
   showToast,
   TextField,
@@ -13,33 +14,33 @@ import {
 import { textProps } from "@/components/ui/textProps";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { fieldErrors } from "@/src/i18n/problems";
-import { accountApi } from "@/src/services/auth/accountApi";
 import { wordFailure } from "@/src/services/auth/failures";
 import { ownProof } from "@/src/services/auth/proofs";
-import { adoptAccount } from "@/src/services/auth/session";
-import { syncNow } from "@/src/services/sync";
+import { giveConsent } from "@/src/services/auth/session";
 import { ConsentNotice } from "./ConsentNotice";
+import { PrivacyLink } from "./PrivacyLink";
 import { useLeaveSetup } from "./useLeaveSetup";
+import { keptConsentForm } from "./useProviderReturn";
 
 interface ConsentFormProps {
   onGiven?: () => void;
   onPutOff: () => void;
+  /** Given while the account is in no family. */
+  onJoin?: () => void;
 }
 
-export function ConsentForm({ onGiven, onPutOff }: ConsentFormProps) {
+export function ConsentForm({ onGiven, onPutOff, onJoin }: ConsentFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const leave = useLeaveSetup();
   const form = useFormik({
-    initialValues: { agreed: false, signatureName: "" },
+    initialValues: keptConsentForm(),
     validate: (values) => fieldErrors(consentFormSchema.safeParse(values).error),
     async onSubmit({ signatureName }) {
       try {
-        const proof = await ownProof(true);
+        const proof = await ownProof(signatureName);
         if (!proof) return;
-        const account = await accountApi.giveConsent(signatureName, proof);
-        dispatch(adoptAccount(account));
-        if (account.membership) await syncNow();
+        await dispatch(giveConsent(signatureName, proof));
         onGiven?.();
       } catch (error) {
         showToast(wordFailure(error));
@@ -49,6 +50,13 @@ export function ConsentForm({ onGiven, onPutOff }: ConsentFormProps) {
 
   return (
     <Screen title={t("auth.consent.title")} onBack={leave}>
+      {onJoin && (
+        <Notice
+          icon="users"
+          text={t("auth.consent.noFamily")}
+          action={{ label: t("auth.welcome.join"), onPress: onJoin }}
+        />
+      )}
       <AppText tone="secondary">{t("auth.consent.lead")}</AppText>
       <ConsentNotice />
       <ChoiceCard
@@ -73,6 +81,7 @@ export function ConsentForm({ onGiven, onPutOff }: ConsentFormProps) {
         onPress={form.submitForm}
       />
       <Button label={t("auth.consent.notNow")} variant="quiet" compact onPress={onPutOff} />
+      <PrivacyLink />
     </Screen>
   );
 }

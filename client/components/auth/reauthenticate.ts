@@ -6,7 +6,7 @@ import { ownProof } from "@/src/services/auth/proofs";
 /** Has the signed-in adult sign in again. True once the server agrees; a failure gets a toast. */
 export async function reauthenticate(): Promise<boolean> {
   try {
-    const proof = await ownProof(false);
+    const proof = await ownProof("");
     if (proof) await accountApi.reauthenticate(proof);
     return proof !== null;
   } catch (error) {

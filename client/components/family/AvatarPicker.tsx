@@ -1,18 +1,15 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet, View } from "react-native";
 import { Avatar, Button, FieldError, Notice } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import {
-  MOST_PHOTO_MEGABYTES,
-  pickAvatar,
-  type AvatarProblem,
-} from "@/src/services/photos/pickAvatar";
+import { MOST_PHOTO_MEGABYTES } from "@/src/services/photos/pickAvatar";
+import type { PhotoChoice } from "./usePhotoChoice";
 
 interface AvatarPickerProps {
   name: string;
   color: string;
   jpeg: string | null;
+  choice: PhotoChoice;
   onChange: (jpeg: string | null) => void;
 }
 
@@ -22,17 +19,9 @@ export function PhotoAccessNotice() {
   return <Notice icon="image" text={t("family.photo.denied")} action={action} />;
 }
 
-export function AvatarPicker({ name, color, jpeg, onChange }: AvatarPickerProps) {
+export function AvatarPicker({ name, color, jpeg, choice, onChange }: AvatarPickerProps) {
   const { t } = useTranslation();
-  const [problem, setProblem] = useState<AvatarProblem>();
-
-  async function choose() {
-    const picked = await pickAvatar();
-    if (!picked) return;
-    setProblem("problem" in picked ? picked.problem : undefined);
-    if ("jpeg" in picked) onChange(picked.jpeg);
-  }
-
+  const { isBusy, problem, choose } = choice;
   return (
     <View style={styles.picker}>
       <View style={styles.row}>
@@ -42,7 +31,8 @@ export function AvatarPicker({ name, color, jpeg, onChange }: AvatarPickerProps)
           variant="secondary"
           icon="image"
           label={t(jpeg ? "family.photo.change" : "family.photo.choose")}
-          onPress={choose}
+          loading={isBusy}
+          onPress={() => choose(onChange)}
           style={styles.button}
         />
         {jpeg && (

@@ -1,5 +1,5 @@
 import { dayOf } from "@family-trail/core";
-import { groupedCode, type JoinCode } from "@family-trail/core/accounts";
+import { groupedCode, invitationLink, type JoinCode } from "@family-trail/core/accounts";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, Sheet, showToast } from "@/components/ui";
@@ -7,6 +7,8 @@ import { spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { formatDay, formatTime } from "@/src/i18n/dates";
 import { handOut } from "@/src/services/export/handOut";
+import { serverUrl } from "@/src/services/http/serverAddress";
+import { QrCode } from "./QrCode";
 
 interface CodeSheetProps {
   code: JoinCode;
@@ -28,10 +30,12 @@ export function CodeSheet({ code, onCancelCode, onClose }: CodeSheetProps) {
   const { t } = useTranslation();
   const { title, detail } = useCodeWords(code);
   const shown = groupedCode(code.code);
+  const link = invitationLink(serverUrl, code.code);
+  const role = t(`auth.code.roles.${code.kind}.name`);
 
   async function share() {
     try {
-      const outcome = await handOut.text(t("family.codes.message", { code: shown }));
+      const outcome = await handOut.text(t("family.codes.message", { code: shown, link, role }));
       if (outcome === "copied") showToast(t("family.codes.copied"));
     } catch {
       showToast(t("family.codes.notShared"));
@@ -40,7 +44,9 @@ export function CodeSheet({ code, onCancelCode, onClose }: CodeSheetProps) {
 
   return (
     <Sheet visible title={title} subtitle={detail} onClose={onClose}>
+      <AppText>{t(`family.codes.gives.${code.kind}`)}</AppText>
       <Card tinted style={styles.card}>
+        <QrCode text={link} label={t("family.codes.qr")} />
         <AppText
           testID="join-code"
           variant="display"
@@ -62,6 +68,6 @@ export function CodeSheet({ code, onCancelCode, onClose }: CodeSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xl },
+  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   code: { letterSpacing: 2 },
 });

@@ -1,15 +1,23 @@
-import type { ChangeDraft, Member } from "@family-trail/core";
-import { mayBecomeOrganizer, mayRemove, PURGE_AFTER_DAYS } from "@family-trail/core/accounts";
+import type { FamilyData, Member } from "@family-trail/core";
+import {
+  mayBecomeOrganizer,
+  mayRemove,
+  PURGE_AFTER_DAYS,
+  reassignDrafts,
+} from "@family-trail/core/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { confirm, ListRow, showToast } from "@/components/ui";
+import { useAppStore } from "@/hooks/useAppStore";
 import { useCommit } from "@/hooks/useCommit";
 import { useDelivery } from "@/hooks/useDelivery";
 import { useSignedInMember } from "@/hooks/useFamily";
 import { useServerTask } from "@/hooks/useServerTask";
 import { accountApi } from "@/src/services/auth/accountApi";
+import { orItsEffect } from "@/src/services/auth/lostAnswer";
 import { syncNow } from "@/src/services/sync";
+import { selectFamily } from "@/src/store/selectors";
 import { RemoveMemberSheet } from "./RemoveMemberSheet";
 
 interface MemberActionsProps {
@@ -17,11 +25,21 @@ interface MemberActionsProps {
   onRemoved: () => void;
 }
 
-const CALLS = { unlink: accountApi.unlinkTeen, handOver: accountApi.handOverOrganizer };
+const ACTIONS = {
+  unlink: {
+    call: accountApi.unlinkTeen,
+    isDone: (data: FamilyData, id: string) => !data.members[id]?.hasSignIn,
+  },
+  handOver: {
+    call: accountApi.handOverOrganizer,
+    isDone: (data: FamilyData, id: string) => data.family.organizerId === id,
+  },
+};
 
 /** Unlinking, handing over the Organizer role and removing: whichever apply to this member. */
 export function MemberActions({ member, onRemoved }: MemberActionsProps) {
   const { t } = useTranslation();
+  const store = useAppStore();
   const commit = useCommit();
   const delivery = useDelivery();
   const self = useSignedInMember();
@@ -29,7 +47,7 @@ export function MemberActions({ member, onRemoved }: MemberActionsProps) {
   const [removing, setRemoving] = useState(false);
   const name = member.displayName;
 
-  async function askThenCall(action: keyof typeof CALLS) {
+  async function askThenCall(action: keyof typeof ACTIONS) {
     const agreed = await confirm({
       title: t(`family.${action}.title`, { name }),
       message: t(`family.${action}.message`),
@@ -37,13 +55,20 @@ export function MemberActions({ member, onRemoved }: MemberActionsProps) {
     });
     if (!agreed) return;
     await run(async () => {
-      await CALLS[action](member.id);
+      const { call, isDone } = ACTIONS[action];
+      await store.dispatch(
+        orItsEffect(
+          () => call(member.id),
+          (state) => isDone(selectFamily(state), member.id),
+        ),
+      );
       await syncNow();
       showToast(t(`family.${action}.done`, { name }));
     });
   }
 
-  async function remove(reassignments: ChangeDraft[]) {
+  async function remove(heirId?: string) {
+    const reassignments = reassignDrafts(selectFamily(store.getState()), member.id, heirId);
     if (!commit(...reassignments, { type: "member.remove", memberId: member.id })) return;
     setRemoving(false);
     onRemoved();
@@ -51,7 +76,7 @@ export function MemberActions({ member, onRemoved }: MemberActionsProps) {
     if (outcome !== "refused") showToast(t(`family.remove.${outcome}`, { name }));
   }
 
-  const serverRow = (action: keyof typeof CALLS, icon: "link" | "award") => (
+  const serverRow = (action: keyof typeof ACTIONS, icon: "link" | "award") => (
     <ListRow
       icon={icon}
       title={t(`family.${action}.action`)}

@@ -17,6 +17,7 @@ import { AvatarPicker } from "./AvatarPicker";
 import { ColorPicker } from "./ColorPicker";
 import { MemberActions } from "./MemberActions";
 import { wordStanding } from "./standing";
+import { usePhotoChoice } from "./usePhotoChoice";
 
 interface MemberFormProps {
   /** Left out when adding a child. */
@@ -40,11 +41,13 @@ export function MemberForm({ member }: MemberFormProps) {
     jpeg,
   });
 
+  const photo = usePhotoChoice();
   const form = useFormik({
     initialValues: before,
     validate: (values) => fieldErrors(formSchema.safeParse(values).error),
-    async onSubmit(values) {
-      if (commit(...memberDrafts(memberId, values, member && before))) leave();
+    async onSubmit(typed) {
+      const values = await photo.completed(typed);
+      if (values && commit(...memberDrafts(memberId, values, member && before))) leave();
     },
   });
   const allowLeaving = useLeaveGuard(form.dirty);
@@ -59,7 +62,9 @@ export function MemberForm({ member }: MemberFormProps) {
     <Screen
       title={t(member ? "family.editor.edit" : "family.addChild")}
       subtitle={member && wordStanding(member)}
-      footer={<Button label={t("common.save")} onPress={form.submitForm} />}
+      footer={
+        <Button label={t("common.save")} loading={form.isSubmitting} onPress={form.submitForm} />
+      }
     >
       <TextField
         {...textProps(form, "displayName")}
@@ -78,6 +83,7 @@ export function MemberForm({ member }: MemberFormProps) {
         name={values.displayName}
         color={values.color}
         jpeg={values.jpeg}
+        choice={photo}
         onChange={(picked) => form.setFieldValue("jpeg", picked)}
       />
       <ColorPicker value={values.color} onChange={(color) => form.setFieldValue("color", color)} />

@@ -1,12 +1,12 @@
-import { isAdult, membersOf, type ChangeDraft, type Member } from "@family-trail/core";
-import { reassignDrafts, stepsOwnedBy } from "@family-trail/core/accounts";
+import { isAdult, membersOf, type Member } from "@family-trail/core";
+import { stepsLeftBy } from "@family-trail/core/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { AppText, Button, ChoiceCard, Field, MemberAvatar, Sheet } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import { useFamily } from "@/hooks/useFamily";
+import { useFamily, useViewer } from "@/hooks/useFamily";
 
 interface RemoveMemberSheetProps {
   member: Member;
@@ -14,20 +14,24 @@ interface RemoveMemberSheetProps {
   message: string;
   confirmLabel: string;
   busy?: boolean;
-  /** Gets the changes that pass the member's steps on, if an heir was chosen. */
-  onConfirm: (reassignments: ChangeDraft[]) => void;
+  /** Gets who takes over the member's steps, if anyone. */
+  onConfirm: (heirId?: string) => void;
   onClose: () => void;
 }
 
-/** The last question before someone leaves. An adult's steps are first offered to another adult. */
+/** The last question before someone leaves. Their steps in other people's goals are first offered on. */
 export function RemoveMemberSheet(props: RemoveMemberSheetProps) {
   const { member, title, message, confirmLabel, busy, onConfirm, onClose } = props;
   const { t } = useTranslation();
+  // A teen who deletes their own account stays in the family, with their steps.
+  const mayReassign = isAdult(useViewer());
   const steps = useFamily(
-    (data) => (isAdult(member) ? stepsOwnedBy(data, member.id) : []),
+    (data) => (mayReassign ? stepsLeftBy(data, member.id) : []),
     shallowEqual,
   );
-  const heirs = useFamily(membersOf).filter((other) => isAdult(other) && other.id !== member.id);
+  const heirs = useFamily(membersOf).filter(
+    (other) => other.id !== member.id && (isAdult(other) || !isAdult(member)),
+  );
   const [heirId, setHeirId] = useState(heirs[0]?.id);
   const question = t("family.remove.reassign", { count: steps.length });
 
@@ -41,7 +45,7 @@ export function RemoveMemberSheet(props: RemoveMemberSheetProps) {
           variant="danger"
           label={confirmLabel}
           loading={busy}
-          onPress={() => onConfirm(heirId ? reassignDrafts(steps, heirId) : [])}
+          onPress={() => onConfirm(heirId)}
         />
       }
     >

@@ -1,13 +1,14 @@
-import { isAdult, type ChangeDraft } from "@family-trail/core";
+import { isAdult } from "@family-trail/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RemoveMemberSheet } from "@/components/family/RemoveMemberSheet";
 import { confirm, ListRow, Section } from "@/components/ui";
 import { useAppStore } from "@/hooks/useAppStore";
-import { useCommit } from "@/hooks/useCommit";
 import { useFamily, useSignedInMember } from "@/hooks/useFamily";
 import { useServerTask } from "@/hooks/useServerTask";
+import { useToday } from "@/hooks/useToday";
 import { accountApi } from "@/src/services/auth/accountApi";
+import { orItsEffect } from "@/src/services/auth/lostAnswer";
 import { endSession } from "@/src/services/auth/session";
 import { syncNow } from "@/src/services/sync";
 import { accountWiped } from "@/src/store/accountSlice";
@@ -17,7 +18,7 @@ import { OrganizerSheet } from "./OrganizerSheet";
 export function AccountSettings() {
   const { t } = useTranslation();
   const store = useAppStore();
-  const commit = useCommit();
+  const day = useToday();
   const self = useSignedInMember();
   const familyName = useFamily((data) => data.family.name);
   const { busy, run } = useServerTask();
@@ -39,14 +40,17 @@ export function AccountSettings() {
     if (agreed) await store.dispatch(endSession());
   }
 
-  const deleteAccount = (reassignments: ChangeDraft[]) =>
+  /** Once the server has done it, the next sync wipes the phone. */
+  const erase = (call: () => Promise<unknown>) =>
+    store.dispatch(orItsEffect(call, (state) => state.account.status === "signedOut"));
+
+  const deleteAccount = (heirId?: string) =>
     run(async () => {
-      // Fails while offline, before any step has changed hands.
+      // Says so if there is no connection.
       await accountApi.account();
-      if (!commit(...reassignments)) return;
       await syncNow();
       if (selectQueuedCount(store.getState()) > 0) throw new Error("The queue was not sent.");
-      await accountApi.deleteAccount();
+      await erase(() => accountApi.deleteAccount({ heirId, day }));
       store.dispatch(accountWiped("account_deleted"));
     });
 
@@ -59,7 +63,7 @@ export function AccountSettings() {
     });
     if (!agreed) return;
     await run(async () => {
-      await accountApi.deleteFamily();
+      await erase(accountApi.deleteFamily);
       store.dispatch(accountWiped("family_deleted"));
     });
   }

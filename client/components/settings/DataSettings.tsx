@@ -2,6 +2,7 @@ import { isAdult } from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { PrivacyLink } from "@/components/auth/PrivacyLink";
 import { ActivityIndicator, AppState } from "react-native";
 import { ConsentNotice } from "@/components/auth/ConsentNotice";
 import { PhotoAccessNotice } from "@/components/family/AvatarPicker";
@@ -68,6 +69,7 @@ export function DataSettings() {
       >
         <ConsentNotice />
       </Sheet>
+      <PrivacyLink />
     </Section>
   );
 }

@@ -8,6 +8,7 @@ import { usePalette } from "@/hooks/usePalette";
 
 const ICONS = {
   opening: "clock",
+  signingIn: "key",
   unreadable: "hard-drive",
   damaged: "tool",
   tooNew: "download",

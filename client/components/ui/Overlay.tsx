@@ -3,6 +3,7 @@ import { Modal, type ModalProps } from "react-native";
 import { useBackCloses } from "@/src/navigation/backButton";
 import { leaveEscapeToInputMethod } from "./inputMethodEscape";
 import { shieldRecentTap, TapShield } from "./TapShield";
+import { usePresentation } from "./usePresentation";
 
 interface OverlayProps {
   label: string;
@@ -14,7 +15,7 @@ interface OverlayProps {
 /** Unless told, an iPhone turns the screen upright to show a modal. */
 const ORIENTATIONS: ModalProps["supportedOrientations"] = ["portrait", "landscape"];
 
-/** Covers the whole screen. It does not animate: iOS drops a modal that opens while another closes. */
+/** Covers the whole screen. It does not animate, so that the next one need not wait for it to close. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   useBackCloses(onClose);
   useEffect(leaveEscapeToInputMethod, []);
@@ -22,8 +23,11 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
     shieldRecentTap();
     return shieldRecentTap;
   }, []);
+  const { attempt, onShow } = usePresentation();
   return (
     <Modal
+      key={attempt}
+      onShow={onShow}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,17 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactNode, type Ref } from "react";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "@/constants/theme";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { usePalette } from "@/hooks/usePalette";
+import { AboveKeyboard } from "./AboveKeyboard";
 import { ScreenHeader } from "./ScreenHeader";
 
 interface ScreenProps {
@@ -66,8 +60,7 @@ export function Screen({
   return (
     <View testID={testID} style={[styles.fill, { backgroundColor: palette.page }]}>
       {backdrop && <View style={StyleSheet.absoluteFill}>{backdrop}</View>}
-      {/* Android draws edge to edge, so it needs the keyboard's padding just as iOS does. */}
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, safe]}>
+      <AboveKeyboard style={[styles.fill, safe]}>
         <View style={styles.column}>
           {header}
           {title !== undefined && (
@@ -93,7 +86,7 @@ export function Screen({
           <View style={[content, styles.fill, contentStyle]}>{children}</View>
         )}
         {footer && <ScreenFooter ruled={!backdrop}>{footer}</ScreenFooter>}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

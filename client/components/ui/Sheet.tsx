@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shadows, sizes, spacing, springs } from "@/constants/theme";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { usePalette } from "@/hooks/usePalette";
+import { AboveKeyboard } from "./AboveKeyboard";
 import { AppText } from "./AppText";
 import { ConfirmHost } from "./confirm";
 import { IconButton } from "./IconButton";
@@ -46,10 +47,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { backgroundColor: palette.scrim }]}
-      >
+      <AboveKeyboard style={[styles.scrim, { backgroundColor: palette.scrim }]}>
         <View
           testID="sheet-outside"
           onStartShouldSetResponder={() => true}
@@ -85,7 +83,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
           </ScrollView>
           {footer && <View style={styles.content}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <ToastHost inSheet />
       <ConfirmHost />
     </Overlay>

@@ -15,6 +15,8 @@ const phonePrefsSchema = z.object({
   tickSound: flag,
   /** Welcome was left by "Join with a code". */
   wantsToJoin: flag,
+  /** The code of an invitation link, until it is used or refused. */
+  invitation: z.string().nullable().catch(null),
   /** The server has not yet heard of the last sign-out. */
   signOutUnsent: flag,
 });

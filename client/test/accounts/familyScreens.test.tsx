@@ -1,4 +1,5 @@
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
+import UPNG from "@pdf-lib/upng";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as FileSystem from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
@@ -8,6 +9,7 @@ import { Linking, Share } from "react-native";
 import { accountApi } from "@/src/services/auth/accountApi";
 import { handOut } from "@/src/services/export/handOut";
 import { ServerError } from "@/src/services/http";
+import { onWhite } from "@/src/services/photos/onWhite";
 import { renderApp, setToday } from "../support/render";
 
 jest.mock("@/src/services/auth/accountApi");
@@ -44,6 +46,7 @@ jest.mock("expo-file-system", () => {
       return this.paths().length > 0;
     }
     create() {}
+    arrayBuffer = async () => files.get(this.uri);
     write = (text) => files.set(this.uri, text);
     delete = () => this.paths().forEach((path) => files.delete(path));
   }
@@ -127,20 +130,28 @@ test("without the server, the export is made from the phone's copy and says so",
 
 test("a code goes to the share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
-  accountApi.issueCode.mockResolvedValue({
+  const code = {
     code: "ABCD2345",
+    kind: "adult",
+    usedAt: null,
     targetMemberId: null,
     expiresAt: Date.now(),
-  });
+  };
   await open("Family");
+  accountApi.issueCode.mockResolvedValue(code);
+  accountApi.openCodes.mockResolvedValue([code]);
   await press("Invite adult");
-  await press("Share code");
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining("ABCD-2345") });
+  await press("Share invitation");
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(/parent or guardian.*\/join#ABCD2345.*ABCD-2345/s),
+  });
 });
 
 test("a photo is cut to its middle square of 256 px, and its copies are removed", async () => {
   FileSystem.files.set("cache/picked.jpg", "").set("cache/small.jpg", "");
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "cache/picked.jpg" }] });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: "cache/picked.jpg", mimeType: "image/jpeg" }],
+  });
   const { family } = await open("MemberEditor", { params: { memberId: KID } });
   await press("Choose photo");
   await press("Save");
@@ -150,6 +161,27 @@ test("a photo is cut to its middle square of 256 px, and its copies are removed"
   expect(crop).toHaveBeenCalledWith({ originX: 0, originY: 500, width: 3000, height: 3000 });
   expect(resize).toHaveBeenCalledWith({ width: 256, height: 256 });
   expect(family().photos[KID].jpeg).toBe("/9j/AAAA");
+  expect(FileSystem.files.size).toBe(0);
+});
+
+test("what is see-through in a photo is laid on white", async () => {
+  const pixels = Uint8Array.from(
+    { length: 64 * 64 * 4 },
+    (_, at) => [0, 0, 0, 0, 200, 0, 0, 255, 0, 0, 0, 51][at] ?? at,
+  );
+  FileSystem.files.set("cache/clear.png", UPNG.encode([pixels.buffer], 64, 64, 0));
+  const written = jest.spyOn(FileSystem.files, "set");
+  const image = {
+    width: 64,
+    height: 64,
+    saveAsync: async () => ({ uri: "cache/clear.png" }),
+    release() {},
+  };
+  await onWhite({ renderAsync: async () => image });
+  const [flat] = UPNG.toRGBA8(UPNG.decode(written.mock.lastCall[1].buffer));
+  expect([...new Uint8Array(flat, 0, 12)]).toEqual([
+    255, 255, 255, 255, 200, 0, 0, 255, 204, 204, 204, 255,
+  ]);
   expect(FileSystem.files.size).toBe(0);
 });
 

@@ -3,8 +3,9 @@ import * as Apple from "expo-apple-authentication";
 import * as SecureStore from "expo-secure-store";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { createHash } from "node:crypto";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { TestFamily } from "@family-trail/core/testing";
+import { launchLink } from "@/src/services/auth/launchLink";
 import { endSession, resumeSession } from "@/src/services/auth/session";
 import { sessionToken } from "@/src/services/auth/sessionToken";
 import { http } from "@/src/services/http";
@@ -116,7 +117,7 @@ test("Google signs in through the browser with PKCE, and the token goes to the k
   expect(authorizeParams()).toMatchObject({
     client_id: "google-client",
     redirect_uri: "https://trail.example/auth/callback",
-    scope: "openid",
+    scope: "openid profile",
     state: expect.stringMatching(/^\w{16}~familytrail:\/\/signed-in$/),
     nonce: sha256(secret, "hex"),
     code_challenge: sha256(requests["post /auth/token"].codeVerifier, "base64url"),
@@ -146,6 +147,17 @@ test("Apple uses its own sheet on iOS and the browser elsewhere, asking for no s
     });
     expect(authorizeParams().scope).toBeUndefined();
   }
+});
+
+test("an invitation that opens the app gives its code", async () => {
+  Linking.getInitialURL.mockResolvedValue("https://trail.example/join#ABCD2345");
+  const codes = [];
+  launchLink.watchInvitations((code) => codes.push(code));
+  await Promise.resolve();
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  for (const url of ["familytrail://signed-in#code=1", "https://trail.example/join#WXYZ6789"])
+    onLink({ url });
+  expect(codes).toEqual(["ABCD2345", "WXYZ6789"]);
 });
 
 test("cancelling returns to Welcome", async () => {

@@ -61,6 +61,19 @@ describe("a sheet", () => {
   });
 });
 
+it("presents again, on iOS, a modal that opened as another closed and never showed", () => {
+  jest.useFakeTimers();
+  show(
+    <SheetWith onPress={(close) => [close(), confirm({ title: "Sure?", confirmLabel: "Yes" })]} />,
+  );
+  press("Act");
+  const first = screen.UNSAFE_getByType(Modal).instance;
+  act(() => jest.advanceTimersByTime(300));
+  expect(screen.UNSAFE_getByType(Modal).instance !== first).toBe(Platform.OS === "ios");
+  expect(screen.getByText("Sure?")).toBeTruthy();
+  jest.useRealTimers();
+});
+
 describe("date and time fields", () => {
   /** Picks through this platform's own picker, and gives the moment at which it opened. */
   function pick(name: RegExp, picked: Date) {

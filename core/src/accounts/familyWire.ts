@@ -1,5 +1,6 @@
 import * as z from "zod";
 import {
+  daySchema,
   familyNameSchema,
   idSchema,
   instantSchema,
@@ -71,11 +72,22 @@ export const joinCodeSchema = z.object({
 });
 export type JoinCode = z.infer<typeof joinCodeSchema>;
 
-/** People type codes in any case, with spaces or dashes. */
+export const INVITATION_PATH = "/join";
+
+/** The code follows the "#", which no browser sends to a server, so it stays out of logs. */
+export const invitationLink = (serverUrl: string, code: string): string =>
+  `${serverUrl}${INVITATION_PATH}#${code}`;
+
+export const codeInLink = (link: string): string | undefined =>
+  new RegExp(`${INVITATION_PATH}/?#([\\w-]{1,20})`).exec(link)?.[1];
+
+/** People type codes in any case, with spaces or dashes, or paste the whole invitation. */
 export const typedCodeSchema = z
   .string()
-  .max(100)
-  .overwrite((typed) => typed.replace(/[\s\u2010-\u2015-]/g, "").toUpperCase())
+  .max(1000)
+  .overwrite((typed) =>
+    (codeInLink(typed) ?? typed).replace(/[\s\u2010-\u2015-]/g, "").toUpperCase(),
+  )
   .min(1, "required");
 
 export const joinRequestSchema = z.object({
@@ -85,6 +97,23 @@ export const joinRequestSchema = z.object({
   displayName: memberNameSchema.optional(),
 });
 export type JoinRequest = z.infer<typeof joinRequestSchema>;
+
+/** What a code gives, shown before it is used. */
+export const codePreviewSchema = z.object({
+  kind: joinCodeSchema.shape.kind,
+  familyName: z.string(),
+  /** The member whose sign-in it becomes. Null when it adds a new adult. */
+  memberName: z.string().nullable(),
+});
+export type CodePreview = z.infer<typeof codePreviewSchema>;
+
+export const accountDeletionSchema = z.object({
+  /** Who takes over the adult's steps, in the same transaction. */
+  heirId: idSchema.optional(),
+  /** The phone's local date. */
+  day: daySchema.optional(),
+});
+export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
 
 export const groupedCode = (code: string): string =>
   `${code.slice(0, CODE_LENGTH / 2)}-${code.slice(CODE_LENGTH / 2)}`;

@@ -2,8 +2,9 @@ import { isEmpty } from "../collections";
 import type { ChangeDraft } from "../model/changes";
 import type { FamilyData } from "../model/familyData";
 import type { MemberFields, Step } from "../model/records";
-import { listedSteps } from "../rules/goals";
-import { currentPlan } from "../rules/plans";
+import { goalsOf, stepsOf } from "../rules/goals";
+import { isPresent } from "../rules/members";
+import { currentPlan, ownersOf } from "../rules/plans";
 import { changedFields } from "../sync/changedFields";
 
 export interface MemberValues extends MemberFields {
@@ -24,18 +25,29 @@ export function memberDrafts(
   return [{ type: "member.edit", memberId, fields: changed }, ...photo];
 }
 
-export const stepsOwnedBy = (data: FamilyData, memberId: string): Step[] =>
-  listedSteps(data).filter(
-    (step) =>
-      currentPlan(step).ownerId === memberId &&
-      !step.deletedOn &&
-      !data.goals[step.goalId]?.deletedOn,
-  );
+/** A member's steps and turns in other people's goals. Their own goals leave with them. */
+const sharedSteps = (data: FamilyData, memberId: string): Step[] =>
+  goalsOf(data)
+    .filter((goal) => goal.childId !== memberId)
+    .flatMap((goal) => stepsOf(data, goal.id))
+    .filter((step) => ownersOf(currentPlan(step)).includes(memberId));
 
-export const reassignDrafts = (steps: Step[], ownerId: string): ChangeDraft[] =>
-  steps.map((step) => ({
-    type: "step.edit",
-    stepId: step.id,
-    fields: {},
-    plan: { ...currentPlan(step), ownerId },
-  }));
+const othersOn = (data: FamilyData, step: Step, memberId: string): string[] =>
+  ownersOf(currentPlan(step)).filter((id) => id !== memberId && isPresent(data, id));
+
+/** The steps that would be nobody's if a member left. */
+export const stepsLeftBy = (data: FamilyData, memberId: string): Step[] =>
+  sharedSteps(data, memberId).filter((step) => othersOn(data, step, memberId).length === 0);
+
+/** Takes a leaving member out of every turn, and gives their other steps to an heir if there is one. */
+export const reassignDrafts = (
+  data: FamilyData,
+  memberId: string,
+  heirId?: string,
+): ChangeDraft[] =>
+  sharedSteps(data, memberId).flatMap((step) => {
+    const others = othersOn(data, step, memberId);
+    const [ownerId = heirId] = others;
+    const plan = new Set(others).size > 1 ? { turns: others } : { ownerId };
+    return ownerId ? { type: "step.edit", stepId: step.id, fields: {}, plan } : [];
+  });

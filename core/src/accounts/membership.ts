@@ -1,6 +1,7 @@
 import type { FamilyData, Patch } from "../model/familyData";
 import type { Member } from "../model/records";
 import { isAdult } from "../rules/members";
+import { hasRoomForMember } from "../sync/familyChanges";
 import type { JoinCode } from "./familyWire";
 
 /** The kind of code that would give this member a sign-in. A Kid never gets one. */
@@ -8,6 +9,14 @@ export function codeKindFor(member: Member | undefined): JoinCode["kind"] | null
   if (!member || member.hasSignIn || member.removedAt !== null) return null;
   if (isAdult(member)) return "adult";
   return member.ageBand === "Teen" ? "teen" : null;
+}
+
+export function isUsableCode(data: FamilyData, code: JoinCode, now: number): boolean {
+  const { kind, targetMemberId, usedAt, expiresAt } = code;
+  if (usedAt !== null || expiresAt <= now) return false;
+  return targetMemberId
+    ? codeKindFor(data.members[targetMemberId]) === kind
+    : hasRoomForMember(data);
 }
 
 export const mayBecomeOrganizer = (member: Member): boolean =>

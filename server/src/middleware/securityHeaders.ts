@@ -12,7 +12,5 @@ export const securityHeaders = helmet({
       "upgrade-insecure-requests": null,
     },
   },
-  // The sign-in pop-up reports back through window.opener, which this policy would cut.
-  crossOriginOpenerPolicy: false,
   strictTransportSecurity: { includeSubDomains: false },
 });

@@ -1,5 +1,7 @@
 import {
+  accountDeletionSchema,
   accountSchema,
+  codePreviewSchema,
   codeRequestSchema,
   familyStartSchema,
   joinCodeSchema,
@@ -16,7 +18,13 @@ import { deleteAccount, deleteFamily } from "../services/accounts/deletion";
 import { exportFamily } from "../services/accounts/exportFamily";
 import type { Identity } from "../services/accounts/identity";
 import { importFamily } from "../services/accounts/importFamily";
-import { cancelCode, issueCode, joinFamily, openCodes } from "../services/accounts/joinCodes";
+import {
+  cancelCode,
+  issueCode,
+  joinFamily,
+  openCodes,
+  previewCode,
+} from "../services/accounts/joinCodes";
 import { handOverOrganizer, startFamily, unlinkTeen } from "../services/accounts/roles";
 
 export function familyRoutes(context: ServerContext, identity: Identity): Route[] {
@@ -48,6 +56,15 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       body: joinRequestSchema,
       response: accountSchema,
       handle: ({ caller, body }) => joinFamily(context, caller, body),
+    }),
+    declareRoute({
+      method: "post",
+      path: "/join/preview",
+      summary: "Says which family and role a code gives, without using it",
+      needsSession: true,
+      body: joinRequestSchema.omit({ displayName: true }),
+      response: codePreviewSchema,
+      handle: ({ caller, body }) => previewCode(context, caller, body),
     }),
     declareRoute({
       method: "get",
@@ -114,8 +131,9 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       path: "/account",
       summary: "Deletes the caller's account (anyone but the Organizer)",
       needsSession: true,
+      query: accountDeletionSchema,
       response: z.null(),
-      handle: ({ caller }) => deleteAccount(context, identity, caller),
+      handle: ({ caller, query }) => deleteAccount(context, identity, caller, query),
     }),
   ];
 }

@@ -105,6 +105,10 @@ const ROUTES: Record<string, [expected: string[], body?: (caller, home) => unkno
     members(TAKEN, TAKEN, TAKEN, TAKEN),
     (_caller, { code }) => ({ code, deviceId: newTestId(), displayName: "X" }),
   ],
+  "POST /join/preview": [
+    members(TAKEN, TAKEN, TAKEN, TAKEN),
+    (_caller, { code }) => ({ code, deviceId: newTestId() }),
+  ],
   "GET /family/codes": [ADULTS_ONLY],
   "POST /family/codes": [ADULTS_ONLY, () => ({ kind: "adult" })],
   "POST /family/codes/cancel": [ADULTS_ONLY, (_caller, { code }) => ({ code })],

@@ -1,5 +1,5 @@
 import { applyPatch } from "@family-trail/core";
-import { signInPatch } from "@family-trail/core/accounts";
+import { unlinkNowPatch } from "@family-trail/core/accounts";
 import { GUARDIAN, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { closingOf, dataOf, HOUR, launchWorld, outcomeOf, type World } from "../support/households";
@@ -17,7 +17,7 @@ const issue = (adult, kind, targetMemberId = null) =>
 
 async function familyAwaiting(memberId, kind) {
   const home = await world.household((family) => {
-    family.data = applyPatch(family.data, signInPatch(family.data.members[memberId], false));
+    family.data = applyPatch(family.data, unlinkNowPatch(family.data.members[memberId], 0));
   });
   return { ...home, ...dataOf(await issue(home.organizer, kind, memberId)) };
 }
@@ -51,6 +51,7 @@ describe("a teen code", () => {
   ])("stops working when the teen is %s", async (_how, draft) => {
     const { code, organizer } = await familyAwaiting(TEEN, "teen");
     expect(await organizer.change(draft)).toBe("ok");
+    expect(dataOf(await organizer.call("GET /family/codes"))).toEqual([]);
     expect(await tryAsNewcomer(code)).toBe(INVALID);
   });
 
@@ -112,6 +113,23 @@ test("a code lasts 48 hours, and used, expired and unknown ones get the same ans
 });
 
 describe("five wrong codes in an hour", () => {
+  test("count look-ups too, which name the role and do not use the code up", async () => {
+    const { code } = await familyAwaiting(TEEN, "teen");
+    const guesser = await world.newcomer();
+    const lookUp = (typed) =>
+      guesser.call("POST /join/preview", { code: typed, deviceId: newTestId() });
+    const role = { kind: "teen", familyName: "Made-up family", memberName: "Leo" };
+    expect(dataOf(await lookUp(`Join us: https://trail.example/join#${code}\n`))).toEqual(role);
+    for (const guess of [lookUp, lookUp, lookUp, guesser.join, guesser.join]) {
+      expect(outcomeOf(await guess("ZZZZZZZZ"))).toBe(INVALID);
+    }
+    expect([outcomeOf(await lookUp(code)), outcomeOf(await guesser.join(code))]).toEqual([
+      LOCKED,
+      LOCKED,
+    ]);
+    expect(await tryAsNewcomer(code)).toBe("200");
+  });
+
   test("lock the account on any device, even for a right code, until the hour is over", async () => {
     const { code } = await familyAwaiting(TEEN, "teen");
     const guesser = await world.newcomer();

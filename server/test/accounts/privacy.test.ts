@@ -150,6 +150,19 @@ describe("a member who leaves", () => {
     expect(await stored()).not.toMatch(new RegExp(`Adultmarker|${accountId}`));
   });
 
+  test("by deleting an adult's account passes their steps on, or does neither", async () => {
+    let stepId;
+    const { guardian, read } = await world.household((family) => {
+      stepId = family.addStep("Book lessons", { ownerId: GUARDIAN });
+    });
+    const leaveTo = async (heirId) => [
+      outcomeOf(await guardian.call("DELETE /account", undefined, { heirId })),
+      (await read()).steps[stepId].plans.at(-1).plan.ownerId,
+    ];
+    expect(await leaveTo("stranger00000000")).toEqual(["409 unknown_member", GUARDIAN]);
+    expect(await leaveTo(ORGANIZER)).toEqual(["200", ORGANIZER]);
+  });
+
   test("by deleting a teen's account leaves their records with the adults", async () => {
     const { teen, read } = await markedFamily();
     dataOf(await teen.call("DELETE /account"));

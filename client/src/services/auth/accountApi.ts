@@ -1,10 +1,12 @@
 import {
   accountSchema,
+  codePreviewSchema,
   CONSENT_POLICY_VERSION,
   idTokenSchema,
   joinCodeSchema,
   sessionSchema,
   signInOptionsSchema,
+  type AccountDeletion,
   type CodeExchange,
   type CodeRequest,
   type FamilyStartRequest,
@@ -67,6 +69,8 @@ export const accountApi = {
       accountSchema,
     ),
   join: (request: JoinRequest) => withRetries(() => ask("post", "/join", accountSchema, request)),
+  previewCode: (request: JoinRequest) =>
+    withRetries(() => ask("post", "/join/preview", codePreviewSchema, request)),
   openCodes: () => ask("get", "/family/codes", z.array(joinCodeSchema)),
   issueCode: (request: CodeRequest) => ask("post", "/family/codes", joinCodeSchema, request),
   cancelCode: (code: string) => ask("post", "/family/codes/cancel", nothing, { code }),
@@ -75,5 +79,6 @@ export const accountApi = {
   /** Passed on unread, so that a newer server's fields are not dropped. */
   exportFamily: () => ask("get", "/family/export", z.record(z.string(), z.unknown())),
   deleteFamily: () => ask("delete", "/family", nothing),
-  deleteAccount: () => ask("delete", "/account", nothing),
+  deleteAccount: (params: AccountDeletion) =>
+    callServer({ method: "delete", url: "/account", params, timeout: PATIENT_MS }, nothing),
 };

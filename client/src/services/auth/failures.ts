@@ -1,7 +1,9 @@
 import { t } from "i18next";
 import { ServerError } from "@/src/services/http";
 import { outdatedSideFor } from "@/src/services/sync/failures";
-import { ProviderUnavailable } from "./proofs";
+
+export class ProviderUnavailable extends Error {}
+export class AnswerLost extends Error {}
 
 const WORDED_CODES = [
   "adults_only",
@@ -33,6 +35,7 @@ export const hasCode = (error: unknown, code: string): boolean =>
 
 /** Why a call about the account or the family failed, as a sentence. */
 export function wordFailure(error: unknown): string {
+  if (error instanceof AnswerLost) return t("auth.failures.answerLost");
   if (error instanceof ProviderUnavailable) return t("auth.failures.provider_unreachable");
   if (hasCode(error, "bad_id_token") || hasCode(error, "bad_code")) {
     return t("auth.failures.refused");

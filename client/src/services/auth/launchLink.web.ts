@@ -1,3 +1,4 @@
+import { codeInLink } from "@family-trail/core/accounts";
 import type { LaunchLink } from "./launchLink.types";
 
 let key: string | undefined;
@@ -12,5 +13,14 @@ export const launchLink: LaunchLink = {
       history.replaceState(history.state, "", location.pathname);
     }
     return key;
+  },
+  watchInvitations(onCode) {
+    const code = codeInLink(location.href);
+    if (code) {
+      history.replaceState(history.state, "", "/");
+      onCode(code);
+    }
+    // Another link loads the page afresh.
+    return () => {};
   },
 };

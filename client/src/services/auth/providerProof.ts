@@ -5,63 +5,58 @@ import {
   type Provider,
 } from "@family-trail/core/accounts";
 import { AuthRequest } from "expo-auth-session";
-import { openAuthSessionAsync } from "expo-web-browser";
 import { newId } from "@/src/services/ids";
 import { accountApi } from "./accountApi";
 import { appleSheet } from "./appleSheet";
 import { launchLink } from "./launchLink";
 import { freshSecret, nonceOf } from "./nonce";
+import { proofFromAnswer } from "./providerAnswer";
+import { providerPage } from "./providerPage";
 
 const REQUESTS = {
   // No scope: neither a name nor an address is wanted. Apple does not document PKCE.
   apple: { scopes: [], usePKCE: false, extraParams: { response_mode: "query" } },
-  google: { scopes: ["openid"], usePKCE: true, extraParams: { prompt: "select_account" } },
+  // Google documents `openid` only together with `profile` or `email`. The server keeps neither.
+  google: {
+    scopes: ["openid", "profile"],
+    usePKCE: true,
+    extraParams: { prompt: "select_account" },
+  },
 };
 
-const DECLINED = ["access_denied", "user_cancelled_authorize"];
-
-async function tokenFromBrowser(provider: Provider, flow: BrowserFlow, nonce: string) {
-  const returnUrl = launchLink.returnUrl();
+async function proofFromBrowser(provider: Provider, flow: BrowserFlow, signatureName?: string) {
+  const secret = freshSecret();
   const { extraParams, ...config } = REQUESTS[provider];
   const request = new AuthRequest({
     ...config,
     clientId: flow.clientId,
     redirectUri: flow.callbackUrl,
-    state: newId() + STATE_SEPARATOR + returnUrl,
-    extraParams: { ...extraParams, nonce },
+    state: newId() + STATE_SEPARATOR + launchLink.returnUrl(),
+    extraParams: { ...extraParams, nonce: nonceOf(secret) },
   });
-  // `promptAsync` would wait for the server's callback address, not the one that it forwards to.
-  const visit = await openAuthSessionAsync(await request.makeAuthUrlAsync(flow), returnUrl);
-  if (visit.type !== "success") return null;
-  const result = request.parseReturnUrl(visit.url);
-  const params = "params" in result ? result.params : {};
-  if (DECLINED.includes(params.error ?? "")) return null;
-  if (result.type !== "success" || !params.code) throw new Error("The provider gave no code.");
-  const { codeVerifier } = request;
-  const exchange = { provider, code: params.code, codeVerifier, native: false };
-  return (await accountApi.exchangeCode(exchange)).idToken;
+  const url = await request.makeAuthUrlAsync(flow);
+  const { state, codeVerifier } = request;
+  const pending = { provider, state, secret, codeVerifier, signatureName };
+  return proofFromAnswer(pending, await providerPage.open(url, pending));
 }
 
-async function tokenFromAppleSheet(nonce: string) {
-  const answer = await appleSheet.ask(nonce);
+async function proofFromAppleSheet(): Promise<IdentityProof | null> {
+  const secret = freshSecret();
+  const answer = await appleSheet.ask(nonceOf(secret));
   // The server needs the code only so that it can revoke the sign-in when the account is deleted.
   if (answer?.code) {
     const exchange = { provider: "apple", code: answer.code, native: true } as const;
     await accountApi.exchangeCode(exchange).catch(() => undefined);
   }
-  return answer?.idToken;
+  return answer && { provider: "apple", idToken: answer.idToken, secret };
 }
 
 /** Takes the person through Apple's or Google's sign-in. Null when they cancel. */
 export async function providerProof(
   provider: Provider,
   flow: BrowserFlow,
+  signatureName?: string,
 ): Promise<IdentityProof | null> {
-  const secret = freshSecret();
-  const nonce = nonceOf(secret);
-  const idToken =
-    provider === "apple" && (await appleSheet.isAvailable())
-      ? await tokenFromAppleSheet(nonce)
-      : await tokenFromBrowser(provider, flow, nonce);
-  return idToken ? { provider, idToken, secret } : null;
+  const hasOwnSheet = provider === "apple" && (await appleSheet.isAvailable());
+  return hasOwnSheet ? proofFromAppleSheet() : proofFromBrowser(provider, flow, signatureName);
 }

@@ -1,5 +1,6 @@
 import type { Account, IdentityProof } from "@family-trail/core/accounts";
 import { handOut } from "@/src/services/export/handOut";
+import { syncNow } from "@/src/services/sync";
 import { accountOpened, accountWiped, type AccountState } from "@/src/store/accountSlice";
 import type { AppThunk } from "@/src/store/createAppStore";
 import { prefsChanged } from "@/src/store/prefsSlice";
@@ -21,6 +22,7 @@ export const adoptAccount =
     if (getState().prefs.consentPending !== consentPending) {
       dispatch(prefsChanged({ consentPending }));
     }
+    if (membership && getState().prefs.invitation) dispatch(prefsChanged({ invitation: null }));
   };
 
 export const beginSession =
@@ -30,6 +32,14 @@ export const beginSession =
     await sessionToken.save(token);
     dispatch(prefsChanged({ signOutUnsent: false }));
     dispatch(adoptAccount(account));
+  };
+
+export const giveConsent =
+  (signatureName: string, proof: IdentityProof): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    const account = await accountApi.giveConsent(signatureName, proof);
+    dispatch(adoptAccount(account));
+    if (account.membership) await syncNow();
   };
 
 /** Starts or joins a family. If an earlier try got through unheard, that one counts. */

@@ -7,6 +7,7 @@ import {
   type ImagePickerAsset,
 } from "expo-image-picker";
 import { discardCopy } from "./discardCopy";
+import { onWhite } from "./onWhite";
 
 export const MOST_PHOTO_MEGABYTES = 30;
 
@@ -20,17 +21,17 @@ export async function isPhotoAccessDenied(): Promise<boolean> {
 }
 
 /** The middle square, encoded afresh, which leaves the place and time of the photo behind. */
-async function shrink(uri: string): Promise<PickedAvatar> {
+async function shrink({ uri, mimeType }: ImagePickerAsset): Promise<PickedAvatar> {
   const photo = ImageManipulator.manipulate(uri);
   // The picker's own width and height can be zero, or those from before rotation.
   const whole = await photo.renderAsync();
   const { width, height } = whole;
   const side = Math.min(width, height);
   const [originX, originY] = [Math.floor((width - side) / 2), Math.floor((height - side) / 2)];
-  const square = await photo
+  photo
     .crop({ originX, originY, width: side, height: side })
-    .resize({ width: LIMITS.photoPixels, height: LIMITS.photoPixels })
-    .renderAsync();
+    .resize({ width: LIMITS.photoPixels, height: LIMITS.photoPixels });
+  const square = await (mimeType === "image/jpeg" ? photo.renderAsync() : onWhite(photo));
   const saved = await square.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64: true });
   // A camera's photo takes up to 200 MB as a bitmap, which should not wait for the collector.
   for (const bitmap of [whole, square, photo]) bitmap.release();
@@ -51,7 +52,7 @@ export async function pickAvatar(): Promise<PickedAvatar | null> {
     asset = picked.assets?.[0];
     if (!asset) return null;
     const problem = problemWith(asset);
-    return problem ? { problem } : await shrink(asset.uri);
+    return problem ? { problem } : await shrink(asset);
   } catch {
     return { problem: !asset && (await isPhotoAccessDenied()) ? "denied" : "notAPhoto" };
   } finally {

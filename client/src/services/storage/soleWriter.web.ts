@@ -16,14 +16,11 @@ export const soleWriter: SoleWriter = {
         resolve();
         return new Promise<never>(() => undefined);
       };
-      // The sign-in pop-up must not take the store from the page that opened it.
-      navigator.locks
-        .request("family-trail-store", { steal: !window.opener }, hold)
-        .catch((error) => {
-          resolve();
-          if (!(error instanceof DOMException && error.name === "AbortError")) return;
-          onLost();
-          document.addEventListener("visibilitychange", () => document.hidden || reclaim());
-        });
+      navigator.locks.request("family-trail-store", { steal: true }, hold).catch((error) => {
+        resolve();
+        if (!(error instanceof DOMException && error.name === "AbortError")) return;
+        onLost();
+        document.addEventListener("visibilitychange", () => document.hidden || reclaim());
+      });
     }),
 };

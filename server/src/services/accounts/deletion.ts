@@ -1,10 +1,24 @@
-import { isAdult, purgePatch } from "@family-trail/core";
-import { unlinkNowPatch, type WipeReason } from "@family-trail/core/accounts";
+import {
+  applyChange,
+  applyPatch,
+  asReceived,
+  dayOf,
+  type FamilyData,
+  isAdult,
+  type Patch,
+  purgePatch,
+} from "@family-trail/core";
+import {
+  reassignDrafts,
+  unlinkNowPatch,
+  type AccountDeletion,
+  type WipeReason,
+} from "@family-trail/core/accounts";
 import type { ServerContext } from "../../context";
 import type { PendingRevocation, Prisma } from "../../generated/prisma/client";
 import type { Transaction } from "../../lib/database";
 import { HttpError } from "../../lib/errors";
-import { familyIdOf, memberOf, organizerOf } from "./access";
+import { familyIdOf, memberOf, organizerOf, randomId } from "./access";
 import { membersLeft } from "./departures";
 import { recordEndings } from "./endings";
 import type { Identity } from "./identity";
@@ -57,11 +71,29 @@ export async function deleteFamily(
   return null;
 }
 
+/** Their steps change hands only if they really go. */
+function leavingPatch(
+  data: FamilyData,
+  memberId: string,
+  request: AccountDeletion,
+  now: number,
+): Patch {
+  let [after, patch]: [FamilyData, Patch] = [data, {}];
+  for (const draft of reassignDrafts(data, memberId, request.heirId)) {
+    const change = { ...draft, id: randomId(), at: now, day: request.day ?? dayOf(now) };
+    const outcome = applyChange(after, asReceived(after, change, now), memberId);
+    if (!outcome.ok) throw new HttpError(409, "unknown_member", "The heir is not in the family.");
+    [after, patch] = [applyPatch(after, outcome.patch), applyPatch(patch, outcome.patch)];
+  }
+  return applyPatch(patch, purgePatch(after, memberId));
+}
+
 /** An adult's own records go with their account. A teen's stay, since the adults manage them. */
 export async function deleteAccount(
   context: ServerContext,
   identity: Identity,
   caller: Caller,
+  request: AccountDeletion,
 ): Promise<null> {
   const { prisma, families, sockets, clock } = context;
   const { accountId: id, membership } = caller;
@@ -81,7 +113,7 @@ export async function deleteAccount(
         const how = isAdult(member) ? "purgedIds" : "unlinkedIds";
         await membersLeft(tx, { familyId: data.family.id, [how]: [member.id], now: clock() });
         const patch = isAdult(member)
-          ? purgePatch(data, member.id)
+          ? leavingPatch(data, member.id, request, clock())
           : unlinkNowPatch(member, clock());
         return { patch, result };
       })

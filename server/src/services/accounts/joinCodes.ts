@@ -10,9 +10,11 @@ import {
   CODE_HOURS,
   CODE_LENGTH,
   codeKindFor,
+  isUsableCode,
   joinCodeSchema,
   linkPatch,
   type Account,
+  type CodePreview,
   type CodeRequest,
   type JoinCode,
   type JoinRequest,
@@ -85,9 +87,10 @@ export async function codesOf({ prisma }: ServerContext, familyId: string): Prom
 
 export async function openCodes(context: ServerContext, caller: Caller): Promise<JoinCode[]> {
   const familyId = familyIdOf(caller);
-  adultOf(await context.families.read(familyId), caller);
+  const data = await context.families.read(familyId);
+  adultOf(data, caller);
   const codes = await codesOf(context, familyId);
-  return codes.filter(({ usedAt, expiresAt }) => usedAt === null && expiresAt > context.clock());
+  return codes.filter((code) => isUsableCode(data, code, context.clock()));
 }
 
 export async function cancelCode(
@@ -113,11 +116,20 @@ function joinerOf(data: FamilyData, code: JoinCodeRow, name: string | undefined,
   return newMember(randomId(), { displayName: name, ageBand: "Adult", color }, now);
 }
 
+async function openCodeNamed(
+  { prisma, clock }: ServerContext,
+  typed: string,
+): Promise<JoinCodeRow> {
+  const where = { code: typed, ...stillOpen(clock()) };
+  const code = /^\w+$/.test(typed) && (await prisma.joinCode.findFirst({ where }));
+  if (!code) throw invalidCode();
+  return code;
+}
+
 async function redeem(context: ServerContext, caller: Caller, request: JoinRequest) {
   const now = context.clock();
   const where = { code: request.code, ...stillOpen(now) };
-  const code = /^\w+$/.test(request.code) && (await context.prisma.joinCode.findFirst({ where }));
-  if (!code) throw invalidCode();
+  const code = await openCodeNamed(context, request.code);
   const { familyId } = code;
   return context.families.update(familyId, async (data, tx) => {
     const { count } = await tx.joinCode.updateMany({ where, data: { usedAt: new Date(now) } });
@@ -129,19 +141,47 @@ async function redeem(context: ServerContext, caller: Caller, request: JoinReque
   });
 }
 
-export async function joinFamily(
+/** Looking a code up and using it share one count of wrong tries. */
+async function asOneTry<Result>(
   context: ServerContext,
   caller: Caller,
-  request: JoinRequest,
-): Promise<Account> {
+  deviceId: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
   if (caller.membership) throw alreadyInFamily();
-  const takeBackTry = await countTry(context, caller.accountId, request.deviceId);
+  const takeBackTry = await countTry(context, caller.accountId, deviceId);
   try {
-    const membership = await redeem(context, caller, request);
+    const result = await work();
     await takeBackTry();
-    return { ...accountOf(caller), membership, consentPending: false };
+    return result;
   } catch (error) {
     if (!(error instanceof HttpError && error.code === "code_invalid")) await takeBackTry();
     throw error;
   }
 }
+
+export const joinFamily = (
+  context: ServerContext,
+  caller: Caller,
+  request: JoinRequest,
+): Promise<Account> =>
+  asOneTry(context, caller, request.deviceId, async () => ({
+    ...accountOf(caller),
+    membership: await redeem(context, caller, request),
+    consentPending: false,
+  }));
+
+export const previewCode = (
+  context: ServerContext,
+  caller: Caller,
+  request: JoinRequest,
+): Promise<CodePreview> =>
+  asOneTry(context, caller, request.deviceId, async () => {
+    const code = describeCode(await openCodeNamed(context, request.code));
+    const data = await context.families.read(code.familyId);
+    const { kind, targetMemberId } = code;
+    if (!isUsableCode(data, code, context.clock()))
+      throw targetMemberId ? invalidCode() : familyFull();
+    const memberName = data.members[targetMemberId ?? ""]?.displayName ?? null;
+    return { kind, familyName: data.family.name, memberName };
+  });

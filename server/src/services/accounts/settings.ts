@@ -20,6 +20,8 @@ const demoPeople = commaList
 export const accountSettingsShape = {
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   APP_RETURN_URLS: commaList,
+  ANDROID_PACKAGE: text,
+  ANDROID_CERT_SHA256: commaList,
 
   GOOGLE_CLIENT_ID: text,
   GOOGLE_CLIENT_SECRET: text,
