@@ -1,6 +1,6 @@
 import { GUARDIAN, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
-import { choice, row } from "./dailySteps";
+import { choice, fromMenu, row } from "./dailySteps";
 import { expect, test, TODAY } from "./support";
 import { button, openFromMenu } from "./support/accountSteps";
 
@@ -29,13 +29,10 @@ test("illness, a moved lesson, a hand-over and an offline day still finish the t
 
   await test.step("Wednesday: Mia is ill, so the lesson moves to Friday", async () => {
     await choice(sam, "Mia").click();
+    await fromMenu(sam, "Lesson", "Move");
+    await button(sam, "Fri 5 Mar").click();
     await button(sam, /^Rest days/).click();
     await button(sam, "Add rest days").click();
-    await openTab(alex, "Schedule");
-    await button(alex, /^Lesson, Wednesday/).click();
-    for (const name of ["Wednesday", "Friday"]) await alex.getByRole("checkbox", { name }).click();
-    await button(alex, "Save step").click();
-    await openTab(alex, "Today");
     await expect(alex.getByText("Resting", { exact: true })).toBeVisible();
   });
 
@@ -45,8 +42,7 @@ test("illness, a moved lesson, a hand-over and an offline day still finish the t
     await wakeOn(5);
     for (const title of ["Blow bubbles", "Lesson"]) await row(sam, title).click();
     await choice(sam, "Sam").click();
-    await button(sam, "Options for Dry towels").click();
-    await button(sam, /^Hand to someone/).click();
+    await fromMenu(sam, "Dry towels", "Hand to someone");
     await sam.getByRole("dialog").getByRole("radio", { name: "Alex" }).click();
     await button(sam, "Just this day").click();
     await choice(alex, "Alex").click();

@@ -61,6 +61,8 @@ test("a new user plans a goal, ticks a step and sees the trail move on a second 
   await reopened.goto(server.url);
   const third = await newPhone();
   await signInLocally(third, "Sam");
+  await expect(choice(reopened, "Mia")).toBeChecked();
+  await choice(reopened, "Everyone").click();
   for (const phone of [reopened, third]) {
     await expectToday(phone);
     await expect(row(phone, "Blow bubbles")).toBeChecked();
