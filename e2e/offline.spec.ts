@@ -2,6 +2,7 @@ import { logOf } from "@family-trail/core";
 import { GUARDIAN, ORGANIZER, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { expect, test, TODAY } from "./support";
+import { button } from "./support/accountSteps";
 
 const banner = (page: Page) => page.getByText("Offline – changes will sync");
 const row = (page: Page, title: string) =>
@@ -100,4 +101,39 @@ test("a full storage shows a toast and keeps the tick until there is room", asyn
   await expect(phone.getByText("This phone is out of room")).toBeHidden();
   await phone.reload();
   await expect(row(phone, "Swim")).toBeChecked();
+});
+
+test("a network that hangs raises the banner, lists what waits, and is not waited for @honest", async ({
+  seed,
+}) => {
+  const family = await seed(twoSteps().data);
+  const [phone, other] = [await family.open(ORGANIZER), await family.open(GUARDIAN)];
+  // Nothing tells the browser, and what was open during the hang stays dead.
+  let isHung = false;
+  await phone.route("**/sync*", (route) => (isHung ? undefined : route.continue()));
+  await phone.routeWebSocket(/socket\.io/, (socket) => {
+    let isDead = false;
+    const server = socket.connectToServer();
+    server.onMessage((message) => (isDead ||= isHung) || socket.send(message));
+    server.onClose(() => isDead || socket.close());
+  });
+  await expect(row(phone, "Swim")).toBeVisible();
+  await phone.reload();
+  await expect(row(phone, "Swim")).toBeVisible();
+
+  isHung = true;
+  await row(phone, "Swim").click();
+  await expect(banner(phone)).toBeVisible({ timeout: 10_000 });
+  await row(other, "Read").click();
+  await button(phone, /^Menu/).click();
+  await button(phone, /^Unsent changes/).click();
+  await expect(phone.getByText("Tick: Swim")).toBeVisible();
+  await button(phone, "Back").click();
+
+  isHung = false;
+  await Promise.all([
+    expect(row(other, "Swim")).toBeChecked({ timeout: 10_000 }),
+    expect(row(phone, "Read")).toBeChecked({ timeout: 10_000 }),
+  ]);
+  await expect(banner(phone)).toBeHidden();
 });

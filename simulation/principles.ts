@@ -10,6 +10,7 @@ import {
   goalsOf,
   isGoalClosedOn,
   isOnceStep,
+  isPresent,
   listedSteps,
   listsFor,
   logOf,
@@ -55,7 +56,16 @@ export function checkStreaks(
   today: Day,
 ): void {
   if (!SPARE_STREAKS.includes(change.type)) return;
+  // A child who leaves takes their goals along, with the days that others did there.
+  const helpers = listedSteps(before)
+    .filter(({ goalId }) => !isPresent(after, before.goals[goalId]?.childId ?? ""))
+    .flatMap(({ id }) =>
+      logOf(before, id)
+        .ticks()
+        .map((tick) => tick.memberId),
+    );
   for (const { id } of membersOf(after)) {
+    if (helpers.includes(id)) continue;
     const had = streakThrough(before, id, dayBefore(today));
     const has = streakThrough(after, id, dayBefore(today));
     ok(
@@ -68,7 +78,7 @@ export function checkStreaks(
 export function checkOnceSteps(data: FamilyData, today: Day): void {
   const rows = Object.values(listsFor(data, null, today)).flat();
   for (const goal of goalsOf(data)) {
-    if (isGoalClosedOn(goal, today) || earlyFinishOf(goal)) continue;
+    if (isGoalClosedOn(goal, today) || earlyFinishOf(goal, today)) continue;
     for (const step of stepsOf(data, goal.id)) {
       if (!isOnceStep(step) || logOf(data, step.id).count > 0) continue;
       const count = rows.filter((row) => row.stepId === step.id).length;

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useNavigationState, useRoute } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { Activity, type PropsWithChildren } from "react";
 import { Platform } from "react-native";
 import { FloatingTabBar, TABS } from "./FloatingTabBar";
@@ -10,9 +10,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 /** Pauses a tab that is out of sight. `freezeOnBlur` does that on phones only. */
 function BrowserTab({ children }: PropsWithChildren) {
-  const { key } = useRoute();
-  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
-  return <Activity mode={isChosen ? "visible" : "hidden"}>{children}</Activity>;
+  return <Activity mode={useIsFocused() ? "visible" : "hidden"}>{children}</Activity>;
 }
 
 export function MainTabs() {

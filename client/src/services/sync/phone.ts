@@ -53,14 +53,8 @@ export function createPhone({ storage, ...parts }: PhoneParts) {
   }
 
   const started = ready.then(() => {
-    let queue = store.getState().localCopy?.queue;
     follow();
-    store.subscribe(() => {
-      follow();
-      const before = queue;
-      queue = store.getState().localCopy?.queue;
-      if (queue !== before && queue?.length) session?.send();
-    });
+    store.subscribe(follow);
   });
 
   return {

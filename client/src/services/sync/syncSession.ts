@@ -2,6 +2,7 @@ import { ServerError } from "@/src/services/http/serverError";
 import { accountWiped } from "@/src/store/accountSlice";
 import { connectionChanged } from "@/src/store/healthSlice";
 import { serverUpdateReceived } from "@/src/store/localCopy";
+import { selectQueue } from "@/src/store/selectors";
 import { isWipeReason, outdatedSideFor, sessionEndFor } from "./failures";
 import { syncOnce, type SyncParts } from "./syncOnce";
 import { eventSchema, type SocketEvent } from "./syncRequests";
@@ -25,19 +26,23 @@ export class SyncSession {
   private socket: { isLive: boolean; hangUp(): void } | null = null;
   /** Cursors cannot be ordered, so events wait for the request that they may have overtaken. */
   private events: SocketEvent[] = [];
+  private readonly stopWatching: () => void;
 
-  constructor(private readonly parts: SyncParts) {}
+  constructor(private readonly parts: SyncParts) {
+    let queue = selectQueue(parts.store.getState());
+    this.stopWatching = parts.store.subscribe(() => {
+      const before = queue;
+      queue = selectQueue(parts.store.getState());
+      // A sync that is under way sends all that is queued, so only an idle session need start.
+      if (queue !== before && queue.length > 0 && !this.running) void this.sync();
+    });
+  }
 
   /** Resolves to true when the queue has been sent and the phone is up to date. */
   sync(): Promise<boolean> {
     if (this.isStopped || this.isPaused) return Promise.resolve(false);
     this.isWanted = true;
     return (this.running ??= Promise.resolve().then(() => this.run()));
-  }
-
-  /** A sync that is under way sends all that is queued, so only an idle session need start. */
-  send(): void {
-    if (!this.running) void this.sync();
   }
 
   /** Starts afresh at once. After a change of network, old connections hang without failing. */
@@ -51,6 +56,7 @@ export class SyncSession {
 
   stop(): void {
     this.isStopped = true;
+    this.stopWatching();
     this.cancelTimer?.();
     this.disconnect();
   }
