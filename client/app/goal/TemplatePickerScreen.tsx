@@ -28,6 +28,12 @@ export function TemplatePickerScreen({ navigation, route }: RouteProps<"Template
 
   return (
     <Screen title={t("templates.title")} subtitle={t("templates.subtitle")}>
+      <Button
+        variant="secondary"
+        icon="edit-3"
+        label={t("templates.fromScratch")}
+        onPress={() => navigation.replace("GoalEditor", { childId })}
+      />
       <View style={styles.search}>
         <TextField
           label={t("templates.search")}
@@ -78,12 +84,6 @@ export function TemplatePickerScreen({ navigation, route }: RouteProps<"Template
           />
         )}
       </View>
-      <Button
-        variant="secondary"
-        icon="edit-3"
-        label={t("templates.fromScratch")}
-        onPress={() => navigation.replace("GoalEditor", { childId })}
-      />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { useLargeText } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 import { weekdayName } from "@/src/i18n/dates";
 
-const CHART_HEIGHT = 44;
+const FULL_BAR = 44;
 /** So that a week of one step a day does not look full. */
 const LEAST_SCALE = 4;
 
@@ -23,7 +23,7 @@ export function WeekLoad({ goal, name }: { goal: GoalOutline; name: string }) {
   if (!busiest) return null;
 
   const { planned, added } = busiest;
-  const unit = CHART_HEIGHT / Math.max(planned + added, LEAST_SCALE);
+  const unit = FULL_BAR / Math.max(planned + added, LEAST_SCALE);
   return (
     <Card style={styles.card} testID="week-load">
       <RowText
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   day: { width: 15, alignItems: "center", gap: 2 },
   bar: {
     width: 9,
-    height: CHART_HEIGHT,
+    height: FULL_BAR,
     justifyContent: "flex-end",
     borderRadius: 4,
     overflow: "hidden",

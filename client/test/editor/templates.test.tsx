@@ -25,7 +25,7 @@ it("fits a ready-made goal to the family's week before saving it", async () => {
   family.addStep("Judo", { recurrence: "weekly", weekdays: [4] });
   const app = open("TemplatePreview", { templateId: "ride-a-bike" });
   expect(screen.getByText("Adds 1 step to Mia’s busiest day")).toBeTruthy();
-  expect(screen.getByText("Thursday would have 3 steps in all.")).toBeTruthy();
+  expect(screen.getByText("Thursday would have 3 steps.")).toBeTruthy();
 
   await press(/^Change Helmet on/);
   await press("Thursday", "checkbox");

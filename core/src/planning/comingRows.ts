@@ -33,7 +33,8 @@ function comingRows(preview: FamilyData | null, stepId: string, today: Day): Com
 
 export function rowsIfEdited(data: FamilyData, step: Step, plan: Plan, today: Day) {
   const edit = { fields: {}, plan: planEditBetween(outlineOf(data, step).plan, plan) };
-  return comingRows(previewOf(data, stepEditDrafts(step.id, edit), today, step), step.id, today);
+  const drafts = stepEditDrafts(data, step.id, edit);
+  return comingRows(previewOf(data, drafts, today, step), step.id, today);
 }
 
 /** The goal need not be saved yet: adding one that is there already does nothing. */

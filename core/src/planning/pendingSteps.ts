@@ -100,7 +100,7 @@ export function pendingDrafts(
     const edit = pending.edits[step.id];
     if (!saved) drafts.push(...newStepDrafts(goalId, [step]));
     if (saved?.deletedOn) drafts.push({ type: "step.delete", stepId: step.id, deleted: false });
-    if (saved && edit) drafts.push(...stepEditDrafts(saved.id, edit));
+    if (saved && edit) drafts.push(...stepEditDrafts(data, saved.id, edit));
   }
   if (pending.order) {
     drafts.push({ type: "goal.edit", goalId, fields: { stepOrder: kept.map(({ id }) => id) } });

@@ -1,6 +1,9 @@
 import { isEmpty, pick } from "../collections";
 import { planDifference } from "../edits/planEdits";
+import { setSkipped } from "../edits/rowEdits";
+import { logOf } from "../history/stepLog";
 import type { ChangeDraft } from "../model/changes";
+import type { FamilyData } from "../model/familyData";
 import type { Plan, PlanEdit } from "../model/plan";
 import type { StepFields } from "../model/records";
 import { isOnce } from "../rhythm";
@@ -37,7 +40,14 @@ export const withEdit = <Base extends StepEdit>(base: Base, edit: StepEdit | und
   plan: { ...base.plan, ...edit?.plan },
 });
 
-export function stepEditDrafts(stepId: string, { fields, plan }: StepEdit): ChangeDraft[] {
+export function stepEditDrafts(
+  data: FamilyData,
+  stepId: string,
+  { fields, plan }: StepEdit,
+): ChangeDraft[] {
   if (isEmpty(fields) && isEmpty(plan)) return [];
-  return [{ type: "step.edit", stepId, fields, ...(!isEmpty(plan) && { plan }) }];
+  const edit: ChangeDraft = { type: "step.edit", stepId, fields, ...(!isEmpty(plan) && { plan }) };
+  // A new due date wins over an earlier "Not this day" on it.
+  const skip = fields.dueDate ? logOf(data, stepId).exceptionOn(fields.dueDate) : undefined;
+  return skip?.skipped ? [edit, ...setSkipped(stepId, skip.date, false).drafts] : [edit];
 }

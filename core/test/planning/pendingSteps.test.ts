@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { LIMITS, stepsOf } from "../../src";
+import { dayList, LIMITS, stepsOf } from "../../src";
 import {
   NOTHING_PENDING,
   pendingDrafts,
@@ -39,6 +39,19 @@ describe("changes to steps that are not saved yet", () => {
       expected,
     );
     expect(save(family, pending)).toMatchObject(expected);
+  });
+
+  it("put a once step on its new date, though it was once skipped there", () => {
+    const family = new TestFamily();
+    const date = "2027-03-05";
+    const stepId = family.addStep("Post", { recurrence: "once" }, { dueDate: date });
+    family.do({ type: "occurrence.skip", stepId, date, skipped: true });
+    family.do({ type: "step.edit", stepId, fields: { dueDate: null } });
+    save(
+      family,
+      pendingOf({ kind: "edit", stepId, edit: { fields: { dueDate: date }, plan: {} } }),
+    );
+    expect(dayList(family.data, date)).toMatchObject([{ stepId }]);
   });
 
   it("come to nothing when a restored step is deleted again", () => {
