@@ -12,8 +12,8 @@ interface Action {
 interface CardActionsProps {
   /** Tells one card's buttons from the next one's, for screen readers. */
   subject: string;
-  /** The last is the main one. */
-  actions: (Action | false)[];
+  main: (Action | false)[];
+  others: (Action | false)[];
 }
 
 export const copyAction = (text: string): Action => ({
@@ -22,30 +22,34 @@ export const copyAction = (text: string): Action => ({
     showToast(t((await setStringAsync(text)) ? "sync.copied" : "sync.notCopied")),
 });
 
-export function CardActions({ subject, actions }: CardActionsProps) {
-  return (
-    <View style={styles.actions}>
+export function CardActions({ subject, main, others }: CardActionsProps) {
+  const row = (actions: (Action | false)[], variant: "secondary" | "quiet") => (
+    <View style={styles.row}>
       {actions.map(
         (action) =>
           action && (
             <Button
               key={action.label}
               compact
-              variant={action === actions.at(-1) ? "secondary" : "quiet"}
+              variant={variant}
               aria-label={t("sync.changeOf", { action: action.label, subject })}
+              style={styles.button}
               {...action}
             />
           ),
       )}
     </View>
   );
+  return (
+    <View style={styles.rows}>
+      {row(main, "secondary")}
+      {row(others, "quiet")}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    rowGap: spacing.xs,
-  },
+  rows: { gap: spacing.xs, marginTop: spacing.xs, marginBottom: -spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: "100%" },
 });

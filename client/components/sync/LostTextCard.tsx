@@ -99,9 +99,8 @@ export function LostTextCard({ offered }: { offered: OfferedText }) {
       </View>
       <CardActions
         subject={title}
-        actions={[
-          { label: t("sync.lost.dismiss"), onPress: dismiss },
-          copyAction(offered.text),
+        others={[{ label: t("sync.lost.dismiss"), onPress: dismiss }, copyAction(offered.text)]}
+        main={[
           !!saved && textLength(both) <= limit && { label: t("sync.lost.both"), onPress: keepBoth },
           { label: t("sync.lost.use"), onPress: putBack },
         ]}

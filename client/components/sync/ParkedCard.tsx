@@ -67,9 +67,11 @@ export function ParkedCard({ parked: { change, refusal } }: ParkedCardProps) {
       </AppText>
       <CardActions
         subject={title}
-        actions={[
+        others={[
           { label: t("sync.unsent.discard"), onPress: discard },
           !!typed && copyAction(typed),
+        ]}
+        main={[
           deleted && mayPlan
             ? { label: t("sync.unsent.bringBack"), onPress: () => bringBack(deleted) }
             : { label: t("sync.tryAgain"), onPress: retry },
