@@ -14,10 +14,10 @@ function withoutMessage(error: unknown) {
   return { type: error.name, code: errorCodeOf(error), frames: frames.map((line) => line.trim()) };
 }
 
-/** The console drops a line that it cannot write, as on a full disk. Pino's own stream would throw. */
-const STANDARD_OUTPUT: DestinationStream = { write: (line) => console.log(line.trimEnd()) };
-
 /** Log an error as `logger.error({ error }, "fixed words")`. Never log names, text or tokens. */
-export function createLogger(level: string, destination = STANDARD_OUTPUT): Logger {
+export function createLogger(
+  level: string,
+  destination: DestinationStream = process.stdout,
+): Logger {
   return pino({ level, serializers: { error: withoutMessage, err: withoutMessage } }, destination);
 }
