@@ -4,5 +4,5 @@ import { fileURLToPath } from "node:url";
 export const MIGRATIONS_DIR = fileURLToPath(new URL("../prisma/migrations", import.meta.url));
 export const WEB_BUILD_DIR = fileURLToPath(new URL("../../client/dist", import.meta.url));
 export const EMPTY_DATABASE = fileURLToPath(
-  new URL("../dist/empty-database.tar.gz", import.meta.url),
+  new URL("../dist/empty-database.json", import.meta.url),
 );
