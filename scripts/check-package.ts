@@ -80,7 +80,9 @@ command(async () => {
   await page.getByRole("checkbox", { name: /Try once/ }).click();
   await expect(page.getByTestId("goal-percent")).toHaveText("100%");
   await saved;
+  run(folder, bin, "backup", "trail.backup", "--data-dir", "kept");
   await server.stop();
+  run(folder, bin, "restore", "trail.backup", "--data-dir", "kept", "--yes");
 
   const restarted = await startCommand();
   const second = await signedInPage(restarted.link);

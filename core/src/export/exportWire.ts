@@ -11,7 +11,6 @@ import {
   weekReviewSchema,
 } from "../model/records";
 import { daySchema as day, idSchema as id, tagSchema } from "../model/values";
-import { instantTextSchema as instant } from "./times";
 
 export const EXPORT_FORMAT = "family-trail-export";
 /** Version 2 has every field of version 1. */
@@ -20,6 +19,7 @@ export const EXPORT_VERSION = 2;
 export const MOST_EXPORT_BYTES = 500_000_000;
 
 const text = z.string();
+const instant = z.iso.datetime({ offset: true });
 const list = <Shape extends z.ZodRawShape>(shape: Shape) => z.array(z.object(shape));
 const versions = <Shape extends z.ZodRawShape>(shape: Shape) =>
   list({ from: day, at: instant, ...shape });

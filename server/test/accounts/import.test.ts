@@ -89,6 +89,7 @@ test("a file of version 1 is read however it was saved", async () => {
   const parsed = JSON.parse(VERSION_1);
   for (const file of [
     `\ufeff${VERSION_1.replaceAll("\n", "\r\n")}\r\n`,
+    VERSION_1.replace(/(-\d\d)T/g, "$1 "),
     JSON.stringify({ success: true, data: parsed }),
     JSON.stringify(Object.fromEntries(Object.entries(parsed).sort())),
   ]) {

@@ -26,6 +26,9 @@ export async function sealFolder(folder: string): Promise<void> {
   await writeFile(sealFileOf(folder), JSON.stringify(seal));
 }
 
+/** Call before opening. The empty file still shows that a database belongs here. */
+export const breakSeal = (folder: string): Promise<void> => writeFile(sealFileOf(folder), "");
+
 /** The files that differ from the seal. Nothing when the database has run since it was sealed. */
 export async function changedSinceSeal(folder: string): Promise<string[] | undefined> {
   const seal = await readFile(sealFileOf(folder), "utf8")

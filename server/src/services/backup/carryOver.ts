@@ -12,6 +12,7 @@ export async function readAccess(prisma: Transaction) {
   return {
     endings: await prisma.ending.findMany(),
     wipeNotes: await prisma.wipeNote.findMany(),
+    revocations: await prisma.pendingRevocation.findMany(),
     accounts: await prisma.account.findMany({ include: { sessions: true } }),
     openCodes: await prisma.joinCode.findMany({ where: { usedAt: null } }),
     members: new Map(members.map(({ familyId, id, body }) => [`${familyId}:${id}`, body])),
@@ -54,6 +55,7 @@ export async function carryAccessOver(context: RestoreContext, old: Access, back
   const { prisma } = context;
   await prisma.ending.createMany({ data: old.endings, skipDuplicates: true });
   await prisma.wipeNote.createMany({ data: old.wipeNotes, skipDuplicates: true });
+  await prisma.pendingRevocation.createMany({ data: old.revocations, skipDuplicates: true });
 
   // A code that was used or cancelled since would otherwise let its holder in again.
   const stillOpen = new Set(old.openCodes.map(({ code }) => code));
