@@ -119,7 +119,6 @@ test("without the server, the export is made from the phone's copy and says so",
   const family = new TestFamily();
   await open("Settings", { data: family.tick(family.addStep("Float")).data });
   await press(/^Export data/);
-  await act(() => jest.advanceTimersByTimeAsync(100));
   expect(JSON.parse(FileSystem.files.get(shareAsync.mock.calls[0][0]))).toMatchObject({
     version: 2,
     completions: [{ memberId: KID, occurrenceDate: "2027-03-01" }],

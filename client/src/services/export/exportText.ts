@@ -4,7 +4,8 @@ import { accountApi } from "@/src/services/auth/accountApi";
 import { isUnreachable } from "@/src/services/auth/retry";
 import { syncNow } from "@/src/services/sync";
 
-const PIECES_BETWEEN_FRAMES = 20;
+/** The screen gets a turn this often while years of history are written out. */
+const CHARACTERS_PER_TURN = 200_000;
 
 /** The server's export, unless it cannot be had or would lack what this phone has not sent. */
 export async function exportFromServer(): Promise<string | undefined> {
@@ -19,9 +20,12 @@ export async function exportFromServer(): Promise<string | undefined> {
 
 /** The same file from the phone's copy, without the records that only the server keeps. */
 export async function exportFromPhone(data: FamilyData): Promise<string> {
-  const pieces: string[] = [];
+  let [json, nextTurnAt] = ["", CHARACTERS_PER_TURN];
   for (const piece of exportJsonOf(data, NO_ACCOUNT_RECORDS, Date.now())) {
-    if (pieces.push(piece) % PIECES_BETWEEN_FRAMES === 0) await new Promise(requestAnimationFrame);
+    json += piece;
+    if (json.length < nextTurnAt) continue;
+    nextTurnAt = json.length + CHARACTERS_PER_TURN;
+    await new Promise((resolve) => setTimeout(resolve));
   }
-  return pieces.join("");
+  return json;
 }

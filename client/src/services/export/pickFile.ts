@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { readPicked } from "./readPicked";
 
-/** The phone holds the whole file in memory. Three busy years come to about a fifth of this. */
+/** The phone holds the whole file in memory. Three busy years come to under a fifth of this. */
 export const MOST_FILE_BYTES = 100_000_000;
 
 /** Any type is offered, since a file that came by mail or a drive has often lost its own. */
