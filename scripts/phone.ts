@@ -39,6 +39,8 @@ command(async () => {
   const metro = startTool("expo", ["start", "--go", reach, "--port", values["metro-port"]], {
     stdio: ["ignore", "pipe", "inherit"],
     env: {
+      // Or Expo downloads a debugger, in processes of its own that outlive it.
+      EXPO_UNSTABLE_HEADLESS: "1",
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       EXPO_PUBLIC_SERVER_URL: url,
       EXPO_PUBLIC_LOCAL_SIGN_IN_KEY: key,
