@@ -1,4 +1,5 @@
-import { GUARDIAN, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
+import { allTicks } from "@family-trail/core";
+import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { expect, test, TODAY } from "./support";
 import { openFromMenu } from "./support/accountSteps";
@@ -22,7 +23,7 @@ async function recordNotifications(page: Page, permission = "granted", answer = 
     [permission, answer],
   );
   await page.reload();
-  await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Cheers/ })).toBeVisible();
   return { shown, tapLatest: () => page.evaluate(() => window.latestNotification.onclick()) };
 }
 
@@ -141,4 +142,26 @@ test("a phone's browser shows a reminder from the service worker @honest", async
   });
   await expect(row(page, "Read").first()).toBeVisible();
   await expect.poll(shown).toEqual([]);
+});
+
+test("a reminder opened after midnight in child view credits its own day @earned", async ({
+  seed,
+  clock,
+}) => {
+  const plan = new TestFamily(TODAY);
+  plan.addStep("Read", {}, { picture: "📖", timeOfDay: "23:59", reminder: true });
+  const family = await seed(plan.data);
+  const prefs = { childViewMemberId: KID, quietStart: "00:00", quietEnd: "00:00" };
+  const page = await family.open(ORGANIZER, { prefs });
+  const { shown, tapLatest } = await recordNotifications(page);
+  await clock.run(2000);
+  await clock.moveTo(TODAY, "23:59");
+  await expect.poll(() => shown).toEqual(["📖 Read | For Mia · 23:59"]);
+  await clock.moveTo("2027-03-04", "00:10");
+  await tapLatest();
+  await expect(page.getByRole("heading", { name: "Yesterday" })).toBeVisible();
+  await row(page, "Read").click();
+  await expect.poll(async () => allTicks(await family.read())).toMatchObject([{ date: TODAY }]);
+  await page.getByRole("button", { name: "Back to today" }).click();
+  await expect(row(page, "Read")).not.toBeChecked();
 });

@@ -1,10 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { ForgotPin } from "@/components/child/ForgotPin";
+import { NewPinPad } from "@/components/child/NewPinPad";
 import { PinPad } from "@/components/child/PinPad";
 import { useChildLock } from "@/components/child/useChildLock";
 import { usePinWait } from "@/components/child/usePinWait";
-import { AppText, Button, Screen } from "@/components/ui";
+import { useUnlockRequest } from "@/components/child/useUnlockRequest";
+import { AppText, Notice, Screen } from "@/components/ui";
 
 const clockWords = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
@@ -13,36 +16,23 @@ export function ChildUnlockScreen() {
   const { t } = useTranslation();
   const lock = useChildLock();
   const wait = usePinWait();
+  const request = useUnlockRequest();
   const [wasWrong, setWasWrong] = useState(false);
-  const [signingIn, setSigningIn] = useState(false);
 
-  async function signInAgain() {
-    setSigningIn(true);
-    await lock.leaveBySigningIn();
-    setSigningIn(false);
+  if (request.status === "granted") {
+    return (
+      <Screen title={t("child.unlock.title")} contentStyle={styles.content}>
+        <Notice icon="unlock" text={t("child.forgot.granted")} />
+        <NewPinPad onChosen={lock.leaveWithNewPin} />
+      </Screen>
+    );
   }
 
+  const prompt = wait > 0 ? "tooMany" : wasWrong ? "wrong" : "prompt";
   return (
-    <Screen
-      title={t("child.unlock.title")}
-      contentStyle={styles.content}
-      footer={
-        <Button
-          variant="quiet"
-          label={t("child.unlock.forgot")}
-          loading={signingIn}
-          onPress={signInAgain}
-        />
-      }
-    >
+    <Screen title={t("child.unlock.title")} contentStyle={styles.content}>
       <PinPad
-        prompt={t(
-          wait > 0
-            ? "child.unlock.tooMany"
-            : wasWrong
-              ? "child.unlock.wrong"
-              : "child.unlock.prompt",
-        )}
+        prompt={t(`child.unlock.${prompt}`)}
         disabled={wait > 0 || !lock.hasPin}
         onEntered={(pin) => setWasWrong(!lock.leaveWithPin(pin))}
       />
@@ -50,6 +40,7 @@ export function ChildUnlockScreen() {
       <AppText tone="secondary" center>
         {wait > 0 ? t("child.unlock.wait", { time: clockWords(wait) }) : " "}
       </AppText>
+      <ForgotPin request={request} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { LockSettings } from "@/components/child/LockSettings";
 import { ReminderSettings } from "@/components/reminders/ReminderSettings";
 import { AccountSettings } from "@/components/settings/AccountSettings";
 import { DataSettings } from "@/components/settings/DataSettings";
@@ -12,6 +13,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t("settings.title")} subtitle={t("settings.signedInAs", { name })}>
       <ReminderSettings />
+      <LockSettings />
       <DataSettings />
       <InstallHint />
       <AccountSettings />

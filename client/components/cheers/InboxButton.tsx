@@ -7,10 +7,11 @@ import { useUnreadCheers } from "./useUnreadCheers";
 interface InboxButtonProps {
   /** Keeps the heart's colour when nothing is unread, for a child who cannot read. */
   alwaysColored?: boolean;
+  onPress?: () => void;
 }
 
 /** The heart in a header, which leads to Cheers. */
-export function InboxButton({ alwaysColored = false }: InboxButtonProps) {
+export function InboxButton({ alwaysColored = false, onPress }: InboxButtonProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
@@ -21,7 +22,7 @@ export function InboxButton({ alwaysColored = false }: InboxButtonProps) {
       label={count > 0 ? t("common.header.cheersUnread", { count }) : t("common.header.cheers")}
       marked={count > 0}
       color={alwaysColored || count > 0 ? palette.heart : undefined}
-      onPress={() => navigation.navigate("Cheers")}
+      onPress={onPress ?? (() => navigation.navigate("Cheers"))}
     />
   );
 }

@@ -1,9 +1,13 @@
+import { t } from "i18next";
+import { showToast } from "@/components/ui";
 import { useAppSelector, useAppStore } from "@/hooks/useAppStore";
-import { reauthenticate } from "@/components/auth/reauthenticate";
 import { type Prefs, prefsChanged } from "@/src/store/prefsSlice";
 import { afterWrongTry, lockWith, opens } from "./pinLock";
+import { selectOwnRequest, withdrawRequest } from "./unlockRequest";
 
-/** The ways into and out of child view. The navigator follows the preference that they set. */
+const UNLOCKED = { childViewMemberId: null, boardOpen: false };
+
+/** The ways into and out of child view and the board. The navigator follows what they set. */
 export function useChildLock() {
   const store = useAppStore();
   const hasPin = useAppSelector((state) => state.prefs.childViewLock !== null);
@@ -11,26 +15,29 @@ export function useChildLock() {
 
   return {
     hasPin,
-    enter: (childId: string) => save({ childViewMemberId: childId }),
-    enterWithNewPin: (childId: string, pin: string) =>
-      save({ childViewLock: lockWith(pin), childViewMemberId: childId }),
+    setPin: (pin: string) => save({ childViewLock: lockWith(pin) }),
+    enter: (childId: string) => save({ childViewMemberId: childId, boardOpen: false }),
+    openBoard: (boardChildIds: string[]) =>
+      save({ childViewMemberId: boardChildIds[0] ?? null, boardOpen: true, boardChildIds }),
 
     /** Gives false for a wrong PIN, and for any PIN while a wait is running. */
     leaveWithPin(pin: string): boolean {
       const lock = store.getState().prefs.childViewLock;
       if (!lock || Date.now() < lock.waitUntil) return false;
-      const isRight = opens(lock, pin);
-      save(
-        isRight
-          ? { childViewMemberId: null, childViewLock: { ...lock, wrongTries: 0, waitUntil: 0 } }
-          : { childViewLock: afterWrongTry(lock, Date.now()) },
-      );
-      return isRight;
+      if (!opens(lock, pin)) {
+        save({ childViewLock: afterWrongTry(lock, Date.now()) });
+        return false;
+      }
+      if (selectOwnRequest(store.getState())) showToast(t("child.forgot.withdrawn"));
+      store.dispatch(withdrawRequest);
+      save({ ...UNLOCKED, childViewLock: { ...lock, wrongTries: 0, waitUntil: 0 } });
+      return true;
     },
 
-    /** The PIN is dropped, so the next hand-over asks for a new one. */
-    async leaveBySigningIn() {
-      if (await reauthenticate()) save({ childViewMemberId: null, childViewLock: null });
+    /** For a request to unlock that has been granted. */
+    leaveWithNewPin(pin: string) {
+      store.dispatch(withdrawRequest);
+      save({ ...UNLOCKED, childViewLock: lockWith(pin) });
     },
   };
 }

@@ -13,14 +13,24 @@ import { notifier } from "@/src/services/notifications/notifier";
 import type { LocalNotice, NoticeTarget } from "@/src/services/notifications/notifier.types";
 import { createSyncPushChannel } from "@/src/services/push/pushChannel";
 import type { AppStore } from "@/src/store/createAppStore";
+import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectFamily } from "@/src/store/selectors";
 import { dayShown, memberShown } from "@/src/store/shownListSlice";
 
+/** A tap on a notice is no way out of child view, but it brings the reminder's own day. */
+function openWhileLocked(store: AppStore, target: NoticeTarget): void {
+  if (target.opens !== "list") return;
+  const { boardOpen, boardChildIds } = store.getState().prefs;
+  if (boardOpen && boardChildIds.includes(target.memberId)) {
+    store.dispatch(prefsChanged({ childViewMemberId: target.memberId }));
+  }
+  navigationRef.navigate("ChildHome", { remindedDay: target.date }, { pop: true });
+}
+
 function openTarget(store: AppStore, target: NoticeTarget): void {
   const state = store.getState();
-  // A tap on a notice is no way out of child view.
-  if (state.prefs.childViewMemberId || !navigationRef.isReady()) return;
-  if (target.opens === "app") return;
+  if (target.opens === "app" || !navigationRef.isReady()) return;
+  if (state.prefs.childViewMemberId) return openWhileLocked(store, target);
   if (target.opens === "cheers") return navigationRef.navigate("Cheers", undefined, { pop: true });
   if (!isPresent(selectFamily(state), target.memberId)) return;
   store.dispatch(memberShown(target.memberId));

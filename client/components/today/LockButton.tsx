@@ -1,10 +1,11 @@
 import { isAdult } from "@family-trail/core";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PinSetup } from "@/components/child/PinSetup";
 import { useChildLock } from "@/components/child/useChildLock";
-import { AppText, Icon, Touchable } from "@/components/ui";
+import { AppText, Icon, type IconName, Touchable } from "@/components/ui";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
@@ -14,29 +15,61 @@ interface LockButtonProps {
   memberId: string | null;
 }
 
-/** Hands the phone to the child whose list is shown. */
+/** Hands the phone to the child whose list is shown. Beside Everyone it leads to the board. */
 export function LockButton({ memberId }: LockButtonProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const navigation = useNavigation();
   const lock = useChildLock();
   const child = useFamily((data) => data.members[memberId ?? ""]);
   const [choosingPin, setChoosingPin] = useState(false);
-  if (!child || isAdult(child)) return null;
+  if (!child) {
+    return (
+      <SmallButton
+        icon="columns"
+        word={t("child.board.enter")}
+        label={t("child.board.title")}
+        onPress={() => navigation.navigate("BoardSetup")}
+      />
+    );
+  }
+  if (isAdult(child)) return null;
+  const name = child.displayName;
+  const enter = () => lock.enter(child.id);
   return (
     <>
-      <Touchable
-        role="button"
-        aria-label={t("child.enterFor", { name: child.displayName })}
-        onPress={() => (lock.hasPin ? lock.enter(child.id) : setChoosingPin(true))}
-        style={styles.button}
-      >
-        <Icon name="smile" size={20} color={palette.accentStrong} />
-        <AppText variant="label" tone="accent" maxFontSizeMultiplier={1.2} style={styles.label}>
-          {t("child.enter")}
-        </AppText>
-      </Touchable>
-      {choosingPin && <PinSetup child={child} onClose={() => setChoosingPin(false)} />}
+      <SmallButton
+        icon="smile"
+        word={t("child.enter")}
+        label={t("child.enterFor", { name })}
+        onPress={lock.hasPin ? enter : () => setChoosingPin(true)}
+      />
+      {choosingPin && (
+        <PinSetup
+          title={t("child.pin.setTitle", { name })}
+          onSet={enter}
+          onClose={() => setChoosingPin(false)}
+        />
+      )}
     </>
+  );
+}
+
+interface SmallButtonProps {
+  icon: IconName;
+  word: string;
+  label: string;
+  onPress: () => void;
+}
+
+function SmallButton({ icon, word, label, onPress }: SmallButtonProps) {
+  const palette = usePalette();
+  return (
+    <Touchable role="button" aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={20} color={palette.accentStrong} />
+      <AppText variant="label" tone="accent" maxFontSizeMultiplier={1.2} style={styles.label}>
+        {word}
+      </AppText>
+    </Touchable>
   );
 }
 

@@ -3,7 +3,7 @@
  * moment a small shield then covers the spot, so that a double tap does not act on what lay beneath.
  */
 import { useSyncExternalStore } from "react";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 /** The phones' own double taps are this quick, and land within this many points. */
 const DOUBLE_TAP_MS = 350;
@@ -37,7 +37,10 @@ function forgetSoon() {
 }
 
 /** Notes a press, and says whether it counts. A keyboard's press has no place, and always does. */
-export function admitTap(control: string, event: GestureResponderEvent | undefined): boolean {
+export function admitTap(
+  control: string,
+  event?: { nativeEvent: { pageX: number; pageY: number } },
+): boolean {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   // On a slow phone the second tap can land before the shield is drawn.
   if (x && y && shielded && Math.hypot(x - shielded.x, y - shielded.y) < REACH) return false;

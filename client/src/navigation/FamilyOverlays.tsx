@@ -1,3 +1,4 @@
+import { UnlockRequestBanner } from "@/components/child/UnlockRequests";
 import { NotificationsRunner } from "@/components/reminders/NotificationsRunner";
 import { TourOverlay } from "@/components/tour/TourOverlay";
 import { useAppSelector } from "@/hooks/useAppStore";
@@ -9,6 +10,7 @@ export function FamilyOverlays() {
   return (
     <>
       <NotificationsRunner />
+      <UnlockRequestBanner />
       <TourOverlay />
     </>
   );

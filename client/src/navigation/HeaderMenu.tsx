@@ -40,6 +40,7 @@ function MenuRows({ onChoose }: { onChoose: () => void }) {
     { route: "UnsentChanges", icon: "upload-cloud", shown: hasUnsent },
     { route: "Insights", icon: "bar-chart-2", shown: true },
     { route: "WeekReview", icon: "book-open", shown: true },
+    { route: "BoardSetup", icon: "columns", shown: isAdult(viewer) },
     { route: "Family", icon: "users", shown: isAdult(viewer) },
     { route: "Settings", icon: "settings", shown: true },
   ] as const;

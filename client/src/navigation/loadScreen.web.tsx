@@ -6,11 +6,10 @@ import { loadNewBuild } from "@/src/services/webApp/newBuild";
 import type * as Phone from "./loadScreen";
 import type { ScreenLoaders, ScreenName, ScreenProps } from "./routes";
 
-/** A browser starts with the screens that it can open on. The rest follow in one more file. */
+/** A browser starts with the screens that it most often opens on. The rest follow in one more file. */
 const loaders: Partial<ScreenLoaders> = {
   Welcome: () => require("@/app/(auth)/WelcomeScreen").WelcomeScreen,
   Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,
-  ChildHome: () => require("@/app/child/ChildHomeScreen").ChildHomeScreen,
 };
 
 const fetchScreens = (): Promise<boolean> =>

@@ -41,6 +41,7 @@ export const MOUNTED_ROUTES = {
     "TemplatePreview",
     "Family",
     "MemberEditor",
+    "BoardSetup",
     "Consent",
   ],
 } as const satisfies Record<string, readonly (keyof StackRoutes)[]>;

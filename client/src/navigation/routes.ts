@@ -1,3 +1,4 @@
+import type { Day } from "@family-trail/core";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
@@ -34,7 +35,8 @@ export type StackRoutes = {
   ReviewData: undefined;
   UnsentChanges: undefined;
 
-  ChildHome: undefined;
+  BoardSetup: undefined;
+  ChildHome: { remindedDay?: Day } | undefined;
   ChildTrails: undefined;
   ChildUnlock: undefined;
 };

@@ -26,6 +26,7 @@ export const screens: ScreenLoaders = {
   Settings: () => require("@/app/family/SettingsScreen").SettingsScreen,
   ReviewData: () => require("@/app/family/ReviewDataScreen").ReviewDataScreen,
   UnsentChanges: () => require("@/app/family/UnsentChangesScreen").UnsentChangesScreen,
+  BoardSetup: () => require("@/app/child/BoardSetupScreen").BoardSetupScreen,
   ChildHome: () => require("@/app/child/ChildHomeScreen").ChildHomeScreen,
   ChildTrails: () => require("@/app/child/ChildTrailsScreen").ChildTrailsScreen,
   ChildUnlock: () => require("@/app/child/ChildUnlockScreen").ChildUnlockScreen,

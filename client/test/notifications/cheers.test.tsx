@@ -1,4 +1,4 @@
-import { cheersOn } from "@family-trail/core";
+import { cheersOn, dayAfter, logOf, momentOf } from "@family-trail/core";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
@@ -164,6 +164,21 @@ describe("a tap on a notification", () => {
     const { store } = launch({ childViewMemberId: KID });
     await act(async () => [reminder, cheer].forEach(system.tap));
     expect([route(), store.getState().prefs.shownMemberId]).toEqual(["ChildHome", null]);
+  });
+
+  it.each([
+    ["child view", { childViewMemberId: KID }],
+    ["the board", { childViewMemberId: TEEN, boardOpen: true, boardChildIds: [KID, TEEN] }],
+  ])("credits a reminder's own day when it opens %s after midnight", async (_place, prefs) => {
+    const stepId = family.addStep("Read", {}, { timeOfDay: "23:59", reminder: true });
+    jest.setSystemTime(momentOf(dayAfter(family.today), "00:10"));
+    system.tap({ content: { data: { opens: "list", memberId: KID, date: family.today } } });
+    const app = launch(prefs);
+    await screen.findByText("Yesterday");
+    fireEvent.press(screen.getByRole("checkbox", { name: /^Read/ }));
+    expect(logOf(app.family(), stepId).ticks()).toMatchObject([
+      { date: family.today, byMemberId: KID },
+    ]);
   });
 });
 

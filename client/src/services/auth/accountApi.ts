@@ -46,8 +46,6 @@ export const accountApi = {
   },
 
   account: () => ask("get", "/auth/session", accountSchema),
-  reauthenticate: (proof: IdentityProof) =>
-    withRetries(() => ask("post", "/auth/reauthenticate", nothing, proof)),
   giveConsent(signatureName: string, proof: IdentityProof) {
     const consent = { agreed: true, signatureName, policyVersion: CONSENT_POLICY_VERSION, proof };
     return withRetries(() => ask("post", "/consent", accountSchema, consent));

@@ -1,0 +1,3 @@
+/* global jest */
+export const createAudioPlayer = jest.fn(() => ({ seekTo: async () => {}, play: jest.fn() }));
+export const setAudioModeAsync = jest.fn(async () => {});

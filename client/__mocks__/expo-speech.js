@@ -1,0 +1,4 @@
+/* global jest */
+export const getAvailableVoicesAsync = jest.fn(async () => []);
+export const speak = jest.fn();
+export const stop = async () => {};
