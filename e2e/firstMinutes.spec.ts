@@ -6,7 +6,7 @@ import { expect, test, TODAY } from "./support";
 import {
   button,
   expectToday,
-  giveLocalName,
+  expectWelcome,
   openFromMenu,
   signInLocally,
   textbox,
@@ -33,6 +33,7 @@ test("an invitation link outlasts sign-in, and both sides see its role @honest",
   jo.on("request", (request) =>
     addresses.push(request.url().split("#")[0], request.headers().referer),
   );
+  await expectWelcome(jo);
   await jo.goto(link);
   const policy = jo.context().waitForEvent("page");
   await jo.getByRole("link", { name: "Privacy policy" }).click();
@@ -83,10 +84,7 @@ test("a second tap does not act on what lay beneath, and Save stays above the ke
   for (const title of ["Sweep", "Dust", "Fold", "Sort", "Wipe", "Rake"]) plan.addStep(title);
   const family = await seed(plan.data);
   const page = await family.open(ORGANIZER, { prefs: { shownMemberId: KID } });
-  await page
-    .getByRole("button", { name: /Read together/ })
-    .first()
-    .click();
+  await button(page, "Options for Read together").first().click();
   await button(page, /^Not today/).dblclick({ delay: 40 });
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0);

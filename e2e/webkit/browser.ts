@@ -20,19 +20,18 @@ export async function openWebKit() {
   const find = (selector: string) =>
     driver.wait(until.elementLocated(By.css(selector)), PATIENCE_MS);
   /** Tries until the control is there and nothing covers it. */
-  const act = (selector: string, action) =>
-    driver.wait(
-      () =>
-        driver
-          .findElement(By.css(selector))
-          .then(action)
-          .then(
-            () => true,
-            () => false,
-          ),
-      PATIENCE_MS,
-      `Could not use ${selector}`,
-    );
+  async function act(selector: string, action) {
+    let obstacle;
+    const attempt = () =>
+      driver
+        .findElement(By.css(selector))
+        .then(action)
+        .then(
+          () => true,
+          (error) => void (obstacle = error),
+        );
+    await driver.wait(attempt, PATIENCE_MS, () => `${selector}: ${obstacle}`);
+  }
   return {
     driver,
     find,

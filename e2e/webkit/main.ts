@@ -12,7 +12,7 @@ const TICKED_ROW = '[role=checkbox][aria-label^="Brush teeth"][aria-checked=true
 
 function checksOn(server, mocks, { driver, find, press, type, waitFor }) {
   const { prisma, families } = server.context;
-  const family = async () => families.read((await prisma.family.findFirstOrThrow()).id);
+  const family = async () => families.read((await prisma.account.findFirstOrThrow()).familyId);
   return {
     async "signs in through the provider's page"() {
       await driver.get(server.link);

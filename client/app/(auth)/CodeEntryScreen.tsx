@@ -25,6 +25,7 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
   const leave = useLeaveSetup();
   const [hasConsent] = usePref("consentPending");
   const [invitation, setInvitation] = usePref("invitation");
+  const invited = invitation ? groupedCode(invitation) : "";
   const [preview, setPreview] = useState<CodePreview & { code: string }>();
   const previewOf = (code: string) => (preview?.code === code ? preview : undefined);
   const requestOf = ({ code, displayName }: { code: string; displayName: string }) =>
@@ -32,7 +33,8 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
 
   // The first press shows what the code gives, and only the second uses it.
   const form = useFormik({
-    initialValues: { code: "", displayName: "" },
+    initialValues: { code: invited, displayName: "" },
+    enableReinitialize: !!invited,
     validate: (values) => fieldErrors(formSchema.safeParse(requestOf(values)).error),
     validateOnBlur: false,
     async onSubmit(values, { setFieldError }) {
@@ -46,11 +48,11 @@ export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
       }
     },
   });
-  const { setFieldValue, submitForm } = form;
+  const { submitForm } = form;
+  const holdsInvitation = !!invited && form.values.code === invited;
   useEffect(() => {
-    if (invitation)
-      void Promise.resolve(setFieldValue("code", groupedCode(invitation))).then(submitForm);
-  }, [invitation, setFieldValue, submitForm]);
+    if (holdsInvitation && !preview) void submitForm();
+  }, [holdsInvitation, preview, submitForm]);
   const shown = previewOf(form.values.code);
 
   return (

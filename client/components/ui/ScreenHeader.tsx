@@ -44,7 +44,9 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingStart: spacing.sm,
     paddingEnd: spacing.md,
-    paddingVertical: spacing.sm,
+    // The offline banner hangs in the top padding.
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
   },
   titles: { flex: 1 },
   alone: { paddingStart: spacing.md },
