@@ -15,7 +15,7 @@ import type { RouteProps } from "@/src/navigation/routes";
 export function ChildHomeScreen({ navigation, route }: RouteProps<"ChildHome">) {
   const { t } = useTranslation();
   const children = useFamily(childrenOf);
-  const [childId] = usePref("childViewMemberId");
+  const [childId, setChildId] = usePref("childViewMemberId");
   const [boardOpen] = usePref("boardOpen");
   const [boardChildIds] = usePref("boardChildIds");
   const remindedDay = route.params?.remindedDay;
@@ -31,7 +31,11 @@ export function ChildHomeScreen({ navigation, route }: RouteProps<"ChildHome">) 
     boardOpen ? boardChildIds.includes(id) : id === childId,
   );
   const child = allowed.find(({ id }) => id === childId) ?? allowed[0];
-  // Another phone can remove the child meanwhile. This one stays locked, and shows nobody's list.
+  // Another phone can remove the child meanwhile. The board then turns to a sibling.
+  useEffect(() => {
+    if (child && child.id !== childId) setChildId(child.id);
+  }, [child, childId, setChildId]);
+
   if (!child) {
     return (
       <Screen>
