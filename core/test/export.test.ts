@@ -14,10 +14,9 @@ import {
   stonesOf,
   streakOf,
 } from "../src";
-import { companionOf } from "../src/album";
+import { companionOf, keepsakesOfGoal } from "../src/album";
 import { exportJsonOf, ExportReader, familyExportSchema, NO_ACCOUNT_RECORDS } from "../src/export";
 import { busyFamily } from "../src/sample";
-import { landmarksReached } from "../src/trail";
 import { familyActions, longLife, playActions, playLongLife } from "./support/randomFamily";
 import { GOAL, GUARDIAN, idOf, KID, ORGANIZER, TEEN, TestFamily } from "./support/testFamily";
 
@@ -58,7 +57,7 @@ function whatIsSeen(data, today) {
     goals: goalsOf(data).map(({ id, treats }) => ({
       treats,
       progress: goalProgress(data, id),
-      landmarks: landmarksReached(data, id),
+      keepsakes: keepsakesOfGoal(data, data.goals[id]),
       stones: stonesOf(data, id)
         .slice()
         .map((tick) => [tick, dayDone(data.steps[tick.stepId], tick)]),

@@ -1,20 +1,12 @@
 import { dayList, goalDraft, momentOf, stepDraft, untickDraft } from "@family-trail/core";
 import { busyFamily } from "@family-trail/core/sample";
 import { idOf } from "@family-trail/core/testing";
-import type { Page } from "@playwright/test";
-import { fileURLToPath } from "node:url";
 import { choice, fromMenu, goToDay, row } from "../dailySteps";
 import { test, TODAY } from "../support";
 import { button } from "../support/accountSteps";
+import { setTextSize, shoot } from "./shoot";
 
 test.use({ startsAt: momentOf(TODAY, "18:00") });
-
-async function shoot(page: Page, name: string) {
-  await page.waitForTimeout(700);
-  await page.screenshot({
-    path: fileURLToPath(new URL(`../../gallery/${name}.png`, import.meta.url)),
-  });
-}
 
 const { data, cast } = busyFamily({ today: TODAY });
 
@@ -101,9 +93,7 @@ for (const textSize of [100, 200]) {
       { type: "member.edit", memberId: cast.ava, fields: { displayName: "श्रेया" } },
     );
     const page = await family.open(cast.sam, { viewport: { width: 320, height: 640 } });
-    const browser = await page.context().newCDPSession(page);
-    await browser.send("Page.setFontSizes", { fontSizes: { standard: (16 * textSize) / 100 } });
-    await page.reload();
+    await setTextSize(page, textSize);
     const as = (name: string) => shoot(page, `today-small-${name}-${textSize}`);
     await choice(page, "Mia").waitFor();
     await as("everyone");

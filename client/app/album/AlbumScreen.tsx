@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { AlbumCover } from "@/components/album/AlbumCover";
 import { AlbumGone } from "@/components/album/AlbumGone";
-import { LatestKeepsakes } from "@/components/album/LatestKeepsakes";
+import { LatestKeepsakes, MOST_ON_PAGE } from "@/components/album/LatestKeepsakes";
 import { useAlbum } from "@/components/album/useAlbum";
 import { PrintButton } from "@/components/print/PrintButton";
 import { TrailReplay } from "@/components/trail/TrailReplay";
@@ -18,7 +18,7 @@ export function AlbumScreen({ route }: RouteProps<"Album">) {
   const { t } = useTranslation();
   const { memberId } = route.params;
   const today = useToday();
-  const { member, keepsakes } = useAlbum(memberId);
+  const { member, keepsakes, count } = useAlbum(memberId, MOST_ON_PAGE);
   const next = useFamily((data) => nextKeepsake(data, memberId, today), shallowEqual);
   const finished = useFamily((data) => finishedGoals(data, memberId), shallowEqual);
   if (!member) return <AlbumGone />;
@@ -39,7 +39,7 @@ export function AlbumScreen({ route }: RouteProps<"Album">) {
         ListHeaderComponent={
           <View style={styles.head}>
             <AlbumCover member={member} place={next ?? keepsakes[0]} />
-            <LatestKeepsakes member={member} keepsakes={keepsakes} next={next} />
+            <LatestKeepsakes member={member} keepsakes={keepsakes} count={count} next={next} />
             {finished.length > 0 && <Section title={t("album.finished")}>{null}</Section>}
           </View>
         }

@@ -20,6 +20,9 @@ interface Row {
   keepsakes: FoundKeepsake[];
 }
 
+/** How many more are worked out each time that the list nears its end. */
+const BATCH = 60;
+
 const rowsByMonth = (keepsakes: FoundKeepsake[], columns: number): Row[] =>
   [...groupBy(keepsakes, ({ day }) => monthOf(day))].flatMap(([month, ofMonth]) =>
     Array.from({ length: Math.ceil(ofMonth.length / columns) }, (_, row) => ({
@@ -34,7 +37,8 @@ const RowGap = () => <View style={styles.gap} />;
 /** Every keepsake that a child has found, newest first. Only the rows near the view are drawn. */
 export function KeepsakesScreen({ route }: RouteProps<"Keepsakes">) {
   const { t } = useTranslation();
-  const { member, keepsakes } = useAlbum(route.params.memberId);
+  const [wanted, setWanted] = useState(BATCH);
+  const { member, keepsakes, count } = useAlbum(route.params.memberId, wanted);
   const columns = useTileColumns();
   const rows = useMemo(() => rowsByMonth(keepsakes, columns), [keepsakes, columns]);
   const [opened, setOpened] = useState<FoundKeepsake | null>(null);
@@ -60,13 +64,14 @@ export function KeepsakesScreen({ route }: RouteProps<"Keepsakes">) {
       scroll={false}
       padded={false}
       title={t("album.keepsakes.titleFor", { name: member.displayName })}
-      subtitle={t("album.keepsakes.count", { count: keepsakes.length })}
+      subtitle={t("album.keepsakes.count", { count })}
     >
       <CardList
         tabIndex={0}
         data={rows}
         renderItem={renderRow}
         ItemSeparatorComponent={RowGap}
+        onEndReached={() => setWanted(keepsakes.length + BATCH)}
         initialNumToRender={6}
         maxToRenderPerBatch={3}
       />

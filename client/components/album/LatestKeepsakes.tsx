@@ -7,19 +7,22 @@ import { useTranslation } from "react-i18next";
 import { KeepsakeSheet } from "@/components/keepsakes/KeepsakeSheet";
 import { KeepsakeTile, NextKeepsakeTile } from "@/components/keepsakes/KeepsakeTile";
 import { AppText, Chip, Section } from "@/components/ui";
-import { TileGrid, useTileColumns } from "./TileGrid";
+import { MOST_COLUMNS, TileGrid, useTileColumns } from "./TileGrid";
 
 interface LatestKeepsakesProps {
   member: Member;
   /** Newest first. */
   keepsakes: FoundKeepsake[];
+  /** Of all that the child has. */
+  count: number;
   next?: NextKeepsake;
 }
 
 const ROWS = 3;
+export const MOST_ON_PAGE = ROWS * MOST_COLUMNS;
 
 /** The album's open page: the last few in the order found, and a place for the next. */
-export function LatestKeepsakes({ member, keepsakes, next }: LatestKeepsakesProps) {
+export function LatestKeepsakes({ member, keepsakes, count, next }: LatestKeepsakesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [opened, setOpened] = useState<FoundKeepsake | null>(null);
@@ -28,7 +31,6 @@ export function LatestKeepsakes({ member, keepsakes, next }: LatestKeepsakesProp
     <KeepsakeTile key={keepsakeKey(keepsake)} keepsake={keepsake} onOpen={setOpened} />
   ));
   const look = lookOf(member);
-  const count = keepsakes.length;
   const showAll = count > shown.length && (
     <Chip
       icon="grid"

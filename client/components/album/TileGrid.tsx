@@ -5,7 +5,7 @@ import { useTextScale } from "@/hooks/useTextScale";
 
 /** With its gap. The longest name of a keepsake or a companion fits this on one line. */
 const NARROWEST_TILE = 92;
-const MOST_COLUMNS = 4;
+export const MOST_COLUMNS = 4;
 
 /** Three on a phone, fewer with large text and more on a tablet. */
 export function useTileColumns(): number {

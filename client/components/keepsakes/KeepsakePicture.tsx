@@ -2,7 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { Painting } from "@/components/trail/art/Painting";
 import { usePalette } from "@/hooks/usePalette";
-import { KEEPSAKE_SIDE, paintKeepsake, silhouette, type KeepsakeLook } from "./art/keepsake";
+import { KEEPSAKE_SIDE, paintKeepsake, paintSilhouette, type KeepsakeLook } from "./art/keepsake";
 
 interface KeepsakePictureProps extends KeepsakeLook {
   size: number;
@@ -17,11 +17,11 @@ export const KeepsakePicture = memo(function KeepsakePicture({
   ...look
 }: KeepsakePictureProps) {
   const palette = usePalette();
-  const drawing = paintKeepsake(look);
+  const drawing = unfound ? paintSilhouette(look, palette.paperShade) : paintKeepsake(look);
   return (
     <View style={{ width: size, height: size }}>
       <Painting
-        drawing={unfound ? silhouette(drawing, palette.paperShade) : drawing}
+        drawing={drawing}
         night={palette.isDark}
         width={KEEPSAKE_SIDE}
         height={KEEPSAKE_SIDE}

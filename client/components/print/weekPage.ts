@@ -6,9 +6,9 @@ import {
   partOfDay,
   planOn,
   restOn,
+  rhythmOf,
   sundayOf,
   weekdayOf,
-  weeklyQuota,
   type Day,
   type FamilyData,
   type Member,
@@ -17,6 +17,7 @@ import {
 import { t } from "i18next";
 import { formatTime, formatWeek, weekdayName } from "@/src/i18n/dates";
 import { dotted } from "@/src/i18n/lists";
+import { rhythmWords } from "@/src/i18n/rhythmWords";
 import { emblemOf } from "./emblem";
 import { markup } from "./markup";
 import { PRINT_INK, type Page } from "./page";
@@ -43,8 +44,7 @@ function stepLine(days: Day[], { step, marks }: StepLine, above?: StepLine) {
   const offeredOn = days[marks.indexOf("offered")];
   const notes = [
     step.timeOfDay && formatTime(step.timeOfDay),
-    offeredOn &&
-      t("album.print.week.anyDays", { count: weeklyQuota(planOn(step, offeredOn)) ?? 1 }),
+    offeredOn && rhythmWords(rhythmOf(planOn(step, offeredOn))),
   ];
   const cells = marks.map((mark) => {
     if (!isOnList(mark)) return markup`<td>${mark === "resting" && "☾"}</td>`;

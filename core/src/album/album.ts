@@ -1,6 +1,6 @@
 /** A child's keepsakes and finished trails, from the stones of their goals. Archived goals count. */
 import { compareText } from "../collections";
-import { memoBySources } from "../memo";
+import { memoByKey, memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Goal } from "../model/records";
 import type { Day } from "../model/values";
@@ -9,13 +9,17 @@ import { goalsOf, stepsOf } from "../rules/goals";
 import { dayList } from "../rules/lists";
 import { currentPlan } from "../rules/plans";
 import { isStepMet } from "../rules/progress";
-import { landmarksReached, nextLandmark } from "../trail/landmarks";
+import { dayReached, nextLandmark } from "../trail/landmarks";
 import { countryOf } from "../trail/places";
+import { STONES_PER_LANDMARK } from "../trail/scenes";
 import { arrivalOf, storyOf } from "../trail/story";
+import type { SiteId } from "../trail/treats";
 import { destinationKeepsake, keepsakeAt, type Keepsake } from "./keepsakes";
 
 export interface FoundKeepsake extends Keepsake {
   day: Day;
+  /** When its stone was laid, which orders those of one day. */
+  at: number;
 }
 
 export interface NextKeepsake extends Keepsake {
@@ -25,31 +29,46 @@ export interface NextKeepsake extends Keepsake {
 const goalsOfChild = (data: FamilyData, childId: string) =>
   goalsOf(data).filter((goal) => goal.childId === childId);
 
-/** Of two on one day, the one that was later in the list comes first. */
-const newestFirst = <Dated extends { day: Day }>(items: Dated[]) =>
-  items.sort((a, b) => compareText(a.day, b.day)).reverse();
+const newestFirst = <Dated extends { day: Day; at: number }>(items: Dated[]) =>
+  items.sort((a, b) => compareText(a.day, b.day) || a.at - b.at).reverse();
 
-const found = memoBySources<Goal, FoundKeepsake[]>();
-
-/** In the order found. The same array until the goal's own trail changes. */
-export function keepsakesOfGoal(data: FamilyData, goal: Goal): FoundKeepsake[] {
-  const story = storyOf(data, goal.id);
-  return found(goal, [story], () => {
-    const { arrival } = story;
-    const country = countryOf(goal);
-    return [
-      ...landmarksReached(data, goal.id).map(({ number, day }) => ({
-        ...keepsakeAt(country, number),
-        day,
-      })),
-      ...(arrival ? [{ ...destinationKeepsake(country, arrival.place), day: arrival.day }] : []),
-    ].sort((a, b) => a.place - b.place);
-  });
+/** The landmarks that a trail has reached, and its destination, in the order of their stones. */
+function sitesReached(data: FamilyData, goal: Goal): SiteId[] {
+  const { ticks, arrival } = storyOf(data, goal.id);
+  const landmarksBy = (place: number) => Math.floor(place / STONES_PER_LANDMARK);
+  const sites = Array.from({ length: landmarksBy(ticks.length) }, (_, index): SiteId => index + 1);
+  if (arrival) sites.splice(landmarksBy(arrival.place), 0, "end");
+  return sites;
 }
 
-/** Newest first. */
-export const keepsakesOf = (data: FamilyData, childId: string): FoundKeepsake[] =>
-  newestFirst(goalsOfChild(data, childId).flatMap((goal) => keepsakesOfGoal(data, goal)));
+const finders = memoBySources<Goal, (site: SiteId) => FoundKeepsake[]>();
+
+/** The last `most` that were found, oldest first. Only the months that hold those are read. */
+export function keepsakesOfGoal(data: FamilyData, goal: Goal, most = Infinity): FoundKeepsake[] {
+  const story = storyOf(data, goal.id);
+  const country = countryOf(goal);
+  const foundAt = finders(goal, [story], () =>
+    memoByKey((site: SiteId) => {
+      const day = dayReached(data, goal.id, site);
+      const keepsake =
+        site === "end"
+          ? destinationKeepsake(country, story.way.destination)
+          : keepsakeAt(country, site);
+      const at = story.ticks.at(keepsake.place - 1)?.completedAt ?? 0;
+      return day ? [{ ...keepsake, day, at }] : [];
+    }),
+  );
+  return sitesReached(data, goal).slice(-most).flatMap(foundAt);
+}
+
+/** Newest first. Each stays the same object until its own trail changes. */
+export const keepsakesOf = (data: FamilyData, childId: string, most = Infinity): FoundKeepsake[] =>
+  newestFirst(
+    goalsOfChild(data, childId).flatMap((goal) => keepsakesOfGoal(data, goal, most)),
+  ).slice(0, most);
+
+export const keepsakeCount = (data: FamilyData, childId: string): number =>
+  goalsOfChild(data, childId).reduce((sum, goal) => sum + sitesReached(data, goal).length, 0);
 
 /** Goals with something left to tick, which a finished one has if its habit is kept. */
 export const goalsUnderWay = (data: FamilyData, childId: string, today: Day): Goal[] =>
@@ -88,7 +107,7 @@ export function nextKeepsake(
 export function finishedGoals(data: FamilyData, childId: string): Goal[] {
   const arrivals = goalsOfChild(data, childId).flatMap((goal) => {
     const arrival = arrivalOf(data, goal.id);
-    return arrival ? { goal, day: arrival.day } : [];
+    return arrival ? { ...arrival, goal } : [];
   });
   return newestFirst(arrivals).map(({ goal }) => goal);
 }

@@ -14,10 +14,6 @@ export interface Landmark {
   land: LandId;
 }
 
-export interface ReachedLandmark extends Landmark {
-  day: Day;
-}
-
 export function landmarkAt(country: Country, number: number): Landmark {
   const { kind, land } = stopAt(country, number - 1);
   return { number, place: number * STONES_PER_LANDMARK, kind, land };
@@ -25,15 +21,6 @@ export function landmarkAt(country: Country, number: number): Landmark {
 
 const countryIn = (data: FamilyData, goalId: string) =>
   countryOf(data.goals[goalId] ?? { id: goalId, category: null });
-
-/** Oldest first. */
-export function landmarksReached(data: FamilyData, goalId: string): ReachedLandmark[] {
-  const country = countryIn(data, goalId);
-  return storyOf(data, goalId)
-    .ticks.slice()
-    .filter((_, index) => isLandmarkPlace(index + 1))
-    .map((tick, index) => ({ ...landmarkAt(country, index + 1), day: tick.tickedOn }));
-}
 
 /** There is always one, since the path goes on beyond the destination. */
 export function nextLandmark(data: FamilyData, goalId: string): Landmark & { stonesLeft: number } {

@@ -3,12 +3,12 @@ import { shiftDay } from "../../src";
 import {
   LAND_IDS,
   LANDMARK_KINDS,
-  landmarksReached,
   nextLandmark,
   SCENERIES,
   type SceneryId,
   stopAt,
 } from "../../src/trail";
+import { keepsakesOfGoal } from "../../src/album";
 import { GOAL, TestFamily } from "../support";
 
 /** How near two equal values come. */
@@ -38,9 +38,9 @@ it("reaches a landmark with every tenth stone, on the day of its tick", () => {
     family.today = shiftDay("2027-03-01", days);
     family.tick(kick);
   }
-  expect(landmarksReached(family.data, GOAL)).toMatchObject([
-    { number: 1, place: 10, land: "meadow", day: "2027-03-10" },
-    { number: 2, place: 20, land: "deepWoods", day: "2027-03-20" },
+  expect(keepsakesOfGoal(family.data, family.data.goals[GOAL])).toMatchObject([
+    { place: 10, land: "meadow", day: "2027-03-10" },
+    { place: 20, land: "deepWoods", day: "2027-03-20" },
   ]);
   expect(nextLandmark(family.data, GOAL)).toMatchObject({ number: 3, stonesLeft: 7 });
 });

@@ -12,7 +12,6 @@ import {
 import {
   endOf,
   frameTrail,
-  landmarksReached,
   marksOn,
   sceneCount,
   sceneHolding,
@@ -21,6 +20,7 @@ import {
   storyOf,
   windingCourse,
 } from "../../src/trail";
+import { keepsakesOfGoal } from "../../src/album";
 import { GOAL, GUARDIAN, idOf, KID, ORGANIZER, TEEN, TestFamily } from "../support";
 import { familyActions, playActions } from "../support/randomFamily";
 
@@ -80,7 +80,9 @@ function walkedPart(data: FamilyData) {
         : []),
     ];
   });
-  return { things: [...new Set(things)].sort(), landmarks: landmarksReached(data, GOAL) };
+  // The castle is this goal's destination, which follows the plan.
+  const landmarks = keepsakesOfGoal(data, data.goals[GOAL]).filter(({ kind }) => kind !== "castle");
+  return { things: [...new Set(things)].sort(), landmarks };
 }
 
 const STEPS = ["Kick", "Paddle", "Splash"];

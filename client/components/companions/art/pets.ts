@@ -1,6 +1,6 @@
 import { INK, shaded } from "@/components/trail/art/colour";
 import { coat, stroke } from "@/components/trail/art/drawing";
-import { oval, shifted } from "@/components/trail/art/outline";
+import { shifted } from "@/components/trail/art/outline";
 import { arm, cheeks, EAR_PINK, eyes, leg, mouth, nose, torso, type Animal } from "./parts";
 import { both, symmetric } from "./shapes";
 

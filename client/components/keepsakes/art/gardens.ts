@@ -94,7 +94,7 @@ export const mapleLeaf = inColours(["#e2603f", orange, gold, "#c9506f"], (colour
   ),
 );
 
-export const pumpkin = inColours([orange, "#f3e3c0", "#8fbf9f", gold], (colour) => [
+export const pumpkin = inColours([orange, "#f3e3c0", "#ec6f45", gold], (colour) => [
   stroke("#4d8a55", 4.6, "M0 -10Q-1 -20 5 -22"),
   coat(green, blade(-1, -13, -19, -19, 8)),
   coat(shaded(colour, 0.16), both(oval(13, 8, 15, 18))),

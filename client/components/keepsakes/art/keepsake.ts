@@ -1,7 +1,8 @@
 import type { FindKind, Keepsake } from "@family-trail/core/album";
+import type { LandmarkKind } from "@family-trail/core/trail";
 import { rimmed, undimmed } from "@/components/companions/art/finish";
 import { INK, shaded } from "@/components/trail/art/colour";
-import { atHour, coat, placed, stroke, type Drawing } from "@/components/trail/art/drawing";
+import { atHour, bright, coat, placed, stroke, type Drawing } from "@/components/trail/art/drawing";
 import { LANDMARKS } from "@/components/trail/art/landmarks";
 import { disc, sparkle } from "@/components/trail/art/outline";
 import { LANDS } from "@/components/trail/art/sceneries";
@@ -28,6 +29,14 @@ const MIDDLE = KEEPSAKE_SIDE / 2;
 const enlarged = (drawing: Drawing) => placed(drawing, MIDDLE, MIDDLE, 4);
 const isFind = (kind: string): kind is FindKind => kind in FINDS;
 
+/** It is always day inside a globe. */
+const byDay = (kind: LandmarkKind): Drawing =>
+  atHour(LANDMARKS[kind](), false).map((part) => ({
+    ...part,
+    night: part.colour,
+    only: undefined,
+  }));
+
 export type KeepsakeLook = Pick<Keepsake, "kind" | "variant" | "land">;
 
 /** In a square of `KEEPSAKE_SIDE`, from its top corner. It keeps its colours after dark. */
@@ -51,15 +60,17 @@ export function paintKeepsake({ kind, variant, land }: KeepsakeLook): Drawing {
   ];
   return undimmed([
     ...enlarged(rimmed(glass)),
-    ...placed(atHour(LANDMARKS[kind](), false), MIDDLE, 180, 1.06).map(
-      ({ night, only, ...byDay }) => byDay,
-    ),
+    ...placed(byDay(kind), MIDDLE, 180, 1.06),
     ...enlarged(shine),
   ]);
 }
 
-/** The shape alone, for the keepsake that is still to be found. */
-export const silhouette = (drawing: Drawing, colour: string): Drawing =>
-  drawing
+/** The shape alone, for one that is still to be found. A landmark is left out of its globe. */
+export function paintSilhouette(look: KeepsakeLook, colour: string): Drawing {
+  const shape = isFind(look.kind)
+    ? paintKeepsake(look)
+    : placed(byDay(look.kind), MIDDLE, 232, 1.45);
+  return shape
     .filter((part) => !part.opacity)
-    .map(({ outline, line }) => coat(colour, outline, { line, night: colour }));
+    .map(({ outline, line }) => bright(colour, outline, { line }));
+}
