@@ -2,6 +2,8 @@ import {
   changeSchema,
   familyEventSchema,
   familySchema,
+  FORMAT,
+  FORMAT_HEADER,
   goalSchema,
   memberSchema,
   patchSchema,
@@ -68,7 +70,10 @@ export function describeApi(routes: Route[]) {
       operationId,
       summary,
       security: needsSession ? [{ bearer: [] }, { cookie: [] }] : [],
-      parameters: query && parametersOf(query),
+      parameters: [
+        { $ref: "#/components/parameters/Format" },
+        ...(query ? parametersOf(query) : []),
+      ],
       requestBody: body && { required: true, content: contentOf(body, `${operationId}Body`) },
       responses: {
         ...(envelope
@@ -89,6 +94,9 @@ export function describeApi(routes: Route[]) {
     info: { title: "Family Trail", version: rootPackage.version },
     paths,
     components: {
+      parameters: {
+        Format: { name: FORMAT_HEADER, in: "header", schema: { type: "integer", default: FORMAT } },
+      },
       securitySchemes: {
         bearer: { type: "http", scheme: "bearer" },
         cookie: { type: "apiKey", in: "cookie", name: "trail_session" },

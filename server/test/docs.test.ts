@@ -1,5 +1,11 @@
 import { readFileSync } from "node:fs";
-import { FAMILY_EVENTS } from "@family-trail/core";
+import {
+  changeSchema,
+  FAMILY_EVENTS,
+  PLAN_SETTINGS,
+  readChange,
+  syncRequestSchema,
+} from "@family-trail/core";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { describeApi, OPEN_API_FILE } from "../scripts/openApi";
 import { settingsSchema } from "../src/settings";
@@ -24,6 +30,15 @@ test("docs/api.md lists every route and event, and no route that is gone", () =>
     server.routes.map(({ method, path }) => `${method.toUpperCase()} ${path}`).sort(),
   );
   expect(FAMILY_EVENTS.filter((name) => !page("api.md").includes(name))).toEqual([]);
+});
+
+test("docs/api.md lists every change and plan setting, and its example is a valid request", () => {
+  const types = changeSchema.options.map((option) => option.shape.type.value);
+  expect(
+    [...types, ...PLAN_SETTINGS].filter((name) => !page("api.md").includes(`\`${name}\``)),
+  ).toEqual([]);
+  const example = JSON.parse(/```json(.*?)```/s.exec(page("api.md"))[1]);
+  expect(syncRequestSchema.parse(example).changes.map(readChange)).toMatchObject([{ ok: true }]);
 });
 
 test("docs/hosting.md lists every setting, and no setting that is gone", () => {
