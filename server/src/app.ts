@@ -17,11 +17,10 @@ export function createHttpServer(context: ServerContext, routes: Route[]): Serve
   const app = express()
     .set("trust proxy", settings.TRUSTED_PROXIES)
     .disable("x-powered-by")
-    // Answers are never cached. The web app's files get their ETags from express.static.
-    .disable("etag")
-    .use(securityHeaders, requireProtocol(settings), compression());
+    .use(securityHeaders, requireProtocol(settings));
   for (const { method, path, handlers } of routes) app[method](path, handlers(authenticate));
   app.use(
+    compression(),
     publicPageRoutes(settings),
     webAppRoutes(settings.WEB_DIR),
     refuseUnknownRoute,

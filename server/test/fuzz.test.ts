@@ -16,7 +16,7 @@ import {
   streakOf,
   weekSummary,
 } from "@family-trail/core";
-import { exportJsonOf } from "@family-trail/core/accounts";
+import { exportJsonOf } from "@family-trail/core/export";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";

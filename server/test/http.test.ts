@@ -73,7 +73,7 @@ test.each([
   expect(await response.text()).toBe(file);
   expect(response.headers.get("Cache-Control")).toBe(caching);
   expect(response.headers.get("Content-Security-Policy")).toContain("script-src 'self';");
-  expect(response.headers.get("Cross-Origin-Opener-Policy")).toBeNull();
+  expect(response.headers.get("Cross-Origin-Opener-Policy")).toBe("same-origin");
 });
 
 test("every route answers with the security headers, also when it refuses", async () => {

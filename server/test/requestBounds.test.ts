@@ -131,7 +131,12 @@ describe("a value out of bounds", () => {
     const isEndless = ({ type, maxLength, maxItems, pattern = "*", ...shape }) =>
       type === "array"
         ? !maxItems
-        : type === "string" && !maxLength && !shape.enum && !shape.const && /[*+]/.test(pattern);
+        : type === "string" &&
+          !maxLength &&
+          !shape.enum &&
+          !shape.const &&
+          shape.format !== "date" &&
+          /[*+]/.test(pattern);
     const endlessIn = (shape, path) =>
       Object.entries(shape).flatMap(([key, part]) => {
         if (typeof part !== "object" || part === null) return [];

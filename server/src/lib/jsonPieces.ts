@@ -8,7 +8,7 @@ export class JsonPieces {
   constructor(private readonly pieces: Iterable<string>) {}
 
   async send(response: Response): Promise<void> {
-    await pipeline(this.enveloped(), response.type("json")).catch((error: unknown) => {
+    await pipeline(this.enveloped(), response).catch((error: unknown) => {
       // A caller who hangs up is no fault of the server's.
       if (errorCodeOf(error) !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
     });

@@ -1,4 +1,5 @@
 import { LIMITS } from "@family-trail/core";
+import compression from "compression";
 import { json, type Request, type RequestHandler, type Response } from "express";
 import * as z from "zod";
 import { sessionTokenOf, type Authenticate, type Caller } from "../services/accounts/sessions";
@@ -42,7 +43,10 @@ export interface Route extends RouteFacts {
 }
 
 /** Enough for an ID token, which is the most that anyone sends before signing in. */
-export const SIGNED_OUT_BODY_BYTES = 16_000;
+const SIGNED_OUT_BODY_BYTES = 16_000;
+
+/** Such an answer fits in a packet or two as it is. Most do, and so go no further. */
+const SHORT_ANSWER = 2048;
 
 const UNCHECKED = z.any();
 
@@ -60,6 +64,12 @@ function requireSession(authenticate: Authenticate): RequestHandler {
   };
 }
 
+const sendLongAnswer: RequestHandler = async (_request, response) => {
+  const body: string | JsonPieces = response.locals.body;
+  if (typeof body === "string") response.end(body);
+  else await body.send(response);
+};
+
 /** Declares a route once, for Express and for the API reference. Its input arrives checked. */
 export function declareRoute<
   SignedIn extends boolean,
@@ -70,7 +80,7 @@ export function declareRoute<
   const { before = [], bodyBytes, handle, ...facts } = declaration;
   const limit = bodyBytes ?? (facts.needsSession ? LIMITS.requestBytes : SIGNED_OUT_BODY_BYTES);
 
-  const answer: RequestHandler = async (request, response) => {
+  const answer: RequestHandler = async (request, response, next) => {
     const data = await handle({
       caller: response.locals.caller,
       query: parseInput(facts.query ?? UNCHECKED, facts.query && request.query),
@@ -79,9 +89,13 @@ export function declareRoute<
       response,
     });
     if (response.headersSent) return;
+    response.setHeader("Content-Type", "application/json; charset=utf-8");
     response.setHeader("Cache-Control", "no-store");
-    if (data instanceof JsonPieces) await data.send(response);
-    else response.json({ success: true, data: data ?? null });
+    const body =
+      data instanceof JsonPieces ? data : JSON.stringify({ success: true, data: data ?? null });
+    if (typeof body === "string" && body.length < SHORT_ANSWER) return void response.end(body);
+    response.locals.body = body;
+    next();
   };
 
   return {
@@ -91,6 +105,8 @@ export function declareRoute<
       ...(facts.needsSession ? [requireSession(authenticate)] : []),
       ...(facts.body ? [json({ limit })] : []),
       answer,
+      compression(),
+      sendLongAnswer,
     ],
   };
 }

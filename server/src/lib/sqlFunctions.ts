@@ -43,7 +43,7 @@ export function groupedSqlFunction<Argument, Result>(runSql: RunSql, name: Funct
   }
 
   function sendWaiting(): void {
-    // An argument starts with the key of its row, so groups lock in one order and cannot deadlock.
+    // Groups then lock their sessions' counts in one order, and so cannot deadlock.
     waiting.sort((a, b) => compareText(a.argument, b.argument));
     while (waiting.length > 0) void send(waiting.splice(0, MOST_PER_GROUP));
   }

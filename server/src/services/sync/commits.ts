@@ -121,7 +121,7 @@ export function commitOf(patch: Patch, facts: CommitFacts): Commit {
   // The last group of a UUID is 48 random bits, from a pool that is cheaper than `randomBytes`.
   const next = { seq: seq + records.length, mark: randomUUID().slice(-12) };
   const to = records.length > 0 ? next : facts.from;
-  return { ...facts, to, records, goneIds: Object.keys(patch.gone ?? {}) };
+  return { to, records, goneIds: Object.keys(patch.gone ?? {}), ...facts };
 }
 
 /** A commit that the server makes by itself, from no change of a phone's. */

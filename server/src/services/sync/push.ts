@@ -18,7 +18,7 @@ import { pull } from "./pull";
 import type { FamilyStore, LockedStore } from "./store";
 import type { Membership, Relay, SyncParts } from "./types";
 
-type Push = SyncParts & Membership & SyncRequest;
+type Push = Omit<SyncParts, "relay"> & Membership & SyncRequest;
 
 async function prepareCommit(request: Push, before: Snapshot, appliedIds: string[] = []) {
   const { familyId, memberId: senderId, changes, clock, logger } = request;
@@ -95,9 +95,9 @@ export async function push(
   sender: Membership,
   { since, changes }: SyncRequest,
 ): Promise<SyncAnswer> {
-  const { store, cache, relay } = parts;
+  const { store, cache, relay, clock, logger } = parts;
   const { familyId, memberId } = sender;
-  const request = { ...parts, familyId, memberId, since, changes };
+  const request = { store, cache, clock, logger, familyId, memberId, since, changes };
   const saved = await cache.inTurn(familyId, async () => {
     const outcome =
       (await saveWithoutLock(request)) ??
