@@ -25,14 +25,13 @@ export function OneDayOffer({ step, date, onDone }: OneDayOfferProps) {
   );
   if (!hasChoices) return null;
 
-  const title = t("editor.step.onlyThisDay");
   const day = formatDay(date, "long");
   return (
     <Card tinted style={styles.card}>
       <ListRow
         icon="calendar"
-        title={title}
-        detail={t("editor.step.onlyThisDayDetail", { day })}
+        title={t("editor.step.onlyThisDay")}
+        detail={day}
         onPress={() => setOpen(true)}
       />
       <Sheet
