@@ -1,5 +1,5 @@
 import { currentPlan, dayList, goalsOf, stepsOf } from "@family-trail/core";
-import { GOAL, GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
+import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
 import { expect, test, TODAY } from "./support";
 

@@ -14,7 +14,7 @@ import {
   type StepFields,
 } from "@family-trail/core";
 import { t } from "i18next";
-import { formatDay, formatTime, weekdayName } from "@/src/i18n/dates";
+import { formatDay, formatTime } from "@/src/i18n/dates";
 import { formatList, spoken } from "@/src/i18n/lists";
 import { rhythmWords } from "@/src/i18n/rhythmWords";
 

@@ -9,7 +9,7 @@ import {
 import { GOAL, GUARDIAN, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import { screen } from "@testing-library/react-native";
 import { navigationRef } from "@/src/navigation/navigationRef";
-import { family, meanwhile, open, press, route, sent, titles, type } from "./editing";
+import { family, meanwhile, open, press, route, sent, type } from "./editing";
 
 const owners = (app, goalId) =>
   stepsOf(app.family(), goalId).map((step) => [step.title, currentPlan(step).ownerId]);
