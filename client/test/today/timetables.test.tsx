@@ -109,15 +109,20 @@ describe("toasts say where a step went", () => {
   });
 });
 
-test.each(["Once", "Every day"])(
-  "Undo takes a step added to yesterday (%s) off it",
-  async (howOften) => {
+test.each([
+  ["Once", TUESDAY],
+  ["Every day", TODAY],
+])(
+  "a step added from yesterday (%s) starts on %s, and Undo leaves no row",
+  async (howOften, first) => {
     const phone = openToday(family);
+    const listedOn = () =>
+      [TUESDAY, TODAY].filter((day) => dayList(phone.family(), day).length > 0);
     await act(async () => void phone.store.dispatch(dayShown(TUESDAY)));
     await quickAdd("Floss", howOften);
-    expect(shownTitles()).toEqual(["Floss"]);
+    expect(listedOn()).toEqual([first]);
     await press("Undo");
-    expect([TUESDAY, TODAY].flatMap((day) => dayList(phone.family(), day))).toEqual([]);
+    expect(listedOn()).toEqual([]);
   },
 );
 
