@@ -5,7 +5,6 @@ import { choice, fromMenu, goToDay, row } from "../dailySteps";
 import { test, TODAY } from "../support";
 import { button } from "../support/accountSteps";
 import { setTextSize, shoot } from "./shoot";
-import { setTextSize, shoot } from "./shoot";
 
 test.use({ startsAt: momentOf(TODAY, "18:00") });
 
