@@ -176,7 +176,6 @@ test.describe("the family board", { tag: "@board" }, () => {
 
     const days = [];
     for (let day = 1; day <= 9; day++) days.push(await live(shiftDay(TODAY, day)));
-    console.log(days);
     // The first two days compile the code.
     const [before, after] = [days[1], days[8]];
     expect(after.nodes).toBeLessThan(before.nodes * 1.2);
