@@ -3,4 +3,5 @@ export * from "./familyWire";
 export * from "./memberEdits";
 export * from "./memberRecords";
 export * from "./membership";
+export * from "./signInLinks";
 export * from "./signInWire";

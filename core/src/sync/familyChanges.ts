@@ -1,4 +1,4 @@
-import { unlinkPatch } from "../accounts/membership";
+import { unlinkPatch } from "../accounts/signInLinks";
 import type { FamilyData } from "../model/familyData";
 import { LIMITS } from "../model/limits";
 import type { Member, MemberFields } from "../model/records";
