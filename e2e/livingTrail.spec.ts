@@ -45,12 +45,11 @@ test(
     await detail(page).getByRole("checkbox", { name: /^Kick/ }).press("Space");
     await expectWalkerOn(page, 10);
     await expect(companion(page, "glad")).toBeVisible();
-    await expect(detail(page)).toContainText(
-      /Time for a treat: Pancake breakfast · For the album: \w/,
-    );
+    await expect(detail(page)).toContainText("Time for a treat: Pancake breakfast");
     await expect(page.getByTestId("goal-percent")).toHaveText("88%");
 
     await press(page, "Show steps and cheers");
+    await expect(detail(page)).toContainText(/For the album: \w/);
     await press(page, /^We did it/);
     await expect(page.getByTestId("celebration")).toContainText(
       "10 stones, all the way to the castle",

@@ -1,21 +1,12 @@
 import { CATEGORIES } from "@family-trail/core";
 import { ORGANIZER } from "@family-trail/core/testing";
-import type { Page } from "@playwright/test";
-import { fileURLToPath } from "node:url";
 import { test } from "../support";
 import { addTrail, familyWithoutGoals, openGoal } from "../trailFamily";
+import { shoot } from "./shoot";
 
 const SCENERIES = [...CATEGORIES, null];
 const SIZES = [1, 5, 30, 900];
 const STAGES = { start: 0, midway: 0.55, finished: 1 };
-
-async function shoot(page: Page, name: string) {
-  // Long enough for the walker to land and for confetti to be in the air.
-  await page.waitForTimeout(1100);
-  await page.screenshot({
-    path: fileURLToPath(new URL(`../../gallery/${name}.png`, import.meta.url)),
-  });
-}
 
 for (const colorScheme of ["light", "dark"] as const) {
   const trails = [

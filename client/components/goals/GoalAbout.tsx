@@ -2,6 +2,7 @@ import { finishGoal } from "@family-trail/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { LostTexts } from "@/components/sync/LostTextCard";
 import { useEditWithUndo } from "@/components/today/useEditWithUndo";
 import type { Trail } from "@/components/trail/useTrail";
 import { AppText, Button, ListRow, Section } from "@/components/ui";
@@ -62,6 +63,7 @@ export function GoalAbout({ trail, onFinish }: { trail: Trail; onFinish: () => v
           <AppText>{goal.notes}</AppText>
         </Section>
       )}
+      {mayPlan && <LostTexts about={{ goalId }} />}
     </>
   );
 }

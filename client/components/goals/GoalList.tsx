@@ -130,6 +130,7 @@ export function GoalList({ view, onAdd, header }: GoalListProps) {
       renderItem={renderItem}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
+      windowSize={2}
       ListHeaderComponent={goals.length > 0 ? header : null}
       ListEmptyComponent={<NoGoals hasChildren={children.length > 0} onAdd={onAdd} />}
       ListFooterComponent={

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import type { OnOpen } from "@/components/trail/TrailSheet";
@@ -32,9 +32,8 @@ export function GoalPanel({ trail, low, high, onOpen }: GoalPanelProps) {
   const scrollRef = useRef<ScrollView>(null);
   const [raised, setRaised] = useState(false);
   const [pausing, setPausing] = useState(false);
-  // What lies below the fold follows the first frame, and history waits until someone heads there.
-  const isWhole = useDeferredValue(true, false);
-  const [scrolled, setScrolled] = useState(false);
+  // What lies below the fold is not drawn until someone heads there.
+  const [isWhole, setWhole] = useState(false);
   const rising = useAnimatedStyle(() => ({
     height: withTiming(raised ? high : low, { duration: 240 }),
   }));
@@ -53,21 +52,20 @@ export function GoalPanel({ trail, low, high, onOpen }: GoalPanelProps) {
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
-        onScroll={() => setScrolled(true)}
+        onScroll={() => setWhole(true)}
+        onContentSizeChange={(_, height) => height > 0 && height < low && setWhole(true)}
         scrollEventThrottle={200}
         contentContainerStyle={[styles.column, styles.content, { paddingBottom: clearance }]}
       >
         <GoalState trail={trail} onPause={onPause} />
         <GoalSteps goalId={trail.goalId} />
-        {isWhole && (
+        <GoalAbout trail={trail} onFinish={showTrail} />
+        {(raised || isWhole) && (
           <>
-            <GoalAbout trail={trail} onFinish={showTrail} />
             <GoalTreats trail={trail} onOpen={onOpen} />
             <GoalActions trail={trail} onPause={onPause} />
+            <GoalHistory goalId={trail.goalId} look={trail.look} onOpen={onOpen} />
           </>
-        )}
-        {(raised || scrolled) && (
-          <GoalHistory goalId={trail.goalId} look={trail.look} onOpen={onOpen} />
         )}
       </ScrollView>
       {pausing && <PauseSheet trail={trail} onClose={() => setPausing(false)} />}

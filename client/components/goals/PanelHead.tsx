@@ -14,7 +14,7 @@ import { radii, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { useLargeText } from "@/hooks/useTextScale";
-import { dotted, formatList } from "@/src/i18n/lists";
+import { formatList } from "@/src/i18n/lists";
 
 const MOST_FACES = 4;
 
@@ -53,11 +53,11 @@ export function PanelHead({ trail, raised, onToggle }: PanelHeadProps) {
   const { milestone } = trail;
   const site = siteAt(trail);
   const keepsake = typeof site === "number" && keepsakeAt(trail, site);
-  const news = dotted(
+  const news = [
     treatWords(trail),
     keepsake && t("trail.site.found", { keepsake: t(`album.names.${keepsake.kind}`) }),
     milestone !== undefined && t("trail.nextMilestone", { milestone }),
-  );
+  ].filter(Boolean);
   return (
     <View style={styles.head}>
       <View accessible aria-live="polite" style={styles.words}>
@@ -70,7 +70,7 @@ export function PanelHead({ trail, raised, onToggle }: PanelHeadProps) {
           numberOfLines={raised ? 4 : 1}
           maxFontSizeMultiplier={1.3}
         >
-          {news || countWords(trail)}
+          {(raised ? news.join("\n") : news[0]) || countWords(trail)}
         </AppText>
       </View>
       {keepsake ? (

@@ -15,6 +15,7 @@ import { Chip, MemberAvatar } from "@/components/ui";
 import { shadows, sizes, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { scenePicture } from "./art/looks";
+import { CLOUD_COLOUR } from "./art/sky";
 import { Overview } from "./Overview";
 import { SceneView } from "./SceneView";
 import type { OnOpen } from "./TrailSheet";
@@ -51,6 +52,7 @@ export function FullTrail({ trail, width, height, onOpen }: FullTrailProps) {
   const near = Array.from({ length: sight.to - sight.from + 1 }, (_, n) => sight.from + n).filter(
     (index) => index < scenes,
   );
+  const cloud = CLOUD_COLOUR[palette.isDark ? "night" : "day"];
   const walkerIn = sceneHolding(trail, stones).index;
   const walker = useMemo(
     () => (
@@ -80,7 +82,8 @@ export function FullTrail({ trail, width, height, onOpen }: FullTrailProps) {
         scrollEventThrottle={48}
         bounces={false}
         showsVerticalScrollIndicator={false}
-        style={{ backgroundColor: palette.muted }}
+        // A scene that is not drawn yet passes for more cloud.
+        style={{ backgroundColor: trail.look === "map" ? palette.muted : cloud }}
       >
         <View style={[styles.world, { height: whole * frame.scale }]}>
           {near.map((index) => (

@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { Touchable, useAnnouncement } from "@/components/ui";
+import { Touchable } from "@/components/ui";
 import { radii } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { spoken } from "@/src/i18n/lists";
+import { siteAt } from "./sites";
 import { StripScene } from "./StripScene";
 import { StripWords } from "./StripWords";
 import { useTrail, type Trail } from "./useTrail";
 import { useWalk } from "./useWalk";
-import { headlineOf, pauseWords, spokenProgress, treatWords } from "./words";
+import { headlineOf, pauseWords, spokenProgress } from "./words";
 
 interface MiniTrailProps {
   goalId: string;
@@ -29,12 +30,11 @@ const TrailCard = memo(function TrailCard({
   const palette = usePalette();
   const navigation = useNavigation();
   const walk = useWalk(trail);
-  const headline = headlineOf(trail);
-  useAnnouncement(walk.arrived ? spoken(headline, treatWords(trail)) : "");
   return (
     <Touchable
       role="button"
       testID="mini-trail"
+      aria-live={siteAt(trail) === null ? "off" : "polite"}
       aria-label={spoken(trail.title, spokenProgress(trail))}
       onPress={onPress ?? (() => navigation.navigate("GoalDetail", { goalId: trail.goalId }))}
       style={[styles.card, { backgroundColor: palette.muted }]}
@@ -45,7 +45,7 @@ const TrailCard = memo(function TrailCard({
         place={trail.stones}
         height={MINI_TRAIL_HEIGHT[compact ? "compact" : "full"]}
       >
-        <StripWords detail={trail.title} headline={pauseWords(trail) ?? headline} />
+        <StripWords detail={trail.title} headline={pauseWords(trail) ?? headlineOf(trail)} />
       </StripScene>
     </Touchable>
   );

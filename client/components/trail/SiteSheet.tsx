@@ -1,7 +1,6 @@
 import { treatSchema, undoable, type Treat } from "@family-trail/core";
 import { keepsakeAt } from "@family-trail/core/album";
 import { dayReached, treatAt, type SiteId } from "@family-trail/core/trail";
-import { useFormik } from "formik";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMayPlan } from "@/components/goals/useMayPlan";
@@ -45,6 +44,9 @@ export function SiteSheet({ trail, site, editing = false, onClose }: SiteSheetPr
   const [isEditing, setEditing] = useState(editing);
   const reachedOn = useFamily((data) => dayReached(data, trail.goalId, site));
   const treat = treatAt(trail.treats, site);
+  const [typed, setTyped] = useState<Treat>();
+  const [error, setError] = useState<string>();
+  const shown = typed ?? treat ?? NO_TREAT;
 
   function setTreat(next: Treat | null) {
     const change = { type: "treat.set", goalId: trail.goalId, place: `${site}` } as const;
@@ -54,11 +56,11 @@ export function SiteSheet({ trail, site, editing = false, onClose }: SiteSheetPr
     if (make(undoable({ ...change, treat: next }, { ...change, treat }), said)) onClose();
   }
 
-  const form = useFormik({
-    initialValues: treat ?? NO_TREAT,
-    validate: (values) => fieldErrors(treatSchema.safeParse(values).error),
-    onSubmit: async (values) => setTreat(values),
-  });
+  function save() {
+    const { title } = fieldErrors(treatSchema.safeParse(shown).error);
+    if (title) setError(title);
+    else setTreat(shown);
+  }
 
   return (
     <Sheet
@@ -69,12 +71,20 @@ export function SiteSheet({ trail, site, editing = false, onClose }: SiteSheetPr
           ? t("trail.site.reachedOn", { day: formatDay(reachedOn, "full") })
           : t("trail.site.toGo", { count: ticksTo(trail, site), context: trail.look })
       }
-      onClose={async () => (!form.dirty || (await askToLeave())) && onClose()}
-      footer={isEditing && <Button label={t("trail.treat.save")} onPress={form.submitForm} />}
+      onClose={async () => (!typed || (await askToLeave())) && onClose()}
+      footer={isEditing && <Button label={t("trail.treat.save")} onPress={save} />}
     >
       {isEditing ? (
         <>
-          <TreatFields form={form} />
+          <TreatFields
+            value={shown}
+            error={error}
+            onChange={(next) => {
+              setTyped(next);
+              setError(undefined);
+            }}
+            onSubmit={save}
+          />
           {treat && (
             <Button
               variant="quiet"

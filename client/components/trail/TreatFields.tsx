@@ -1,9 +1,7 @@
 import type { Treat } from "@family-trail/core";
-import type { FormikProps } from "formik";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Emoji, TextField, Touchable } from "@/components/ui";
-import { textProps } from "@/components/ui/textProps";
 import { radii, sizes } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
@@ -31,15 +29,26 @@ const IDEAS = [
 
 export const NO_TREAT: Treat = { title: "", picture: IDEAS[0][1] };
 
+interface TreatFieldsProps {
+  value: Treat;
+  error?: string;
+  onChange: (value: Treat) => void;
+  onSubmit: () => void;
+}
+
 /** A picture fills in its own words, unless the parent has written some. */
-export function TreatFields({ form }: { form: FormikProps<Treat> }) {
+export function TreatFields({
+  value: { title, picture },
+  error,
+  onChange,
+  onSubmit,
+}: TreatFieldsProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const ideas = IDEAS.map(([name, picture]) => ({
     picture,
     title: t(`trail.treat.ideas.${name}`),
   }));
-  const { title, picture } = form.values;
   const isOwnTitle = !!title.trim() && !ideas.some((idea) => idea.title === title);
   const chosen = { backgroundColor: palette.tint, borderColor: palette.accent };
   return (
@@ -51,7 +60,7 @@ export function TreatFields({ form }: { form: FormikProps<Treat> }) {
             role="radio"
             aria-label={idea.title}
             aria-checked={idea.picture === picture}
-            onPress={() => void form.setValues(isOwnTitle ? { ...idea, title } : idea)}
+            onPress={() => onChange(isOwnTitle ? { ...idea, title } : idea)}
             style={[styles.cell, idea.picture === picture && chosen]}
           >
             <Emoji size={28}>{idea.picture}</Emoji>
@@ -59,7 +68,10 @@ export function TreatFields({ form }: { form: FormikProps<Treat> }) {
         ))}
       </View>
       <TextField
-        {...textProps(form, "title")}
+        value={title}
+        error={error}
+        onChangeText={(text) => onChange({ title: text, picture })}
+        onSubmitEditing={onSubmit}
         label={t("trail.treat.label")}
         hint={t("trail.treat.hint")}
       />

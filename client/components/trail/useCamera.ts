@@ -21,8 +21,9 @@ import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from "react-
 import { useReducedMotion } from "react-native-reanimated";
 import { shallowEqual } from "react-redux";
 
-/** Scenes are drawn this many drawing units before they scroll into view. */
-const DRAW_AHEAD = 330;
+/** How far beyond the view scenes are drawn. Most visits never scroll, and need only what shows. */
+const DRAW_AHEAD = { still: -1, scrolled: 330 };
+const GLIDE_MS = 600;
 /** The walker is brought back into view when its feet come this close to an edge. */
 const EDGE = { top: 150, bottom: 62 };
 
@@ -34,23 +35,23 @@ export function useCamera(frame: TrailFrame, place: number) {
   const whole = useMemo(() => trailHeight(frame), [frame]);
   const walkerY = useMemo(() => standOnTrail(frame, place).y, [frame, place]);
 
-  const sightFrom = (top: number, margin = DRAW_AHEAD) => ({
-    from: sceneIndexAt(frame, top + height + margin),
-    middle: sceneIndexAt(frame, top + Math.min(height, STRETCH_HEIGHT) / 2),
-    to: sceneIndexAt(frame, top - margin),
-    walkerInView: walkerY > top && walkerY < top + height,
-  });
-
   const [opening] = useState(() => cameraOn(frame, place));
   const [contentOffset] = useState({ x: 0, y: (opening + whole) * scale });
   const top = useRef(opening);
-  // The first frame draws only what shows.
-  const [sight, setSight] = useState(() => sightFrom(opening, -1));
+  const glideEnds = useRef(0);
+
+  /** What shows at `to`, and on the way there. */
+  const sightOf = (to: number, margin: number, from = to) => ({
+    from: sceneIndexAt(frame, Math.max(from, to) + height + margin),
+    middle: sceneIndexAt(frame, to + Math.min(height, STRETCH_HEIGHT) / 2),
+    to: sceneIndexAt(frame, Math.min(from, to) - margin),
+    walkerInView: walkerY > to && walkerY < to + height,
+  });
+
+  const [sight, setSight] = useState(() => sightOf(opening, DRAW_AHEAD.still));
   const asked = useRef(sight);
 
-  function look(from: number) {
-    top.current = from;
-    const next = sightFrom(from);
+  function show(next: typeof sight) {
     if (shallowEqual(asked.current, next)) return;
     asked.current = next;
     // In a transition, so that drawing a scene gives way to the frames of a scroll.
@@ -59,8 +60,10 @@ export function useCamera(frame: TrailFrame, place: number) {
 
   function moveTo(to: number, glide: boolean) {
     const animated = glide && !calm && Math.abs(to - top.current) < STRETCH_HEIGHT * 1.5;
+    if (!animated) top.current = to;
+    glideEnds.current = animated ? performance.now() + GLIDE_MS : 0;
     scrollRef.current?.scrollTo({ y: (to + whole) * scale, animated });
-    if (!animated) look(to);
+    show(sightOf(to, DRAW_AHEAD.still, top.current));
   }
 
   const showWalker = (glide = true) => moveTo(cameraOn(frame, place), glide);
@@ -77,11 +80,16 @@ export function useCamera(frame: TrailFrame, place: number) {
     const fromTop = walkerY - top.current;
     const wantsLandmark = cameraOn(frame, place) === landmarkTop && top.current > landmarkTop;
     if (wantsLandmark || fromTop < EDGE.top || fromTop > height - EDGE.bottom) showWalker();
+    else show({ ...asked.current, walkerInView: true });
   });
   useEffect(() => follow(), [place, whole]);
 
-  const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-    look(event.nativeEvent.contentOffset.y / scale - whole);
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const to = nativeEvent.contentOffset.y / scale - whole;
+    if (Math.abs(to - top.current) < 2) return;
+    top.current = to;
+    if (performance.now() > glideEnds.current) show(sightOf(to, DRAW_AHEAD.scrolled));
+  }
 
   const showScene = (index: number) => moveTo(skyTop(frame, index), false);
 

@@ -2,12 +2,15 @@ import { clampTo } from "@family-trail/core/trail";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { useAnnouncement } from "@/components/ui";
 import { useAppStore } from "@/hooks/useAppStore";
+import { spoken } from "@/src/i18n/lists";
 import { haptic } from "@/src/services/haptics";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { type Leg, placeOn, standingAt } from "./leg";
 import { siteAt } from "./sites";
 import type { Trail } from "./useTrail";
+import { headlineOf, treatWords } from "./words";
 
 /** However much happened while away, the walk shows only its last few stones. */
 const LONGEST_WALK = 5;
@@ -66,5 +69,7 @@ export function useWalk(trail: Trail): Walk {
     return () => clearTimeout(landing);
   }, [calm, focused, goalId, isEarned, stones, store]);
 
-  return { leg: walk.leg, arrived: walk.arrived && walk.leg.to === stones };
+  const arrived = walk.arrived && walk.leg.to === stones;
+  useAnnouncement(arrived ? spoken(headlineOf(trail), treatWords(trail)) : "");
+  return { leg: walk.leg, arrived };
 }

@@ -14,6 +14,7 @@ import {
   onceOccurrence,
   type Occurrence,
 } from "../rules/occurrences";
+import { extraRow } from "../rules/offDay";
 import { oneMoreList } from "../rules/oneMore";
 import { isOnceStep } from "../rules/plans";
 import { isStepMet, stepProgress } from "../rules/progress";
@@ -43,7 +44,7 @@ export function standingOf(data: FamilyData, step: Step, today: Day): StepStandi
   return {
     ...row,
     isOffered: !!listed && (isOpen || tick?.tickedOn === today),
-    takesExtra: !listed && isOpen,
+    takesExtra: !listed && !!extraRow(data, step, today),
     next: (hasNext && nextDue(data, step, dayAfter(today))?.date) || null,
   };
 }

@@ -43,38 +43,52 @@ function Gradient({ id, part: { colour, fade } }: { id: string; part: Coat }) {
   );
 }
 
+const CoatPath = memo(function CoatPath({
+  ink,
+  outline,
+  line,
+  opacity,
+}: Omit<Coat, "colour"> & { ink: string }) {
+  return line ? (
+    <Path
+      d={outline}
+      fill="none"
+      stroke={ink}
+      strokeWidth={line}
+      strokeOpacity={opacity}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  ) : (
+    <Path d={outline} fill={ink} fillOpacity={opacity} />
+  );
+});
+
 /** One SVG node for each coat. */
 function Coats({ paint, night }: { paint: Layer; night: boolean }) {
   // In a browser all pictures share one space of ids.
   const prefix = useId().replace(/\W/g, "");
   const coats = atHour(paint(), night);
-  const gradients = new Map(coats.map((part) => [gradientName(part), part]));
+  const gradients = new Map(coats.filter(gradientName).map((part) => [gradientName(part), part]));
   return (
     <>
-      <Defs>
-        {[...gradients].map(
-          ([name, part]) => name && <Gradient key={name} id={prefix + name} part={part} />,
-        )}
-      </Defs>
+      {gradients.size > 0 && (
+        <Defs>
+          {[...gradients].map(([name, part]) => (
+            <Gradient key={name} id={prefix + name} part={part} />
+          ))}
+        </Defs>
+      )}
       {coats.map((part, index) => {
         const gradient = gradientName(part);
-        return part.line ? (
-          <Path
+        const ink = gradient ? `url(#${prefix}${gradient})` : part.colour;
+        return (
+          <CoatPath
             key={index}
-            d={part.outline}
-            fill="none"
-            stroke={part.colour}
-            strokeWidth={part.line}
-            strokeOpacity={part.opacity}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        ) : (
-          <Path
-            key={index}
-            d={part.outline}
-            fill={gradient ? `url(#${prefix}${gradient})` : part.colour}
-            fillOpacity={part.opacity}
+            ink={ink}
+            outline={part.outline}
+            line={part.line}
+            opacity={part.opacity}
           />
         );
       })}

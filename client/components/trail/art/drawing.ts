@@ -60,23 +60,29 @@ export function placed(drawing: Drawing, x: number, y: number, size = 1): Drawin
   }));
 }
 
+const PAINT = ["colour", "night", "only", "line", "opacity", "halo", "fade"] as const;
+
+/** A gradient spans its whole outline, so such coats stay apart. */
+const isSamePaint = (a: Coat, b: Coat) =>
+  !a.halo && !a.fade && PAINT.every((key) => a[key] === b[key]);
+
 /**
  * Joins drawings that do not overlap, coat by coat, so that a wood of twenty trees takes as few
  * native views as one tree.
  */
 export function joined(drawings: readonly Drawing[]): Drawing {
-  const layers: Map<string, Coat>[] = [];
+  const coats: Drawing = [];
   for (const drawing of drawings) {
-    drawing.forEach((part, depth) => {
-      const layer = (layers[depth] ??= new Map());
-      const { colour, night, only, line, opacity } = part;
-      // A gradient spans its whole outline, so such coats stay apart.
-      const key = part.halo || part.fade ? layer.size : [colour, night, only, line, opacity];
-      const outline = (layer.get(`${key}`)?.outline ?? "") + part.outline;
-      layer.set(`${key}`, { ...part, outline });
-    });
+    let depth = -1;
+    for (const part of drawing) {
+      // Each goes into the first like coat that lies over the drawing's last one.
+      const like = coats.find((other, at) => at > depth && isSamePaint(other, part));
+      if (like) like.outline += part.outline;
+      else coats.splice(depth + 1, 0, { ...part });
+      depth = like ? coats.indexOf(like) : depth + 1;
+    }
   }
-  return layers.flatMap((layer) => [...layer.values()]);
+  return coats;
 }
 
 /** Keeps some of a drawing's daytime colour after dark, as if lamps lit it. */

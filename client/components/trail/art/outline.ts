@@ -3,9 +3,12 @@
  * a point, so an outline can be moved and joined to others, and many drawings share one node.
  * The helpers all wind clockwise, so that joined outlines add up rather than cut holes.
  */
+import { memoByKey } from "@family-trail/core";
 import type { Point } from "@family-trail/core/trail";
 
-const tenth = (value: number) => Math.round(value * 10) / 10;
+// Writing fractions as text is most of a drawing's work, and few different ones occur.
+const tenthsAsText = memoByKey((tenths: number) => `${tenths / 10}`);
+const tenth = (value: number) => tenthsAsText(Math.round(value * 10));
 export const pair = (x: number, y: number) => `${tenth(x)} ${tenth(y)}`;
 
 const ROUNDNESS = 0.5523;

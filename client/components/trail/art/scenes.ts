@@ -32,6 +32,8 @@ export type Vista = View & { landmark: Site };
 
 /** How far below a stretch's horizon the crests of its nearer folds lie. */
 const FOLDS = [141, 250, 358];
+/** Kinds that share their colours are drawn together. */
+const PROP_LAYERS = { patch: 0, lamp: 0, grove: 1, tall: 1, low: 2, tuft: 2 };
 const LAMPLIGHT = { landmark: 0.45, props: 0.12 };
 
 /** The ground in folds, each lit along its crest and darker where the next one hides it. */
@@ -104,7 +106,7 @@ export function paintScene(country: Country, course: WindingCourse): Layer[] {
   const [site, second] = sitesOf(course);
   const openSide = second ? 0.5 : Number(!!site && site.x < width / 2);
   const crests = FOLDS.map((depth) => STRETCH_HORIZON + depth - top);
-  const kinds = groupBy(sceneryOn(country.seed, course), (spot) => spot.kind);
+  const kinds = groupBy(sceneryOn(country.seed, course), ({ kind }) => PROP_LAYERS[kind]);
   return [
     () => paintBackdrop(setting, seed, course, openSide),
     () => [...paintGround(setting.land, seed, course, crests), ...paintWay(setting.land, course)],

@@ -101,6 +101,8 @@ export function paintSky(sky: Sky, view: SkyView, sight?: keyof typeof SKY_SIGHT
   ];
 }
 
+export const CLOUD_COLOUR = { day: INK.white, night: "#5a64ad" };
+
 /**
  * The bank of cloud through which the trail climbs from one stretch to the next. Both stretches
  * draw it from the same dice, centred on their shared edge at `y`.
@@ -113,7 +115,7 @@ export function paintCloudBank(width: number, y: number, dice: Dice): Drawing {
     );
   return [
     coat(INK.white, puffs(34), { night: "#4b56a0", opacity: 0.5 }),
-    coat(INK.white, puffs(21), { night: "#5a64ad" }),
+    coat(CLOUD_COLOUR.day, puffs(21), { night: CLOUD_COLOUR.night }),
   ];
 }
 
