@@ -14,6 +14,8 @@ import { useMeasuredSize } from "@/components/trail/useMeasuredSize";
 import { useTrail, type Trail } from "@/components/trail/useTrail";
 import { AppText, EmptyState, IconButton, Screen } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useLargeText } from "@/hooks/useTextScale";
+import { dotted } from "@/src/i18n/lists";
 import type { RouteProps } from "@/src/navigation/routes";
 
 /** The trail keeps this much of a small screen, so that five stones never need scrolling. */
@@ -45,18 +47,23 @@ const GoalDetail = memo(function GoalDetail({ trail }: { trail: Trail }) {
   const mayPlan = useMayPlan();
   const [size, onLayout] = useMeasuredSize();
   const { goalId } = trail;
+  // Large text needs the header's width for the title.
+  const largeText = useLargeText();
+  const percent = t("goals.percent", { percent: trail.percent });
 
   const headerEnd = (
     <>
-      <AppText
-        testID="goal-percent"
-        variant="title"
-        tone="accent"
-        maxFontSizeMultiplier={1.2}
-        style={!mayPlan && styles.last}
-      >
-        {t("goals.percent", { percent: trail.percent })}
-      </AppText>
+      {!largeText && (
+        <AppText
+          testID="goal-percent"
+          variant="title"
+          tone="accent"
+          maxFontSizeMultiplier={1.2}
+          style={!mayPlan && styles.last}
+        >
+          {percent}
+        </AppText>
+      )}
       {mayPlan && (
         <IconButton
           icon="edit-2"
@@ -70,7 +77,7 @@ const GoalDetail = memo(function GoalDetail({ trail }: { trail: Trail }) {
   return (
     <Screen
       title={trail.title}
-      subtitle={subtitleOf(trail)}
+      subtitle={largeText ? dotted(trail.childName, percent) : subtitleOf(trail)}
       headerEnd={headerEnd}
       scroll={false}
       padded={false}

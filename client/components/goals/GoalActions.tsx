@@ -1,4 +1,5 @@
 import { earlyFinishOf, finishGoal } from "@family-trail/core";
+import { isUnderWay } from "@family-trail/core/trail";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,6 +10,7 @@ import type { Trail } from "@/components/trail/useTrail";
 import { pauseWords } from "@/components/trail/words";
 import { ListRow, Section } from "@/components/ui";
 import { useFamily } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
 import { useMayPlan } from "./useMayPlan";
 
@@ -33,16 +35,17 @@ function TakeBackRow({ goalId }: { goalId: string }) {
 export function GoalActions({ trail, onPause }: { trail: Trail; onPause: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
+  const underWay = useFamily((data) => isUnderWay(data, trail.goalId, today));
   const mayChange = useMayPlan() && trail.status !== "archived";
   return (
     <Section title={t("goals.detail.thisTrail")}>
       <View>
         {mayChange && <TakeBackRow goalId={trail.goalId} />}
-        {mayChange && (
+        {mayChange && (underWay || !!trail.pausedThrough) && (
           <ListRow
             icon="pause-circle"
             title={pauseWords(trail) ?? t("goals.pause.action")}
-            detail={t("goals.pause.detail")}
             onPress={onPause}
           />
         )}

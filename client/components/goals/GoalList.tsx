@@ -5,6 +5,7 @@ import {
   type GoalStatus,
   type Member,
 } from "@family-trail/core";
+import { isUnderWay } from "@family-trail/core/trail";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +15,7 @@ import { MiniTrail } from "@/components/trail/MiniTrail";
 import { AppText, CardList, EmptyState, IconButton, MemberAvatar } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useFamily, useViewer } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useToday";
 import { ArchivedGoals } from "./ArchivedGoals";
 import { FinishedShelf } from "./FinishedShelf";
 import { GoalCard } from "./GoalCard";
@@ -74,6 +76,11 @@ export function GoalList({ view, onAdd, header }: GoalListProps) {
     (data) => goalsOf(data).map(({ id }) => goalProgress(data, id).status),
     shallowEqual,
   );
+  const today = useToday();
+  const underWay = useFamily(
+    (data) => goalsOf(data).filter(({ id }) => isUnderWay(data, id, today)),
+    shallowEqual,
+  );
   const thoseThatAre = (status: GoalStatus) => goals.filter((_, at) => statuses[at] === status);
   const finished = thoseThatAre("completed")
     .map(({ id }) => id)
@@ -81,7 +88,7 @@ export function GoalList({ view, onAdd, header }: GoalListProps) {
   const archived = view === "cards" ? thoseThatAre("archived").map(({ id }) => id) : [];
 
   const items = children.flatMap((child): Item[] => {
-    const own = thoseThatAre("active").filter(({ childId }) => childId === child.id);
+    const own = underWay.filter(({ childId }) => childId === child.id);
     return [
       { key: child.id, child, idle: own.length === 0 },
       ...own.map(({ id }) => ({ key: id, goalId: id })),

@@ -4,7 +4,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
-import { planSummary } from "@/components/editor/planWords";
+import { ownerWords, planSummary } from "@/components/editor/planWords";
 import { StepPicture } from "@/components/today/StepPicture";
 import { StepRow } from "@/components/today/StepRow";
 import { useRow, type Row } from "@/components/today/useRow";
@@ -47,11 +47,12 @@ export const GoalStep = memo(function GoalStep({
   const largeText = useLargeText();
   const today = useToday();
   const nameOf = useNameOf();
-  const { isOffered, takesExtra, next, ...row } = useFamily(
+  const { isOffered, isDone, takesExtra, next, ...row } = useFamily(
     (data) => standingOf(data, step, today),
     shallowEqual,
   );
   const { done, target } = useFamily((data) => stepProgress(data, step), shallowEqual);
+  const ownerName = useFamily((data) => ownerWords(data, currentPlan(step)));
   const nextWords = next && unbroken(t("goals.step.next", { day: formatDay(next) }));
   const rowDay =
     row.date === today
@@ -59,12 +60,14 @@ export const GoalStep = memo(function GoalStep({
       : row.date
         ? formatDay(row.date)
         : t("goals.step.anyTime");
+  // Large text wraps, so there both are always said and a tick does not resize the row.
+  const when = largeText ? dotted(rowDay, nextWords) : (isDone && nextWords) || rowDay;
   if (isOffered && !readOnly)
-    return <StepRow row={row} detail={dotted(nameOf(row.ownerId), rowDay, nextWords)} />;
+    return <StepRow row={row} detail={dotted(nameOf(row.ownerId), when)} doneDetail={nextWords} />;
 
   // The count is said after it, so the summary leaves out how many times.
   const plan = { ...currentPlan(step), targetCount: 0 };
-  const rhythm = planSummary({ ...step, plan, today, ownerName: nameOf(plan.ownerId) });
+  const rhythm = planSummary({ ...step, plan, today, ownerName });
   return (
     <Card style={styles.resting}>
       {!largeText && <StepPicture step={step} size={26} />}

@@ -1,5 +1,13 @@
-import { currentPlan, editPlan, isOnceStep, stepsOf, type Step } from "@family-trail/core";
+import {
+  currentPlan,
+  editPlan,
+  isOnceStep,
+  ownersOf,
+  stepsOf,
+  type Step,
+} from "@family-trail/core";
 import { copyGoal } from "@family-trail/core/planning";
+import { relatedTemplates } from "@family-trail/core/templates";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,9 +23,9 @@ import { useCommit } from "@/hooks/useCommit";
 import { useFamily } from "@/hooks/useFamily";
 import { useLargeText } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
+import { formatList } from "@/src/i18n/lists";
 import { newId } from "@/src/services/ids";
 import { selectFamily } from "@/src/store/selectors";
-import { relatedTemplates } from "./related";
 
 const isKept = (step: Step) => currentPlan(step).keepGoing && !currentPlan(step).lastDay;
 
@@ -42,7 +50,7 @@ function HabitSheet({ habits, onClose }: { habits: Step[]; onClose: () => void }
           key={step.id}
           start={<Emoji>{step.picture}</Emoji>}
           label={step.title}
-          detail={nameOf(currentPlan(step).ownerId)}
+          detail={formatList(ownersOf(currentPlan(step)).map(nameOf))}
           value={isKept(step)}
           onChange={(keepGoing) => keep(step, keepGoing)}
         />

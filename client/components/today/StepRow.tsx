@@ -18,6 +18,8 @@ interface StepRowProps {
   lead?: string;
   /** Replaces the time and the goal. */
   detail?: string;
+  /** Replaces the count beside Cheer. */
+  doneDetail?: string | null;
   /** Gives the row a menu button. */
   onMenu?: (row: Row) => void;
 }
@@ -30,7 +32,13 @@ const CHEER_WIDTH = { full: 94, iconOnly: sizes.touch };
 const WIDE_ENOUGH = 375;
 
 /** One occurrence, ticked by a tap anywhere on it. A tick never changes its size. */
-export const StepRow = memo(function StepRow({ row, lead, detail, onMenu }: StepRowProps) {
+export const StepRow = memo(function StepRow({
+  row,
+  lead,
+  detail,
+  doneDetail,
+  onMenu,
+}: StepRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const stacked = useLargeText();
@@ -77,7 +85,7 @@ export const StepRow = memo(function StepRow({ row, lead, detail, onMenu }: Step
             </View>
             {isShortened && (
               <View style={[styles.shortened, { end: cheerWidth }]}>
-                <Caption text={dotted(count || (!by && when), by)} />
+                <Caption text={dotted(doneDetail || count || (!by && when), by)} />
               </View>
             )}
           </View>

@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 import { Touchable } from "@/components/ui";
 import { radii } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { spoken } from "@/src/i18n/lists";
+import { dotted, spoken } from "@/src/i18n/lists";
 import { siteAt } from "./sites";
 import { StripScene } from "./StripScene";
 import { StripWords } from "./StripWords";
 import { useTrail, type Trail } from "./useTrail";
 import { useWalk } from "./useWalk";
-import { headlineOf, pauseWords, spokenProgress } from "./words";
+import { countWords, headlineOf, pauseWords, spokenProgress } from "./words";
 
 interface MiniTrailProps {
   goalId: string;
@@ -45,7 +45,10 @@ const TrailCard = memo(function TrailCard({
         place={trail.stones}
         height={MINI_TRAIL_HEIGHT[compact ? "compact" : "full"]}
       >
-        <StripWords detail={trail.title} headline={pauseWords(trail) ?? headlineOf(trail)} />
+        <StripWords
+          detail={dotted(trail.title, trail.look === "map" && countWords(trail))}
+          headline={pauseWords(trail) ?? headlineOf(trail)}
+        />
       </StripScene>
     </Touchable>
   );

@@ -33,6 +33,8 @@ const STRING = { x: 0.17, y: 0.3, width: 0.016, height: 0.54 };
 const PIN = { x: 0.5, y: 0.58, radius: 0.3 };
 const PIN_TIP = { x: 0.5, y: 0.84, radius: 0.09 };
 
+const turned = (scaleX: number) => ({ transform: [{ scaleX }] });
+
 function poseOf(trail: Trail, { to, duration, fades }: Leg): Pose {
   if (duration > 0 && !fades) return "walking";
   const site = siteAt(trail, to);
@@ -45,23 +47,33 @@ interface FigureProps {
   side: number;
 }
 
+interface CarrierProps extends FigureProps {
+  pose: Pose;
+  facing: number;
+  /** The balloon trails behind, unless the picture ends there. */
+  hasRoomBehind: boolean;
+}
+
 /** The child's companion, who carries their avatar as a balloon. */
-function Carrier({ memberId, side, pose, facing }: FigureProps & { pose: Pose; facing: number }) {
+function Carrier({ memberId, side, pose, facing, hasRoomBehind }: CarrierProps) {
   const calm = useReducedMotion();
-  const turned = { transform: [{ scaleX: facing }] };
-  const jumping = motion(pose === "glad" && !calm ? 900 : 0, 12, (time) => ({
-    transform: [
-      { translateY: -Math.abs(Math.sin(time * Math.PI * 2)) * side * 0.12 },
-      { scaleX: facing },
-    ],
-  }));
+  const jumping = motion(pose === "glad" && !calm ? 900 : 0, 12, (time) => {
+    // It lies down beside the path, not across the stones.
+    const lift = pose === "resting" ? 1 : Math.abs(Math.sin(time * Math.PI * 2));
+    return { transform: [{ translateY: -lift * side * 0.12 }] };
+  });
+  const balloonSide = turned(hasRoomBehind ? facing : -facing);
   return (
     <Animated.View style={jumping}>
-      <View style={[overBox(STRING, side), styles.string]} />
-      <View style={[overDisc(BALLOON, side), styles.rim, turned]}>
-        <MemberAvatar memberId={memberId} size={side * BALLOON.radius * 1.72} />
+      <View style={[StyleSheet.absoluteFill, balloonSide]}>
+        <View style={[overBox(STRING, side), styles.string]} />
+        <View style={[overDisc(BALLOON, side), styles.rim, balloonSide]}>
+          <MemberAvatar memberId={memberId} size={side * BALLOON.radius * 1.72} />
+        </View>
       </View>
-      <Companion memberId={memberId} pose={pose} size={side} />
+      <View style={turned(facing)}>
+        <Companion memberId={memberId} pose={pose} size={side} />
+      </View>
     </Animated.View>
   );
 }
@@ -112,7 +124,12 @@ export function Walker({ trail, leg, locate, size, scale, label }: WalkerProps) 
       {isMap ? (
         <Pin {...figure} />
       ) : (
-        <Carrier {...figure} pose={poseOf(trail, leg)} facing={facing} />
+        <Carrier
+          {...figure}
+          pose={poseOf(trail, leg)}
+          facing={facing}
+          hasRoomBehind={standAt(leg.to).x > size * 0.7}
+        />
       )}
     </Animated.View>
   );

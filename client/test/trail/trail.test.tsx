@@ -29,6 +29,7 @@ async function openDetail({ data }: TestFamily, phone = {}) {
     { name: "GoalDetail", params: { goalId: GOAL } },
   );
   await layOut("goal-detail", 390, 720);
+  fireEvent.press(screen.getByLabelText("Show steps and cheers"));
   return view;
 }
 

@@ -5,7 +5,7 @@ import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { isClosedOn } from "../rules/closings";
 import { dayAfter } from "../rules/days";
-import { nextDue } from "../rules/dueRange";
+import { dueRangeOf, nextDue } from "../rules/dueRange";
 import { stepsOf } from "../rules/goals";
 import {
   dueOn,
@@ -16,8 +16,8 @@ import {
 } from "../rules/occurrences";
 import { extraRow } from "../rules/offDay";
 import { oneMoreList } from "../rules/oneMore";
-import { isOnceStep } from "../rules/plans";
-import { isStepMet, stepProgress } from "../rules/progress";
+import { currentPlan, isOnceStep } from "../rules/plans";
+import { goalProgress, isStepMet, stepProgress } from "../rules/progress";
 import { rowFacts } from "../rules/rowFacts";
 
 /** Today's row of a step, or a once step's only one. */
@@ -26,6 +26,7 @@ export interface StepStanding extends Omit<Occurrence, "tick"> {
   isOffered: boolean;
   /** It is not, but could be ticked all the same. */
   takesExtra: boolean;
+  isDone: boolean;
   /** When a recurring step is due after today. */
   next: Day | null;
 }
@@ -44,6 +45,7 @@ export function standingOf(data: FamilyData, step: Step, today: Day): StepStandi
   return {
     ...row,
     isOffered: !!listed && (isOpen || tick?.tickedOn === today),
+    isDone: !!tick,
     takesExtra: !listed && !!extraRow(data, step, today),
     next: (hasNext && nextDue(data, step, dayAfter(today))?.date) || null,
   };
@@ -63,4 +65,13 @@ export function stepsInTurn(data: FamilyData, goalId: string, today: Day): Step[
   // A step finished today keeps its place, so that rows do not jump under a finger.
   const toCome = all.filter((step) => !isStepMet(data, step) || isMetOn(data, step, today));
   return [...new Set([...due, ...toCome, ...all])];
+}
+
+/** Active, or finished with a step that keeps its trail going. */
+export function isUnderWay(data: FamilyData, goalId: string, today: Day): boolean {
+  const { status } = goalProgress(data, goalId);
+  if (status !== "completed") return status === "active";
+  const keepsGoing = (step: Step) =>
+    currentPlan(step).keepGoing && !isOnceStep(step) && dueRangeOf(data, step).last >= today;
+  return stepsOf(data, goalId).some(keepsGoing);
 }

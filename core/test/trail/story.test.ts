@@ -1,8 +1,10 @@
 import { describe, expect, it } from "vitest";
 import { type FamilyData, goalProgress } from "../../src";
+import { relatedTemplates, suitsMember, templatesIn } from "../../src/templates";
 import {
   arrivalOf,
   cheersOfGoal,
+  isUnderWay,
   lookOf,
   nextMilestone,
   standingOf,
@@ -195,3 +197,30 @@ it("gives a teen the map until they choose otherwise", () => {
   family.do({ type: "member.style", memberId: TEEN, fields: { look: "storybook" } }, { by: TEEN });
   expect(looks()).toEqual(["storybook", "storybook"]);
 });
+
+it("keeps a finished goal under way for as long as a habit is kept", () => {
+  const family = new TestFamily();
+  const stepId = family.addStep("Brush", { targetCount: 1 });
+  const underWay = ({ data, today }) => isUnderWay(data, GOAL, today);
+  expect(underWay(family.tick(stepId))).toBe(false);
+  expect(
+    underWay(family.do({ type: "step.edit", stepId, fields: {}, plan: { keepGoing: true } })),
+  ).toBe(true);
+});
+
+it.each([KID, TEEN])(
+  "offers next two other ready-made goals that suit the child, from the same group first",
+  (childId) => {
+    const [{ id: templateId, category }] = templatesIn("money");
+    const { data } = new TestFamily().do({
+      type: "goal.edit",
+      goalId: GOAL,
+      fields: { templateId, category, childId },
+    });
+    const related = relatedTemplates(data, data.goals[GOAL]);
+    expect(
+      related.filter((each) => each.id !== templateId && suitsMember(each, data.members[childId])),
+    ).toHaveLength(2);
+    expect(related[0].category).toBe("money");
+  },
+);

@@ -202,11 +202,7 @@ export function paintMapScene({ seed }: Country, course: WindingCourse): Layer[]
   return [
     () => paintRelief((atX, atY) => relief(atX, atY + north), course, 20, top),
     () => [...paintGrid(course), ...paintSymbols(sceneryOn(seed, course))],
-    () => [
-      ...paintDotted(routeUp(course)),
-      ...paintWaypoints(course.stones, 11),
-      ...paintSites(course),
-    ],
+    () => [...paintDotted(routeUp(course)), ...paintWaypoints(course.stones, 11)],
   ];
 }
 
@@ -215,11 +211,7 @@ export function paintMapStrip({ seed }: Country, course: Course): Layer[] {
   const relief = reliefOf(`${seed}/${course.scene.stretch}`, 62, { ...site, radius: 125 });
   return [
     () => paintRelief(relief, course, 11, 0),
-    () => [
-      ...paintDotted(routeAcross(course)),
-      ...paintWaypoints(course.stones, 3),
-      ...paintSites(course),
-    ],
+    () => [...paintDotted(routeAcross(course)), ...paintWaypoints(course.stones, 3)],
   ];
 }
 
@@ -251,11 +243,15 @@ export const paintLaidWaypoint = (
   ],
 ];
 
-export const paintTrackUp = (course: Course, marks: SceneMarks, colour: string) =>
-  paintLine(walkedRoute(routeUp(course), marks.walked), colour, 5);
+export const paintTrackUp = (course: Course, marks: SceneMarks, colour: string) => [
+  ...paintLine(walkedRoute(routeUp(course), marks.walked), colour, 5),
+  ...paintSites(course),
+];
 
-export const paintTrackAcross = (course: Course, marks: SceneMarks, colour: string) =>
-  paintLine(walkedRoute(routeAcross(course), marks.walked), colour, 3.5);
+export const paintTrackAcross = (course: Course, marks: SceneMarks, colour: string) => [
+  ...paintLine(walkedRoute(routeAcross(course), marks.walked), colour, 3.5),
+  ...paintSites(course),
+];
 
 /** The last of a route, up to a peak or to the finish. */
 export function paintMapVista(

@@ -106,7 +106,9 @@ export function paintBanners(banners: readonly Banner[]): Drawing {
 /** A flag without its name. It waits in the middle of its stone, and is planted on the rim. */
 function paintPennant({ stone: { x, y, radius }, flag: { planted } }: Pennant): Drawing {
   const flag = flagOf(planted, "M0 0L0 -30", polygon(0, -29, 19, -22, 0, -15));
-  const foot = planted ? { x: x + radius * 0.8, y: y - radius * 0.3 } : { x: x - radius * 0.2, y };
+  const foot = planted
+    ? { x: x + radius * 0.25, y: y - radius * 0.84 }
+    : { x: x - radius * 0.2, y };
   return placed(flag, foot.x, foot.y, Math.max(0.7, radius / 27));
 }
 

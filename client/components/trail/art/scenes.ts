@@ -34,7 +34,7 @@ export type Vista = View & { landmark: Site };
 const FOLDS = [141, 250, 358];
 /** Kinds that share their colours are drawn together. */
 const PROP_LAYERS = { patch: 0, lamp: 0, grove: 1, tall: 1, low: 2, tuft: 2 };
-const LAMPLIGHT = { landmark: 0.45, props: 0.12 };
+const LAMPLIGHT = { landmark: 0.5, smallLandmark: 0.75, props: 0.12 };
 
 /** The ground in folds, each lit along its crest and darker where the next one hides it. */
 function paintGround(
@@ -75,7 +75,15 @@ function paintBackdrop(
 
 const paintLandmark = ({ landmark }: Setting, site: Site | null): Drawing =>
   site
-    ? placed(floodlit(LANDMARKS[landmark](), LAMPLIGHT.landmark), site.x, site.y, site.size)
+    ? placed(
+        floodlit(
+          LANDMARKS[landmark](),
+          site.size < 0.7 ? LAMPLIGHT.smallLandmark : LAMPLIGHT.landmark,
+        ),
+        site.x,
+        site.y,
+        site.size,
+      )
     : [];
 
 const paintSites = (country: Country, { scene, landmark, destination }: Course): Drawing => [
