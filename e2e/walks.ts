@@ -173,8 +173,11 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await openGoal(page, "Tie my shoes");
     await see("Trail", "Tie my shoes");
     await peek(/^Stone 14:/, "Stone");
+    await peek(/^After stone 20:/, "Landmark");
     await press("Show steps and cheers");
     await see("Steps and cheers", "Done so far");
+    await peek(/^Add a treat/, "Treat");
+    await peek("Pause this goal", "Pause");
     await press("Back");
     await press(/^Bake bread, finished/);
     await expect(page.getByText("Mia made it!")).toBeVisible();
