@@ -2,6 +2,7 @@
 import {
   between,
   contourLines,
+  endOf,
   reliefOf,
   routeThrough,
   sceneryOn,
@@ -202,7 +203,11 @@ export function paintMapScene({ seed }: Country, course: WindingCourse): Layer[]
   return [
     () => paintRelief((atX, atY) => relief(atX, atY + north), course, 20, top),
     () => [...paintGrid(course), ...paintSymbols(sceneryOn(seed, course))],
-    () => [...paintDotted(routeUp(course)), ...paintWaypoints(course.stones, 11)],
+    () => [
+      ...paintDotted(routeUp(course)),
+      ...paintWaypoints(course.stones, 11),
+      ...paintSites(course),
+    ],
   ];
 }
 
@@ -211,7 +216,11 @@ export function paintMapStrip({ seed }: Country, course: Course): Layer[] {
   const relief = reliefOf(`${seed}/${course.scene.stretch}`, 62, { ...site, radius: 125 });
   return [
     () => paintRelief(relief, course, 11, 0),
-    () => [...paintDotted(routeAcross(course)), ...paintWaypoints(course.stones, 3)],
+    () => [
+      ...paintDotted(routeAcross(course)),
+      ...paintWaypoints(course.stones, 3),
+      ...paintSites(course),
+    ],
   ];
 }
 
@@ -243,15 +252,16 @@ export const paintLaidWaypoint = (
   ],
 ];
 
-export const paintTrackUp = (course: Course, marks: SceneMarks, colour: string) => [
-  ...paintLine(walkedRoute(routeUp(course), marks.walked), colour, 5),
-  ...paintSites(course),
-];
+/** The way walked. A symbol that it has reached is drawn again, over the line. */
+const trackPainter =
+  (routeOf: (course: Course) => Route, width: number) =>
+  (course: Course, { walked }: SceneMarks, colour: string): Drawing => [
+    ...paintLine(walkedRoute(routeOf(course), walked), colour, width),
+    ...(walked === endOf(course.scene) ? paintSites(course) : []),
+  ];
 
-export const paintTrackAcross = (course: Course, marks: SceneMarks, colour: string) => [
-  ...paintLine(walkedRoute(routeAcross(course), marks.walked), colour, 3.5),
-  ...paintSites(course),
-];
+export const paintTrackUp = trackPainter(routeUp, 5);
+export const paintTrackAcross = trackPainter(routeAcross, 3.5);
 
 /** The last of a route, up to a peak or to the finish. */
 export function paintMapVista(
