@@ -58,12 +58,12 @@ export function useCamera(frame: TrailFrame, place: number) {
     startTransition(() => setSight(next));
   }
 
-  function moveTo(to: number, glide: boolean) {
+  function moveTo(to: number, glide: boolean, margin = DRAW_AHEAD.still) {
     const animated = glide && !calm && Math.abs(to - top.current) < STRETCH_HEIGHT * 1.5;
     if (!animated) top.current = to;
     glideEnds.current = animated ? performance.now() + GLIDE_MS : 0;
     scrollRef.current?.scrollTo({ y: (to + whole) * scale, animated });
-    show(sightOf(to, DRAW_AHEAD.still, top.current));
+    show(sightOf(to, margin, top.current));
   }
 
   const showWalker = (glide = true) => moveTo(cameraOn(frame, place), glide);
@@ -91,7 +91,7 @@ export function useCamera(frame: TrailFrame, place: number) {
     if (performance.now() > glideEnds.current) show(sightOf(to, DRAW_AHEAD.scrolled));
   }
 
-  const showScene = (index: number) => moveTo(skyTop(frame, index), false);
+  const showScene = (index: number) => moveTo(skyTop(frame, index), false, DRAW_AHEAD.scrolled);
 
   return { scrollRef, contentOffset, whole, sight, onScroll, showWalker, showScene };
 }
