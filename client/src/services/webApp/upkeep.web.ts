@@ -31,8 +31,10 @@ function keepUpToDate({ store, flush }: Phone): void {
   for (const name of ["pointerdown", "keydown"]) {
     addEventListener(name, () => (isInUse = true), { capture: true, once: true });
   }
+  // An untouched page without a family may be on its way back from signing in.
+  const isIdle = () => !isInUse && selectHasFamily(store.getState());
   navigator.serviceWorker?.addEventListener("controllerchange", () =>
-    loadNewBuild(async () => (await wouldLoseNothing()) && !isInUse),
+    loadNewBuild(async () => (await wouldLoseNothing()) && isIdle()),
   );
 }
 
