@@ -190,6 +190,22 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await see("Archived goal", "Save up");
   },
 
+  async "the album"({ seed, options, look }) {
+    const family = familyWithoutGoals();
+    addTrail(family, { title: "Bake bread", stones: 5, done: 5, category: "making" });
+    addTrail(family, { title: "First books", stones: 120, done: 93, category: "learning" });
+    const page = await (await seed(family.data)).open(ORGANIZER, options);
+    const { press, see, peek } = guide(page, look);
+    await press("Goals", "tab");
+    await press("Mia's album");
+    await see("Album", "Mia's album");
+    await peek("Change companion and look", "Companions");
+    await peek("Print a page", "Pages to print");
+    await peek(/, found on /, "Keepsake");
+    await press("All 10 keepsakes");
+    await see("All keepsakes", "Mia's keepsakes");
+  },
+
   async "a teenager"({ seed, options, look }) {
     const page = await openDemo(seed, "teen", options);
     const { press, see, fromMenu } = guide(page, look);

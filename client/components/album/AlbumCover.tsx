@@ -9,6 +9,7 @@ import { CompanionSheet } from "@/components/companions/CompanionSheet";
 import { Chip, Touchable } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFamily, useViewer } from "@/hooks/useFamily";
+import { useLargeText } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 import { LandView, type Place } from "./LandView";
 
@@ -50,6 +51,7 @@ function GreetingCompanion({ memberId }: { memberId: string }) {
 
 export function AlbumCover({ member, place }: AlbumCoverProps) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const viewer = useViewer();
   const [choosing, setChoosing] = useState(false);
   return (
@@ -58,7 +60,7 @@ export function AlbumCover({ member, place }: AlbumCoverProps) {
         {lookOf(member) === "storybook" && <GreetingCompanion memberId={member.id} />}
       </LandView>
       {(isAdult(viewer) || viewer.id === member.id) && (
-        <View style={styles.change}>
+        <View style={largeText ? styles.below : styles.inCorner}>
           <Chip
             icon="smile"
             label={t("album.style.change")}
@@ -73,5 +75,6 @@ export function AlbumCover({ member, place }: AlbumCoverProps) {
 }
 
 const styles = StyleSheet.create({
-  change: { position: "absolute", bottom: spacing.sm, end: spacing.sm },
+  below: { marginTop: spacing.sm },
+  inCorner: { position: "absolute", bottom: spacing.sm, end: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { KeepsakeSheet } from "@/components/keepsakes/KeepsakeSheet";
 import { KeepsakeTile, NextKeepsakeTile } from "@/components/keepsakes/KeepsakeTile";
 import { AppText, Chip, Section } from "@/components/ui";
+import { useLargeText } from "@/hooks/useTextScale";
 import { MOST_COLUMNS, TileGrid, useTileColumns } from "./TileGrid";
 
 interface LatestKeepsakesProps {
@@ -25,6 +26,7 @@ export const MOST_ON_PAGE = ROWS * MOST_COLUMNS;
 export function LatestKeepsakes({ member, keepsakes, count, next }: LatestKeepsakesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const [opened, setOpened] = useState<FoundKeepsake | null>(null);
   const shown = keepsakes.slice(0, useTileColumns() * ROWS - (next ? 1 : 0)).reverse();
   const tiles = shown.map((keepsake) => (
@@ -40,13 +42,14 @@ export function LatestKeepsakes({ member, keepsakes, count, next }: LatestKeepsa
     />
   );
   return (
-    <Section title={t("album.keepsakes.title")} end={showAll}>
+    <Section title={t("album.keepsakes.title")} end={!largeText && showAll}>
       {count === 0 && (
         <AppText tone="secondary">{t("album.keepsakes.none", { context: look })}</AppText>
       )}
       <TileGrid>
         {next ? [...tiles, <NextKeepsakeTile key="next" keepsake={next} look={look} />] : tiles}
       </TileGrid>
+      {largeText && showAll}
       {opened && (
         <KeepsakeSheet keepsake={opened} member={member} onClose={() => setOpened(null)} />
       )}

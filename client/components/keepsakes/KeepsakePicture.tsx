@@ -2,11 +2,11 @@ import { memo } from "react";
 import { View } from "react-native";
 import { Painting } from "@/components/trail/art/Painting";
 import { usePalette } from "@/hooks/usePalette";
-import { KEEPSAKE_SIDE, paintKeepsake, paintSilhouette, type KeepsakeLook } from "./art/keepsake";
+import { faded, KEEPSAKE_SIDE, paintKeepsake, type KeepsakeLook } from "./art/keepsake";
 
 interface KeepsakePictureProps extends KeepsakeLook {
   size: number;
-  /** Shows only its shape. */
+  /** Shows it faintly. */
   unfound?: boolean;
 }
 
@@ -17,11 +17,11 @@ export const KeepsakePicture = memo(function KeepsakePicture({
   ...look
 }: KeepsakePictureProps) {
   const palette = usePalette();
-  const drawing = unfound ? paintSilhouette(look, palette.paperShade) : paintKeepsake(look);
+  const drawing = paintKeepsake(look);
   return (
     <View style={{ width: size, height: size }}>
       <Painting
-        drawing={drawing}
+        drawing={unfound ? faded(drawing, palette.paperShade) : drawing}
         night={palette.isDark}
         width={KEEPSAKE_SIDE}
         height={KEEPSAKE_SIDE}

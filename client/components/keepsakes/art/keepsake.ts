@@ -1,7 +1,7 @@
 import type { FindKind, Keepsake } from "@family-trail/core/album";
 import type { LandmarkKind } from "@family-trail/core/trail";
 import { rimmed, undimmed } from "@/components/companions/art/finish";
-import { INK, shaded } from "@/components/trail/art/colour";
+import { blend, INK, shaded } from "@/components/trail/art/colour";
 import { atHour, bright, coat, placed, stroke, type Drawing } from "@/components/trail/art/drawing";
 import { LANDMARKS } from "@/components/trail/art/landmarks";
 import { disc, sparkle } from "@/components/trail/art/outline";
@@ -65,12 +65,8 @@ export function paintKeepsake({ kind, variant, land }: KeepsakeLook): Drawing {
   ]);
 }
 
-/** The shape alone, for one that is still to be found. A landmark is left out of its globe. */
-export function paintSilhouette(look: KeepsakeLook, colour: string): Drawing {
-  const shape = isFind(look.kind)
-    ? paintKeepsake(look)
-    : placed(byDay(look.kind), MIDDLE, 232, 1.45);
-  return shape
+/** A faint print in the page's own colour, for a keepsake that is still to be found. */
+export const faded = (drawing: Drawing, page: string): Drawing =>
+  drawing
     .filter((part) => !part.opacity)
-    .map(({ outline, line }) => bright(colour, outline, { line }));
-}
+    .map(({ colour, outline, line }) => bright(blend(colour, page, 0.8), outline, { line }));
