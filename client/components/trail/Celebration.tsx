@@ -1,4 +1,4 @@
-import { treatAt, type Size } from "@family-trail/core/trail";
+import { STONES_PER_LANDMARK, treatAt, type Size } from "@family-trail/core/trail";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -73,12 +73,14 @@ function Party({ trail, width, height, onClose }: CelebrationProps & { onClose: 
 
 /** Confetti and a few words over a finished trail, once on each phone for each finish. It blocks nothing. */
 export function Celebration(props: CelebrationProps) {
-  const { goalId, arrivedAt, arrivedBy } = props.trail;
+  const { goalId, arrivedAt, arrivedBy, stones, destination } = props.trail;
   const focused = useIsFocused();
   const earned = arrivedAt !== null && arrivedBy !== "edit";
   const [celebrated, setCelebrated] = usePref("celebratedFinishes");
   const [open, setOpen] = useState(false);
-  const due = focused && earned && celebrated[goalId] !== arrivedAt;
+  // A phone that first opens a trail far beyond its destination has nothing there to celebrate.
+  const isNear = stones - destination < STONES_PER_LANDMARK;
+  const due = focused && earned && isNear && celebrated[goalId] !== arrivedAt;
 
   useEffect(() => {
     if (!due) return;

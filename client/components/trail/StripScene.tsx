@@ -65,16 +65,16 @@ function Strip({ trail, place, leg, arrived, children, ...view }: StripSceneProp
       <LayeredPainting layers={picture.landscape} night={night} scale={scale} {...size} />
       <Progress key={course.scene.before} picture={picture} scale={scale} />
       <Sites {...{ subject, course, scale }} treats={trail.treats} />
-      <Walker
-        {...{ trail, leg, scale }}
-        locate={(at) => standAt(course, at)}
-        size={course.walkerSize}
-      />
       {children && (
         <View style={[styles.words, { start: words.x * scale, width: words.width * scale }]}>
           {children}
         </View>
       )}
+      <Walker
+        {...{ trail, leg, scale }}
+        locate={(at) => standAt(course, at)}
+        size={course.walkerSize}
+      />
       {arrived && <LandmarkMoment course={course} scale={scale} />}
     </>
   );

@@ -68,6 +68,8 @@ function bannerChoices(stone: Stone, flag: NamedFlag): Banner[] {
   const poles = [
     ...LIFTS.map((lift) => ({ lift, out: stone.radius * (lift > 20 ? 0.72 : 1.08) })),
     ...LIFTS.filter((lift) => lift >= CLEAR_OF_STONE).map((lift) => ({ lift, out: 0 })),
+    // Inside a bend the room opens further from the stone.
+    ...[-14, -26, -38].map((lift) => ({ lift, out: stone.radius * 3 })),
   ];
   const rimOf = (out: number) => -0.8 * Math.sqrt(stone.radius ** 2 - out ** 2);
   const cloths = clothsFor(flag.title);
@@ -87,9 +89,14 @@ function bannerChoices(stone: Stone, flag: NamedFlag): Banner[] {
 
 const poleOf = ({ pole, y }: Banner): Box => ({ x: pole.x - 2, y, width: 4, height: pole.y - y });
 
-/** The companion and the balloon beside it. */
 export const walkerBox = (course: Course, place: number): Box =>
   standingBox(standAt(course, place), { width: WALKER_SIZE * 0.92, height: WALKER_SIZE * 1.15 });
+
+function balloonBox(course: Course, place: number): Box {
+  const { x, y, facing } = standAt(course, place);
+  const foot = { x: x - facing * WALKER_SIZE * 0.47, y: y - WALKER_SIZE * 0.58 };
+  return standingBox(foot, { width: WALKER_SIZE * 0.42, height: WALKER_SIZE * 0.42 });
+}
 
 /**
  * A flag flies its whole name where that hides no stone, landmark or other name, and not the
@@ -97,7 +104,7 @@ export const walkerBox = (course: Course, place: number): Box =>
  */
 export function hangBanners(course: Course, flags: readonly NamedFlag[], walkerAt: number | null) {
   const taken = sitesOf(course).map(siteBox);
-  if (walkerAt !== null) taken.push(walkerBox(course, walkerAt));
+  if (walkerAt !== null) taken.push(walkerBox(course, walkerAt), balloonBox(course, walkerAt));
   const banners: Banner[] = [];
   const pennants: Pennant[] = [];
   const isClear = (banner: Banner) =>

@@ -87,6 +87,8 @@ export function wordsBox(course: StripCourse, place: number): { x: number; width
   const { margin, least, depth } = WORDS;
   const end = course.width - LANDMARK_ROOM / 2;
   if (y - course.walkerSize * 0.9 > depth) return { x: margin, width: end - margin };
-  const [before, after] = [x - course.walkerSize * 0.66, x + course.walkerSize * 0.42];
+  const before = x - course.walkerSize * 0.66;
+  // Without room behind the walker, its balloon floats ahead.
+  const after = x + course.walkerSize * (before < 0 ? 0.7 : 0.42);
   return before > least ? { x: margin, width: before - margin } : { x: after, width: end - after };
 }
