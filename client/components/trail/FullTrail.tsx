@@ -36,12 +36,12 @@ const OVERVIEW_HEIGHT = sizes.touch - spacing.sm;
 export function FullTrail({ trail, width, height, onOpen }: FullTrailProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { goalId, stones, destination, length } = trail;
+  const { seed, stones, destination, length } = trail;
   const scenes = sceneCount(trail);
   const viewHeight = height - (scenes > 1 ? OVERVIEW_HEIGHT : 0);
   const frame = useMemo(
-    () => frameTrail(goalId, { destination, length }, { width, height: viewHeight }),
-    [destination, goalId, length, viewHeight, width],
+    () => frameTrail(seed, { destination, length }, { width, height: viewHeight }),
+    [destination, length, seed, viewHeight, width],
   );
   const { leg, arrived } = useWalk(trail);
   const { scrollRef, contentOffset, whole, sight, onScroll, showWalker, showScene } = useCamera(
