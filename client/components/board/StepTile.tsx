@@ -20,11 +20,18 @@ interface StepTileProps {
 /** A narrower tile has its picture below the corners' controls, not between them. */
 const WIDE_FROM = 140;
 
+/** An older Android may draw nothing for a very large emoji, so a smaller one is scaled up. */
+const enlarged = (from: number, to: number) => ({
+  margin: (to - from) * 0.65,
+  transform: [{ scale: to / from }],
+});
+
 /** A step for someone who may not read: a large picture, and all of it one checkbox. */
 export const StepTile = memo(function StepTile({ row, width, pictureSize }: StepTileProps) {
   const [facts, toggle] = useRow(row);
   if (!facts) return null;
   const isWide = width >= WIDE_FROM;
+  const drawnSize = pictureSize ? 64 : isWide ? 52 : 44;
   const detail = dotted(timeWords(facts), rowNotes(facts));
   return (
     <View style={{ width }}>
@@ -35,7 +42,9 @@ export const StepTile = memo(function StepTile({ row, width, pictureSize }: Step
         style={[styles.tile, (!isWide || !!pictureSize) && styles.belowCorners]}
       >
         <View>
-          <StepPicture step={facts.step} size={pictureSize ?? (isWide ? 52 : 44)} />
+          <View style={!!pictureSize && enlarged(drawnSize, pictureSize)}>
+            <StepPicture step={facts.step} size={drawnSize} />
+          </View>
           <View style={styles.cheers}>
             <ReceivedCheers facts={facts} size={20} />
           </View>
