@@ -249,7 +249,7 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
 
   async "child view"({ seed, options, look }) {
     const page = await openDemo(seed, "organizer", options);
-    const { press, see } = guide(page, look);
+    const { press, see, fromMenu } = guide(page, look);
     await press(/^Mia/, "radio");
     await press(/^Child view for Mia/);
     await see("Choose a PIN", "Hand the phone to Mia");
@@ -260,5 +260,10 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await press("Back");
     await press("Leave child view");
     await see("Child unlock", "For grown-ups");
+    for (const digit of "2468") await press(digit);
+    await fromMenu("Family board");
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await press("Start the board");
+    await see("Board", "Wednesday morning");
   },
 };
