@@ -208,7 +208,7 @@ export class Logbook {
         at === change.writtenAt ? text : [],
       );
     });
-    const texts = this.accepted.flatMap(({ change, senderId, stamp }) =>
+    const texts = this.accepted.flatMap(({ change, senderId }) =>
       fieldWritesOf(change, senderId)
         .filter(({ name, value }) => ["notes", "text"].includes(name) && value)
         .map(({ ownerId, value }) => ({
@@ -216,16 +216,10 @@ export class Logbook {
           text: String(value),
           id: change.id,
           senderId,
-          stamp,
         })),
     );
-    for (const [index, { ownerId, text, id, senderId, stamp }] of texts.entries()) {
+    for (const { ownerId, text, id, senderId } of texts) {
       if (server.gone[ownerId] || server.gone[senderId] || this.wasLostAndRefused(id)) continue;
-      // A known limit: a later text that is offered back takes this for one that it had replaced.
-      const cameLate = texts
-        .slice(0, index)
-        .some((rival) => rival.ownerId === ownerId && rival.stamp >= stamp);
-      if (this.wasRestored && cameLate) continue;
       ok(held.includes(text) || givenUp.includes(text), `A text vanished from ${ownerId}: ${text}`);
     }
   }

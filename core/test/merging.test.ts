@@ -9,6 +9,7 @@ import {
   FORMER_MEMBER,
   goalProgress,
   holdToServerTime,
+  lostTextsOf,
   offerBack,
   currentPlan,
   readChange,
@@ -178,7 +179,16 @@ describe("offering back after a restore", () => {
         // A review that was changed comes back only from its author's phone.
         const left = offerBack(family.data, byOne, ORGANIZER, () => family.envelope());
         expect(left.filter(({ type }) => type !== "review.write")).toEqual([]);
-        const server = restore(family, byOne, ORGANIZER);
+        const restored = new TestFamily();
+        restored.data = restore(family, byOne, ORGANIZER);
+        // The backup's own texts are on offer, in case that the phone had never seen them.
+        for (const by of [ORGANIZER, GUARDIAN]) {
+          for (const { about, at, text } of lostTextsOf(restored.data, by)) {
+            expect(JSON.stringify(backup)).toContain(text);
+            restored.do({ type: "text.dismiss", about, writtenAt: at }, { by });
+          }
+        }
+        const server = restored.data;
         expect({ ...server, history: null }).toEqual({ ...family.data, history: null });
         expect(allTicks(server)).toEqual(expect.arrayContaining(allTicks(family.data)));
         expect(offerBack(family.data, server, GUARDIAN, () => family.envelope())).toEqual([]);
@@ -186,6 +196,25 @@ describe("offering back after a restore", () => {
       }),
       { seed: 4, numRuns: 500, endOnFailure: true },
     );
+  });
+
+  test.each([
+    [0, 1],
+    [1, 0],
+  ])("notes written on both sides of a restore both stay", (...delays) => {
+    const family = new TestFamily();
+    const backup = family.data;
+    const write = (notes, delay) =>
+      family.do(
+        { type: "goal.edit", goalId: GOAL, fields: { notes }, replaces: null },
+        { at: LATER + delay },
+      );
+    const sinceRestore = write("Towel", delays[0]).data;
+    family.data = backup;
+    write("Goggles", delays[1]);
+    const server = restore(family, sinceRestore, ORGANIZER);
+    const kept = lostTextsOf(server, ORGANIZER).map(({ text }) => text);
+    expect([server.goals[GOAL].notes, ...kept].sort()).toEqual(["Goggles", "Towel"]);
   });
 
   test("a teen's phone offers only what the teen did", () => {

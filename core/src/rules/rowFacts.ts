@@ -1,6 +1,5 @@
 import { logOf } from "../history/stepLog";
 import type { FamilyData } from "../model/familyData";
-import type { Day } from "../model/values";
 import { isOnce, weeklyQuota } from "../rhythm";
 import { dayAfter, mondayOf, sundayOf } from "./days";
 import { nextDue } from "./dueRange";

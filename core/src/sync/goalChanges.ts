@@ -31,7 +31,7 @@ function withNotesKept(
   change: ChangeOf<"goal.edit">,
   authorId: string,
 ): Goal {
-  const { fields, at, firstBy } = change;
+  const { fields, at, replaces } = change;
   const hasWon = edited.notes === fields.notes && edited.stamps.notes === at;
   const lostNotes = lostTextsAfter(before.lostNotes, {
     held: {
@@ -41,8 +41,7 @@ function withNotesKept(
     },
     written: { authorId, text: fields.notes ?? "", at },
     hasWon,
-    // What is offered back had met the older text when it was first written.
-    replaces: firstBy ? before.notes : change.replaces,
+    replaces,
   });
   return { ...edited, lostNotes, ...(hasWon && { notesBy: authorId }) };
 }

@@ -46,8 +46,12 @@ const unknownVersions = <Version extends Dated>(held: Version[] = [], known: Ver
     .filter((version) => !isOverruled(known, version))
     .map(({ from, ...version }) => ({ ...version, day: from }));
 
-const unknownTexts = (held: LostText[] = [], known: LostText[] = []) =>
-  held.filter(({ text }) => !known.some((each) => each.text === text));
+/**
+ * A phone cannot tell whether a restored server's text is one that its own had replaced. So it
+ * offers its texts as unseen, and whichever loses is kept for its author.
+ */
+const unknownTexts = (held: LostText[], inUse?: string | null, kept: LostText[] = []) =>
+  held.filter(({ text }) => text && text !== inUse && !kept.some((each) => each.text === text));
 
 type Remembering = Pick<Step, "id" | "lateDays" | "formerOwners">;
 
@@ -104,12 +108,13 @@ function* reviewReplays(held: FamilyData, server: FamilyData, senderId: string):
     held.reviews,
   )) {
     const known = server.reviews[id];
-    const write = { type: "review.write", weekStart, firstBy: authorId } as const;
+    const write = { type: "review.write", weekStart, firstBy: authorId, replaces: "" } as const;
     if (!known) yield { ...write, text, at };
     if (authorId !== senderId) continue;
-    if (known && beats({ at, value: text }, { at: known.updatedAt, value: known.text }))
-      yield { ...write, text, at };
-    for (const lost of unknownTexts(lostTexts, known?.lostTexts))
+    const isLater = known && beats({ at, value: text }, { at: known.updatedAt, value: known.text });
+    if (isLater) yield { ...write, text, at };
+    const own = [...(lostTexts ?? []), ...(known && !isLater ? [{ authorId, text, at }] : [])];
+    for (const lost of unknownTexts(own, known?.text, known?.lostTexts))
       yield { ...write, text: lost.text, at: lost.at };
   }
 }
@@ -126,10 +131,18 @@ function* goalReplays(goal: Goal, known: Goal | undefined): Generator<Replay> {
       at: goal.createdAt,
       ...by(goal.notesBy),
     };
-  for (const edit of laterEdits(goal, known, keys))
-    yield { type: "goal.edit", goalId, ...edit, ...by(goal.notesBy) };
-  for (const { text, at, authorId } of unknownTexts(goal.lostNotes, known?.lostNotes)) {
-    yield { type: "goal.edit", goalId, fields: { notes: text }, at, ...by(authorId) };
+  const write = { type: "goal.edit", goalId, replaces: null } as const;
+  const edits = laterEdits(goal, known, keys);
+  for (const edit of edits) yield { ...write, ...edit, ...by(goal.notesBy) };
+  const notes = {
+    authorId: goal.notesBy ?? null,
+    text: goal.notes ?? "",
+    at: goal.stamps.notes ?? goal.createdAt,
+  };
+  const hasLost = known && !edits.some(({ fields }) => "notes" in fields);
+  const own = [...(goal.lostNotes ?? []), ...(hasLost ? [notes] : [])];
+  for (const { text, at, authorId } of unknownTexts(own, known?.notes, known?.lostNotes)) {
+    yield { ...write, fields: { notes: text }, at, ...by(authorId) };
   }
   for (const version of unknownVersions(goal.archiving, known?.archiving))
     yield { type: "goal.archive", goalId, ...version };
