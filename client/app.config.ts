@@ -91,6 +91,7 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./public/icon.png" },
   plugins: [
     "expo-apple-authentication",
+    "expo-background-fetch",
     "expo-background-task",
     // The app speaks English only. Mirrored, a trail's stones would leave their painted path.
     ["expo-localization", { supportsRTL: false }],

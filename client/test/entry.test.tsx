@@ -8,11 +8,11 @@ jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent:
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 
-test("the entry file defines the background task without a screen, then opens on Welcome", async () => {
+test("the entry file defines both background tasks without a screen, then opens on Welcome", async () => {
   setToday("2027-03-03");
   require("@/src/services/http").http.defaults.adapter = () => new Promise(() => {});
   require("../index");
-  expect(defineTask).toHaveBeenCalledTimes(1);
+  expect(defineTask).toHaveBeenCalledTimes(2);
 
   const [App] = jest.mocked(registerRootComponent).mock.lastCall;
   render(<App />);

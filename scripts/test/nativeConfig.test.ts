@@ -69,8 +69,10 @@ describe("the Android app", () => {
     expect(androidPermissions({ removed: false }).sort()).toEqual([
       "INTERNET",
       "MODIFY_AUDIO_SETTINGS",
+      "RECEIVE_BOOT_COMPLETED",
       "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
+      "WAKE_LOCK",
     ]);
   });
 

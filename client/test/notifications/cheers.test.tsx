@@ -16,7 +16,7 @@ import { createLocalPushChannel } from "./localPushChannel";
 
 jest.mock("expo-notifications", () => require("./fakeSystem").fakeNotifications);
 jest.mock("expo-task-manager", () => ({
-  defineTask: (name, run) => (globalThis.task = { name, run }),
+  defineTask: (name, run) => ((globalThis.tasks ??= {})[name] = run),
 }));
 jest.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -129,10 +129,21 @@ describe("a cheer's notification (check 8)", () => {
       jest.mocked(onPush).mock.lastCall[0](push);
       return true;
     });
-    expect(await globalThis.task.run()).toBe(BackgroundTaskResult.Success);
+    expect(await globalThis.tasks["refresh-reminders"]()).toBe(BackgroundTaskResult.Success);
     expect(system.shown.map(({ content }) => content.title)).toEqual(["🎉 Alex cheered you"]);
     expect([...system.pending.keys()].filter((id) => id.startsWith("reminder:"))).toHaveLength(60);
   });
+});
+
+test("a second background task refills the reminders without a network", async () => {
+  family.addStep("Pack", { ownerId: TEEN }, { reminder: true, timeOfDay: "18:00" });
+  jest
+    .mocked(openStore)
+    .mockResolvedValue(createPreloadedStore({ data: family.data, memberId: TEEN }));
+  jest.mocked(syncNow).mockClear();
+  await globalThis.tasks["refill-reminders"]();
+  expect(syncNow).not.toHaveBeenCalled();
+  expect([...system.pending.keys()].filter((id) => id.startsWith("reminder:"))).toHaveLength(60);
 });
 
 describe("a tap on a notification", () => {
@@ -157,7 +168,7 @@ describe("a tap on a notification", () => {
     expect(store.getState().prefs.shownMemberId).toBe(KID);
     expect(store.getState().shownList.day).toBe("2027-02-28");
     expect(system.lastTap).toBeNull();
-    expect(registerTaskAsync).toHaveBeenCalledWith(globalThis.task.name, { minimumInterval: 15 });
+    expect(registerTaskAsync).toHaveBeenCalledWith("refresh-reminders", { minimumInterval: 15 });
   });
 
   it("stays in child view", async () => {

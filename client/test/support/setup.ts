@@ -59,6 +59,10 @@ jest.mock("expo-notifications", () => {
     setNotificationHandler: jest.fn(),
   };
 });
+jest.mock("expo-background-fetch", () => ({
+  BackgroundFetchResult: { NewData: 2, Failed: 3 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
 jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
 // On Android the pickers ask for their native modules as soon as they are imported.
 for (const picker of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {

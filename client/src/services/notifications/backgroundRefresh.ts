@@ -1,3 +1,7 @@
+import {
+  BackgroundFetchResult,
+  registerTaskAsync as registerFetchAsync,
+} from "expo-background-fetch";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { readDeviceId } from "@/src/services/auth/deviceFacts";
@@ -9,6 +13,10 @@ import { reconcileReminders } from "./reconcile";
 const TASK = "refresh-reminders";
 /** The least that Android allows. Both systems run it later, or never, and only with a network. */
 const EVERY_MINUTES = 15;
+
+/** Expo's older module runs this one, because it alone does not wait for a network. */
+const OFFLINE_TASK = "refill-reminders";
+const TWICE_A_DAY = { minimumInterval: 12 * 3600, stopOnTerminate: false, startOnBoot: true };
 
 async function refresh(): Promise<void> {
   const store = await openStore();
@@ -33,5 +41,18 @@ defineTask(TASK, () =>
   ),
 );
 
-export const enrolBackgroundRefresh = (): Promise<void> =>
-  registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES });
+defineTask(OFFLINE_TASK, () =>
+  openStore()
+    .then((store) => reconcileReminders(store))
+    .then(
+      () => BackgroundFetchResult.NewData,
+      () => BackgroundFetchResult.Failed,
+    ),
+);
+
+export async function enrolBackgroundRefresh(): Promise<void> {
+  await Promise.all([
+    registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES }),
+    registerFetchAsync(OFFLINE_TASK, TWICE_A_DAY),
+  ]);
+}
