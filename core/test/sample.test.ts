@@ -1,13 +1,15 @@
 import { describe, expect, it } from "vitest";
 import {
   allTicks,
-  inboxOf,
+  currentPlan,
   daysFrom,
+  inboxOf,
   familyDataSchema,
   goalProgress,
   goalsOf,
   listsFor,
   membersOf,
+  rhythmOf,
   streakOf,
 } from "../src";
 import { benchFamily, demoFamily, trailsFamily } from "../src/sample";
@@ -47,6 +49,17 @@ describe("the bench families", () => {
     expect(Object.keys(data.steps)).toHaveLength(steps);
     expect(allTicks(data)).toHaveLength(completions);
     expect(streakOf(data, members.find((m) => m.displayName === "Mia").id, today)).toBe(streak);
+  });
+
+  it("small has its 500 completions on every day of a month, from steps of every rhythm", () => {
+    const families = daysFrom("2027-03-01", "2027-03-31").map((day) =>
+      benchFamily("small", { today: day }),
+    );
+    expect(new Set(families.map((data) => allTicks(data).length))).toEqual(new Set([500]));
+    const plans = Object.values(families[0].steps).map(currentPlan);
+    expect(new Set(plans.map((plan) => rhythmOf(plan).kind)).size).toBe(5);
+    expect(plans.filter((plan) => plan.turns)).toHaveLength(6);
+    expect(Object.values(families[0].rests)).toMatchObject([{ repeatWeeks: 2 }]);
   });
 
   it("has a long and a short trail, both half walked", () => {

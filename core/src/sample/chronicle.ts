@@ -73,11 +73,15 @@ export class Chronicle {
     });
   }
 
+  cheerFor(toId: string) {
+    const fromId = this.pick(Object.keys(this.data.members).filter((id) => id !== toId));
+    return { toId, fromId, emoji: this.pick(CHEER_EMOJI) };
+  }
+
   /** Somebody else cheers rows of different steps that were just ticked. */
   cheer(...rows: Occurrence[]): void {
     this.changeEach(rows, ({ stepId, date, ownerId: toId }) => {
-      const fromId = this.pick(Object.keys(this.data.members).filter((id) => id !== toId));
-      const emoji = this.pick(CHEER_EMOJI);
+      const { fromId, emoji } = this.cheerFor(toId);
       return this.patchOf(
         { type: "cheer.send", stepId, date: date ?? this.day, toId, emoji },
         fromId,
