@@ -12,8 +12,10 @@ import { webAppRoutes } from "./routes/webApp";
 /** Longer than the usual proxies' idle time-outs, so that they never reuse a closed connection. */
 const KEEP_ALIVE_MS = 125_000;
 
-export function createHttpServer(context: ServerContext, routes: Route[]): Server {
-  const { settings, authenticate, logger } = context;
+export function createHttpServer(
+  { settings, authenticate, logger }: Pick<ServerContext, "settings" | "authenticate" | "logger">,
+  routes: Route[],
+): Server {
   const app = express()
     .set("trust proxy", settings.TRUSTED_PROXIES)
     .disable("x-powered-by")

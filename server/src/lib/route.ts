@@ -46,7 +46,7 @@ export interface Route extends RouteFacts {
 const SIGNED_OUT_BODY_BYTES = 16_000;
 
 /** Such an answer fits in a packet or two as it is. Most do, and so go no further. */
-const SHORT_ANSWER = 2048;
+export const SHORT_ANSWER = 2048;
 
 const UNCHECKED = z.any();
 
