@@ -83,7 +83,10 @@ test("a second tap does not act on what lay beneath, and Save stays above the ke
   const plan = everydayFamily();
   for (const title of ["Sweep", "Dust", "Fold", "Sort", "Wipe", "Rake"]) plan.addStep(title);
   const family = await seed(plan.data);
-  const page = await family.open(ORGANIZER, { prefs: { shownMemberId: KID } });
+  const page = await family.open(ORGANIZER, {
+    prefs: { shownMemberId: KID },
+    reducedMotion: "reduce",
+  });
   await button(page, "Options for Read together").first().click();
   await button(page, /^Not today/).dblclick({ delay: 40 });
   await expect(page.getByRole("dialog")).toBeHidden();

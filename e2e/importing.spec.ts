@@ -57,6 +57,7 @@ test("an export made offline starts the family again, and the others rejoin", as
   const sam = await newPhone();
   await signInLocally(sam, "Sam anew", "Join with a code");
   await textbox(sam, "Code").fill(code);
+  await button(sam, "Check code").click();
   await button(sam, "Join family").click();
   await expectToday(sam);
   await expect(sam.getByRole("checkbox", { name: /Book lessons/ }).first()).toBeVisible();

@@ -93,7 +93,7 @@ test("the editor asks for permission, and tells of a no and of quiet hours", asy
   const page = await (await seed(plan.data)).open(ORGANIZER);
   await recordNotifications(page, "default", "denied");
   await page.getByRole("tab", { name: "Schedule" }).click();
-  await page.getByRole("button", { name: "Read, every day" }).click();
+  await page.getByRole("button", { name: /^Read, Wednesday/ }).click();
   expect(await page.evaluate(() => Notification.permission)).toBe("default");
   await page.getByRole("switch", { name: "Reminder" }).click();
   await expect(page.getByText("Notifications are blocked in this browser")).toBeVisible();
