@@ -108,7 +108,7 @@ test("a family's first week review opens on the week that it has lived", async (
   const family = { ...plan.data.family, createdAt: momentOf(TODAY, "08:00").getTime() };
   const page = await (await seed({ ...plan.data, family })).open(ORGANIZER);
   await openFromMenu(page, "Week review");
-  await expect(page.getByText("This week so far")).toBeVisible();
+  await expect(page.getByText("This week", { exact: true })).toBeVisible();
   await expect(page.getByText("× 1")).toHaveCount(4);
 });
 
