@@ -5,7 +5,10 @@ import { ROOT, SERVER_BUNDLE, WEB_DIR } from "./paths";
 import { runTool } from "./run";
 import { buildIfStale, filesUnder, hashFiles } from "./stamp";
 
-const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" };
+export const TREE_SHAKING = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
+  EXPO_UNSTABLE_TREE_SHAKING: "1",
+};
 
 /** A release drops unused code, which Metro cannot cache. A quick build takes seconds when warm. */
 export function buildWeb(kind: "release" | "quick") {
