@@ -9,7 +9,6 @@
     <title>Family Trail</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-maskable.png" />
-    <script src="/keep-offline.js" defer></script>
     <style>
       html,
       body,

@@ -18,7 +18,15 @@ const fetchScreens = (): Promise<boolean> =>
     () => false,
   );
 
-export const prefetchScreens: typeof Phone.prefetchScreens = () => void fetchScreens();
+function fetchAndKeepAll() {
+  void fetchScreens();
+  // Without a service worker (a private window, plain HTTP) the app only needs a connection to open.
+  navigator.serviceWorker?.register("/service-worker.js").catch(() => undefined);
+}
+
+/** It waits until the first screen has been painted, so that a launch has the network to itself. */
+export const prefetchScreens: typeof Phone.prefetchScreens = () =>
+  void requestAnimationFrame(() => setTimeout(fetchAndKeepAll));
 
 /** Stands in for a screen until its file has arrived. */
 function awaitedScreen<Name extends ScreenName>(name: Name): ComponentType<ScreenProps[Name]> {
