@@ -89,8 +89,9 @@ test("review finds a member's ticks on a step that was theirs for one day", () =
   family.do({ type: "occurrence.hand", stepId, date: family.today, toId: TEEN });
   family.tick(stepId, family.today, TEEN);
 
-  expect(recordsOf(family.data, TEEN).ticks).toMatchObject([{ stepId, memberId: TEEN }]);
-  expect(recordsOf(family.data, KID).ticks).toEqual([]);
+  expect(recordsOf(family.data, TEEN).ticks()).toMatchObject([{ stepId, memberId: TEEN }]);
+  expect(recordsOf(family.data, KID).ticks()).toEqual([]);
+  expect([TEEN, KID].map((id) => recordsOf(family.data, id).tickCount)).toEqual([1, 0]);
 });
 
 test("review and export show what is deleted but still kept", () => {
@@ -100,10 +101,9 @@ test("review and export show what is deleted but still kept", () => {
   family.do({ type: "occurrence.skip", stepId, date: "2027-03-02", skipped: true });
   family.do({ type: "step.delete", stepId, deleted: true });
 
-  expect(recordsOf(family.data, KID)).toMatchObject({
-    steps: [{ title: "Float" }],
-    ticks: [{ stepId }],
-  });
+  const records = recordsOf(family.data, KID);
+  expect(records).toMatchObject({ steps: [{ title: "Float" }], tickCount: 1 });
+  expect(records.ticks()).toMatchObject([{ stepId }]);
   const accounts = { authUids: {}, consentRecords: [], joinCodes: [] };
   const exported = JSON.parse([...exportJsonOf(family.data, accounts, 0)].join(""));
   expect(familyExportSchema.parse(exported)).toEqual(exported);

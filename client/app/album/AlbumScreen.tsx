@@ -35,7 +35,8 @@ export function AlbumScreen({ route }: RouteProps<"Album">) {
         data={finished}
         renderItem={({ item }) => <TrailReplay goalId={item.id} />}
         initialNumToRender={1}
-        maxToRenderPerBatch={2}
+        maxToRenderPerBatch={1}
+        windowSize={2}
         ListHeaderComponent={
           <View style={styles.head}>
             <AlbumCover member={member} place={next ?? keepsakes[0]} />

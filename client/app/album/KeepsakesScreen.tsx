@@ -73,7 +73,7 @@ export function KeepsakesScreen({ route }: RouteProps<"Keepsakes">) {
         ItemSeparatorComponent={RowGap}
         onEndReached={() => setWanted(keepsakes.length + BATCH)}
         initialNumToRender={6}
-        maxToRenderPerBatch={3}
+        maxToRenderPerBatch={2}
       />
       {opened && (
         <KeepsakeSheet keepsake={opened} member={member} onClose={() => setOpened(null)} />

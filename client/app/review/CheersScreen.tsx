@@ -1,20 +1,28 @@
-import { cheerKey, inboxOf } from "@family-trail/core";
-import { useCallback, useEffect, useState } from "react";
+import { cheerKey, type FamilyData, inboxOf, recentCheers } from "@family-trail/core";
+import { useCallback, useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { CheerRow } from "@/components/cheers/CheerRow";
 import { useCheerMarks } from "@/components/cheers/useUnreadCheers";
 import { CardList, EmptyState, Screen } from "@/components/ui";
 import { useFamily, useViewer } from "@/hooks/useFamily";
+import { useToday } from "@/hooks/useToday";
 import type { RouteProps } from "@/src/navigation/routes";
 
 export function CheersScreen({ navigation }: RouteProps<"Cheers">) {
   const { t } = useTranslation();
   const viewer = useViewer();
-  const cheers = useFamily(
-    useCallback((data) => inboxOf(data, viewer), [viewer]),
-    shallowEqual,
+  const today = useToday();
+  // The screen opens on the recent cheers, and years of older ones are read once those show.
+  const isOpening = useDeferredValue(false, true);
+  const select = useCallback(
+    (data: FamilyData) => {
+      const recent = isOpening ? recentCheers(data, viewer, today) : [];
+      return recent.length > 0 ? recent : inboxOf(data, viewer);
+    },
+    [isOpening, viewer, today],
   );
+  const cheers = useFamily(select, shallowEqual);
   const { unreadKeys, markAllRead } = useCheerMarks();
 
   // A cheer is read as soon as it is shown, but keeps its mark for the rest of this visit.

@@ -13,7 +13,11 @@ export interface RecordList {
 
 const fullDay = (day: string) => formatDay(day, "full");
 
-function listOf<Item>(title: string, items: Item[], word: (item: Item) => [string, string]) {
+function listOf<Item>(
+  title: string,
+  items: Pick<Item[], "length" | "slice">,
+  word: (item: Item) => [string, string],
+) {
   const line = ([title, detail]: [string, string]) => ({ title, detail });
   return {
     title,
@@ -24,7 +28,11 @@ function listOf<Item>(title: string, items: Item[], word: (item: Item) => [strin
 
 /** Everything kept about a member, in words. */
 export function wordRecords(data: FamilyData, memberId: string): RecordList[] {
-  const { goals, steps, ticks, cheers, rests, reviews } = recordsOf(data, memberId);
+  const { goals, steps, tickCount, ticks, cheers, rests, reviews } = recordsOf(data, memberId);
+  const packedTicks = {
+    length: tickCount,
+    slice: (start?: number, end?: number) => (start === end ? [] : ticks().slice(start, end)),
+  };
   const nameOf = (id: string) => data.members[id]?.displayName ?? t("settings.review.someone");
   const stepTitle = (id: string) => data.steps[id]?.title ?? "";
   const deleted = t("settings.review.deleted");
@@ -42,7 +50,7 @@ export function wordRecords(data: FamilyData, memberId: string): RecordList[] {
       step.title,
       dotted(data.goals[step.goalId]?.title, step.deletedOn && deleted),
     ]),
-    listOf(t("settings.review.ticks"), ticks, ({ stepId, date, byMemberId }) => [
+    listOf(t("settings.review.ticks"), packedTicks, ({ stepId, date, byMemberId }) => [
       stepTitle(stepId),
       dotted(fullDay(date), t("settings.review.tickedBy", { name: nameOf(byMemberId) })),
     ]),

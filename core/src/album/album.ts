@@ -43,11 +43,11 @@ function sitesReached(data: FamilyData, goal: Goal): SiteId[] {
 
 const finders = memoBySources<Goal, (site: SiteId) => FoundKeepsake[]>();
 
-/** The last `most` that were found, oldest first. Only the months that hold those are read. */
-export function keepsakesOfGoal(data: FamilyData, goal: Goal, most = Infinity): FoundKeepsake[] {
+/** Gives the keepsake of a site. Only the month that holds its stone is read. */
+function finderOf(data: FamilyData, goal: Goal) {
   const story = storyOf(data, goal.id);
   const country = countryOf(goal);
-  const foundAt = finders(goal, [story], () =>
+  return finders(goal, [story], () =>
     memoByKey((site: SiteId) => {
       const day = dayReached(data, goal.id, site);
       const keepsake =
@@ -58,14 +58,32 @@ export function keepsakesOfGoal(data: FamilyData, goal: Goal, most = Infinity): 
       return day ? [{ ...keepsake, day, at }] : [];
     }),
   );
-  return sitesReached(data, goal).slice(-most).flatMap(foundAt);
 }
 
+/** Oldest first. */
+export const keepsakesOfGoal = (data: FamilyData, goal: Goal): FoundKeepsake[] =>
+  sitesReached(data, goal).flatMap(finderOf(data, goal));
+
 /** Newest first. Each stays the same object until its own trail changes. */
-export const keepsakesOf = (data: FamilyData, childId: string, most = Infinity): FoundKeepsake[] =>
-  newestFirst(
-    goalsOfChild(data, childId).flatMap((goal) => keepsakesOfGoal(data, goal, most)),
-  ).slice(0, most);
+export function keepsakesOf(data: FamilyData, childId: string, most = Infinity): FoundKeepsake[] {
+  // Each is taken from the top of its trail's pile, so older ones are never looked at.
+  const piles = new Map(
+    goalsOfChild(data, childId).map((goal) => [
+      goal.id,
+      { sites: sitesReached(data, goal), foundAt: finderOf(data, goal) },
+    ]),
+  );
+  const found: FoundKeepsake[] = [];
+  while (found.length < most) {
+    const [newest] = newestFirst(
+      [...piles.values()].flatMap(({ sites, foundAt }) => sites.slice(-1).flatMap(foundAt)),
+    );
+    if (!newest) break;
+    piles.get(newest.goalId)?.sites.pop();
+    found.unshift(newest);
+  }
+  return newestFirst(found);
+}
 
 export const keepsakeCount = (data: FamilyData, childId: string): number =>
   goalsOfChild(data, childId).reduce((sum, goal) => sum + sitesReached(data, goal).length, 0);

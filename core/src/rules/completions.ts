@@ -62,14 +62,6 @@ const completionsIn = memoByIdentity((log: StepLog) => distinctBy(log.ticks(), c
 export const allTicks = (data: FamilyData): Tick[] =>
   Object.keys(data.history).flatMap((stepId) => completionsIn(logOf(data, stepId)));
 
-/** One member's completions. Steps that never involved them stay packed. */
-export const ticksOfMember = (data: FamilyData, memberId: string): Tick[] =>
-  Object.keys(data.history)
-    .map((stepId) => logOf(data, stepId))
-    .filter((log) => log.months.some((month) => log.mentionsIn(month, memberId)))
-    .flatMap(completionsIn)
-    .filter((tick) => tick.memberId === memberId);
-
 /** Every cheer, hidden ones too. */
 export const allCheers = (data: FamilyData): Cheer[] =>
   Object.keys(data.history).flatMap((stepId) => logOf(data, stepId).cheers());

@@ -16,6 +16,8 @@ const NEW_FOR_DAYS = 14;
 export const cheerKey = (cheer: Pick<Cheer, "stepId" | "date" | "toId" | "fromId">): string =>
   [cheer.stepId, cheer.date, cheer.toId, cheer.fromId].join(":");
 
+const newestFirst = (a: Cheer, b: Cheer) => b.createdAt - a.createdAt;
+
 const readableBy = (data: FamilyData, reader: Member) =>
   new Set(remindableMembers(data, reader).map((member) => member.id));
 
@@ -24,16 +26,16 @@ export function inboxOf(data: FamilyData, reader: Member): Cheer[] {
   const recipients = readableBy(data, reader);
   return listedSteps(data)
     .flatMap((step) => cheersOfStep(data, step.id).filter((cheer) => recipients.has(cheer.toId)))
-    .sort((a, b) => b.createdAt - a.createdAt);
+    .sort(newestFirst);
 }
 
 const newsOfSteps = memoBySources<StepHistory, Cheer[]>();
 
 /**
- * The keys of the inbox's recent cheers from other people. The badge asks at launch and after every
- * tick, so this reads recent months only, and again only those of a step whose history has changed.
+ * The inbox's recent cheers, newest first. The badge asks at launch and after every tick, so this
+ * reads recent months only, and again only those of a step whose history has changed.
  */
-export function recentCheerKeys(data: FamilyData, reader: Member, today: Day): string[] {
+export function recentCheers(data: FamilyData, reader: Member, today: Day): Cheer[] {
   const recipients = readableBy(data, reader);
   const firstDay = shiftDay(today, -NEW_FOR_DAYS);
   const since = momentOf(firstDay, "00:00").getTime();
@@ -44,15 +46,21 @@ export function recentCheerKeys(data: FamilyData, reader: Member, today: Day): s
       .filter((month) => month >= firstMonth || isOnceStep(step))
       .flatMap((month) => logOf(data, step.id).month(month).cheers())
       .filter((cheer) => cheer.createdAt >= since && isShownCheer(data, cheer));
-  const keys: string[] = [];
+  const recent: Cheer[] = [];
   for (const step of listedSteps(data)) {
     const history = data.history[step.id];
     if (!history) continue;
     for (const cheer of newsOfSteps(history, [step, data.members, since], () =>
       newsOf(step, history),
     )) {
-      if (recipients.has(cheer.toId) && cheer.fromId !== reader.id) keys.push(cheerKey(cheer));
+      if (recipients.has(cheer.toId)) recent.push(cheer);
     }
   }
-  return keys;
+  return recent.sort(newestFirst);
 }
+
+/** The keys of the recent cheers from other people. */
+export const recentCheerKeys = (data: FamilyData, reader: Member, today: Day): string[] =>
+  recentCheers(data, reader, today)
+    .filter((cheer) => cheer.fromId !== reader.id)
+    .map(cheerKey);
