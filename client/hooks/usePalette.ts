@@ -1,6 +1,7 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 import { palettes, type Palette } from "@/constants/theme";
 
-export function usePalette(): Palette {
-  return useColorScheme() === "dark" ? palettes.dark : palettes.light;
-}
+/** The root alone listens for light and dark, so that each text need not. */
+export const PaletteContext = createContext<Palette>(palettes.light);
+
+export const usePalette = (): Palette => use(PaletteContext);

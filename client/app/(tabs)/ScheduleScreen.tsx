@@ -58,6 +58,7 @@ export function ScheduleScreen() {
         data={blocks}
         keyExtractor={({ member }) => member.id}
         initialNumToRender={2}
+        maxToRenderPerBatch={2}
         windowSize={5}
         contentContainerStyle={{ paddingBottom: clearance }}
         renderItem={({ item, index }) => {

@@ -1,6 +1,6 @@
 import { type Category, groupBy } from "@family-trail/core";
 import { AGE_GROUPS, type Ages, searchTemplates } from "@family-trail/core/templates";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { templateSummary } from "@/components/templates/templateSummary";
@@ -18,6 +18,9 @@ import {
 import { spacing } from "@/constants/theme";
 import type { RouteProps } from "@/src/navigation/routes";
 
+/** No more than this fit on a screen, so the rest can follow the first frame. */
+const FIRST_SHOWN = 8;
+
 export function TemplatePickerScreen({ navigation, route }: RouteProps<"TemplatePicker">) {
   const { t } = useTranslation();
   const childId = route.params?.childId;
@@ -25,6 +28,7 @@ export function TemplatePickerScreen({ navigation, route }: RouteProps<"Template
   const [ages, setAges] = useState<Ages | null>(null);
   const groupName = (category: Category) => t(`templates.categories.${category}`);
   const found = searchTemplates({ text, ages, groupName });
+  const shown = found.slice(0, useDeferredValue(Infinity, FIRST_SHOWN));
 
   return (
     <Screen title={t("templates.title")} subtitle={t("templates.subtitle")}>
@@ -58,7 +62,7 @@ export function TemplatePickerScreen({ navigation, route }: RouteProps<"Template
           ))}
         </View>
       </View>
-      {[...groupBy(found, (template) => template.category)].map(([category, templates]) => (
+      {[...groupBy(shown, (template) => template.category)].map(([category, templates]) => (
         <Section key={category} title={groupName(category)}>
           <Card style={styles.group}>
             {templates.map((template) => (

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useSyncExternalStore } from "react";
-import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Icon } from "@/components/ui";
 import { radii, sizes } from "@/constants/theme";
@@ -14,7 +14,6 @@ interface ReadAloudButtonProps {
 
 /** Absent on a device without a voice of its own. */
 export function ReadAloudButton({ text, style }: ReadAloudButtonProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   if (!useSyncExternalStore(watchVoice, hasVoice)) return null;
   return (

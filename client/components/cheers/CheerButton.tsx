@@ -1,6 +1,6 @@
 import { CHEER_EMOJI, type CompletionKey } from "@family-trail/core";
+import { t } from "i18next";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Emoji, Icon, Touchable } from "@/components/ui";
 import { radii, sizes, spacing } from "@/constants/theme";
@@ -17,7 +17,6 @@ const [USUAL_EMOJI] = CHEER_EMOJI;
 
 /** One tap on the word sends a cheer; the emoji beside it opens the choice. */
 export function CheerButton({ iconOnly, ...completion }: CheerButtonProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const [choosing, setChoosing] = useState(false);
   const { cheerable, sent, names, label, send } = useCheer(completion);

@@ -1,5 +1,5 @@
 import { CHEER_EMOJI, type CheerEmoji } from "@family-trail/core";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Emoji, Sheet, Touchable } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
@@ -14,7 +14,6 @@ interface CheerChoiceProps {
 }
 
 export function CheerChoice({ visible, name, step, onChoose, onClose }: CheerChoiceProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   if (!visible) return null;
   return (

@@ -1,6 +1,6 @@
 import { type Cheer, dayOf } from "@family-trail/core";
+import { t } from "i18next";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { AppText, Card, Emoji, MemberAvatar } from "@/components/ui";
@@ -17,7 +17,6 @@ interface CheerRowProps {
 }
 
 export const CheerRow = memo(function CheerRow({ cheer, unread }: CheerRowProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const largeText = useLargeText();
   const viewerId = useViewer().id;

@@ -5,7 +5,7 @@ import {
   isPresent,
   logOf,
 } from "@family-trail/core";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 import { shallowEqual } from "react-redux";
 import { useCommit } from "@/hooks/useCommit";
 import { useFamily, useViewer } from "@/hooks/useFamily";
@@ -13,7 +13,6 @@ import { haptic } from "@/src/services/haptics";
 
 /** The viewer's cheer for one completion: whether there can be one, which was sent, and sending it. */
 export function useCheer({ stepId, memberId, date }: CompletionKey) {
-  const { t } = useTranslation();
   const commit = useCommit();
   const viewerId = useViewer().id;
   const { cheerable, sent, ...names } = useFamily(

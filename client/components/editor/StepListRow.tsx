@@ -1,5 +1,5 @@
 import type { StepOutline } from "@family-trail/core/planning";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 import { AppText, IconButton } from "@/components/ui";
 import { usePalette } from "@/hooks/usePalette";
 import { Grip } from "./SortableRows";
@@ -22,7 +22,6 @@ interface StepListRowProps {
 
 export function StepListRow(props: StepListRowProps) {
   const { step, draggable, deleted, canKeep, arrows, onEdit, onDelete, onKeep } = props;
-  const { t } = useTranslation();
   const palette = usePalette();
   const plan = useStepSummary(step);
   const { title, picture } = step.fields;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { t } from "i18next";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { standingAt } from "@/components/trail/leg";
 import { StripScene } from "@/components/trail/StripScene";
@@ -12,7 +12,6 @@ import { usePalette } from "@/hooks/usePalette";
 import { spoken } from "@/src/i18n/lists";
 
 const CardFace = memo(function CardFace({ trail }: { trail: Trail }) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
   const { goalId, title, done, total, stones } = trail;

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { memo } from "react";
 import { View } from "react-native";
 import { Painting } from "@/components/trail/art/Painting";
@@ -10,6 +11,11 @@ interface KeepsakePictureProps extends KeepsakeLook {
   unfound?: boolean;
 }
 
+const painted = weakMapMemoize(
+  (kind: KeepsakeLook["kind"], variant: number, land: KeepsakeLook["land"]) =>
+    paintKeepsake({ kind, variant, land }),
+);
+
 /** Decoration only: its name is always written beside it. */
 export const KeepsakePicture = memo(function KeepsakePicture({
   size,
@@ -17,7 +23,7 @@ export const KeepsakePicture = memo(function KeepsakePicture({
   ...look
 }: KeepsakePictureProps) {
   const palette = usePalette();
-  const drawing = paintKeepsake(look);
+  const drawing = painted(look.kind, look.variant, look.land);
   return (
     <View style={{ width: size, height: size }}>
       <Painting

@@ -1,8 +1,8 @@
 import type { Look } from "@family-trail/core";
 import type { FoundKeepsake, NextKeepsake } from "@family-trail/core/album";
 import { useNavigation } from "@react-navigation/native";
+import { t } from "i18next";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText, Touchable } from "@/components/ui";
 import type { TouchableProps } from "@/components/ui/Touchable";
@@ -40,7 +40,6 @@ interface KeepsakeTileProps {
 }
 
 export const KeepsakeTile = memo(function KeepsakeTile({ keepsake, onOpen }: KeepsakeTileProps) {
-  const { t } = useTranslation();
   const { paper } = usePalette();
   const name = t(`album.names.${keepsake.kind}`);
   return (
@@ -62,7 +61,6 @@ export const KeepsakeTile = memo(function KeepsakeTile({ keepsake, onOpen }: Kee
 
 /** An empty place in the album, which leads to the trail that will fill it. */
 export function NextKeepsakeTile({ keepsake, look }: { keepsake: NextKeepsake; look: Look }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { paperShade } = usePalette();
   const { goalId, stonesLeft } = keepsake;

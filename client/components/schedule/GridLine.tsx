@@ -1,6 +1,6 @@
 import type { Day, WeekMarks } from "@family-trail/core";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Emoji, Icon, Touchable } from "@/components/ui";
 import type { TouchableProps } from "@/components/ui/Touchable";
@@ -41,7 +41,6 @@ function Part({
 
 export function GridLine(props: GridLineProps) {
   const { picture, title, label, marks, color, days, today, isOpen, isInFold, onPress } = props;
-  const { t } = useTranslation();
   const palette = usePalette();
   const { cellWidth, isStacked } = useGridLayout();
   const placeOf = (index: number) => [styles.cell, { start: index * cellWidth, width: cellWidth }];

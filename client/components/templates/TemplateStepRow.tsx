@@ -1,5 +1,5 @@
 import type { ChosenStep } from "@family-trail/core/templates";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 import { StepCard } from "@/components/editor/StepCard";
 import { useStepSummary } from "@/components/editor/useStepSummary";
 import { IconButton, MemberAvatar, TickBox } from "@/components/ui";
@@ -12,7 +12,6 @@ interface TemplateStepRowProps {
 }
 
 export function TemplateStepRow({ step, onOpen, onLeaveOut }: TemplateStepRowProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const summary = useStepSummary(step);
   const { leftOut, done } = step;

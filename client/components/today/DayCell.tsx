@@ -1,6 +1,6 @@
 import { dateInMonth, type Day, weekdayOf } from "@family-trail/core";
+import { t } from "i18next";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Icon, Touchable } from "@/components/ui";
 import { radii, sizes } from "@/constants/theme";
@@ -27,7 +27,6 @@ export const DayCell = memo(function DayCell({
   onChoose,
   ...scope
 }: DayCellProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const today = useToday();
   const state = useDayState(scope);

@@ -1,6 +1,6 @@
 import { type Day, type Member, membersOf } from "@family-trail/core";
-import { memo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
+import { memo, useDeferredValue, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText, Icon, MemberAvatar, Touchable } from "@/components/ui";
 import { radii, sizes, spacing } from "@/constants/theme";
@@ -10,7 +10,7 @@ import type { ListScope } from "@/hooks/useShownList";
 import { spoken } from "@/src/i18n/lists";
 import { haptic } from "@/src/services/haptics";
 import { DayRing, RING_INSET } from "./DayRing";
-import { dayStateWords, useDayState } from "./dayState";
+import { type DayState, dayStateWords, useDayState } from "./dayState";
 
 interface MemberSwitcherProps extends ListScope {
   onChoose: (memberId: string | null) => void;
@@ -21,7 +21,6 @@ const FACE = RING - RING_INSET;
 
 /** One line of faces, each in the ring of its day. The chosen one has its name beside it. */
 export function MemberSwitcher({ memberId, day, onChoose }: MemberSwitcherProps) {
-  const { t } = useTranslation();
   const members = useFamily(membersOf);
   const scroller = useRef<ScrollView>(null);
   // In a large family, the person last shown may lie beyond the edge.
@@ -54,11 +53,20 @@ interface ChoiceProps extends Pick<MemberSwitcherProps, "onChoose"> {
   chosen: boolean;
 }
 
-const Choice = memo(function Choice({ member, day, chosen, onChoose }: ChoiceProps) {
-  const { t } = useTranslation();
+/** A ring follows once the ticked row has been painted. */
+const Choice = memo(function Choice(props: ChoiceProps) {
+  const state = useDayState({ memberId: props.member?.id ?? null, day: props.day });
+  return <Face {...props} state={useDeferredValue(state)} />;
+});
+
+const Face = memo(function Face({
+  member,
+  state,
+  chosen,
+  onChoose,
+}: ChoiceProps & { state: DayState }) {
   const palette = usePalette();
   const memberId = member?.id ?? null;
-  const state = useDayState({ memberId, day });
   return (
     <Touchable
       role="radio"

@@ -1,5 +1,5 @@
 import type { PartOfDay } from "@family-trail/core";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Icon, Touchable } from "@/components/ui";
 import { radii, sizes, spacing } from "@/constants/theme";
@@ -22,7 +22,6 @@ interface PartHeadingProps {
 
 export function PartHeading(props: PartHeadingProps) {
   const { name, rows, folded, offersAllDone, isUnfolded, onToggle } = props;
-  const { t } = useTranslation();
   const palette = usePalette();
   const title = t(`today.parts.${name}`);
   const isFold = folded.length > 0 || isUnfolded;

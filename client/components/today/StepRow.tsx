@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CheerButton } from "@/components/cheers/CheerButton";
 import { AppText, Icon, TickBox, Touchable } from "@/components/ui";
@@ -39,7 +39,6 @@ export const StepRow = memo(function StepRow({
   doneDetail,
   onMenu,
 }: StepRowProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const stacked = useLargeText();
   const iconOnly = useWindowDimensions().width < WIDE_ENOUGH;

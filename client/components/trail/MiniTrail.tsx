@@ -1,3 +1,4 @@
+import type { Size } from "@family-trail/core/trail";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
@@ -6,7 +7,7 @@ import { radii } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { dotted, spoken } from "@/src/i18n/lists";
 import { siteAt } from "./sites";
-import { StripScene } from "./StripScene";
+import { Strip, StripFrame } from "./StripScene";
 import { StripWords } from "./StripWords";
 import { useTrail, type Trail } from "./useTrail";
 import { useWalk } from "./useWalk";
@@ -22,6 +23,18 @@ interface MiniTrailProps {
 /** The same whatever the goal or the text size, so that rows below never jump. */
 export const MINI_TRAIL_HEIGHT = { full: 128, compact: 88 };
 
+function WalkedStrip({ trail, ...size }: Size & { trail: Trail }) {
+  const walk = useWalk(trail);
+  return (
+    <Strip trail={trail} place={trail.stones} {...walk} {...size}>
+      <StripWords
+        detail={dotted(trail.title, trail.look === "map" && countWords(trail))}
+        headline={pauseWords(trail) ?? headlineOf(trail)}
+      />
+    </Strip>
+  );
+}
+
 const TrailCard = memo(function TrailCard({
   trail,
   compact,
@@ -29,7 +42,6 @@ const TrailCard = memo(function TrailCard({
 }: Omit<MiniTrailProps, "goalId"> & { trail: Trail }) {
   const palette = usePalette();
   const navigation = useNavigation();
-  const walk = useWalk(trail);
   return (
     <Touchable
       role="button"
@@ -39,17 +51,10 @@ const TrailCard = memo(function TrailCard({
       onPress={onPress ?? (() => navigation.navigate("GoalDetail", { goalId: trail.goalId }))}
       style={[styles.card, { backgroundColor: palette.muted }]}
     >
-      <StripScene
-        trail={trail}
-        {...walk}
-        place={trail.stones}
-        height={MINI_TRAIL_HEIGHT[compact ? "compact" : "full"]}
-      >
-        <StripWords
-          detail={dotted(trail.title, trail.look === "map" && countWords(trail))}
-          headline={pauseWords(trail) ?? headlineOf(trail)}
-        />
-      </StripScene>
+      {/* The frame outlasts a change of goal, so the next trail need not wait to be measured. */}
+      <StripFrame height={MINI_TRAIL_HEIGHT[compact ? "compact" : "full"]}>
+        {(size) => <WalkedStrip key={trail.goalId} trail={trail} {...size} />}
+      </StripFrame>
     </Touchable>
   );
 });
@@ -57,7 +62,7 @@ const TrailCard = memo(function TrailCard({
 /** A goal's trail as a low card that opens Goal detail. */
 export const MiniTrail = memo(function MiniTrail({ goalId, ...card }: MiniTrailProps) {
   const trail = useTrail(goalId);
-  return trail && <TrailCard key={trail.goalId} trail={trail} {...card} />;
+  return trail && <TrailCard trail={trail} {...card} />;
 });
 
 const styles = StyleSheet.create({

@@ -54,7 +54,7 @@ const Progress = memo(function Progress({
   );
 });
 
-function Strip({ trail, place, leg, arrived, children, ...view }: StripSceneProps & Size) {
+export function Strip({ trail, place, leg, arrived, children, ...view }: StripSceneProps & Size) {
   const night = usePalette().isDark;
   const { scale, ...size } = frameStrip(view);
   const picture = stripPicture(trail, stripCourse(sceneHolding(trail, place), size, trail.look));
@@ -80,20 +80,25 @@ function Strip({ trail, place, leg, arrived, children, ...view }: StripSceneProp
   );
 }
 
-/** The stones that lead to a landmark, seen from the side. Whatever holds it speaks for it. */
-export function StripScene(props: StripSceneProps) {
+interface StripFrameProps {
+  height: number;
+  children: (size: Size) => ReactNode;
+}
+
+/** Measures the room for a strip. Whatever holds it speaks for it. */
+export function StripFrame({ height, children }: StripFrameProps) {
   const [size, onLayout] = useMeasuredSize();
   return (
-    <View
-      aria-hidden
-      testID="strip"
-      onLayout={onLayout}
-      style={[styles.scene, { height: props.height }]}
-    >
-      {size && <Strip {...props} width={size.width} />}
+    <View aria-hidden testID="strip" onLayout={onLayout} style={[styles.scene, { height }]}>
+      {size && children({ width: size.width, height })}
     </View>
   );
 }
+
+/** The stones that lead to a landmark, seen from the side. */
+export const StripScene = (props: StripSceneProps) => (
+  <StripFrame height={props.height}>{(size) => <Strip {...props} {...size} />}</StripFrame>
+);
 
 const styles = StyleSheet.create({
   scene: { overflow: "hidden", pointerEvents: "none" },

@@ -1,4 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
+import { StyleSheet, Text } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -9,8 +10,23 @@ interface GlyphProps {
   color?: string;
 }
 
-/** Decoration only: the control around an icon carries the label. */
+/**
+ * Decoration only: the control around an icon carries the label. It is a plain letter of the icon
+ * font, which the app loads at launch; `<Feather>` would look for that font again for each icon.
+ */
 export function Icon({ name, size = 22, color }: GlyphProps) {
   const palette = usePalette();
-  return <Feather name={name} size={size} color={color ?? palette.text} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? palette.text }]}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Feather.getFontFamily(), userSelect: "none" },
+});

@@ -15,8 +15,15 @@ const dateOrderOf = memoByKey((locale: string) => {
   return /11.*22/.test(november22nd) ? "monthFirst" : "dayFirst";
 });
 
-const formatAs = (day: Day, pattern: DayStyle | "rangeStart" | "rangeEnd") =>
-  format(momentOf(day), t(`common.datePatterns.${dateOrderOf(localeTag())}.${pattern}`));
+type Pattern = DayStyle | "rangeStart" | "rangeEnd";
+
+// A week's grid names the same seven days on every line.
+const wordedBy = memoByKey((pattern: `${ReturnType<typeof dateOrderOf>}.${Pattern}`) =>
+  memoByKey((day: Day) => format(momentOf(day), t(`common.datePatterns.${pattern}`))),
+);
+
+const formatAs = (day: Day, pattern: Pattern) =>
+  wordedBy(`${dateOrderOf(localeTag())}.${pattern}`)(day);
 
 export const formatDay = (day: Day, style: DayStyle = "short"): string => formatAs(day, style);
 
