@@ -54,7 +54,7 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       ...typescript.configs.recommended.at(-1).rules,
-      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|ttf)$"] }],
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|ttf|wav)$"] }],
       "@typescript-eslint/no-unused-vars": [
         "error",
         { ignoreRestSiblings: true, argsIgnorePattern: "^_" },

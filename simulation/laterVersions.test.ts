@@ -94,7 +94,7 @@ test("a queued change of an unknown kind is parked whole, and the rest are sent"
   phone.commit({ type: "family.rename", name: "Ours" }, tickOf(swim));
   await pass();
   rewriteDisk(phone, "family.rename", "family.motto");
-  for (const _launch of [1, 2]) {
+  for (let launch = 1; launch <= 2; launch++) {
     Object.assign(phone, { isOnline: true }).launch();
     await pass();
     expect(selectParked(phone.state)).toMatchObject([

@@ -7,7 +7,6 @@ import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectParked, selectQueuedCount } from "@/src/store/selectors";
 import { countTicks, scene, tickOf } from "./scene";
 import { signedInPhone } from "./simulatedPhone";
-import { FIRST_DAY } from "./world";
 
 const YEAR = 365 * 86_400_000;
 const rename = (name: string) => ({ type: "family.rename", name }) as const;

@@ -61,7 +61,7 @@ test("everything is pulled again, once, since the old app may have stripped fiel
   expect(phone.data.steps[READ].milestone).toBeUndefined();
 
   world.requests.length = 0;
-  for (const _launch of [1, 2]) {
+  for (let launch = 1; launch <= 2; launch++) {
     Object.assign(phone, { isOnline: true }).launch();
     await pass();
     expect(phone.data.steps[READ].milestone).toBe(false);

@@ -1,4 +1,3 @@
-/* global jest */
 export const getAvailableVoicesAsync = jest.fn(async () => []);
 export const speak = jest.fn();
 export const stop = async () => {};

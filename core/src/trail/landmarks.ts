@@ -1,7 +1,7 @@
 import type { FamilyData } from "../model/familyData";
 import type { Day } from "../model/values";
 import { countryOf, stopAt, type Country, type LandId, type LandmarkKind } from "./places";
-import { isLandmarkPlace, STONES_PER_LANDMARK } from "./scenes";
+import { STONES_PER_LANDMARK } from "./scenes";
 import { storyOf } from "./story";
 import type { SiteId } from "./treats";
 

@@ -9,7 +9,7 @@ import {
   stepDraft,
 } from "@family-trail/core";
 import { CONSENT_POLICY_VERSION } from "@family-trail/core/accounts";
-import { GOAL, GUARDIAN, idOf, KID, TEEN } from "@family-trail/core/testing";
+import { GOAL, GUARDIAN, idOf, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import {
   dataOf,
