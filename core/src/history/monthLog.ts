@@ -3,13 +3,17 @@ import type { Day } from "../model/values";
 import { dateInMonth } from "../rules/days";
 import { dayBit } from "./dayMask";
 import {
+  appendTick,
   type Cheer,
   completionKey,
   completionsIn,
   type Exception,
   hasPart,
+  inOrderMade,
+  isSameTick,
   type MonthHistory,
   MonthReader,
+  packMonth,
   type Tick,
   tickedDaysOf,
   type TickOutline,
@@ -48,6 +52,22 @@ export class MonthLog {
   whole(): MonthHistory {
     const unticks = (this.known.unticks ??= this.read().unticks());
     return { ticks: this.ticks(), unticks, cheers: this.cheers(), exceptions: this.exceptions() };
+  }
+
+  /** Whether the tick is here, or was removed. */
+  hasHad(tick: Tick): boolean {
+    if (!this.text.includes(tick.tag)) return false;
+    const { ticks, unticks } = this.whole();
+    return [...ticks, ...unticks].some((known) => isSameTick(known, tick));
+  }
+
+  /** The packed month with one more tick. The usual one is the latest, and the first of its day. */
+  withTick(tick: Tick): string {
+    const isNewDay = !(this.tickedDays & dayBit(dateInMonth(tick.date)));
+    if (this.tickedDays && isNewDay && tick.completedAt > this.outline().lastAt) {
+      return appendTick(this.text, tick);
+    }
+    return packMonth({ ...this.whole(), ticks: [...this.ticks(), tick].sort(inOrderMade) });
   }
 
   isTickedFor(memberId: string, day: Day): boolean {

@@ -124,34 +124,51 @@ const READABLE = new RegExp(
 export const isReadableMonth = (packed: unknown): packed is string =>
   typeof packed === "string" && READABLE.test(packed);
 
+const writeDate = (row: { date: Day }) => writeNumber(dateInMonth(row.date));
+
+/** Writes a member as their place among the people, whom they join if they are new. */
+const personAmong = (people: string[]) => (id: string) =>
+  writeNumber(people.includes(id) ? people.indexOf(id) : people.push(id) - 1);
+
+const tickCells = (tick: Tick, person: (id: string) => string) => [
+  writeDate(tick),
+  tick.tag,
+  person(tick.memberId),
+  person(tick.byMemberId),
+  writeNumber(tick.completedAt),
+  ...(tick.tickedOn === tick.date ? [] : [tick.tickedOn]),
+];
+
+/** Adds a row after a month's other ticks, without reading them. Its day must have none yet. */
+export function appendTick(packed: string, tick: Tick): string {
+  const [, peopleText = "", rows, ...otherSections] = packed.split("|");
+  const people = peopleText.split(",");
+  const row = tickCells(tick, personAmong(people)).join(",");
+  const header = headerOf(packed);
+  header[0] = writeNumber(tickedDaysOf(packed) | dayBit(dateInMonth(tick.date)));
+  header[2] = writeNumber(completionsIn(packed) + 1);
+  return [header.join(","), people.join(","), `${rows};${row}`, ...otherSections].join("|");
+}
+
 export function packMonth({ ticks, unticks, cheers, exceptions }: MonthHistory): string {
   const people: string[] = [];
-  const person = (id: string) =>
-    writeNumber(people.includes(id) ? people.indexOf(id) : people.push(id) - 1);
-  const date = (row: { date: Day }) => writeNumber(dateInMonth(row.date));
+  const person = personAmong(people);
   const sections = [
-    ticks.map((tick) => [
-      date(tick),
-      tick.tag,
-      person(tick.memberId),
-      person(tick.byMemberId),
-      writeNumber(tick.completedAt),
-      ...(tick.tickedOn === tick.date ? [] : [tick.tickedOn]),
-    ]),
+    ticks.map((tick) => tickCells(tick, person)),
     unticks.map((untick) => [
-      date(untick),
+      writeDate(untick),
       untick.tag,
       ...(untick.memberId ? [person(untick.memberId)] : []),
     ]),
     cheers.map((cheer) => [
-      date(cheer),
+      writeDate(cheer),
       person(cheer.toId),
       person(cheer.fromId),
       cheer.emoji,
       writeNumber(cheer.createdAt),
     ]),
     exceptions.map((exception) => [
-      date(exception),
+      writeDate(exception),
       exception.skipped ? "1" : "",
       writeNumber(exception.skippedAt),
       exception.handedTo ? person(exception.handedTo) : "",

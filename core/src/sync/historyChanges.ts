@@ -1,11 +1,5 @@
 import { distinctBy, groupBy, isEmpty } from "../collections";
-import {
-  inOrderMade,
-  isSameTick,
-  type MonthHistory,
-  packMonth,
-  type Untick,
-} from "../history/packedMonth";
+import { type MonthHistory, packMonth, type Untick } from "../history/packedMonth";
 import { logOf } from "../history/stepLog";
 import type { FamilyData, Patch, StepHistory } from "../model/familyData";
 import { LIMITS } from "../model/limits";
@@ -28,11 +22,13 @@ import {
 export const monthAround = (data: FamilyData, stepId: string, date: Day): MonthHistory =>
   logOf(data, stepId).month(monthOf(date)).whole();
 
-export function withMonth(stepId: string, date: Day, month: MonthHistory): Patch {
-  const packed = packMonth(month);
+function withPacked(stepId: string, date: Day, packed: string): Patch {
   refuseIf(packed.length > LIMITS.packedMonth, "monthFull");
   return { history: { [stepId]: { [monthOf(date)]: packed } } };
 }
+
+export const withMonth = (stepId: string, date: Day, month: MonthHistory): Patch =>
+  withPacked(stepId, date, packMonth(month));
 
 const keyOf = ({ date, tag }: Untick) => date + tag;
 
@@ -45,11 +41,11 @@ export const historyChanges: Handlers<"tick.set" | "tick.unset" | "cheer.send"> 
     needKnownMember(data, change, memberId);
     const tag = change.tag ?? change.id.slice(0, TAG_LENGTH);
     const tick = { stepId, date, tag, memberId, byMemberId, completedAt: at, tickedOn: day };
-    const month = monthAround(data, stepId, date);
-    if ([...month.ticks, ...month.unticks].some((known) => isSameTick(known, tick))) return {};
+    const month = logOf(data, stepId).month(monthOf(date));
+    if (month.hasHad(tick)) return {};
     needLiveGoal(data, change, step.goalId, date);
     refuseWith(newTickRefusal(data, actor, { step, date, ownerId: memberId }, day));
-    return withMonth(stepId, date, { ...month, ticks: [...month.ticks, tick].sort(inOrderMade) });
+    return withPacked(stepId, date, month.withTick(tick));
   },
 
   "tick.unset": (data, { stepId, seen, day }, actor) => {
