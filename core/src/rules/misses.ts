@@ -1,11 +1,12 @@
 /** A day counts against someone only if the row was on their list that day. */
+import { logOf } from "../history/stepLog";
 import { memoByIdentity } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { isOnce, weeklyQuota } from "../rhythm";
 import { isAdult } from "./members";
-import { dueOn, type Occurrence, ticksOf } from "./occurrences";
+import { dueOn, isPlannedOn, type Occurrence } from "./occurrences";
 import { handedTo, isSoleOccurrence } from "./owners";
 import { planOn } from "./plans";
 import { restOn } from "./rests";
@@ -50,15 +51,20 @@ export function outcomeOn(
   memberId: string,
   day: Day,
 ): "done" | "missed" | null {
-  const due = dueOn(data, step, day);
-  if (due && !due.tick)
-    return due.ownerId === memberId && isMiss(data, step, due, day) ? "missed" : null;
-  if (due?.ownerId === memberId) return "done";
+  const log = logOf(data, step.id);
+  const isSole = isSoleOccurrence(step, day);
+  if (isSole ? log.count === 0 : !log.isTicked(day)) {
+    const due = dueOn(data, step, day);
+    return due?.ownerId === memberId && isMiss(data, step, due, day) ? "missed" : null;
+  }
+  // A streak asks this of every day for years, and `isTickedFor` seldom has to decode the month.
+  const isTheirs = isSole
+    ? log.ticks().some((tick) => tick.memberId === memberId)
+    : log.isTickedFor(memberId, day);
+  if (!isTheirs) return null;
   // A row that was done stays done when a change that arrives late takes its day away.
   const wasDue =
-    due ??
-    (wasChangedLate(data, step, day) && (!isSoleOccurrence(step, day) || day === step.dueDate));
-  return wasDue && ticksOf(data, step, day).some((tick) => tick.memberId === memberId)
-    ? "done"
-    : null;
+    isPlannedOn(data, step, day) ||
+    (wasChangedLate(data, step, day) && (!isSole || day === step.dueDate));
+  return wasDue ? "done" : null;
 }
