@@ -8,9 +8,12 @@ function share(before: unknown, after: unknown): unknown {
   let isSame = keys.length === Object.keys(before).length;
   let shared = after;
   for (const key of keys) {
-    const value = share(before[key], after[key]);
-    isSame &&= key in before && value === before[key];
-    if (value === after[key]) continue;
+    const was = before[key];
+    const is = after[key];
+    if (was === is && was !== undefined) continue;
+    const value = share(was, is);
+    isSame &&= key in before && value === was;
+    if (value === is) continue;
     if (shared === after) shared = Object.assign(Array.isArray(after) ? [] : {}, after);
     shared[key] = value;
   }

@@ -20,16 +20,21 @@ type Halves = [readable: unknown, passedOver: unknown];
 const whole = (value: unknown, isReadable: boolean): Halves =>
   isReadable ? [value, undefined] : [undefined, value];
 
+const tableOf = (entries: [string, unknown][]) =>
+  entries.length > 0 ? Object.fromEntries(entries) : undefined;
+
 function byEntry(table: unknown, split: (value: unknown, key: string) => Halves): Halves {
   if (!isTable(table)) return whole(table, false);
-  const entries = Object.entries(table).map(([key, value]) => [key, split(value, key)] as const);
-  const half = (side: 0 | 1) => {
-    const kept = entries.filter(([, halves]) => halves[side] !== undefined);
-    return kept.length
-      ? Object.fromEntries(kept.map(([key, halves]) => [key, halves[side]]))
-      : undefined;
-  };
-  return [half(0), half(1)];
+  const readable: [string, unknown][] = [];
+  const passedOver: [string, unknown][] = [];
+  let isIntact = true;
+  for (const key of Object.keys(table)) {
+    const halves = split(table[key], key);
+    if (halves[0] !== undefined) readable.push([key, halves[0]]);
+    if (halves[1] !== undefined) passedOver.push([key, halves[1]]);
+    isIntact &&= halves[0] !== undefined && halves[0] === table[key];
+  }
+  return [isIntact && readable.length > 0 ? table : tableOf(readable), tableOf(passedOver)];
 }
 
 function splitTable(table: unknown, name: string): Halves {

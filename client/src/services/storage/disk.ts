@@ -1,5 +1,5 @@
 /** Saves the state as shards, writing only those that changed. */
-import { groupBy, memoByIdentity } from "@family-trail/core";
+import { isEmpty, memoByIdentity } from "@family-trail/core";
 import { NOTHING_FETCHED, type Queued } from "@/src/store/localCopy";
 import {
   FLAT_TABLES,
@@ -48,8 +48,10 @@ function toSections(state: StoredState, other?: StoredState): Sections {
     for (const table of FLAT_TABLES) sections.set(`${memberId}/${table}`, confirmed[table]);
     const shared = other && copyOf(memberId, other)?.confirmed?.history;
     if (shared === confirmed.history) continue;
-    for (const [stepId, months] of Object.entries(confirmed.history)) {
-      if (months !== shared?.[stepId]) sections.set(`${memberId}/history/${stepId}`, months);
+    for (const stepId in confirmed.history) {
+      const months = confirmed.history[stepId];
+      if (months && months !== shared?.[stepId])
+        sections.set(`${memberId}/history/${stepId}`, months);
     }
   }
   return sections;
@@ -66,8 +68,7 @@ function bucketOf(id: string): string {
 }
 
 /** Records that change together share a shard, and no shard grows with the years. */
-function groupOf(section: string, key: string): string {
-  const [owner, kind = owner] = section.split("/");
+function groupOf(kind: string | undefined, key: string): string {
   switch (kind) {
     case "history":
       return key.slice(0, 4);
@@ -94,13 +95,18 @@ function changedShards(before: Sections, after: Sections): Map<string, string | 
   for (const section of new Set([...before.keys(), ...after.keys()])) {
     const [old, now] = [before.get(section) ?? NO_RECORDS, after.get(section) ?? NO_RECORDS];
     if (old === now) continue;
-    const changed = Object.keys({ ...old, ...now }).filter((key) => old[key] !== now[key]);
-    if (changed.length === 0) continue;
-    const groups = groupBy(Object.entries(now), ([key]) => groupOf(section, key));
-    for (const group of new Set(changed.map((key) => groupOf(section, key)))) {
-      const entries = groups.get(group);
-      const text = entries ? JSON.stringify(Object.fromEntries(entries)) : null;
-      changes.set(`${section}/${group}`, text);
+    const [owner, kind = owner] = section.split("/");
+    const changed = new Map<string, Records>();
+    for (const key of [...Object.keys(old), ...Object.keys(now)]) {
+      if (old[key] !== now[key]) changed.set(groupOf(kind, key), {});
+    }
+    if (changed.size === 0) continue;
+    for (const key in now) {
+      const shard = changed.get(groupOf(kind, key));
+      if (shard) shard[key] = now[key];
+    }
+    for (const [group, shard] of changed) {
+      changes.set(`${section}/${group}`, isEmpty(shard) ? null : JSON.stringify(shard));
     }
   }
   return changes;

@@ -47,13 +47,16 @@ export function parseJson(text: string | null | undefined): unknown {
 const keyOf = (name: string, generation: number) => `${PREFIX}${name}@${generation}`;
 const sumOf = (shards: Map<string, number>) => [...shards.values()].reduce((a, b) => a + b, 0);
 
-/** What one head vouches for, and the keys that are left over beside it. */
+/** One head, and the keys that are left over beside it. */
 interface Commit {
   head: string | null;
   generation: number;
-  shards: Map<string, number>;
+  checksum: number;
   leftovers: string[];
 }
+
+/** Each shard's new text, or null for one that is deleted. */
+type Changes = Map<string, string | null>;
 
 function findShards(keys: string[], upTo: number, dropped: Set<string>) {
   const shards = new Map<string, number>();
@@ -81,64 +84,64 @@ export async function openShards(storage: KeyValueStore) {
   const keys = allKeys.filter((key) => key.startsWith(PREFIX) && key !== HEAD_KEY);
   // With a garbled head, the newest copies are the best guess that there is.
   const upTo = head?.generation ?? (headText === null ? 0 : Infinity);
-  const found = findShards(keys, upTo, new Set(head?.dropped));
-  const generation = head?.generation ?? Math.max(0, ...found.shards.values());
+  const { shards, leftovers } = findShards(keys, upTo, new Set(head?.dropped));
+  const generation = head?.generation ?? Math.max(0, ...shards.values());
+  const checksum = sumOf(shards);
 
-  const names = [...found.shards.keys()];
-  const shardKeys = [...found.shards].map(([name, written]) => keyOf(name, written));
+  const names = [...shards.keys()];
+  const shardKeys = [...shards].map(([name, written]) => keyOf(name, written));
   const read = new Map(shardKeys.length ? await storage.multiGet(shardKeys) : []);
   return {
     texts: new Map(names.map((name, index) => [name, read.get(shardKeys[index] ?? "")])),
     version,
-    intact: headText === null || head?.checksum === sumOf(found.shards),
-    writer: new ShardWriter(storage, { head: headText, generation, ...found }),
+    intact: headText === null || head?.checksum === checksum,
+    writer: new ShardWriter(storage, shards, { head: headText, generation, checksum, leftovers }),
   };
 }
 
 /** Its methods must not overlap. */
 class ShardWriter {
   /** A commit whose head was sent to storage without a reply. It may have landed. */
-  private unsure: Commit | null = null;
+  private unsure: { commit: Commit; changes: Changes } | null = null;
 
   constructor(
     private readonly storage: KeyValueStore,
+    /** The generation of each shard that the last head vouches for. */
+    private readonly shards: Map<string, number>,
     private last: Commit,
   ) {}
 
   /** Makes sure that the store is as this writer left it, and removes leftovers. */
   async tidy(): Promise<void> {
     const head = await this.storage.getItem(HEAD_KEY);
-    if (head === this.unsure?.head) this.last = this.unsure;
+    if (head === this.unsure?.commit.head) this.noteLanded();
     else if (head !== this.last.head) throw new StoreRefusal("elsewhere");
     this.unsure = null;
     await this.removeLeftovers();
   }
 
   /** Writes the given shards and deletes those given as null. After a failure, give them again. */
-  async commit(changes: Map<string, string | null>): Promise<void> {
+  async commit(changes: Changes): Promise<void> {
     await this.tidy();
     const generation = this.last.generation + 1;
-    const shards = new Map(this.last.shards);
+    let { checksum } = this.last;
     const entries: [string, string][] = [];
     const replaced: string[] = [];
     const dropped: string[] = [];
     for (const [name, text] of changes) {
-      const before = shards.get(name);
+      const before = this.shards.get(name) ?? 0;
       if (before) replaced.push(keyOf(name, before));
-      if (text !== null) {
-        shards.set(name, generation);
-        entries.push([keyOf(name, generation), text]);
-      } else if (shards.delete(name)) dropped.push(name);
+      if (text !== null) entries.push([keyOf(name, generation), text]);
+      else if (before) dropped.push(name);
+      checksum += (text === null ? 0 : generation) - before;
     }
-    const checksum = sumOf(shards);
     const head = JSON.stringify({ version: STORED_VERSION, generation, checksum, dropped });
 
     this.last.leftovers = entries.map(([key]) => key);
     if (entries.length > 0) await this.storage.multiSet(entries);
-    const next = { head, generation, shards, leftovers: replaced };
-    this.unsure = next;
+    this.unsure = { commit: { head, generation, checksum, leftovers: replaced }, changes };
     await this.storage.setItem(HEAD_KEY, head);
-    [this.last, this.unsure] = [next, null];
+    this.noteLanded();
     // The commit stands whether or not this works, and the next one tries again.
     await this.removeLeftovers().catch(() => undefined);
   }
@@ -146,11 +149,21 @@ class ShardWriter {
   /** Empties the store without writing to it, which works even when it is full. */
   async erase(): Promise<void> {
     await this.tidy();
-    const leftovers = [...this.last.shards].map(([name, written]) => keyOf(name, written));
-    const next = { head: null, generation: 0, shards: new Map(), leftovers };
-    this.unsure = next;
+    const leftovers = [...this.shards].map(([name, written]) => keyOf(name, written));
+    const changes = new Map([...this.shards.keys()].map((name) => [name, null]));
+    this.unsure = { commit: { head: null, generation: 0, checksum: 0, leftovers }, changes };
     await this.storage.multiRemove([HEAD_KEY]);
     await this.tidy();
+  }
+
+  private noteLanded(): void {
+    if (!this.unsure) return;
+    const { commit, changes } = this.unsure;
+    for (const [name, text] of changes) {
+      if (text === null) this.shards.delete(name);
+      else this.shards.set(name, commit.generation);
+    }
+    [this.last, this.unsure] = [commit, null];
   }
 
   private async removeLeftovers(): Promise<void> {
