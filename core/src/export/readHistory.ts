@@ -66,13 +66,15 @@ export class HistoryReader {
   constructor(private readonly now: number) {}
 
   completions(place: string, value: unknown): void {
-    const { occurrenceDate: date, ...row } = readAt(place, completionSchema, value);
+    const row = readAt(place, completionSchema, value);
+    const { stepId, occurrenceDate: date, memberId, byMemberId } = row;
     const completedAt = this.timeOf(row.completedAt);
     const tag = row.tag ?? this.rowCount.toString(36).padStart(TAG_LENGTH, "0");
     const tickedOn = row.tickedOn ?? likelyDayTicked(date, completedAt);
-    this.monthFor(row.stepId, date).ticks.push({ ...row, date, completedAt, tag, tickedOn });
-    this.memberIds.add(row.memberId).add(row.byMemberId);
-    if (date > (this.lastTicks.get(row.stepId) ?? "")) this.lastTicks.set(row.stepId, date);
+    const { ticks } = this.monthFor(stepId, date);
+    ticks.push({ stepId, date, tag, memberId, byMemberId, completedAt, tickedOn });
+    this.memberIds.add(memberId).add(byMemberId);
+    if (date > (this.lastTicks.get(stepId) ?? "")) this.lastTicks.set(stepId, date);
   }
 
   cheers(place: string, value: unknown): void {

@@ -77,12 +77,14 @@ function recordLists(data: FamilyData, { authUids, ...accountLists }: AccountRec
 const HISTORY_LISTS = {
   completions(data: FamilyData) {
     const taken = new Set<string>();
-    return allTicks(data).map(({ date, completedAt, ...tick }) => {
+    return allTicks(data).map((tick) => {
+      const { stepId, date, tag, memberId, byMemberId, tickedOn } = tick;
       // Only nameless ticks can share a step, a member and a date.
-      const shared = completionIdOf(tick.stepId, tick.memberId, date);
-      const id = taken.has(shared) ? `${shared}:${tick.tag}` : shared;
+      const shared = completionIdOf(stepId, memberId, date);
+      const id = taken.has(shared) ? `${shared}:${tag}` : shared;
       taken.add(shared);
-      return { id, ...tick, occurrenceDate: date, completedAt: iso(completedAt) };
+      const completedAt = iso(tick.completedAt);
+      return { id, stepId, tag, memberId, byMemberId, tickedOn, occurrenceDate: date, completedAt };
     });
   },
   cheers: (data: FamilyData) =>
