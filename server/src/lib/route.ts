@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import { LIMITS } from "@family-trail/core";
 import compression from "compression";
 import { json, type Request, type RequestHandler, type Response } from "express";
@@ -47,6 +48,9 @@ const SIGNED_OUT_BODY_BYTES = 16_000;
 
 /** Such an answer fits in a packet or two as it is. Most do, and so go no further. */
 export const SHORT_ANSWER = 2048;
+
+/** At the usual quality of 4, packed history comes out larger than by gzip; at 5, a fifth smaller. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
 
 const UNCHECKED = z.any();
 
@@ -105,7 +109,7 @@ export function declareRoute<
       ...(facts.needsSession ? [requireSession(authenticate)] : []),
       ...(facts.body ? [json({ limit })] : []),
       answer,
-      compression(),
+      compression({ brotli: BROTLI }),
       sendLongAnswer,
     ],
   };
