@@ -214,3 +214,23 @@ test("Today reads no old page of a three-year family, nor does anything after a 
   expect([...months]).toEqual(["2027-03"]);
   vi.restoreAllMocks();
 });
+
+test("a tick leaves the inbox the same list, and a cheer or an untick does not", () => {
+  const today = "2027-03-10";
+  let data = benchFamily("small", { today });
+  const { organizerId } = data.family;
+  let count = 0;
+  const inboxAfter = (draft) => {
+    const id = `${++count}`.padEnd(core.ID_LENGTH, "x");
+    const change = { ...draft, id, at: core.momentOf(today).getTime() + count, day: today };
+    data = core.applyPatch(data, core.applyChange(data, change, organizerId).patch);
+    return core.inboxOf(data, data.members[organizerId]);
+  };
+  const before = core.inboxOf(data, data.members[organizerId]);
+  const { stepId, toId } = before[0];
+  expect(inboxAfter({ type: "tick.set", stepId, date: today, memberId: toId })).toBe(before);
+  const cheer = { stepId, date: today, toId, emoji: "👏" };
+  expect(inboxAfter({ type: "cheer.send", ...cheer })).toMatchObject([cheer, ...before]);
+  const seen = core.logOf(data, stepId).ticksOn(today);
+  expect(inboxAfter({ type: "tick.unset", stepId, seen })).toEqual(before);
+});

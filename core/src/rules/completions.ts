@@ -1,8 +1,9 @@
-import { distinctBy } from "../collections";
+import { distinctBy, isSameValue } from "../collections";
 import { type Cheer, completionKey, type Tick } from "../history/packedMonth";
 import { logOf, type StepLog } from "../history/stepLog";
 import { memoByIdentity, memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
+import type { Step } from "../model/records";
 import type { Day } from "../model/values";
 import { monthOf } from "./days";
 import { isPresent } from "./members";
@@ -47,13 +48,19 @@ export const cheersOn = (data: FamilyData, completion: CompletionKey): Cheer[] =
   cheersSentTo(data, completion).filter((cheer) => isShownCheer(data, cheer));
 
 const shownCheers = memoBySources<StepLog, Cheer[]>();
+const lastShown = new WeakMap<Step, Cheer[]>();
 
-/** The cheers shown on one step's completions. */
+/** The cheers shown on one step's completions. A tick that changes none leaves them the same list. */
 export function cheersOfStep(data: FamilyData, stepId: string): Cheer[] {
   const log = logOf(data, stepId);
-  return shownCheers(log, [data.members, data.steps[stepId]], () =>
-    log.cheers().filter((cheer) => isShownCheer(data, cheer)),
-  );
+  const step = data.steps[stepId];
+  return shownCheers(log, [data.members, step], () => {
+    const cheers = log.cheers().filter((cheer) => isShownCheer(data, cheer));
+    const last = step && lastShown.get(step);
+    if (last && isSameValue(last, cheers)) return last;
+    if (step) lastShown.set(step, cheers);
+    return cheers;
+  });
 }
 
 const completionsIn = memoByIdentity((log: StepLog) => distinctBy(log.ticks(), completionKey));

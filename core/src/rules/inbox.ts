@@ -21,12 +21,18 @@ const newestFirst = (a: Cheer, b: Cheer) => b.createdAt - a.createdAt;
 const readableBy = (data: FamilyData, reader: Member) =>
   new Set(remindableMembers(data, reader).map((member) => member.id));
 
+const inboxes = memoBySources<Step[], Cheer[]>();
+
 /** The reader's cheers and, for an adult, those of children without a sign-in. Newest first. */
 export function inboxOf(data: FamilyData, reader: Member): Cheer[] {
-  const recipients = readableBy(data, reader);
-  return listedSteps(data)
-    .flatMap((step) => cheersOfStep(data, step.id).filter((cheer) => recipients.has(cheer.toId)))
-    .sort(newestFirst);
+  const steps = listedSteps(data);
+  const bySteps = steps.map((step) => cheersOfStep(data, step.id));
+  return inboxes(steps, [reader, ...bySteps], () => {
+    const recipients = readableBy(data, reader);
+    return bySteps
+      .flatMap((cheers) => cheers.filter((cheer) => recipients.has(cheer.toId)))
+      .sort((a, b) => b.createdAt - a.createdAt);
+  });
 }
 
 const newsOfSteps = memoBySources<StepHistory, Cheer[]>();
