@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // Packages that ship only as modules or as untransformed source.
 const transformed = [
   "react-native",
@@ -25,4 +27,8 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(project),
+  testTimeout: 120_000,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+};
