@@ -2,12 +2,16 @@ import { buildWeb } from "./lib/build";
 import { ensureChromium } from "./lib/chromium";
 import { command, runTool } from "./lib/run";
 
+// The build keeps one core busy for minutes, so it runs beside the first suites.
+const webBuild = buildWeb("release");
+webBuild.catch(() => undefined);
+
 const SUITES = {
   "Core, server and simulation tests": () => runTool("vitest", ["run"]),
   "Component tests, for iOS and Android": () => runTool("jest", []),
   "Browser tests": async () => {
     await ensureChromium();
-    await buildWeb("release");
+    await webBuild;
     await runTool("playwright", ["test"]);
   },
 };
