@@ -227,7 +227,7 @@ export const WALKS: Record<string, (walker: Walker) => Promise<void>> = {
     await peek("Invite adult", "Code");
     await press(/^Alex.*, Parent/);
     await see("Edit member");
-    await peek("Remove from family", "Farewell");
+    await peek("Remove from family", "Removing a member");
     await press("Back");
     await press("Add child");
     await see("Member editor", "Add child");
