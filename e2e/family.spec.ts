@@ -2,6 +2,7 @@ import { applyPatch, currentPlan } from "@family-trail/core";
 import { unlinkNowPatch } from "@family-trail/core/accounts";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import type { Page } from "@playwright/test";
+import { writeFileSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { sizeOfJpeg, withSegment } from "../server/test/support/pictures";
 import { expect, test, TODAY } from "./support";
@@ -160,24 +161,27 @@ test("a removed adult's steps are passed on, and their data can go at once", asy
 test("a photo becomes a 256 px avatar without its EXIF", async ({ seed }) => {
   const family = await seed(familyWithSteps().data);
   const page = await family.open(ORGANIZER);
-  async function choose(name: string, mimeType: string, buffer: Buffer) {
+  async function choose(name: string, buffer: Buffer) {
+    // By its path, since sending a large buffer to the page takes many seconds.
+    const file = test.info().outputPath(name);
+    writeFileSync(file, buffer);
     const chooser = page.waitForEvent("filechooser");
     await button(page, "Choose photo").click();
-    await (await chooser).setFiles({ name, mimeType, buffer });
+    await (await chooser).setFiles(file);
   }
   await openFromMenu(page, "Family");
   await button(page, /^Mia,/).click();
 
-  await choose("notes.pdf", "application/pdf", Buffer.from("%PDF"));
+  await choose("notes.pdf", Buffer.from("%PDF"));
   await expect(page.getByText("That file is not a photo")).toBeVisible();
-  await choose("huge.jpg", "image/jpeg", Buffer.alloc(31e6));
+  await choose("huge.jpg", Buffer.alloc(31e6));
   await expect(page.getByText("larger than 30 MB")).toBeVisible();
-  await choose("broken.jpg", "image/jpeg", Buffer.from("not a picture"));
+  await choose("broken.jpg", Buffer.from("not a picture"));
   await expect(page.getByText("That file is not a photo")).toBeVisible();
 
   const photo = (await page.screenshot({ type: "jpeg" })).toString("base64");
   const tagged = withSegment(photo, 0xe1, "Exif\0\0placemarker");
-  await choose("holiday.jpg", "image/jpeg", Buffer.from(tagged, "base64"));
+  await choose("holiday.jpg", Buffer.from(tagged, "base64"));
   await expect(button(page, "Change photo")).toBeVisible();
   await button(page, "Save").click();
   await expect.poll(async () => (await family.read()).photos[KID]).toBeDefined();

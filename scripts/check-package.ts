@@ -74,7 +74,7 @@ command(async () => {
   await textbox(page, "Goal title").fill("Learn to whistle");
   await button(page, "Add a step").click();
   await textbox(page, "Step title").fill("Try once");
-  await button(page, "Save step").click();
+  await button(page, "Add to goal").click();
   await button(page, "Save goal").click();
   const saved = page.waitForResponse((reply) => !!reply.request().postData()?.includes("tick.set"));
   await page.getByRole("checkbox", { name: /Try once/ }).click();
