@@ -4,6 +4,7 @@ import { KID } from "@family-trail/core/testing";
 import { afterEach, beforeAll, describe, expect, test, vi } from "vitest";
 import { HEAD_KEY } from "@/src/services/storage/shardStore";
 import { accountWiped } from "@/src/store/accountSlice";
+import { notifyingLater } from "@/src/store/notifyingLater";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectQueuedCount } from "@/src/store/selectors";
 import { TINY_JPEG } from "../server/test/support/pictures";
@@ -38,6 +39,24 @@ async function phoneWithQueue() {
 }
 
 afterEach(() => vi.useRealTimers());
+
+test("a tapped tick is on the disk before the screens hear of it", async () => {
+  const { phone, swim, pass } = await scene();
+  phone.setOnline(false);
+  await pass();
+  vi.useFakeTimers({ toFake: ["setTimeout"] });
+  const screens = vi.fn();
+  phone.app.store.subscribe(screens);
+  notifyingLater(() => phone.commit(tickOf(swim)));
+  await pass(200);
+  expect(screens).not.toHaveBeenCalled();
+
+  phone.kill();
+  vi.useRealTimers();
+  phone.launch();
+  await pass();
+  expect(countTicks(phone.data, swim)).toBe(1);
+});
 
 describe("with 50,000 completions", () => {
   let world: World;

@@ -1,5 +1,6 @@
 import { type ReactElement, useRef } from "react";
-import { FlatList, type ListRenderItemInfo, StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
+import { ElementList } from "@/components/ui/ElementList";
 import { IDLE_MS, useWhileIdle } from "./idleness";
 import { TILE_GAP } from "./layout";
 
@@ -8,22 +9,17 @@ interface ColumnListProps {
   items: ReactElement[];
 }
 
-const keyOf = (item: ReactElement) => item.key ?? "";
-const drawItem = ({ item }: ListRenderItemInfo<ReactElement>) => item;
-
 /** The part of a child's column that scrolls. Left alone, it returns to its top. */
 export function ColumnList({ items }: ColumnListProps) {
   const list = useRef<FlatList<ReactElement>>(null);
   useWhileIdle(IDLE_MS.tidy, () => list.current?.scrollToOffset({ offset: 0, animated: false }));
   return (
-    <FlatList
+    <ElementList
       ref={list}
       tabIndex={0}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={drawItem}
-      initialNumToRender={12}
-      windowSize={3}
+      items={items}
+      firstCount={9}
+      gap={TILE_GAP}
       style={styles.list}
       contentContainerStyle={styles.items}
     />
@@ -32,5 +28,5 @@ export function ColumnList({ items }: ColumnListProps) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  items: { gap: TILE_GAP, paddingBottom: TILE_GAP },
+  items: { paddingBottom: TILE_GAP },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { spokenRow } from "@/components/today/rowWords";
-import type { ShownRow } from "@/components/today/useRow";
+import type { Row, ShownRow } from "@/components/today/useRow";
+import { useTick } from "@/components/today/useTick";
+import { TickBox } from "@/components/ui";
 import { shadows } from "@/constants/theme";
 import { useAppStore } from "@/hooks/useAppStore";
 import { usePalette } from "@/hooks/usePalette";
@@ -11,23 +13,26 @@ import { MultiTouchable } from "./MultiTouchable";
 import { useSteadyTap } from "./useSteadyTap";
 
 interface StepCardProps {
+  row: Row;
   facts: ShownRow;
   when: string;
-  onToggle: () => void;
+  /** The look of its tick box, or null for none. */
+  box: { size?: number; style?: StyleProp<ViewStyle> } | null;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The checkbox under every shape that a child's step takes. */
-export function StepCard({ facts, when, onToggle, style, children }: StepCardProps) {
+export function StepCard({ row, facts, when, box, style, children }: StepCardProps) {
   const palette = usePalette();
   const store = useAppStore();
+  const [isDone, toggle] = useTick(row);
   const tap = useSteadyTap(() => {
     noteUse();
-    onToggle();
-    if (!facts.isDone && store.getState().prefs.tickSound) playTickSound();
+    toggle();
+    if (!isDone && store.getState().prefs.tickSound) playTickSound();
   });
-  const ground = facts.isDone
+  const ground = isDone
     ? { backgroundColor: palette.tintSoft, borderColor: palette.accent }
     : {
         backgroundColor: facts.mayTick ? palette.raised : palette.card,
@@ -38,12 +43,13 @@ export function StepCard({ facts, when, onToggle, style, children }: StepCardPro
       testID="child-row"
       role="checkbox"
       aria-label={spokenRow(facts, when)}
-      aria-checked={facts.isDone}
+      aria-checked={isDone}
       disabled={!facts.mayTick}
       onPress={tap}
       style={[styles.card, ground, style]}
     >
       {children}
+      {box && <TickBox checked={isDone} {...box} />}
     </MultiTouchable>
   );
 }

@@ -4,7 +4,7 @@ import { ReceivedCheers } from "@/components/today/ReceivedCheers";
 import { rowNotes, timeWords } from "@/components/today/rowWords";
 import { StepPicture } from "@/components/today/StepPicture";
 import { type Row, useRow } from "@/components/today/useRow";
-import { AppText, TickBox } from "@/components/ui";
+import { AppText } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useLargeText } from "@/hooks/useTextScale";
 import { dotted } from "@/src/i18n/lists";
@@ -19,12 +19,16 @@ interface StepLineProps {
 /** A step as a plain row: for the older look, and for days ahead. */
 export const StepLine = memo(function StepLine({ row, lead }: StepLineProps) {
   const largeText = useLargeText();
-  const [facts, toggle] = useRow(row);
+  const facts = useRow(row);
   if (!facts) return null;
   const when = dotted(lead, timeWords(facts));
   const detail = dotted(when, rowNotes(facts));
   return (
-    <StepCard facts={facts} when={when} onToggle={toggle} style={styles.line}>
+    <StepCard
+      {...{ row, facts, when }}
+      box={facts.mayTick || facts.isDone ? {} : null}
+      style={styles.line}
+    >
       {!largeText && <StepPicture step={facts.step} size={26} />}
       <View style={styles.words}>
         <AppText variant="bodyStrong" numberOfLines={4}>
@@ -36,10 +40,7 @@ export const StepLine = memo(function StepLine({ row, lead }: StepLineProps) {
           </AppText>
         )}
       </View>
-      {(facts.mayTick || facts.isDone) && <TickBox checked={facts.isDone} />}
-      <View style={styles.cheers}>
-        <ReceivedCheers facts={facts} size={15} />
-      </View>
+      <ReceivedCheers facts={facts} size={15} style={styles.cheers} />
     </StepCard>
   );
 });
@@ -55,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   words: { flex: 1, minWidth: 0 },
-  cheers: { position: "absolute", top: 0, end: 2 },
+  cheers: { position: "absolute", top: 0, end: 2, zIndex: 1 },
 });

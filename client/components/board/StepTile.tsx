@@ -4,7 +4,7 @@ import { ReceivedCheers } from "@/components/today/ReceivedCheers";
 import { rowNotes, timeWords } from "@/components/today/rowWords";
 import { StepPicture } from "@/components/today/StepPicture";
 import { type Row, useRow } from "@/components/today/useRow";
-import { AppText, TickBox } from "@/components/ui";
+import { AppText } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { dotted } from "@/src/i18n/lists";
 import { ReadAloudButton } from "./ReadAloudButton";
@@ -28,7 +28,7 @@ const enlarged = (from: number, to: number) => ({
 
 /** A step for someone who may not read: a large picture, and all of it one checkbox. */
 export const StepTile = memo(function StepTile({ row, width, pictureSize }: StepTileProps) {
-  const [facts, toggle] = useRow(row);
+  const facts = useRow(row);
   if (!facts) return null;
   const isWide = width >= WIDE_FROM;
   const drawnSize = pictureSize ? 64 : isWide ? 52 : 44;
@@ -36,18 +36,19 @@ export const StepTile = memo(function StepTile({ row, width, pictureSize }: Step
   return (
     <View style={{ width }}>
       <StepCard
+        row={row}
         facts={facts}
         when={timeWords(facts)}
-        onToggle={toggle}
+        box={{ size: pictureSize ? 44 : 30, style: styles.tick }}
         style={[styles.tile, (!isWide || !!pictureSize) && styles.belowCorners]}
       >
         <View>
-          <View style={!!pictureSize && enlarged(drawnSize, pictureSize)}>
-            <StepPicture step={facts.step} size={drawnSize} />
-          </View>
-          <View style={styles.cheers}>
-            <ReceivedCheers facts={facts} size={20} />
-          </View>
+          <StepPicture
+            step={facts.step}
+            size={drawnSize}
+            style={!!pictureSize && enlarged(drawnSize, pictureSize)}
+          />
+          <ReceivedCheers facts={facts} size={20} style={styles.cheers} />
         </View>
         <AppText
           center
@@ -62,7 +63,6 @@ export const StepTile = memo(function StepTile({ row, width, pictureSize }: Step
             {detail}
           </AppText>
         )}
-        <TickBox checked={facts.isDone} size={pictureSize ? 44 : 30} style={styles.tick} />
       </StepCard>
       <ReadAloudButton text={facts.step.title} style={styles.readAloud} />
     </View>

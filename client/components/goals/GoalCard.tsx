@@ -4,17 +4,19 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { standingAt } from "@/components/trail/leg";
 import { StripScene } from "@/components/trail/StripScene";
-import { useTrail, type Trail } from "@/components/trail/useTrail";
+import { useTrail } from "@/components/trail/useTrail";
 import { countWords, headlineOf, pauseWords, spokenProgress } from "@/components/trail/words";
 import { AppText, ProgressBar, Touchable } from "@/components/ui";
 import { radii, shadows, spacing } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { spoken } from "@/src/i18n/lists";
 
-const CardFace = memo(function CardFace({ trail }: { trail: Trail }) {
+export const GoalCard = memo(function GoalCard({ goalId }: { goalId: string }) {
   const palette = usePalette();
   const navigation = useNavigation();
-  const { goalId, title, done, total, stones } = trail;
+  const trail = useTrail(goalId);
+  if (!trail) return null;
+  const { title, done, total, stones } = trail;
   return (
     <Touchable
       role="button"
@@ -26,8 +28,7 @@ const CardFace = memo(function CardFace({ trail }: { trail: Trail }) {
       <StripScene
         trail={trail}
         place={stones}
-        leg={standingAt(stones)}
-        arrived={false}
+        walk={{ leg: standingAt(stones), arrived: false }}
         height={108}
       />
       <View style={styles.body}>
@@ -51,11 +52,6 @@ const CardFace = memo(function CardFace({ trail }: { trail: Trail }) {
       </View>
     </Touchable>
   );
-});
-
-export const GoalCard = memo(function GoalCard({ goalId }: { goalId: string }) {
-  const trail = useTrail(goalId);
-  return trail && <CardFace trail={trail} />;
 });
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import { ownerWords, planSummary } from "@/components/editor/planWords";
 import { StepPicture } from "@/components/today/StepPicture";
 import { StepRow } from "@/components/today/StepRow";
 import { useRow, type Row } from "@/components/today/useRow";
+import { useTick } from "@/components/today/useTick";
 import { useNameOf } from "@/components/trail/useNameOf";
 import { Card, Icon, IconButton, RowText } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
@@ -20,7 +21,8 @@ import { dotted } from "@/src/i18n/lists";
 
 function ExtraTick({ row }: { row: Row }) {
   const { t } = useTranslation();
-  const [facts, tick] = useRow(row);
+  const facts = useRow(row);
+  const [, tick] = useTick(row);
   if (!facts?.mayTick) return null;
   return (
     <IconButton

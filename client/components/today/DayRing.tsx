@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { Icon } from "@/components/ui";
 import { radii } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -20,24 +20,24 @@ export const RING_INSET = 8;
 export function DayRing({ state, size, children }: DayRingProps) {
   const palette = usePalette();
   const r = (size - STROKE) / 2;
-  const circle = { cx: size / 2, cy: size / 2, r, fill: "none", strokeWidth: STROKE };
+  // From the top, clockwise.
+  const d = `M${size / 2} ${STROKE / 2}a${r} ${r} 0 0 1 0 ${2 * r}a${r} ${r} 0 0 1 0 ${-2 * r}`;
+  const circle = { d, fill: "none", strokeWidth: STROKE };
   const around = 2 * Math.PI * r;
   const badge = isAllDone(state) ? "check" : state.resting && "moon";
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
-      <View style={styles.fromTop}>
-        <Svg width={size} height={size}>
-          {state.total > 0 && <Circle {...circle} stroke={palette.border} />}
-          {state.done > 0 && (
-            <Circle
-              {...circle}
-              stroke={palette.accent}
-              strokeLinecap="round"
-              strokeDasharray={[(around * state.done) / state.total, around]}
-            />
-          )}
-        </Svg>
-      </View>
+      <Svg width={size} height={size} style={styles.behind}>
+        {state.total > 0 && <Path {...circle} stroke={palette.border} />}
+        {state.done > 0 && (
+          <Path
+            {...circle}
+            stroke={palette.accent}
+            strokeLinecap="round"
+            strokeDasharray={[(around * state.done) / state.total, around]}
+          />
+        )}
+      </Svg>
       {children}
       {badge && (
         <View
@@ -58,7 +58,7 @@ export function DayRing({ state, size, children }: DayRingProps) {
 
 const styles = StyleSheet.create({
   ring: { alignItems: "center", justifyContent: "center" },
-  fromTop: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+  behind: { position: "absolute" },
   badge: {
     position: "absolute",
     end: -1,

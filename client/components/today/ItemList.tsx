@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from "react";
-import { FlatList, type ListRenderItemInfo, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useBottomClearance } from "@/components/ui";
+import { ElementList } from "@/components/ui/ElementList";
 import { sizes, spacing } from "@/constants/theme";
 import type { Opening } from "./useOpening";
 
@@ -14,10 +15,6 @@ interface ItemListProps {
 
 export const ITEM_GAP = 6;
 
-const keyOf = (item: ReactElement) => item.key ?? "";
-
-const drawItem = ({ item }: ListRenderItemInfo<ReactElement>) => item;
-
 export function ItemList({ items, passed = [], opening }: ItemListProps) {
   const list = useRef<FlatList<ReactElement>>(null);
   // "Back to today" floats above the tab bar.
@@ -26,12 +23,12 @@ export function ItemList({ items, passed = [], opening }: ItemListProps) {
     if (!opening.isUsed()) list.current?.scrollToOffset({ offset, animated: false });
   }
   return (
-    <FlatList
+    <ElementList
       ref={list}
       testID="day-list"
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={drawItem}
+      items={items}
+      firstCount={12}
+      gap={ITEM_GAP}
       ListHeaderComponent={
         <View
           onLayout={(event) => openBelow(event.nativeEvent.layout.height)}
@@ -40,8 +37,6 @@ export function ItemList({ items, passed = [], opening }: ItemListProps) {
           {passed}
         </View>
       }
-      initialNumToRender={12}
-      windowSize={3}
       onTouchStart={opening.noteUse}
       contentContainerStyle={[styles.items, { paddingBottom }]}
     />
@@ -49,6 +44,6 @@ export function ItemList({ items, passed = [], opening }: ItemListProps) {
 }
 
 const styles = StyleSheet.create({
-  items: { paddingHorizontal: spacing.gutter, gap: ITEM_GAP },
+  items: { paddingHorizontal: spacing.gutter },
   passed: { gap: ITEM_GAP },
 });

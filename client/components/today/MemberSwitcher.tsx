@@ -1,6 +1,6 @@
 import { type Day, type Member, membersOf } from "@family-trail/core";
 import { t } from "i18next";
-import { memo, useDeferredValue, useRef, useState } from "react";
+import { memo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText, Icon, MemberAvatar, Touchable } from "@/components/ui";
 import { radii, sizes, spacing } from "@/constants/theme";
@@ -10,7 +10,7 @@ import type { ListScope } from "@/hooks/useShownList";
 import { spoken } from "@/src/i18n/lists";
 import { haptic } from "@/src/services/haptics";
 import { DayRing, RING_INSET } from "./DayRing";
-import { type DayState, dayStateWords, useDayState } from "./dayState";
+import { dayStateWords, useDayState } from "./dayState";
 
 interface MemberSwitcherProps extends ListScope {
   onChoose: (memberId: string | null) => void;
@@ -53,20 +53,10 @@ interface ChoiceProps extends Pick<MemberSwitcherProps, "onChoose"> {
   chosen: boolean;
 }
 
-/** A ring follows once the ticked row has been painted. */
-const Choice = memo(function Choice(props: ChoiceProps) {
-  const state = useDayState({ memberId: props.member?.id ?? null, day: props.day });
-  return <Face {...props} state={useDeferredValue(state)} />;
-});
-
-const Face = memo(function Face({
-  member,
-  state,
-  chosen,
-  onChoose,
-}: ChoiceProps & { state: DayState }) {
+const Choice = memo(function Choice({ member, day, chosen, onChoose }: ChoiceProps) {
   const palette = usePalette();
   const memberId = member?.id ?? null;
+  const state = useDayState({ memberId, day });
   return (
     <Touchable
       role="radio"

@@ -1,6 +1,5 @@
 import { type Day, isFlexibleRow, restOn } from "@family-trail/core";
 import { t } from "i18next";
-import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { AppText, IconButton, MemberAvatar, Touchable } from "@/components/ui";
@@ -12,7 +11,7 @@ import { useToday } from "@/hooks/useToday";
 import { formatDay } from "@/src/i18n/dates";
 import { spoken } from "@/src/i18n/lists";
 import { AllDoneButton } from "./AllDoneButton";
-import { type DayState, dayStateWords, isAllDone, useDayState } from "./dayState";
+import { dayStateWords, isAllDone, useDayState } from "./dayState";
 import { ITEM_GAP } from "./ItemList";
 import { PictureLine } from "./PictureLine";
 import { type Row, tickOf } from "./useRow";
@@ -27,20 +26,12 @@ interface PersonHeadingProps {
 }
 
 /** Whose steps follow, and how their day stands. An earlier day can be ticked as a whole. */
-export function PersonHeading(props: PersonHeadingProps) {
-  const state = useDayState(props);
+export function PersonHeading({ memberId, day, rows, onChoose, onAdd }: PersonHeadingProps) {
+  const state = useDayState({ memberId, day });
   const left = useFamily(
-    (data) => props.rows.filter((row) => !tickOf(data, row) && !isFlexibleRow(data, row)),
+    (data) => rows.filter((row) => !tickOf(data, row) && !isFlexibleRow(data, row)),
     shallowEqual,
   );
-  // Both follow once the ticked row has been painted.
-  return <Heading {...props} state={useDeferredValue(state)} left={useDeferredValue(left)} />;
-}
-
-const Heading = memo(function Heading(
-  props: PersonHeadingProps & { state: DayState; left: Row[] },
-) {
-  const { memberId, day, rows, state, left, onChoose, onAdd } = props;
   const palette = usePalette();
   const today = useToday();
   const stacked = useLargeText();
@@ -112,7 +103,7 @@ const Heading = memo(function Heading(
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center" },

@@ -1,6 +1,12 @@
 import { t } from "i18next";
-import { memo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { memo, type ReactNode } from "react";
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { CheerButton } from "@/components/cheers/CheerButton";
 import { AppText, Icon, TickBox, Touchable } from "@/components/ui";
 import { radii, shadows, sizes, spacing } from "@/constants/theme";
@@ -11,6 +17,7 @@ import { ReceivedCheers } from "./ReceivedCheers";
 import { countWords, rowNotes, spokenRow, timeWords } from "./rowWords";
 import { StepPicture } from "./StepPicture";
 import { type Row, useRow } from "./useRow";
+import { useTick } from "./useTick";
 
 interface StepRowProps {
   row: Row;
@@ -26,6 +33,7 @@ interface StepRowProps {
 
 export const ROW_HEIGHT = 58;
 const TICK_SIZE = 30;
+const CAPTION = { variant: "caption", tone: "secondary" } as const;
 const CONTROLS_HEIGHT = 52;
 const CHEER_WIDTH = { full: 94, iconOnly: sizes.touch };
 /** Below this window width the Cheer button drops its word. */
@@ -42,7 +50,7 @@ export const StepRow = memo(function StepRow({
   const palette = usePalette();
   const stacked = useLargeText();
   const iconOnly = useWindowDimensions().width < WIDE_ENOUGH;
-  const [facts, toggle] = useRow(row);
+  const facts = useRow(row);
   if (!facts) return null;
 
   const { step, isDone, doneOn, tickedBy, isViewers, mayTick } = facts;
@@ -56,49 +64,44 @@ export const StepRow = memo(function StepRow({
   // The open row's words keep their room, unseen, under the shorter ones that make way for Cheer.
   const isShortened = !stacked && (hasCheer || !!by);
   const endPadding = onMenu ? sizes.touch - spacing.sm : 14;
-  const ground = isDone
-    ? { backgroundColor: palette.tintSoft, borderColor: palette.tintBorder }
-    : { backgroundColor: palette.raised, borderColor: palette.border };
 
   return (
     <View testID="step-row">
-      <Touchable
-        role="checkbox"
+      <Checkbox
+        row={row}
         aria-label={spokenRow(facts, about)}
-        aria-checked={isDone}
         disabled={!mayTick}
-        onPress={toggle}
-        style={[styles.card, ground, { paddingEnd: endPadding }, stacked && styles.stack]}
+        style={[{ paddingEnd: endPadding }, stacked && styles.stack]}
+        boxStyle={[
+          stacked && [styles.stackedBox, { end: endPadding }],
+          (facts.weekQuota > 0 || facts.isExtra) && styles.optional,
+          !mayTick && styles.off,
+        ]}
       >
         <StepPicture step={step} size={26} />
         <View style={stacked ? { marginEnd: spacing.md - endPadding } : styles.words}>
           <AppText variant="bodyStrong">{step.title}</AppText>
-          <View>
-            <View style={[styles.caption, stacked && styles.wrapped, isShortened && styles.unseen]}>
-              <Caption text={notes ? dotted(when, notes) : about} whole={stacked || !!notes} />
-              {!notes && !!count && (
-                <AppText variant="caption" tone="secondary" style={styles.count}>
-                  {stacked ? count : `· ${count}`}
-                </AppText>
-              )}
-            </View>
-            {isShortened && (
-              <View style={[styles.shortened, { end: cheerWidth }]}>
-                <Caption text={dotted(doneDetail || count || (!by && when), by)} />
-              </View>
+          <View style={[styles.caption, stacked && styles.wrapped, isShortened && styles.unseen]}>
+            <AppText
+              {...CAPTION}
+              numberOfLines={stacked || notes ? undefined : 1}
+              style={styles.shrinking}
+            >
+              {notes ? dotted(when, notes) : about}
+            </AppText>
+            {!notes && !!count && (
+              <AppText {...CAPTION} style={styles.count}>
+                {stacked ? count : `· ${count}`}
+              </AppText>
             )}
           </View>
+          {isShortened && (
+            <AppText {...CAPTION} numberOfLines={1} style={[styles.shortened, { end: cheerWidth }]}>
+              {dotted(doneDetail || count || (!by && when), by)}
+            </AppText>
+          )}
         </View>
-        <TickBox
-          checked={isDone}
-          size={TICK_SIZE}
-          style={[
-            stacked && [styles.stackedBox, { end: endPadding }],
-            (facts.weekQuota > 0 || facts.isExtra) && styles.optional,
-            !mayTick && styles.off,
-          ]}
-        />
-      </Touchable>
+      </Checkbox>
       {hasCheer && doneOn && (
         <View
           style={[
@@ -133,16 +136,33 @@ export const StepRow = memo(function StepRow({
   );
 });
 
-function Caption({ text, whole }: { text: string; whole?: boolean }) {
+interface CheckboxProps {
+  row: Row;
+  "aria-label": string;
+  disabled: boolean;
+  style: StyleProp<ViewStyle>;
+  boxStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The card and its box, which are all that a tap renders before it is painted. */
+function Checkbox({ row, style, boxStyle, children, ...control }: CheckboxProps) {
+  const palette = usePalette();
+  const [isDone, toggle] = useTick(row);
+  const ground = isDone
+    ? { backgroundColor: palette.tintSoft, borderColor: palette.tintBorder }
+    : { backgroundColor: palette.raised, borderColor: palette.border };
   return (
-    <AppText
-      variant="caption"
-      tone="secondary"
-      numberOfLines={whole ? undefined : 1}
-      style={styles.shrinking}
+    <Touchable
+      {...control}
+      role="checkbox"
+      aria-checked={isDone}
+      onPress={toggle}
+      style={[styles.card, ground, style]}
     >
-      {text}
-    </AppText>
+      {children}
+      <TickBox checked={isDone} size={TICK_SIZE} style={boxStyle} />
+    </Touchable>
   );
 }
 

@@ -6,6 +6,7 @@ import {
   restOn,
 } from "@family-trail/core";
 import { t } from "i18next";
+import { useCallback } from "react";
 import { shallowEqual } from "react-redux";
 import { useFamily } from "@/hooks/useFamily";
 import type { ListScope } from "@/hooks/useShownList";
@@ -35,8 +36,11 @@ export function dayStateOf(data: FamilyData, scope: ListScope): DayState {
   };
 }
 
-export const useDayState = (scope: ListScope): DayState =>
-  useFamily((data) => dayStateOf(data, scope), shallowEqual);
+export const useDayState = ({ memberId, day }: ListScope): DayState =>
+  useFamily(
+    useCallback((data) => dayStateOf(data, { memberId, day }), [memberId, day]),
+    shallowEqual,
+  );
 
 export const isAllDone = ({ done, total }: DayState): boolean => total > 0 && done === total;
 

@@ -11,21 +11,14 @@ import {
   rowFacts,
   stepProgress,
   type Tick,
-  tickDraft,
   tickRefusal,
   ticksOf,
-  untickDraft,
 } from "@family-trail/core";
 import { t } from "i18next";
 import { useCallback } from "react";
 import { shallowEqual } from "react-redux";
-import { useAppStore } from "@/hooks/useAppStore";
-import { useCommit } from "@/hooks/useCommit";
 import { useActor, useFamily } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
-import { haptic } from "@/src/services/haptics";
-import { prefsChanged } from "@/src/store/prefsSlice";
-import { selectFamily } from "@/src/store/selectors";
 
 /** Which row this is. It leaves out the tick, so that it is the same before and after one. */
 export type Row = Omit<Occurrence, "tick">;
@@ -86,33 +79,12 @@ function factsOf(data: FamilyData, row: Row, actor: Actor, today: Day) {
 
 export type ShownRow = NonNullable<ReturnType<typeof factsOf>>;
 
-/**
- * All that a row shows, and its tap. The facts are flat values, so that only a change to this row
- * renders it again.
- */
-export function useRow(row: Row): [facts: ShownRow | null, toggle: () => void] {
-  const store = useAppStore();
-  const commit = useCommit();
+/** All that a row shows. The facts are flat values, so that only a change to this row renders it again. */
+export function useRow(row: Row): ShownRow | null {
   const actor = useActor();
   const today = useToday();
-  const facts = useFamily(
+  return useFamily(
     useCallback((data: FamilyData) => factsOf(data, row, actor, today), [row, actor, today]),
     shallowEqual,
   );
-
-  function toggle() {
-    const state = store.getState();
-    const data = selectFamily(state);
-    const isDone = !!tickOf(data, row);
-    // Another phone has just done what this tap meant to.
-    if (isDone !== facts?.isDone) return;
-    if (!commit(isDone ? untickDraft(data, row) : tickDraft(row, today))) return;
-    haptic(isDone ? "select" : "tick");
-    const { goalId } = facts.step;
-    if (state.prefs.lastTickedGoalId !== goalId) {
-      store.dispatch(prefsChanged({ lastTickedGoalId: goalId }));
-    }
-  }
-
-  return [facts, toggle];
 }

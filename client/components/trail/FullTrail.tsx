@@ -1,3 +1,4 @@
+import { memoByKey } from "@family-trail/core";
 import {
   frameTrail,
   heightBelow,
@@ -7,8 +8,9 @@ import {
   WALKER_SIZE,
   windingCourse,
   type Size,
+  type TrailFrame,
 } from "@family-trail/core/trail";
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip, MemberAvatar } from "@/components/ui";
@@ -32,6 +34,61 @@ interface FullTrailProps extends Size {
 
 const OVERVIEW_HEIGHT = sizes.touch - spacing.sm;
 
+interface ScenesProps {
+  trail: Trail;
+  frame: TrailFrame;
+  /** The first and last to draw. */
+  from: number;
+  to: number;
+  onOpen: OnOpen;
+}
+
+/** The scenes near the view, and the walker on them. */
+const Scenes = memo(function Scenes({ trail, frame, from, to, onOpen }: ScenesProps) {
+  const { leg, arrived } = useWalk(trail);
+  const laidOut = useMemo(
+    () =>
+      memoByKey((index: number) => ({
+        course: windingCourse(frame, index),
+        above: heightBelow(frame, index),
+      })),
+    [frame],
+  );
+  const walkerIn = sceneHolding(trail, trail.stones).index;
+  const walker = useMemo(
+    () => (
+      <View style={styles.foot}>
+        <Walker
+          trail={trail}
+          leg={leg}
+          locate={(place) => standOnTrail(frame, place)}
+          size={WALKER_SIZE}
+          scale={frame.scale}
+          label={spokenProgress(trail)}
+        />
+      </View>
+    ),
+    [frame, leg, trail],
+  );
+  return (
+    <>
+      {Array.from({ length: to - from + 1 }, (_, n) => from + n).map((index) => (
+        <SceneView
+          key={index}
+          picture={scenePicture(trail, laidOut(index).course)}
+          above={laidOut(index).above}
+          scale={frame.scale}
+          treats={trail.treats}
+          walkerAt={index === walkerIn ? trail.stones : null}
+          arrived={arrived && index === walkerIn}
+          onOpen={onOpen}
+        />
+      ))}
+      {walker}
+    </>
+  );
+});
+
 /** The whole trail under its overview strip. Only the scenes near the view exist. */
 export function FullTrail({ trail, width, height, onOpen }: FullTrailProps) {
   const { t } = useTranslation();
@@ -43,30 +100,13 @@ export function FullTrail({ trail, width, height, onOpen }: FullTrailProps) {
     () => frameTrail(seed, { destination, length }, { width, height: viewHeight }),
     [destination, length, seed, viewHeight, width],
   );
-  const { leg, arrived } = useWalk(trail);
   const { scrollRef, contentOffset, whole, sight, onScroll, showWalker, showScene } = useCamera(
     frame,
     stones,
   );
   // An edit can shorten the trail a frame before the camera follows.
-  const near = Array.from({ length: sight.to - sight.from + 1 }, (_, n) => sight.from + n).filter(
-    (index) => index < scenes,
-  );
+  const to = Math.min(sight.to, scenes - 1);
   const cloud = CLOUD_COLOUR[palette.isDark ? "night" : "day"];
-  const walkerIn = sceneHolding(trail, stones).index;
-  const walker = useMemo(
-    () => (
-      <Walker
-        trail={trail}
-        leg={leg}
-        locate={(place) => standOnTrail(frame, place)}
-        size={WALKER_SIZE}
-        scale={frame.scale}
-        label={spokenProgress(trail)}
-      />
-    ),
-    [frame, leg, trail],
-  );
 
   return (
     <View style={{ height }}>
@@ -86,19 +126,7 @@ export function FullTrail({ trail, width, height, onOpen }: FullTrailProps) {
         style={{ backgroundColor: trail.look === "map" ? palette.muted : cloud }}
       >
         <View style={[styles.world, { height: whole * frame.scale }]}>
-          {near.map((index) => (
-            <SceneView
-              key={index}
-              picture={scenePicture(trail, windingCourse(frame, index))}
-              above={heightBelow(frame, index)}
-              scale={frame.scale}
-              treats={trail.treats}
-              walkerAt={index === walkerIn ? stones : null}
-              arrived={arrived && index === walkerIn}
-              onOpen={onOpen}
-            />
-          ))}
-          <View style={styles.foot}>{walker}</View>
+          <Scenes {...{ trail, frame, to, onOpen }} from={sight.from} />
         </View>
       </ScrollView>
       {!sight.walkerInView && (

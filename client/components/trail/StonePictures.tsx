@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Emoji, Touchable } from "@/components/ui";
 import { spoken } from "@/src/i18n/lists";
 import { PICTURE_SHARE, type Subject } from "./art/looks";
-import { overDisc } from "./placing";
+import { overBox, overDisc } from "./placing";
 import { PopIn } from "./PopIn";
 import type { OnOpen } from "./TrailSheet";
 import { stoneLabel } from "./words";
@@ -23,6 +23,22 @@ interface StonePictureProps {
 
 const StonePicture = memo(function StonePicture(props: StonePictureProps) {
   const { stone, picture, size, scale, label, isNew, onOpen } = props;
+  if (!onOpen && !isNew) {
+    const line = overBox(
+      {
+        x: stone.x * scale - size,
+        y: stone.y * scale - size * 0.675,
+        width: size * 2,
+        height: size * 1.25,
+      },
+      1,
+    );
+    return (
+      <Emoji testID="mini-stone" size={size} style={line}>
+        {picture}
+      </Emoji>
+    );
+  }
   const emoji = <Emoji size={size}>{picture}</Emoji>;
   const content = isNew ? <PopIn>{emoji}</PopIn> : emoji;
   const spot = [overDisc(stone, scale), { paddingBottom: size * 0.1 }];

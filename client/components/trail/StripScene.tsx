@@ -20,17 +20,39 @@ import { StonePictures } from "./StonePictures";
 import { useMarks } from "./useMarks";
 import { useMeasuredSize } from "./useMeasuredSize";
 import type { Trail } from "./useTrail";
-import type { Walk } from "./useWalk";
+import { useWalk, type Walk } from "./useWalk";
 import { Walker } from "./Walker";
 
-interface StripSceneProps extends Walk {
+interface StripProps extends Size {
   trail: Trail;
   /** The stone whose scene is shown. */
   place: number;
-  height: number;
+  /** Without it, the walker follows the trail's ticks. */
+  walk?: Walk;
   /** Words for the sky, which are kept clear of the walker. */
   children?: ReactNode;
 }
+
+interface FigureProps {
+  trail: Trail;
+  course: StripCourse;
+  scale: number;
+}
+
+function Figure({ trail, course, scale, leg, arrived }: FigureProps & Walk) {
+  return (
+    <>
+      <Walker
+        {...{ trail, leg, scale }}
+        locate={(at) => standAt(course, at)}
+        size={course.walkerSize}
+      />
+      {arrived && <LandmarkMoment course={course} scale={scale} />}
+    </>
+  );
+}
+
+const FollowingFigure = (props: FigureProps) => <Figure {...props} {...useWalk(props.trail)} />;
 
 const Progress = memo(function Progress({
   picture,
@@ -49,12 +71,16 @@ const Progress = memo(function Progress({
   return (
     <>
       <Painting {...{ drawing, night, scale }} width={course.width} height={course.height} />
-      <StonePictures {...{ subject, marks, scale }} stones={course.stones} />
+      <StonePictures
+        key={`${subject.goalId}/${course.scene.before}`}
+        {...{ subject, marks, scale }}
+        stones={course.stones}
+      />
     </>
   );
 });
 
-export function Strip({ trail, place, leg, arrived, children, ...view }: StripSceneProps & Size) {
+function Strip({ trail, place, walk, children, ...view }: StripProps) {
   const night = usePalette().isDark;
   const { scale, ...size } = frameStrip(view);
   const picture = stripPicture(trail, stripCourse(sceneHolding(trail, place), size, trail.look));
@@ -63,42 +89,36 @@ export function Strip({ trail, place, leg, arrived, children, ...view }: StripSc
   return (
     <>
       <LayeredPainting layers={picture.landscape} night={night} scale={scale} {...size} />
-      <Progress key={course.scene.before} picture={picture} scale={scale} />
+      <Progress picture={picture} scale={scale} />
       <Sites {...{ subject, course, scale }} treats={trail.treats} />
       {children && (
         <View style={[styles.words, { start: words.x * scale, width: words.width * scale }]}>
           {children}
         </View>
       )}
-      <Walker
-        {...{ trail, leg, scale }}
-        locate={(at) => standAt(course, at)}
-        size={course.walkerSize}
-      />
-      {arrived && <LandmarkMoment course={course} scale={scale} />}
+      {walk ? (
+        <Figure {...{ trail, course, scale }} {...walk} />
+      ) : (
+        <FollowingFigure key={trail.goalId} {...{ trail, course, scale }} />
+      )}
     </>
   );
 }
 
-interface StripFrameProps {
-  height: number;
-  children: (size: Size) => ReactNode;
-}
-
-/** Measures the room for a strip. Whatever holds it speaks for it. */
-export function StripFrame({ height, children }: StripFrameProps) {
+/** The stones that lead to a landmark, seen from the side. Whatever holds it speaks for it. */
+export function StripScene(props: Omit<StripProps, "width">) {
   const [size, onLayout] = useMeasuredSize();
   return (
-    <View aria-hidden testID="strip" onLayout={onLayout} style={[styles.scene, { height }]}>
-      {size && children({ width: size.width, height })}
+    <View
+      aria-hidden
+      testID="strip"
+      onLayout={onLayout}
+      style={[styles.scene, { height: props.height }]}
+    >
+      {size && <Strip {...props} width={size.width} />}
     </View>
   );
 }
-
-/** The stones that lead to a landmark, seen from the side. */
-export const StripScene = (props: StripSceneProps) => (
-  <StripFrame height={props.height}>{(size) => <Strip {...props} {...size} />}</StripFrame>
-);
 
 const styles = StyleSheet.create({
   scene: { overflow: "hidden", pointerEvents: "none" },

@@ -55,8 +55,10 @@ function Replay({ trail }: { trail: Trail }) {
       <StripScene
         trail={{ ...trail, resting: false }}
         place={place}
-        leg={isWalking ? { ...walk, to: place } : standingAt(place)}
-        arrived={played === lastBeat}
+        walk={{
+          leg: isWalking ? { ...walk, to: place } : standingAt(place),
+          arrived: played === lastBeat,
+        }}
         height={HEIGHT}
       >
         <StripWords

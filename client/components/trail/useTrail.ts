@@ -15,7 +15,7 @@ import {
   type Arrival,
   type Way,
 } from "@family-trail/core/trail";
-import { useCallback, useDeferredValue } from "react";
+import { useCallback } from "react";
 import { shallowEqual } from "react-redux";
 import { useFamily } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
@@ -60,12 +60,9 @@ function trailIn(data: FamilyData, goalId: string, today: Day): Trail | null {
   };
 }
 
-/**
- * Null once the goal is gone, as when another phone deletes it. The value is deferred, so a tick
- * is painted before any of the trail's work, even when it also changes which goal is shown.
- */
+/** Null once the goal is gone, as when another phone deletes it. */
 export function useTrail(goalId: string): Trail | null {
   const today = useToday();
   const select = useCallback((data: FamilyData) => trailIn(data, goalId, today), [goalId, today]);
-  return useDeferredValue(useFamily(select, shallowEqual));
+  return useFamily(select, shallowEqual);
 }

@@ -1,7 +1,8 @@
 import { clampTo } from "@family-trail/core/trail";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { shallowEqual } from "react-redux";
 import { useAnnouncement } from "@/components/ui";
 import { useAppStore } from "@/hooks/useAppStore";
 import { spoken } from "@/src/i18n/lists";
@@ -23,6 +24,15 @@ export interface Walk {
   arrived: boolean;
 }
 
+/** The way to a stone, for a walker who is at `place` and was last headed for another. */
+function legTo(stones: number, place: number, headedFor: number, calm: boolean): Leg {
+  const from = clampTo(place, stones - LONGEST_WALK, stones + LONGEST_WALK);
+  if (from === stones) return standingAt(stones);
+  const strides = Math.min(Math.abs(stones - headedFor), LONGEST_WALK);
+  const duration = Math.max(HOP_MS, strides * STRIDE_MS);
+  return { ...(calm ? { from: stones, fades: true } : { from }), to: stones, duration };
+}
+
 /** Moves the walker from where this phone last showed it to where the goal stands. Key it by goal. */
 export function useWalk(trail: Trail): Walk {
   const { goalId, stones } = trail;
@@ -31,13 +41,18 @@ export function useWalk(trail: Trail): Walk {
   const store = useAppStore();
   const focused = useIsFocused();
   const calm = useReducedMotion();
-  const [walk, setWalk] = useState<Walk>(() => {
+  const [start] = useState(() => {
     const seen = store.getState().prefs.seenProgress[goalId] ?? Math.max(0, stones - 1);
-    return { leg: standingAt(clampTo(seen, stones - LONGEST_WALK, stones)), arrived: false };
+    return clampTo(seen, stones - LONGEST_WALK, stones);
   });
-  const latest = useRef({ leg: walk.leg, startedAt: 0 });
+  const [walk, setWalk] = useState<Walk>({
+    leg: focused ? legTo(stones, start, start, calm) : standingAt(start),
+    arrived: false,
+  });
+  const latest = useRef({ leg: standingAt(start), startedAt: 0 });
 
-  useEffect(() => {
+  // Before the paint, so that the hop begins in the frame that shows its stone.
+  useLayoutEffect(() => {
     if (!focused) return;
     const { leg: last, startedAt } = latest.current;
     // Another screen may have shown these stones already.
@@ -45,16 +60,11 @@ export function useWalk(trail: Trail): Walk {
     // From wherever it is, so that quick ticks turn one hop into a run.
     const elapsed = performance.now() - startedAt;
     const place = elapsed < last.duration ? placeOn(last, elapsed / last.duration) : headedFor;
-    const from = clampTo(place, stones - LONGEST_WALK, stones + LONGEST_WALK);
-    const duration = Math.max(
-      HOP_MS,
-      Math.min(Math.abs(stones - headedFor), LONGEST_WALK) * STRIDE_MS,
-    );
-
-    const moving = calm ? { from: stones, fades: true } : { from };
-    const leg = from === stones ? standingAt(stones) : { ...moving, to: stones, duration };
+    const leg = legTo(stones, place, headedFor, calm);
     latest.current = { leg, startedAt: performance.now() };
-    if (leg.duration > 0 || last.to !== stones) setWalk({ leg, arrived: false });
+    if (leg.duration > 0 || last.to !== stones) {
+      setWalk((shown) => (shallowEqual(shown.leg, leg) ? shown : { leg, arrived: false }));
+    }
 
     const landing = setTimeout(() => {
       const arrived = stones > headedFor && isEarned;
@@ -65,7 +75,7 @@ export function useWalk(trail: Trail): Walk {
       const { seenProgress } = store.getState().prefs;
       if (seenProgress[goalId] === stones) return;
       store.dispatch(prefsChanged({ seenProgress: { ...seenProgress, [goalId]: stones } }));
-    }, duration);
+    }, leg.duration || HOP_MS);
     return () => clearTimeout(landing);
   }, [calm, focused, goalId, isEarned, stones, store]);
 

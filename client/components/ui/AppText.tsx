@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import { typeScale } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -21,13 +22,14 @@ interface AppTextProps extends TextProps {
   center?: boolean;
 }
 
-export function AppText({ variant = "body", tone = "text", center, style, ...rest }: AppTextProps) {
+export const AppText = memo(function AppText(props: AppTextProps) {
+  const { variant = "body", tone = "text", center, style, ...rest } = props;
   const palette = usePalette();
   const color = palette[tone === "accent" ? "accentStrong" : tone];
   const look = [styles.text, typeScale[variant], { color }, center && styles.center, style];
   const enlarged = browserTextScale !== 1 && enlarge(StyleSheet.flatten(look), rest);
   return <Text {...rest} style={[look, enlarged]} />;
-}
+});
 
 /** Does in a browser what the phones do with the reader's text size. */
 export function enlarge(

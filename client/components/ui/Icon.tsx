@@ -1,4 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 
@@ -14,7 +15,7 @@ interface GlyphProps {
  * Decoration only: the control around an icon carries the label. It is a plain letter of the icon
  * font, which the app loads at launch; `<Feather>` would look for that font again for each icon.
  */
-export function Icon({ name, size = 22, color }: GlyphProps) {
+export const Icon = memo(function Icon({ name, size = 22, color }: GlyphProps) {
   const palette = usePalette();
   return (
     <Text
@@ -25,7 +26,7 @@ export function Icon({ name, size = 22, color }: GlyphProps) {
       {String.fromCodePoint(Number(Feather.glyphMap[name]))}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: Feather.getFontFamily(), userSelect: "none" },

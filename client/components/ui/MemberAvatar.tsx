@@ -1,4 +1,6 @@
 import { type Member, membersOf, memoByIdentity } from "@family-trail/core";
+import { memo } from "react";
+import { shallowEqual } from "react-redux";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
 import { Avatar } from "./Avatar";
@@ -18,18 +20,22 @@ const initialsOfMembers = memoByIdentity((members: Member[]) => {
 });
 
 /** A member's photo or initial. Someone whose data was purged is a plain grey circle. */
-export function MemberAvatar({ memberId, size }: MemberAvatarProps) {
+export const MemberAvatar = memo(function MemberAvatar({ memberId, size }: MemberAvatarProps) {
   const palette = usePalette();
-  const member = useFamily((data) => data.members[memberId]);
-  const photo = useFamily((data) => data.photos[memberId]?.jpeg);
-  const initials = useFamily((data) => initialsOfMembers(membersOf(data)).get(memberId));
+  const { member, ...face } = useFamily(
+    (data) => ({
+      member: data.members[memberId],
+      photo: data.photos[memberId]?.jpeg,
+      initials: initialsOfMembers(membersOf(data)).get(memberId),
+    }),
+    shallowEqual,
+  );
   return (
     <Avatar
-      initials={initials}
+      {...face}
       name={member?.displayName ?? ""}
       color={member?.color ?? palette.everyone}
-      photo={photo}
       size={size}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import Animated, { cubicBezier, useReducedMotion } from "react-native-reanimated";
 import { radii } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -12,41 +12,33 @@ interface TickBoxProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const RING = 2;
+/** The curve overshoots far, so the small step up to full size becomes a swell. */
 const SPRING = {
   transitionProperty: "transform",
-  transitionDuration: 260,
-  transitionTimingFunction: cubicBezier(0.3, 1.7, 0.6, 1),
+  transitionDuration: 300,
+  transitionTimingFunction: cubicBezier(0.3, 7, 0.5, 1),
 } as const;
 
 /** The drawing only: the row or button around it carries the role, label and press. */
 export function TickBox({ checked, size = 30, square, style }: TickBoxProps) {
   const palette = usePalette();
   const calm = useReducedMotion();
-  const borderRadius = square ? size / 4 : radii.pill;
-  const borderColor = checked ? palette.accentStrong : palette.outline;
+  const look = {
+    width: size,
+    height: size,
+    borderRadius: square ? size / 4 : radii.pill,
+    borderColor: checked ? palette.accentStrong : palette.outline,
+    backgroundColor: checked ? palette.accentStrong : "transparent",
+    transform: [{ scale: checked ? 1 : 0.94 }],
+  };
   return (
-    <View
-      aria-hidden
-      style={[styles.ring, { width: size, height: size, borderRadius, borderColor }, style]}
-    >
-      <Animated.View
-        style={[
-          styles.filling,
-          { borderRadius, backgroundColor: palette.accentStrong },
-          !checked && styles.hidden,
-          !calm && SPRING,
-        ]}
-      >
-        <Icon name="check" size={size * 0.6} color={palette.onAccent} />
-      </Animated.View>
-    </View>
+    <Animated.View aria-hidden style={[styles.ring, look, !calm && SPRING, style]}>
+      {/* Kept mounted, so that a tick needs no layout. */}
+      <Icon name="check" size={size * 0.6} color={checked ? palette.onAccent : "transparent"} />
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { borderWidth: RING },
-  filling: { position: "absolute", inset: -RING, alignItems: "center", justifyContent: "center" },
-  // Kept mounted, so that a tick needs no layout.
-  hidden: { opacity: 0, transform: [{ scale: 0.55 }] },
+  ring: { borderWidth: 2, alignItems: "center", justifyContent: "center" },
 });

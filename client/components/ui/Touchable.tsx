@@ -40,11 +40,12 @@ export function Touchable({ style, onPress, ...rest }: TouchableProps) {
       {...rest}
       {...keyboard}
       onPress={(event) => admitTap(id, event) && onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.control, style, pressed && styles.pressed]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  control: { userSelect: "none" },
   pressed: { opacity: 0.65 },
 });

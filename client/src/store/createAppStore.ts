@@ -1,10 +1,12 @@
 import type { Day } from "@family-trail/core";
 import {
   configureStore,
+  type Middleware,
   type Reducer,
   type ThunkAction,
   type UnknownAction,
 } from "@reduxjs/toolkit";
+import { markLowPriority } from "./notifyingLater";
 import type { PhoneState } from "./rootReducer";
 
 /** What the store takes from the world, so that a simulation can supply its own. */
@@ -17,6 +19,7 @@ export interface ClockAndIds {
 export const createAppStore = <State extends PhoneState>(
   clockAndIds: ClockAndIds,
   reducer: Reducer<State>,
+  ...middleware: Middleware[]
 ) =>
   configureStore({
     reducer,
@@ -27,7 +30,8 @@ export const createAppStore = <State extends PhoneState>(
         thunk: { extraArgument: clockAndIds },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(markLowPriority, ...middleware),
+    enhancers: (defaults) => defaults({ autoBatch: { type: "timer", timeout: 0 } }),
   });
 
 export type AppStore = ReturnType<typeof createAppStore<PhoneState>>;

@@ -96,12 +96,16 @@ test("two taps within one frame leave the step open", async () => {
   expect(allTicks(family())).toEqual([]);
 });
 
-test("a tick is made as it is tapped, before any frame is drawn", async () => {
+test("a tick is made as it is tapped, and its box is drawn before all else", async () => {
   const { data } = familyWithChores(1);
   const { family } = renderApp({ data, prefs: { tourDone: true } });
+  mockRendered.length = 0;
   fireEvent.press(screen.getByRole("checkbox"));
   expect(allTicks(family())).toHaveLength(1);
   expect(screen.getByRole("checkbox")).toBeChecked();
+  expect(mockRendered).toEqual([]);
+
+  await act(async () => void jest.advanceTimersByTime(1));
   expect(screen.getByText("All done for today")).toBeVisible();
 });
 

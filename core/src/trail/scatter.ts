@@ -9,6 +9,7 @@ import {
   type Size,
 } from "./geometry";
 import { seededDice } from "./random";
+import { POINTS_PER_HOP } from "./route";
 
 /** The room each kind of scenery takes at size 1, and how many fit on a phone's stretch at most. */
 export const SPOT_KINDS = {
@@ -42,11 +43,24 @@ interface Ground extends Size {
   landmark: Box;
 }
 
+/** A hop's worth of discs at a time, each in a box that spares most tries a look at them. */
+function inRuns(discs: Disc[]): { bounds: Box; run: Disc[] }[] {
+  return Array.from({ length: Math.ceil(discs.length / POINTS_PER_HOP) }, (_, n) => {
+    const run = discs.slice(n * POINTS_PER_HOP, (n + 1) * POINTS_PER_HOP);
+    const xs = run.flatMap(({ x, radius }) => [x - radius, x + radius]);
+    const ys = run.flatMap(({ y, radius }) => [y - radius, y + radius]);
+    const [x, y] = [Math.min(...xs), Math.min(...ys)];
+    return { run, bounds: { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y } };
+  });
+}
+
 /** Scenery that is clear of the path, the stones, the landmark and each other. */
 export function scatterScenery(seed: string, ground: Ground): Spot[] {
   const { width, height, horizon, route } = ground;
   const dice = seededDice(seed);
-  const keepOff = [...route, ...ground.stones].map((at) => ({ ...at, radius: at.radius + VERGE }));
+  const keepOff = inRuns(
+    [...route, ...ground.stones].map((at) => ({ ...at, radius: at.radius + VERGE })),
+  );
   const taken = [ground.landmark];
   const firstPick = Math.floor(dice(0, 12));
   const room = (width * (height - horizon)) / PHONE_GROUND;
@@ -61,6 +75,13 @@ export function scatterScenery(seed: string, ground: Ground): Spot[] {
     return { x: dice(margin, width - margin), y: dice(horizon + sunk, height - margin) };
   };
 
+  function isFree(box: Box): boolean {
+    for (const { bounds, run } of keepOff) {
+      if (boxesMeet(bounds, box) && run.some((disc) => discMeetsBox(disc, box))) return false;
+    }
+    return !taken.some((other) => boxesMeet(box, other));
+  }
+
   for (const kind of LARGEST_FIRST) {
     const shape = SPOT_KINDS[kind];
     const wanted = Math.round(shape.most * room);
@@ -71,8 +92,7 @@ export function scatterScenery(seed: string, ground: Ground): Spot[] {
       const size = between(0.72, 1.25, (foot.y - horizon) / 460) * dice(0.88, 1.12);
       const box = standingBox(foot, { width: shape.width * size, height: shape.height * size });
       if (foot.y < horizon + 14 || foot.y > height || foot.x < 0 || foot.x > width) continue;
-      if (taken.some((other) => boxesMeet(box, other))) continue;
-      if (keepOff.some((disc) => discMeetsBox(disc, box))) continue;
+      if (!isFree(box)) continue;
       taken.push(box);
       spots.push({ ...foot, kind, size, box, pick: firstPick + placed++ });
     }

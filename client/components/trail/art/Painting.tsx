@@ -1,6 +1,13 @@
 import { memo, type ReactNode, useId } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop } from "react-native-svg";
+import Svg, {
+  Defs,
+  LinearGradient,
+  Path,
+  type PathProps,
+  RadialGradient,
+  Stop,
+} from "react-native-svg";
 import { atHour, type Coat, type Drawing, type Layer } from "./drawing";
 
 interface CanvasProps {
@@ -43,26 +50,17 @@ function Gradient({ id, part: { colour, fade } }: { id: string; part: Coat }) {
   );
 }
 
-const CoatPath = memo(function CoatPath({
-  ink,
-  outline,
-  line,
-  opacity,
-}: Omit<Coat, "colour"> & { ink: string }) {
-  return line ? (
-    <Path
-      d={outline}
-      fill="none"
-      stroke={ink}
-      strokeWidth={line}
-      strokeOpacity={opacity}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  ) : (
-    <Path d={outline} fill={ink} fillOpacity={opacity} />
-  );
-});
+function brushOf({ line, opacity }: Coat, ink: string): PathProps {
+  if (!line) return { fill: ink, fillOpacity: opacity };
+  return {
+    fill: "none",
+    stroke: ink,
+    strokeWidth: line,
+    strokeOpacity: opacity,
+    strokeLinecap: "round",
+    strokeLinejoin: "round",
+  };
+}
 
 /** One SVG node for each coat. */
 function Coats({ paint, night }: { paint: Layer; night: boolean }) {
@@ -82,15 +80,7 @@ function Coats({ paint, night }: { paint: Layer; night: boolean }) {
       {coats.map((part, index) => {
         const gradient = gradientName(part);
         const ink = gradient ? `url(#${prefix}${gradient})` : part.colour;
-        return (
-          <CoatPath
-            key={index}
-            ink={ink}
-            outline={part.outline}
-            line={part.line}
-            opacity={part.opacity}
-          />
-        );
+        return <Path key={index} d={part.outline} {...brushOf(part, ink)} />;
       })}
     </>
   );
