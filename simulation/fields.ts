@@ -9,6 +9,7 @@ import {
   restFieldsSchema,
   weekReviewId,
 } from "@family-trail/core";
+import * as z from "zod/mini";
 
 /** One value that a change writes, in a place where the last write should win. */
 export interface FieldWrite {
@@ -39,7 +40,7 @@ const settingsIn = ({ turns, ...settings }: PlanEdit = {}) => ({
   ...settings,
 });
 
-const REST_FIELDS = restFieldsSchema.keyof().options;
+const REST_FIELDS = z.keyof(restFieldsSchema).options;
 
 /** Says what a change means without core's merging, which is what is being checked. */
 export function fieldWritesOf(change: Change, senderId: string): FieldWrite[] {

@@ -11,6 +11,7 @@ import {
   syncRequestSchema,
 } from "@family-trail/core";
 import { deepStrictEqual } from "node:assert/strict";
+import * as z from "zod/mini";
 import { readReply } from "@/src/services/http/serverError";
 import { afterChange } from "@/src/store/localCopy";
 import { createMemoryServer, type MemoryRequest } from "../server/test/standIns/memoryServer";
@@ -72,8 +73,8 @@ export async function createWorld(start: FamilyData, options: WorldOptions = {})
   async function withBlindUnticks(body: unknown) {
     const data = await readFamily();
     const { since, changes } = syncRequestSchema.parse(body);
-    const blind = changeSchema
-      .array()
+    const blind = z
+      .array(changeSchema)
       .parse(changes)
       .map((change) => {
         if (change.type !== "tick.unset") return change;
@@ -115,7 +116,7 @@ export async function createWorld(start: FamilyData, options: WorldOptions = {})
       if (isOverLimit()) return { status: 429, body: "" };
       const isDeleted = server.store.commits.length === 0;
       if (request.method !== "POST" || isDeleted) return server.request(request);
-      const sent = changeSchema.array().parse(syncRequestSchema.parse(request.body).changes);
+      const sent = z.array(changeSchema).parse(syncRequestSchema.parse(request.body).changes);
       const isRepeat = sent.every(({ id }) => logbook.isKnownToServer(id));
       const before = await readFamily();
       let latest = server.store.commits.at(-1)?.latestStamp ?? 0;

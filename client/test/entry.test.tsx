@@ -10,7 +10,7 @@ jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 
 test("the entry file defines both background tasks without a screen, then opens on Welcome", async () => {
   setToday("2027-03-03");
-  require("@/src/services/http").http.defaults.adapter = () => new Promise(() => {});
+  require("@/src/services/http/clients").http.defaults.adapter = () => new Promise(() => {});
   require("../index");
   expect(defineTask).toHaveBeenCalledTimes(2);
 

@@ -3,6 +3,8 @@ export * from "./memo";
 
 export * from "./model/changes";
 export * from "./model/familyData";
+export * from "./model/familySchemas";
+export * from "./model/format";
 export * from "./model/limits";
 export * from "./model/plan";
 export * from "./model/problems";

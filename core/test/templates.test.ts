@@ -20,6 +20,7 @@ import {
   suggestedChild,
   templatesIn,
 } from "../src/templates";
+import { templateSchema } from "../src/templates/template";
 import { GUARDIAN, idOf, KID, ORGANIZER, TEEN, TestFamily } from "./support";
 
 const templates = allTemplates();
@@ -35,6 +36,10 @@ function save(template, today = "2027-03-01", steps = {}) {
 }
 
 describe("the ready-made goals", () => {
+  it("fit their schema just as they are written", () => {
+    expect(templates.map((template) => templateSchema.parse(template))).toEqual(templates);
+  });
+
   it("are 29, each filed under its own one of the nine groups", () => {
     expect(new Set(templates.map((template) => template.id)).size).toBe(29);
     expect(templates).toHaveLength(29);

@@ -42,7 +42,7 @@ const AS_RECEIVED = { io: "input", unrepresentable: "any" } as const;
 const addressOf = (id: string) => `#/components/schemas/${id}`;
 const jsonOf = (id: string) => ({ "application/json": { schema: { $ref: addressOf(id) } } });
 
-function parametersOf(query: z.ZodType) {
+function parametersOf(query: z.core.$ZodType) {
   const { properties = {}, required = [] } = z.toJSONSchema(query, AS_RECEIVED);
   return Object.entries(properties).map(([name, schema]) => ({
     name,
@@ -56,7 +56,7 @@ function parametersOf(query: z.ZodType) {
 export function describeApi(routes: Route[]) {
   const shapes = z.registry<{ id: string }>();
   for (const [id, shape] of Object.entries(NAMED_SHAPES)) shapes.add(shape, { id });
-  function contentOf(shape: z.ZodType, newId: string) {
+  function contentOf(shape: z.core.$ZodType, newId: string) {
     if (!shapes.has(shape)) shapes.add(shape, { id: newId });
     return jsonOf(shapes.get(shape)?.id ?? newId);
   }

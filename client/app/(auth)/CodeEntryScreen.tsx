@@ -3,6 +3,7 @@ import { useFormik } from "formik";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import * as z from "zod/mini";
 import { CodeRoleCard } from "@/components/auth/CodeRoleCard";
 import { useLeaveSetup } from "@/components/auth/useLeaveSetup";
 import { AppText, Button, Screen, TextField } from "@/components/ui";
@@ -17,7 +18,7 @@ import { readDeviceId } from "@/src/services/auth/deviceFacts";
 import { hasCode, wordFailure } from "@/src/services/auth/failures";
 import { enterFamily } from "@/src/services/auth/session";
 
-const formSchema = joinRequestSchema.omit({ deviceId: true });
+const formSchema = z.omit(joinRequestSchema, { deviceId: true });
 
 export function CodeEntryScreen({ navigation }: RouteProps<"CodeEntry">) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { memberNameSchema } from "@family-trail/core";
 import type { IdentityProof } from "@family-trail/core/accounts";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { Button, Sheet, TextField } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { fieldErrors } from "@/src/i18n/problems";
@@ -15,7 +15,10 @@ interface LocalSignInSheetProps {
   onDone: (proof: IdentityProof | null) => void;
 }
 
-const formSchema = z.object({ name: memberNameSchema, key: z.string().trim().min(1, "required") });
+const formSchema = z.object({
+  name: memberNameSchema,
+  key: z.string().check(z.trim(), z.minLength(1, "required")),
+});
 
 /** It loads with the first screen, so it does without formik, which later screens bring. */
 function LocalSignInSheet({ known, onDone }: LocalSignInSheetProps) {

@@ -12,6 +12,7 @@ import {
 import { t } from "i18next";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import * as z from "zod/mini";
 import { DateField, TimeField } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { LengthFields } from "./LengthFields";
@@ -25,7 +26,7 @@ import { withOwner } from "./stepValues";
 import { TurnsFields } from "./TurnsFields";
 import type { StepContext, StepFormProps } from "./useStepContext";
 
-const RHYTHM_SETTINGS = rhythmSettingsSchema.keyof().options;
+const RHYTHM_SETTINGS = z.keyof(rhythmSettingsSchema).options;
 
 /** Says so when a once step is not with its planned owner, or can no longer change hands. */
 function ownerHint({ data, saved, today }: StepContext, ownerId: string): string | undefined {

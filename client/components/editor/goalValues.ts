@@ -15,9 +15,10 @@ import {
   type StepOutline,
   withMemberReplaced,
 } from "@family-trail/core/planning";
+import * as z from "zod/mini";
 import { fieldErrors } from "@/src/i18n/problems";
 
-const typedFieldsSchema = goalFieldsSchema.omit({ templateId: true, stepOrder: true });
+const typedFieldsSchema = z.omit(goalFieldsSchema, { templateId: true, stepOrder: true });
 
 type TypedGoal = Omit<GoalFields, "templateId" | "stepOrder">;
 

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import * as z from "zod/mini";
 import { CompanionRow } from "@/components/companions/CompanionRow";
 import { Button, Screen, TextField } from "@/components/ui";
 import { textProps } from "@/components/ui/textProps";
@@ -24,7 +25,7 @@ interface MemberFormProps {
   member?: Member;
 }
 
-const formSchema = memberFieldsSchema.loose();
+const formSchema = z.looseObject(memberFieldsSchema.shape);
 
 export function MemberForm({ member }: MemberFormProps) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { familyNameSchema } from "@family-trail/core";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { Button, Sheet, TextField } from "@/components/ui";
 import { textProps } from "@/components/ui/textProps";
 import { useCommit } from "@/hooks/useCommit";

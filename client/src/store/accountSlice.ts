@@ -1,13 +1,13 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 export const accountStateSchema = z.object({
   status: z.enum(["signedOut", "noFamily", "inFamily"]),
-  accountId: z.string().nullable(),
-  familyId: z.string().nullable(),
-  memberId: z.string().nullable(),
+  accountId: z.nullable(z.string()),
+  familyId: z.nullable(z.string()),
+  memberId: z.nullable(z.string()),
   /** Why the last session ended, for Welcome to explain: "sealed", or the reason for a wipe. */
-  endedBy: z.string().nullable(),
+  endedBy: z.nullable(z.string()),
 });
 export type AccountState = z.infer<typeof accountStateSchema>;
 

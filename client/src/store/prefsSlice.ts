@@ -1,22 +1,23 @@
 import { DEFAULT_QUIET_HOURS, timeSchema } from "@family-trail/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import * as z from "zod";
+import * as z from "zod/mini";
 
-const flag = z.boolean().catch(false);
-const names = z.array(z.string()).catch([]);
-const byName = <Value extends z.ZodType>(value: Value) => z.record(z.string(), value).catch({});
+const flag = z.catch(z.boolean(), false);
+const names = z.catch(z.array(z.string()), []);
+const byName = <Value extends z.ZodMiniType>(value: Value) =>
+  z.catch(z.record(z.string(), value), {});
 
 /** These belong to the phone, and outlast a sign-out. */
 const phonePrefsSchema = z.object({
   tourDone: flag,
-  quietStart: timeSchema.catch(DEFAULT_QUIET_HOURS.quietStart),
-  quietEnd: timeSchema.catch(DEFAULT_QUIET_HOURS.quietEnd),
+  quietStart: z.catch(timeSchema, DEFAULT_QUIET_HOURS.quietStart),
+  quietEnd: z.catch(timeSchema, DEFAULT_QUIET_HOURS.quietEnd),
   reminderAsked: flag,
   tickSound: flag,
   /** Welcome was left by "Join with a code". */
   wantsToJoin: flag,
   /** The code of an invitation link, until it is used or refused. */
-  invitation: z.string().nullable().catch(null),
+  invitation: z.catch(z.nullable(z.string()), null),
   /** The server has not yet heard of the last sign-out. */
   signOutUnsent: flag,
 });
@@ -28,25 +29,32 @@ export const prefsSchema = z.object({
   /** Consent is given, and the family is not yet set up. */
   consentPending: flag,
   /** Set while the device is locked. On the board, it is the child who last chose something. */
-  childViewMemberId: z.string().nullable().catch(null),
+  childViewMemberId: z.catch(z.nullable(z.string()), null),
   boardOpen: flag,
   boardChildIds: names,
   /** Whether each child's steps show one at a time. */
   oneAtATime: byName(z.boolean()),
   /** This device's request to be unlocked without the PIN. Its wait runs on the server's clock. */
-  unlockRequest: z
-    .object({ id: z.string(), waitsFrom: z.number().nullable() })
-    .nullable()
-    .catch(null),
+  unlockRequest: z.catch(
+    z.nullable(z.object({ id: z.string(), waitsFrom: z.nullable(z.number()) })),
+    null,
+  ),
   /** The adult's PIN, salted and hashed, and the wrong tries at it. */
-  childViewLock: z
-    .object({ salt: z.string(), hash: z.string(), wrongTries: z.number(), waitUntil: z.number() })
-    .nullable()
-    .catch(null),
+  childViewLock: z.catch(
+    z.nullable(
+      z.object({
+        salt: z.string(),
+        hash: z.string(),
+        wrongTries: z.number(),
+        waitUntil: z.number(),
+      }),
+    ),
+    null,
+  ),
   /** Whose list Today last showed. Null is everyone. */
-  shownMemberId: z.string().nullable().catch(null),
+  shownMemberId: z.catch(z.nullable(z.string()), null),
   /** Today and child view show this goal's trail. */
-  lastTickedGoalId: z.string().nullable().catch(null),
+  lastTickedGoalId: z.catch(z.nullable(z.string()), null),
   mutedMemberIds: names,
   /** Whether each named fold is open. */
   folds: byName(z.boolean()),

@@ -3,7 +3,7 @@ import { Platform, Text } from "react-native";
 import { CrashGuard } from "@/components/crash/CrashGuard";
 import { crashReporter, serverCrashSink } from "@/src/services/crash/crashSink";
 import { watchUncaught } from "@/src/services/crash/uncaught";
-import { http } from "@/src/services/http";
+import { http } from "@/src/services/http/clients";
 
 let logged;
 beforeEach(() => {

@@ -8,7 +8,7 @@ import { TestFamily } from "@family-trail/core/testing";
 import { launchLink } from "@/src/services/auth/launchLink";
 import { endSession, resumeSession } from "@/src/services/auth/session";
 import { sessionToken } from "@/src/services/auth/sessionToken";
-import { http } from "@/src/services/http";
+import { http } from "@/src/services/http/clients";
 import { accountSealed, accountWiped } from "@/src/store/accountSlice";
 import { createPreloadedStore } from "../support/preloadedStore";
 import { renderApp } from "../support/render";

@@ -8,7 +8,7 @@ import { navigationRef } from "@/src/navigation/navigationRef";
 import { screens } from "@/src/navigation/screens";
 import { accountOpened, accountSealed } from "@/src/store/accountSlice";
 import { prefsChanged } from "@/src/store/prefsSlice";
-import { http } from "@/src/services/http";
+import { http } from "@/src/services/http/clients";
 import { createPreloadedStore } from "../support/preloadedStore";
 import { renderApp, setToday } from "../support/render";
 

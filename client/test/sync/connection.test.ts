@@ -1,6 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
-import * as z from "zod";
-import { callServer, http, serverUrl } from "@/src/services/http";
+import * as z from "zod/mini";
+import { callServer, serverUrl } from "@/src/services/http";
+import { http } from "@/src/services/http/clients";
 import { watchNetwork } from "@/src/services/sync/watchNetwork";
 
 jest.mock("@/src/services/auth/sessionToken", () => ({

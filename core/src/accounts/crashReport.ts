@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 const KNOWN_ERROR_TYPES = [
   "Error",
@@ -14,8 +14,8 @@ const KNOWN_ERROR_TYPES = [
 ] as const;
 
 const MOST_FRAMES = 30;
-const versionSchema = z.string().regex(/^\d{1,6}(\.\d{1,6}){0,3}$/);
-const positionSchema = z.int().min(0).max(1e9);
+const versionSchema = z.string().check(z.regex(/^\d{1,6}(\.\d{1,6}){0,3}$/));
+const positionSchema = z.int().check(z.minimum(0), z.maximum(1e9));
 
 /** Every field is a number, a version or one of a fixed list, so no text can ride along. */
 export const crashReportSchema = z.strictObject({
@@ -23,10 +23,10 @@ export const crashReportSchema = z.strictObject({
   source: z.enum(["render", "global", "promise"]),
   frames: z
     .array(z.strictObject({ line: positionSchema, column: positionSchema }))
-    .max(MOST_FRAMES),
+    .check(z.maxLength(MOST_FRAMES)),
   platform: z.enum(["ios", "android", "web"]),
-  appVersion: versionSchema.nullable(),
-  systemVersion: versionSchema.nullable(),
+  appVersion: z.nullable(versionSchema),
+  systemVersion: z.nullable(versionSchema),
 });
 export type CrashReport = z.infer<typeof crashReportSchema>;
 
@@ -49,8 +49,9 @@ function framesOf(error: Error): CrashReport["frames"] {
 
 export function buildCrashReport(thrown: unknown, context: CrashContext): CrashReport {
   const error = thrown instanceof Error ? thrown : undefined;
+  const name = error?.name.replace("$ZodError", "ZodError");
   return {
-    errorType: KNOWN_ERROR_TYPES.find((type) => type === error?.name) ?? "Other",
+    errorType: KNOWN_ERROR_TYPES.find((type) => type === name) ?? "Other",
     source: context.source,
     frames: error ? framesOf(error) : [],
     platform: context.platform,

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import {
   daySchema,
   familyNameSchema,
@@ -8,6 +8,7 @@ import {
   lineSchema,
   memberNameSchema,
 } from "../model/values";
+import { codeInLink } from "./invitations";
 import { identityProofSchema } from "./signInWire";
 
 /** Raise it whenever the words of the consent notice change. */
@@ -18,11 +19,11 @@ export const CODE_LENGTH = 8;
 export const WRONG_CODES_PER_HOUR = 5;
 
 export const consentFormSchema = z.object({
-  agreed: z.boolean("required").refine(Boolean, "required"),
+  agreed: z.boolean("required").check(z.refine(Boolean, "required")),
   signatureName: lineSchema(100),
 });
 
-export const consentRequestSchema = consentFormSchema.extend({
+export const consentRequestSchema = z.extend(consentFormSchema, {
   policyVersion: z.literal(CONSENT_POLICY_VERSION),
   proof: identityProofSchema,
 });
@@ -41,14 +42,14 @@ export type ConsentRecord = z.infer<typeof consentRecordSchema>;
 const childSchema = z.object({
   displayName: memberNameSchema,
   ageBand: z.enum(["Kid", "Teen"]),
-  jpeg: jpegSchema.nullable().default(null),
+  jpeg: z._default(z.nullable(jpegSchema), null),
 });
 
 export const familyStartSchema = z.object({
   familyName: familyNameSchema,
   displayName: memberNameSchema,
   /** Refused unless consent was given first. */
-  firstChild: childSchema.optional(),
+  firstChild: z.optional(childSchema),
 });
 export type FamilyStartRequest = z.output<typeof familyStartSchema>;
 
@@ -57,7 +58,7 @@ export const memberRefSchema = z.object({ memberId: idSchema });
 export const codeRequestSchema = z.object({
   kind: z.enum(["teen", "adult"]),
   /** The teen. For an adult code, optionally an adult who is in the family without a sign-in. */
-  targetMemberId: idSchema.nullable().default(null),
+  targetMemberId: z._default(z.nullable(idSchema), null),
 });
 export type CodeRequest = z.output<typeof codeRequestSchema>;
 
@@ -65,36 +66,27 @@ export const joinCodeSchema = z.object({
   code: z.string(),
   familyId: idSchema,
   kind: codeRequestSchema.shape.kind,
-  targetMemberId: idSchema.nullable(),
+  targetMemberId: z.nullable(idSchema),
   issuedBy: idSchema,
   expiresAt: instantSchema,
-  usedAt: instantSchema.nullable(),
+  usedAt: z.nullable(instantSchema),
 });
 export type JoinCode = z.infer<typeof joinCodeSchema>;
 
-export const INVITATION_PATH = "/join";
-
-/** The code follows the "#", which no browser sends to a server, so it stays out of logs. */
-export const invitationLink = (serverUrl: string, code: string): string =>
-  `${serverUrl}${INVITATION_PATH}#${code}`;
-
-export const codeInLink = (link: string): string | undefined =>
-  new RegExp(`${INVITATION_PATH}/?#([\\w-]{1,20})`).exec(link)?.[1];
-
 /** People type codes in any case, with spaces or dashes, or paste the whole invitation. */
-export const typedCodeSchema = z
-  .string()
-  .max(1000)
-  .overwrite((typed) =>
+export const typedCodeSchema = z.string().check(
+  z.maxLength(1000),
+  z.overwrite((typed) =>
     (codeInLink(typed) ?? typed).replace(/[\s\u2010-\u2015-]/g, "").toUpperCase(),
-  )
-  .min(1, "required");
+  ),
+  z.minLength(1, "required"),
+);
 
 export const joinRequestSchema = z.object({
   code: typedCodeSchema,
-  deviceId: z.string().min(8).max(100),
+  deviceId: z.string().check(z.minLength(8), z.maxLength(100)),
   /** Asked for with the error `name_needed`, when the code adds a new adult. */
-  displayName: memberNameSchema.optional(),
+  displayName: z.optional(memberNameSchema),
 });
 export type JoinRequest = z.infer<typeof joinRequestSchema>;
 
@@ -103,15 +95,15 @@ export const codePreviewSchema = z.object({
   kind: joinCodeSchema.shape.kind,
   familyName: z.string(),
   /** The member whose sign-in it becomes. Null when it adds a new adult. */
-  memberName: z.string().nullable(),
+  memberName: z.nullable(z.string()),
 });
 export type CodePreview = z.infer<typeof codePreviewSchema>;
 
 export const accountDeletionSchema = z.object({
   /** Who takes over the adult's steps, in the same transaction. */
-  heirId: idSchema.optional(),
+  heirId: z.optional(idSchema),
   /** The phone's local date. */
-  day: daySchema.optional(),
+  day: z.optional(daySchema),
 });
 export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
 

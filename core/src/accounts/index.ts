@@ -1,5 +1,6 @@
 export * from "./crashReport";
 export * from "./familyWire";
+export * from "./invitations";
 export * from "./memberEdits";
 export * from "./memberRecords";
 export * from "./membership";

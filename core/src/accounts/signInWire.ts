@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import { idSchema, memberNameSchema } from "../model/values";
 
 export const PROVIDERS = ["apple", "google"] as const;
@@ -31,13 +31,13 @@ export type BrowserFlow = z.infer<typeof browserFlowSchema>;
 
 /** A provider is null when it is not set up or does not answer. */
 const providersSchema = z.object({
-  apple: browserFlowSchema.nullable(),
-  google: browserFlowSchema.nullable(),
-  local: z.object({ people: z.array(tryOutPersonSchema) }).nullable(),
+  apple: z.nullable(browserFlowSchema),
+  google: z.nullable(browserFlowSchema),
+  local: z.nullable(z.object({ people: z.array(tryOutPersonSchema) })),
 });
 export type Providers = z.infer<typeof providersSchema>;
 
-export const signInOptionsSchema = providersSchema.extend({
+export const signInOptionsSchema = z.extend(providersSchema, {
   /** The request carried a session token, which a browser's scripts cannot see for themselves. */
   hasToken: z.boolean(),
 });
@@ -46,23 +46,25 @@ export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 /** An OAuth `state` is a random part, this mark, and the address to return to. */
 export const STATE_SEPARATOR = "~";
 
-export const idTokenSchema = z.object({ idToken: z.string().min(1).max(8192) });
+export const idTokenSchema = z.object({
+  idToken: z.string().check(z.minLength(1), z.maxLength(8192)),
+});
 
-const secretSchema = z.string().min(32).max(200);
+const secretSchema = z.string().check(z.minLength(32), z.maxLength(200));
 
 /** The server derives the nonce here: a page on the home network has no SHA-256 of its own. */
 export const localTokenRequestSchema = z.object({
-  key: z.string().max(200),
+  key: z.string().check(z.maxLength(200)),
   name: memberNameSchema,
   secret: secretSchema,
 });
 
 export const codeExchangeSchema = z.object({
   provider: z.enum(PROVIDERS),
-  code: z.string().min(1).max(2048),
-  codeVerifier: z.string().max(128).optional(),
+  code: z.string().check(z.minLength(1), z.maxLength(2048)),
+  codeVerifier: z.optional(z.string().check(z.maxLength(128))),
   /** The code came from Apple's own sheet on iOS rather than from a browser. */
-  native: z.boolean().default(false),
+  native: z._default(z.boolean(), false),
 });
 export type CodeExchange = z.output<typeof codeExchangeSchema>;
 
@@ -74,18 +76,18 @@ export const identityProofSchema = z.object({
 });
 export type IdentityProof = z.infer<typeof identityProofSchema>;
 
-export const sessionRequestSchema = identityProofSchema.extend({
-  transport: z.enum(["bearer", "cookie"]).default("bearer"),
+export const sessionRequestSchema = z.extend(identityProofSchema, {
+  transport: z._default(z.enum(["bearer", "cookie"]), "bearer"),
 });
 
 export const accountSchema = z.object({
   accountId: z.string(),
   provider: issuerNameSchema,
-  membership: z.object({ familyId: idSchema, memberId: idSchema }).nullable(),
+  membership: z.nullable(z.object({ familyId: idSchema, memberId: idSchema })),
   /** Consent was given and waits for the family that this account is about to start. */
   consentPending: z.boolean(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
 /** The token is null when it travels as a cookie. */
-export const sessionSchema = z.object({ token: z.string().nullable(), account: accountSchema });
+export const sessionSchema = z.object({ token: z.nullable(z.string()), account: accountSchema });

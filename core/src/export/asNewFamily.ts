@@ -1,3 +1,4 @@
+import * as z from "zod/mini";
 import { companionOf } from "../album/companions";
 import { compareText, mapValues, pick } from "../collections";
 import type { FamilyData } from "../model/familyData";
@@ -14,7 +15,7 @@ export interface Importer {
 /** An id by itself, at the end of a review's id, or among the people of a packed month. */
 const ID = /(^|[:,|])([a-z0-9]{16})(?=$|[,|])/g;
 
-const OWN_FIELDS = [...memberFieldsSchema.keyof().options, ...memberStyleSchema.keyof().options];
+const OWN_FIELDS = [...z.keyof(memberFieldsSchema).options, ...z.keyof(memberStyleSchema).options];
 
 function idSwapper({ family, members, goals, steps, rests }: FamilyData, newId: () => string) {
   // Ids break ties wherever records are sorted, so the new ones keep the order of the old.

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import { consentRecordSchema, joinCodeSchema } from "../accounts/familyWire";
 import { planSettingsSchema } from "../model/plan";
 import {
@@ -20,50 +20,50 @@ export const MOST_EXPORT_BYTES = 500_000_000;
 
 const text = z.string();
 const instant = z.iso.datetime({ offset: true });
-const list = <Shape extends z.ZodRawShape>(shape: Shape) => z.array(z.object(shape));
-const versions = <Shape extends z.ZodRawShape>(shape: Shape) =>
+const list = <Shape extends z.core.$ZodShape>(shape: Shape) => z.array(z.object(shape));
+const versions = <Shape extends z.core.$ZodShape>(shape: Shape) =>
   list({ from: day, at: instant, ...shape });
 
 /** When each field was last changed. One that is absent still has its first value. */
 const editedAt = z.record(text, instant);
 const created = { createdAt: instant, editedAt };
 const deletable = {
-  deletedAt: instant.nullable(),
-  deleting: versions({ deleted: z.boolean() }).optional(),
+  deletedAt: z.nullable(instant),
+  deleting: z.optional(versions({ deleted: z.boolean() })),
 };
-const keptTexts = list({ authorId: id.nullable(), text, at: instant }).optional();
+const keptTexts = z.optional(list({ authorId: z.nullable(id), text, at: instant }));
 
 export const familyExportSchema = z.object({
   format: z.literal(EXPORT_FORMAT),
   version: z.literal(EXPORT_VERSION),
   exportedAt: instant,
-  family: familySchema.omit({ stamps: true }).extend(created),
+  family: z.extend(z.omit(familySchema, { stamps: true }), created),
   members: list({
-    ...memberSchema.omit({ stamps: true, hasSignIn: true, pinRequests: true }).shape,
+    ...z.omit(memberSchema, { stamps: true, hasSignIn: true, pinRequests: true }).shape,
     ...created,
     familyId: id,
-    authUid: text.nullable(),
-    avatarPath: text.nullable(),
-    removedAt: instant.nullable(),
+    authUid: z.nullable(text),
+    avatarPath: z.nullable(text),
+    removedAt: z.nullable(instant),
   }),
   /** Each picture as a data address, under the member's `avatarPath`. */
   avatars: z.record(text, text),
   consentRecords: list({ ...consentRecordSchema.shape, grantedAt: instant }),
-  joinCodes: list({ ...joinCodeSchema.shape, expiresAt: instant, usedAt: instant.nullable() }),
+  joinCodes: list({ ...joinCodeSchema.shape, expiresAt: instant, usedAt: z.nullable(instant) }),
   goals: list({
-    ...goalSchema.omit({ stamps: true }).shape,
+    ...z.omit(goalSchema, { stamps: true }).shape,
     ...created,
     ...deletable,
     familyId: id,
     status: z.enum(["active", "completed", "archived"]),
     archiving: versions({ archived: z.boolean() }),
-    pausing: versions({ through: day.nullable() }).optional(),
-    finishing: versions({ finished: z.boolean() }).optional(),
-    treats: z.record(text, z.object({ treat: treatSchema.nullable(), at: instant })).optional(),
+    pausing: z.optional(versions({ through: z.nullable(day) })),
+    finishing: z.optional(versions({ finished: z.boolean() })),
+    treats: z.optional(z.record(text, z.object({ treat: z.nullable(treatSchema), at: instant }))),
     lostNotes: keptTexts,
   }),
   steps: list({
-    ...stepSchema.omit({ stamps: true, plans: true }).shape,
+    ...z.omit(stepSchema, { stamps: true, plans: true }).shape,
     ...created,
     ...deletable,
     ...planSettingsSchema.shape,
@@ -76,9 +76,9 @@ export const familyExportSchema = z.object({
     updatedAt: instant,
     lostTexts: keptTexts,
   }),
-  restDays: list({ ...restSchema.omit({ cancelled: true }).shape, at: instant }),
+  restDays: list({ ...z.omit(restSchema, { cancelled: true }).shape, at: instant }),
   /** Rests that were taken back. Their days that had already passed count against nobody. */
-  cancelledRestDays: list({ ...restSchema.omit({ cancelled: true }).shape, at: instant }),
+  cancelledRestDays: list({ ...z.omit(restSchema, { cancelled: true }).shape, at: instant }),
   completions: list({
     id: text,
     stepId: id,
@@ -102,12 +102,12 @@ export const familyExportSchema = z.object({
     stepId: id,
     date: day,
     skipped: z.boolean(),
-    skippedAt: instant.nullable(),
-    handedTo: id.nullable(),
-    handedAt: instant.nullable(),
-    movedTo: day.nullable(),
-    movedFor: id.nullable(),
-    movedAt: instant.nullable(),
+    skippedAt: z.nullable(instant),
+    handedTo: z.nullable(id),
+    handedAt: z.nullable(instant),
+    movedTo: z.nullable(day),
+    movedFor: z.nullable(id),
+    movedAt: z.nullable(instant),
   }),
 });
 export type FamilyExport = z.infer<typeof familyExportSchema>;

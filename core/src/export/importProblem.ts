@@ -1,4 +1,4 @@
-import type * as z from "zod";
+import type * as z from "zod/mini";
 import { EXPORT_FORMAT, EXPORT_VERSION } from "./exportWire";
 
 export type ImportProblemCode =
@@ -27,7 +27,7 @@ export function checkHeading(field: unknown, value: unknown): void {
   throw new ImportProblem("export_too_new", "A newer release made this export. Update first.");
 }
 
-export function readAt<Row>(place: string, schema: z.ZodType<Row>, value: unknown): Row {
+export function readAt<Row>(place: string, schema: z.ZodMiniType<Row>, value: unknown): Row {
   const { success, data, error } = schema.safeParse(value);
   if (success) return data;
   const path = (error.issues[0]?.path ?? []).map((key) => `.${String(key).slice(0, 40)}`);

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import type { FamilyData } from "../model/familyData";
 import { LIMITS } from "../model/limits";
 import { memberFieldsSchema } from "../model/records";
@@ -85,9 +85,9 @@ const outlineSchema = z.object({
   exportedAt: instantTextSchema,
   family: z.object({ name: z.string() }),
   members: z.array(
-    z.object({ ...memberFieldsSchema.shape, id: idSchema, removedAt: z.string().nullable() }),
+    z.object({ ...memberFieldsSchema.shape, id: idSchema, removedAt: z.nullable(z.string()) }),
   ),
-  goals: z.array(z.object({ deletedAt: z.string().nullable() })),
+  goals: z.array(z.object({ deletedAt: z.nullable(z.string()) })),
   completions: z.array(z.unknown()),
 });
 

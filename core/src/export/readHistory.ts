@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import { distinctBy } from "../collections";
 import { MonthLog } from "../history/monthLog";
 import { inOrderMade, type MonthHistory, packMonth } from "../history/packedMonth";
@@ -18,15 +18,18 @@ const completionSchema = z.object({
   occurrenceDate: daySchema,
   completedAt: instantTextSchema,
   byMemberId: idSchema,
-  tickedOn: daySchema.optional(),
-  tag: tagSchema.optional(),
+  tickedOn: z.optional(daySchema),
+  tag: z.optional(tagSchema),
 });
 
 const cheerSchema = z.object({
-  completionId: z
-    .string()
-    .transform((id) => id.split(":"))
-    .pipe(z.tuple([idSchema, idSchema, daySchema])),
+  completionId: z.pipe(
+    z.pipe(
+      z.string(),
+      z.transform((id) => id.split(":")),
+    ),
+    z.tuple([idSchema, idSchema, daySchema]),
+  ),
   fromId: idSchema,
   toId: idSchema,
   emoji: z.enum(CHEER_EMOJI),
@@ -37,12 +40,12 @@ const occurrenceChangeSchema = z.object({
   stepId: idSchema,
   date: daySchema,
   skipped: z.boolean(),
-  skippedAt: instantTextSchema.nullish(),
-  handedTo: idSchema.nullable(),
-  handedAt: instantTextSchema.nullish(),
-  movedTo: daySchema.nullable().default(null),
-  movedFor: idSchema.nullable().default(null),
-  movedAt: instantTextSchema.nullish(),
+  skippedAt: z.nullish(instantTextSchema),
+  handedTo: z.nullable(idSchema),
+  handedAt: z.nullish(instantTextSchema),
+  movedTo: z._default(z.nullable(daySchema), null),
+  movedFor: z._default(z.nullable(idSchema), null),
+  movedAt: z.nullish(instantTextSchema),
 });
 
 /** Version 1 has no day of ticking. Within a day of the row's date, the difference may be the zone. */

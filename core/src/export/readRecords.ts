@@ -1,5 +1,5 @@
 // A file's rows as records. Each default stands for something that version 1 did not write.
-import * as z from "zod";
+import * as z from "zod/mini";
 import { groupBy } from "../collections";
 import { emptyFamilyData, type FamilyData } from "../model/familyData";
 import { LIMITS } from "../model/limits";

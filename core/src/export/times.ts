@@ -1,11 +1,11 @@
 // Records hold times as milliseconds and `stamps`; a file holds them as ISO text and `editedAt`.
-import * as z from "zod";
+import * as z from "zod/mini";
 
 /** Some tools save a time with a space in place of its "T". */
-export const instantTextSchema = z
-  .string()
-  .overwrite((text) => text.replace(" ", "T"))
-  .check(z.iso.datetime({ offset: true }));
+export const instantTextSchema = z.string().check(
+  z.overwrite((text) => text.replace(" ", "T")),
+  z.iso.datetime({ offset: true }),
+);
 
 const namesTime = (key: string) => key === "at" || key.endsWith("At") || key === "stamps";
 

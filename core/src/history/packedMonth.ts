@@ -12,7 +12,7 @@
  */
 import { compareText, distinctBy } from "../collections";
 import { type Day, FORMER_MEMBER } from "../model/values";
-import { FORMAT } from "../model/wire";
+import { FORMAT } from "../model/format";
 import { dateInMonth, dayInMonth } from "../rules/days";
 import { dayBit } from "./dayMask";
 

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import { hasSetDays, isOnce, rhythmProblem, timetableSchema } from "../rhythm";
 import { LIMITS } from "./limits";
 import type { Problem } from "./problems";
@@ -8,17 +8,19 @@ import { chosenIdSchema, daySchema, idSchema, listSchema } from "./values";
 export const planSettingsSchema = z.object({
   ownerId: chosenIdSchema,
   ...timetableSchema.shape,
-  targetCount: z.int("badCount").min(1, "badCount").max(LIMITS.targetCount, "badCount"),
+  targetCount: z
+    .int("badCount")
+    .check(z.minimum(1, "badCount"), z.maximum(LIMITS.targetCount, "badCount")),
   keepGoing: z.boolean(),
   /** The members that it goes round, in order. They stand in for `ownerId`. */
-  turns: listSchema(idSchema, LIMITS.members).nullish(),
+  turns: z.nullish(listSchema(idSchema, LIMITS.members)),
   /** Each time, unless it says each week. */
-  turnBy: z.enum(["time", "week"]).nullish(),
+  turnBy: z.nullish(z.enum(["time", "week"])),
   /** The day that turns count from. It is set by itself when their order changes. */
-  turnsFrom: daySchema.nullish(),
+  turnsFrom: z.nullish(daySchema),
 });
 export type Plan = z.infer<typeof planSettingsSchema>;
-export const PLAN_SETTINGS = planSettingsSchema.keyof().options;
+export const PLAN_SETTINGS = z.keyof(planSettingsSchema).options;
 
 /** What is wrong between settings that are each right on their own. */
 export function planProblems(plan: Plan): Problem[] {
@@ -35,12 +37,14 @@ export function planProblems(plan: Plan): Problem[] {
 }
 
 /** A whole plan, as a form or a new step gives it. */
-export const planSchema = z.strictObject(planSettingsSchema.shape).superRefine((plan, context) => {
-  for (const { field, code } of planProblems(plan)) {
-    context.addIssue({ code: "custom", message: code, path: [field] });
-  }
-});
+export const planSchema = z.strictObject(planSettingsSchema.shape).check(
+  z.superRefine((plan, context) => {
+    for (const { field, code } of planProblems(plan)) {
+      context.addIssue({ code: "custom", message: code, path: [field] });
+    }
+  }),
+);
 
 /** The settings that an edit changes. Null clears one. */
-export const planEditSchema = z.strictObject(planSettingsSchema.shape).partial();
+export const planEditSchema = z.partial(z.strictObject(planSettingsSchema.shape));
 export type PlanEdit = z.infer<typeof planEditSchema>;

@@ -1,4 +1,4 @@
-import type * as z from "zod";
+import type * as z from "zod/mini";
 
 export const PROBLEM_CODES = [
   "required",
@@ -32,7 +32,7 @@ export interface Problem {
 const LONGEST_FIELD_NAME = 100;
 
 /** Schemas carry a problem code in place of each message, so that forms and the server share them. */
-export function problemsOf(error: z.ZodError): Problem[] {
+export function problemsOf(error: z.core.$ZodError): Problem[] {
   return error.issues.map((issue) => {
     const path = issue.code === "unrecognized_keys" ? [...issue.path, issue.keys[0]] : issue.path;
     const max: unknown = issue.code === "custom" ? issue.params?.max : undefined;

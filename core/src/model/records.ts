@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import { daysBetween } from "../rules/days";
 import { LIMITS } from "./limits";
 import { planSettingsSchema } from "./plan";
@@ -30,8 +30,8 @@ const created = { id: idSchema, createdAt: instantSchema, stamps: stampsSchema }
 
 const deletable = {
   /** The day since which it has been deleted, as `deleting` has it. */
-  deletedOn: daySchema.nullable(),
-  deleting: z.array(z.object({ ...dated, deleted: z.boolean() })).optional(),
+  deletedOn: z.nullable(daySchema),
+  deleting: z.optional(z.array(z.object({ ...dated, deleted: z.boolean() }))),
 };
 
 /** Days whose rows this record changed only after they were over. They count against nobody. */
@@ -39,7 +39,7 @@ export const lateDaysSchema = listSchema(daySchema, LIMITS.lateDays);
 
 /** Words that lost to a write which had not seen them. Without an author they are any adult's. */
 const lostTextSchema = z.object({
-  authorId: idSchema.nullable(),
+  authorId: z.nullable(idSchema),
   text: z.string(),
   at: instantSchema,
 });
@@ -49,14 +49,14 @@ export const familySchema = z.object({
   ...created,
   name: familyNameSchema,
   organizerId: idSchema,
-  consentId: idSchema.nullable(),
+  consentId: z.nullable(idSchema),
 });
 export type Family = z.infer<typeof familySchema>;
 
 export const memberFieldsSchema = z.strictObject({
   displayName: memberNameSchema,
   ageBand: z.enum(["Kid", "Teen", "Adult"]),
-  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+  color: z.string().check(z.regex(/^#[0-9a-f]{6}$/i)),
 });
 export type MemberFields = z.infer<typeof memberFieldsSchema>;
 
@@ -65,11 +65,8 @@ export type Look = (typeof LOOKS)[number];
 
 /** What a child may choose for themself. Without a choice, the app has a default. */
 export const memberStyleSchema = z.strictObject({
-  companion: z
-    .string()
-    .regex(/^[\w-]{1,30}$/)
-    .nullish(),
-  look: z.enum(LOOKS).nullish(),
+  companion: z.nullish(z.string().check(z.regex(/^[\w-]{1,30}$/))),
+  look: z.nullish(z.enum(LOOKS)),
 });
 export type MemberStyle = z.infer<typeof memberStyleSchema>;
 
@@ -77,7 +74,7 @@ export type MemberStyle = z.infer<typeof memberStyleSchema>;
 const pinRequestSchema = z.object({
   id: idSchema,
   askedAt: instantSchema,
-  answer: z.enum(["approved", "cancelled"]).nullable(),
+  answer: z.nullable(z.enum(["approved", "cancelled"])),
 });
 export type PinRequest = z.infer<typeof pinRequestSchema>;
 
@@ -88,33 +85,30 @@ export const memberSchema = z.object({
   ...memberStyleSchema.shape,
   role: z.enum(["organizer", "guardian", "child"]),
   hasSignIn: z.boolean(),
-  removedAt: instantSchema.nullable(),
-  pinRequests: z.array(pinRequestSchema).optional(),
+  removedAt: z.nullable(instantSchema),
+  pinRequests: z.optional(z.array(pinRequestSchema)),
 });
 export type Member = z.infer<typeof memberSchema>;
 
 /** A member's avatar, under the member's id. */
-export const photoSchema = z.object({ jpeg: jpegSchema.nullable(), at: instantSchema });
+export const photoSchema = z.object({ jpeg: z.nullable(jpegSchema), at: instantSchema });
 export type Photo = z.infer<typeof photoSchema>;
 
 export const goalFieldsSchema = z.strictObject({
   title: titleSchema,
   childId: chosenIdSchema,
-  category: z.enum(CATEGORIES).nullable(),
-  templateId: z
-    .string()
-    .regex(/^[\w-]{1,60}$/)
-    .nullable(),
-  targetDate: daySchema.nullable(),
+  category: z.nullable(z.enum(CATEGORIES)),
+  templateId: z.nullable(z.string().check(z.regex(/^[\w-]{1,60}$/))),
+  targetDate: z.nullable(daySchema),
   /** For adults: a child's phone gets null. */
-  notes: paragraphSchema(LIMITS.notes).nullable(),
+  notes: z.nullable(paragraphSchema(LIMITS.notes)),
   /** Steps that it leaves out follow, oldest first. */
   stepOrder: listSchema(idSchema, LIMITS.stepsPerGoal),
 });
 export type GoalFields = z.infer<typeof goalFieldsSchema>;
 
 /** A landmark's number, or "end". */
-export const treatPlaceSchema = z.string().regex(/^(end|0|[1-9]\d{0,4})$/);
+export const treatPlaceSchema = z.string().check(z.regex(/^(end|0|[1-9]\d{0,4})$/));
 export const treatSchema = z.object({
   title: lineSchema(LIMITS.treatTitle),
   picture: lineSchema(LIMITS.picture),
@@ -126,18 +120,18 @@ export const goalSchema = z.object({
   ...goalFieldsSchema.shape,
   ...deletable,
   archiving: z.array(z.object({ ...dated, archived: z.boolean() })),
-  pausing: z.array(z.object({ ...dated, through: daySchema.nullable() })).optional(),
+  pausing: z.optional(z.array(z.object({ ...dated, through: z.nullable(daySchema) }))),
   /** "We did it", and taking it back. */
-  finishing: z.array(z.object({ ...dated, finished: z.boolean() })).optional(),
+  finishing: z.optional(z.array(z.object({ ...dated, finished: z.boolean() }))),
   /** By place. One that was taken away stays as null, with its stamp. */
-  treats: z
-    .record(z.string(), z.object({ treat: treatSchema.nullable(), at: instantSchema }))
-    .optional(),
+  treats: z.optional(
+    z.record(z.string(), z.object({ treat: z.nullable(treatSchema), at: instantSchema })),
+  ),
   /** The id that the goal had before an import, which keeps its trail the same. */
-  trailSeed: idSchema.optional(),
-  notesBy: idSchema.optional(),
-  lostNotes: z.array(lostTextSchema).optional(),
-  lateDays: lateDaysSchema.optional(),
+  trailSeed: z.optional(idSchema),
+  notesBy: z.optional(idSchema),
+  lostNotes: z.optional(z.array(lostTextSchema)),
+  lateDays: z.optional(lateDaysSchema),
 });
 export type Goal = z.infer<typeof goalSchema>;
 
@@ -155,8 +149,8 @@ export type FormerOwner = z.infer<typeof formerOwnersSchema>[number];
 export const stepFieldsSchema = z.strictObject({
   title: titleSchema,
   picture: lineSchema(LIMITS.picture),
-  dueDate: daySchema.nullable(),
-  timeOfDay: timeSchema.nullable(),
+  dueDate: z.nullable(daySchema),
+  timeOfDay: z.nullable(timeSchema),
   reminder: z.boolean(),
   milestone: z.boolean(),
 });
@@ -170,8 +164,8 @@ export const stepSchema = z.object({
   /** Oldest first. */
   plans: z.tuple([planVersionSchema], planVersionSchema),
   ...deletable,
-  formerOwners: formerOwnersSchema.optional(),
-  lateDays: lateDaysSchema.optional(),
+  formerOwners: z.optional(formerOwnersSchema),
+  lateDays: z.optional(lateDaysSchema),
 });
 export type Step = z.infer<typeof stepSchema>;
 
@@ -183,31 +177,36 @@ export const restFieldsSchema = z
     to: daySchema,
     cancelled: z.boolean(),
     /** The range comes again every so many weeks, through `until` if that is given. */
-    repeatWeeks: z
-      .int("badInterval")
-      .min(1, "badInterval")
-      .max(LIMITS.everyWeeks, "badInterval")
-      .nullish(),
-    until: daySchema.nullish(),
+    repeatWeeks: z.nullish(
+      z
+        .int("badInterval")
+        .check(z.minimum(1, "badInterval"), z.maximum(LIMITS.everyWeeks, "badInterval")),
+    ),
+    until: z.nullish(daySchema),
     /** A child's rest takes along the adults' steps in that child's goals. */
-    withGoals: z.boolean().optional(),
+    withGoals: z.optional(z.boolean()),
     /** Such as "at the other home". */
-    label: lineSchema(LIMITS.restLabel).nullish(),
+    label: z.nullish(lineSchema(LIMITS.restLabel)),
   })
-  .refine((rest) => rest.from <= rest.to, { error: "endsBeforeStart", path: ["to"] })
-  .refine(({ from, until }) => !until || from <= until, {
-    error: "endsBeforeStart",
-    path: ["until"],
-  })
-  .refine((rest) => daysBetween(rest.from, rest.to) < LIMITS.restDays, {
-    error: "restTooLong",
-    path: ["to"],
-    params: { max: LIMITS.restDays },
-  })
-  .refine(({ from, to, repeatWeeks }) => !repeatWeeks || daysBetween(from, to) < 7 * repeatWeeks, {
-    error: "restOverlapsItself",
-    path: ["repeatWeeks"],
-  });
+  .check(
+    z.refine((rest) => rest.from <= rest.to, { error: "endsBeforeStart", path: ["to"] }),
+    z.refine(({ from, until }) => !until || from <= until, {
+      error: "endsBeforeStart",
+      path: ["until"],
+    }),
+    z.refine((rest) => daysBetween(rest.from, rest.to) < LIMITS.restDays, {
+      error: "restTooLong",
+      path: ["to"],
+      params: { max: LIMITS.restDays },
+    }),
+    z.refine(
+      ({ from, to, repeatWeeks }) => !repeatWeeks || daysBetween(from, to) < 7 * repeatWeeks,
+      {
+        error: "restOverlapsItself",
+        path: ["repeatWeeks"],
+      },
+    ),
+  );
 export type RestFields = z.infer<typeof restFieldsSchema>;
 
 export const restSchema = z.object({
@@ -215,8 +214,8 @@ export const restSchema = z.object({
   ...restFieldsSchema.shape,
   at: instantSchema,
   /** Rows before this day were on a list before the rest covered them. */
-  createdOn: daySchema.optional(),
-  lateDays: lateDaysSchema.optional(),
+  createdOn: z.optional(daySchema),
+  lateDays: z.optional(lateDaysSchema),
 });
 export type Rest = z.infer<typeof restSchema>;
 
@@ -226,7 +225,7 @@ export const weekReviewSchema = z.object({
   authorId: idSchema,
   text: reviewTextSchema,
   updatedAt: instantSchema,
-  lostTexts: z.array(lostTextSchema).optional(),
+  lostTexts: z.optional(z.array(lostTextSchema)),
 });
 export type WeekReview = z.infer<typeof weekReviewSchema>;
 

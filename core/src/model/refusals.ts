@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import { PROBLEM_CODES } from "./problems";
 
 const REFUSAL_CODES = [
@@ -43,13 +43,13 @@ export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
 /** A code that a later server adds still reads as a refusal. */
 export const refusalSchema = z.object({
-  code: z.enum(REFUSAL_CODES).catch("invalid"),
-  problem: z
-    .object({
+  code: z.catch(z.enum(REFUSAL_CODES), "invalid"),
+  problem: z.optional(
+    z.object({
       field: z.string(),
-      code: z.enum(PROBLEM_CODES).catch("invalid"),
-      max: z.number().optional(),
-    })
-    .optional(),
+      code: z.catch(z.enum(PROBLEM_CODES), "invalid"),
+      max: z.optional(z.number()),
+    }),
+  ),
 });
 export type Refusal = z.infer<typeof refusalSchema>;

@@ -1,21 +1,11 @@
-import * as z from "zod";
-import { patchSchema } from "./familyData";
+import * as z from "zod/mini";
+import { patchSchema } from "./familySchemas";
 import { LIMITS } from "./limits";
 import { refusalSchema } from "./refusals";
 import { daySchema, idSchema, instantSchema, listSchema } from "./values";
 
-/** The version of the records and of the protocol that carries them. */
-export const FORMAT = 2;
-
-/** Where a phone names its `FORMAT`; on a socket it is `auth.format`. Without it, ours is meant. */
-export const FORMAT_HEADER = "Trail-Format";
-
-/** How the server refuses a phone of another format. It applies nothing in either case. */
-export const UPDATE_REQUIRED = { status: 426, code: "update_required" } as const;
-export const SERVER_OUTDATED = { status: 409, code: "server_outdated" } as const;
-
 /** A place in a family's history. Phones only store it, compare it for equality and send it back. */
-const cursorSchema = z.string().max(100);
+const cursorSchema = z.string().check(z.maxLength(100));
 
 /** A cheer to announce on its recipient's devices. */
 export const pushMessageSchema = z.object({
@@ -46,15 +36,20 @@ export type PullAnswer = z.infer<typeof pullAnswerSchema>;
 /** The body of `POST /sync`. Changes are read one by one, so that a bad one is refused alone. */
 export const syncRequestSchema = z.object({
   since: cursorSchema,
-  changes: listSchema(z.looseObject({ id: z.string().max(100) }), LIMITS.changesPerRequest),
+  changes: listSchema(
+    z.looseObject({ id: z.string().check(z.maxLength(100)) }),
+    LIMITS.changesPerRequest,
+  ),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
-const changeResultSchema = z.object({ id: z.string(), refusal: refusalSchema.optional() });
+const changeResultSchema = z.object({ id: z.string(), refusal: z.optional(refusalSchema) });
 export type ChangeResult = z.infer<typeof changeResultSchema>;
 
 /** The answer to `POST /sync`. When the server is `behind`, it applies nothing and has no results. */
-export const syncAnswerSchema = pullAnswerSchema.extend({ results: z.array(changeResultSchema) });
+export const syncAnswerSchema = z.extend(pullAnswerSchema, {
+  results: z.array(changeResultSchema),
+});
 export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
 
 export const FAMILY_EVENTS = [

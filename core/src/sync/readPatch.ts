@@ -1,6 +1,7 @@
-import type * as z from "zod";
+import type * as z from "zod/mini";
 import { isReadableMonth } from "../history/packedMonth";
-import { familyDataSchema, type Patch } from "../model/familyData";
+import type { Patch } from "../model/familyData";
+import { familyDataSchema } from "../model/familySchemas";
 
 type Table = Record<string, unknown>;
 
@@ -8,8 +9,8 @@ const isTable = (value: unknown): value is Table =>
   typeof value === "object" && value !== null && !Array.isArray(value);
 
 const { family: familySchema, history: _history, ...tableSchemas } = familyDataSchema.shape;
-const RECORD_SCHEMAS = new Map<string, z.ZodType>(
-  Object.entries(tableSchemas).map(([table, schema]) => [table, schema.valueType]),
+const RECORD_SCHEMAS = new Map<string, z.ZodMiniType>(
+  Object.entries(tableSchemas).map(([table, schema]) => [table, schema.def.valueType]),
 );
 
 const MONTH = /^20\d\d-(0[1-9]|1[0-2])$/;

@@ -1,4 +1,5 @@
 /** The changes that would turn a server's records into those that a phone holds. */
+import * as z from "zod/mini";
 import { groupBy, isSameValue, pick } from "../collections";
 import { isSameTick } from "../history/packedMonth";
 import { logOf } from "../history/stepLog";
@@ -67,7 +68,7 @@ function* familyReplays(held: FamilyData, server: FamilyData): Generator<Replay>
   for (const { at, fields } of laterEdits(held.family, server.family, ["name"])) {
     yield { type: "family.rename", ...fields, at };
   }
-  const keys = memberFieldsSchema.keyof().options;
+  const keys = z.keyof(memberFieldsSchema).options;
   for (const [memberId, member] of Object.entries(held.members)) {
     const known = server.members[memberId];
     if (!known)
@@ -77,7 +78,7 @@ function* familyReplays(held: FamilyData, server: FamilyData): Generator<Replay>
       yield { type: "member.unlink", memberId, at: unlinked };
     for (const edit of laterEdits(member, known, keys))
       yield { type: "member.edit", memberId, ...edit };
-    for (const edit of laterEdits(member, known, memberStyleSchema.keyof().options)) {
+    for (const edit of laterEdits(member, known, z.keyof(memberStyleSchema).options)) {
       yield { type: "member.style", memberId, ...edit, firstBy: memberId };
     }
   }
@@ -121,7 +122,7 @@ function* reviewReplays(held: FamilyData, server: FamilyData, senderId: string):
 
 function* goalReplays(goal: Goal, known: Goal | undefined): Generator<Replay> {
   const goalId = goal.id;
-  const keys = goalFieldsSchema.keyof().options;
+  const keys = z.keyof(goalFieldsSchema).options;
   const by = (authorId?: string | null) => authorId && { firstBy: authorId };
   if (!known)
     yield {
@@ -187,7 +188,7 @@ function planReplays(step: Step, known: Step | undefined): Replay[] {
 
 function* stepReplays(step: Step, known: Step | undefined): Generator<Replay> {
   const { id: stepId, goalId, createdAt: at, createdOn: day } = step;
-  const keys = stepFieldsSchema.keyof().options;
+  const keys = z.keyof(stepFieldsSchema).options;
   if (!known)
     yield {
       type: "step.add",

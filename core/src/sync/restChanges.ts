@@ -1,3 +1,4 @@
+import * as z from "zod/mini";
 import { pick } from "../collections";
 import type { Patch } from "../model/familyData";
 import { type Rest, type RestFields, restFieldsSchema } from "../model/records";
@@ -5,7 +6,7 @@ import { type Handlers, needPresentMember, needUnusedId, refuseProblem } from ".
 import { beats } from "./lastWrite";
 import { needRoomForRest } from "./room";
 
-const REST_FIELDS = restFieldsSchema.keyof().options;
+const REST_FIELDS = z.keyof(restFieldsSchema).options;
 
 export const restFieldsOf = (rest: RestFields): RestFields => pick(rest, REST_FIELDS);
 

@@ -1,4 +1,3 @@
-import { memoByKey } from "../memo";
 import { CATEGORIES, type Category } from "../model/values";
 import feelings from "./feelings.json" with { type: "json" };
 import health from "./health.json" with { type: "json" };
@@ -9,7 +8,7 @@ import making from "./making.json" with { type: "json" };
 import money from "./money.json" with { type: "json" };
 import responsibility from "./responsibility.json" with { type: "json" };
 import safety from "./safety.json" with { type: "json" };
-import { type Template, templateSchema } from "./template";
+import type { Template } from "./template";
 
 const FILES: Record<Category, unknown> = {
   safety,
@@ -23,10 +22,8 @@ const FILES: Record<Category, unknown> = {
   money,
 };
 
-/** Read on first use, so that a launch does not pay for it. */
-export const templatesIn = memoByKey((category: Category): Template[] =>
-  templateSchema.array().parse(FILES[category]),
-);
+/** A test holds the files to `templateSchema`, so that no phone has to. */
+export const templatesIn = (category: Category) => FILES[category] as Template[];
 
 export const allTemplates = (): Template[] => CATEGORIES.flatMap(templatesIn);
 

@@ -8,7 +8,8 @@ import { isOnce, rhythmOf, settingsOf } from "../rhythm";
 import { shiftDay } from "../rules/days";
 import { childrenOf } from "../rules/members";
 import { tickDraft } from "../sync/drafts";
-import { TEEN_YEARS, type Template, type TemplateStep } from "./template";
+import { TEEN_YEARS } from "./ages";
+import type { Template, TemplateStep } from "./template";
 
 /** What a parent decided about one step before saving. */
 export interface StepChoice {

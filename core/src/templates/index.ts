@@ -1,5 +1,6 @@
+export type { Ages } from "./ages";
 export * from "./catalogue";
 export * from "./copy";
 export * from "./related";
 export * from "./search";
-export type { Ages, Template } from "./template";
+export type { Template } from "./template";

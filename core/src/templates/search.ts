@@ -2,7 +2,8 @@ import type { Member } from "../model/records";
 import type { Category } from "../model/values";
 import { plainWords } from "../planning/words";
 import { allTemplates } from "./catalogue";
-import { type Ages, KID_YEARS, TEEN_YEARS, type Template } from "./template";
+import { type Ages, KID_YEARS, TEEN_YEARS } from "./ages";
+import type { Template } from "./template";
 
 export const AGE_GROUPS: Ages[] = [
   { from: 3, to: 5 },

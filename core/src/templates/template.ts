@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import { LIMITS } from "../model/limits";
 import { planSchema } from "../model/plan";
 import { goalFieldsSchema, stepFieldsSchema } from "../model/records";
@@ -6,19 +6,19 @@ import { CATEGORIES, paragraphSchema, timeSchema, titleSchema } from "../model/v
 import { rhythmSettingsSchema } from "../rhythm";
 
 const templateStepSchema = z.strictObject({
-  ...stepFieldsSchema.pick({ title: true, picture: true, milestone: true }).shape,
+  ...z.pick(stepFieldsSchema, { title: true, picture: true, milestone: true }).shape,
   ownerKind: z.enum(["child", "adult"]),
   ...rhythmSettingsSchema.shape,
   targetCount: planSchema.shape.targetCount,
-  timeOfDay: timeSchema.optional(),
-  keepGoing: z.boolean().optional(),
+  timeOfDay: z.optional(timeSchema),
+  keepGoing: z.optional(z.boolean()),
   /** Days from the start: a once step's date, or a recurring step's first day. */
-  startOffset: z.int().min(0).optional(),
+  startOffset: z.optional(z.int().check(z.minimum(0))),
 });
 export type TemplateStep = z.infer<typeof templateStepSchema>;
 
 export const templateSchema = z.strictObject({
-  id: goalFieldsSchema.shape.templateId.unwrap(),
+  id: goalFieldsSchema.shape.templateId.def.innerType,
   category: z.enum(CATEGORIES),
   title: titleSchema,
   picture: stepFieldsSchema.shape.picture,
@@ -31,7 +31,3 @@ export const templateSchema = z.strictObject({
   steps: z.array(templateStepSchema),
 });
 export type Template = z.infer<typeof templateSchema>;
-
-export type Ages = Template["ages"];
-export const KID_YEARS: Ages = { from: 3, to: 12 };
-export const TEEN_YEARS: Ages = { from: 13, to: 17 };

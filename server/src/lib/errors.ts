@@ -24,7 +24,7 @@ export function errorCodeOf(error: unknown): string | undefined {
 }
 
 /** The first thing wrong with an input, as "path: reason". */
-export function firstIssueOf({ issues: [issue] }: z.ZodError): string {
+export function firstIssueOf({ issues: [issue] }: z.core.$ZodError): string {
   const problem = [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
   const limit =
     issue?.code === "too_big" ? issue.maximum : issue?.code === "custom" && issue.params?.max;

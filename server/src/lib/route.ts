@@ -14,10 +14,10 @@ interface RouteFacts<Query = unknown, Body = unknown, Data = unknown, SignedIn =
   summary: string;
   /** The session is checked before the body is read. */
   needsSession: SignedIn;
-  query?: z.ZodType<Query>;
-  body?: z.ZodType<Body>;
+  query?: z.core.$ZodType<Query>;
+  body?: z.core.$ZodType<Body>;
   /** The shape of `data`. Left out by a route that answers by itself, with a page or a redirect. */
-  response?: z.ZodType<Data>;
+  response?: z.core.$ZodType<Data>;
 }
 
 interface RouteDeclaration<Query, Body, Data, SignedIn> extends RouteFacts<
@@ -55,8 +55,11 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
 const UNCHECKED = z.any();
 
 /** Checks a body or query, and answers 400 with the field at fault. */
-export function parseInput<Shape extends z.ZodType>(shape: Shape, input: unknown): z.output<Shape> {
-  const parsed = shape.safeParse(input);
+export function parseInput<Shape extends z.core.$ZodType>(
+  shape: Shape,
+  input: unknown,
+): z.output<Shape> {
+  const parsed = z.safeParse(shape, input);
   if (!parsed.success) throw new HttpError(400, "bad_request", firstIssueOf(parsed.error));
   return parsed.data;
 }

@@ -10,7 +10,7 @@ import {
   typedCodeSchema,
 } from "@family-trail/core/accounts";
 import { familyExportSchema, importQuerySchema } from "@family-trail/core/export";
-import * as z from "zod";
+import * as z from "zod/mini";
 import type { ServerContext } from "../context";
 import { JsonPieces } from "../lib/jsonPieces";
 import { declareRoute, type Route } from "../lib/route";
@@ -62,7 +62,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       path: "/join/preview",
       summary: "Says which family and role a code gives, without using it",
       needsSession: true,
-      body: joinRequestSchema.omit({ displayName: true }),
+      body: z.omit(joinRequestSchema, { displayName: true }),
       response: codePreviewSchema,
       handle: ({ caller, body }) => previewCode(context, caller, body),
     }),
@@ -88,7 +88,7 @@ export function familyRoutes(context: ServerContext, identity: Identity): Route[
       path: "/family/codes/cancel",
       summary: "Cancels an unused code (adults)",
       needsSession: true,
-      body: z.object({ code: typedCodeSchema.regex(/^\w+$/) }),
+      body: z.object({ code: typedCodeSchema.check(z.regex(/^\w+$/)) }),
       response: z.null(),
       handle: ({ caller, body }) => cancelCode(context, caller, body.code),
     }),

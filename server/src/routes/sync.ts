@@ -1,5 +1,6 @@
 import { pullAnswerSchema, syncAnswerSchema, syncRequestSchema } from "@family-trail/core";
 import type { Request } from "express";
+import * as z from "zod/mini";
 import type { ServerContext } from "../context";
 import { errorCodeOf } from "../lib/errors";
 import { declareRoute, type Route } from "../lib/route";
@@ -8,7 +9,7 @@ import { sessionTokenOf, type Caller } from "../services/accounts/sessions";
 import type { SyncService } from "../services/sync";
 import type { Membership } from "../services/sync/types";
 
-export const syncQuerySchema = syncRequestSchema.pick({ since: true }).partial();
+export const syncQuerySchema = z.partial(z.pick(syncRequestSchema, { since: true }));
 
 export function syncRoutes({ authenticate }: ServerContext, sync: SyncService): Route[] {
   async function asMember<Answer>(

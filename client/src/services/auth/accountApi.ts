@@ -13,7 +13,7 @@ import {
   type IdentityProof,
   type JoinRequest,
 } from "@family-trail/core/accounts";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { callServer } from "@/src/services/http";
 import { withRetries } from "./retry";
 import { sessionToken } from "./sessionToken";
@@ -26,7 +26,7 @@ const nothing = z.null();
 
 type Method = "get" | "post" | "delete";
 
-const ask = <Data>(method: Method, url: string, shape: z.ZodType<Data>, data?: object) =>
+const ask = <Data>(method: Method, url: string, shape: z.ZodMiniType<Data>, data?: object) =>
   callServer({ method, url, data, timeout: PATIENT_MS }, shape);
 
 export const accountApi = {

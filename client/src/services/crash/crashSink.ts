@@ -1,14 +1,14 @@
 import { buildCrashReport, type CrashReport } from "@family-trail/core/accounts";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
-import { http } from "@/src/services/http";
+import { loadClients } from "@/src/services/http/loadClients";
 
 export interface CrashSink {
   send(report: CrashReport): Promise<unknown>;
 }
 
 export const serverCrashSink: CrashSink = {
-  send: (report) => http.post("/crash", report),
+  send: (report) => loadClients().then(({ http }) => http.post("/crash", report)),
 };
 
 const consoleCrashSink: CrashSink = {

@@ -1,32 +1,14 @@
-import { FORMAT, FORMAT_HEADER } from "@family-trail/core";
-import axios, { type AxiosRequestConfig } from "axios";
-import type * as z from "zod";
-import { sessionToken } from "@/src/services/auth/sessionToken";
-import { mayTalkTo, serverUrl } from "./serverAddress";
+import type { AxiosRequestConfig } from "axios";
+import type * as z from "zod/mini";
+import { loadClients } from "./loadClients";
+import { serverUrl } from "./serverAddress";
 import { readReply, type Reply, ServerError } from "./serverError";
 
 export { serverUrl, ServerError };
 
-const TIMEOUT_MS = 20_000;
-
-export const http = axios.create({
-  baseURL: serverUrl,
-  timeout: TIMEOUT_MS,
-  headers: { [FORMAT_HEADER]: FORMAT },
-  allowAbsoluteUrls: false,
-});
-
-http.interceptors.request.use(async (config) => {
-  if (!mayTalkTo(config.baseURL ?? "")) {
-    throw new ServerError(null, "https_required", "The server's address must start with https://.");
-  }
-  const token = await sessionToken.read();
-  if (token) config.headers.Authorization = `Bearer ${token}`;
-  return config;
-});
-
 /** Gives whatever was answered. It rejects only when nothing was. */
 export async function fetchReply(config: AxiosRequestConfig): Promise<Reply> {
+  const { http } = await loadClients();
   const { status, data, headers } = await http.request({ ...config, validateStatus: null });
   return { status, body: data, retryAfter: headers["retry-after"] };
 }
@@ -41,7 +23,7 @@ export function onFailedCall(listener: (error: ServerError) => void): void {
 /** Gives the reply's checked data, or throws a `ServerError`. */
 export async function callServer<Data>(
   config: AxiosRequestConfig,
-  schema: z.ZodType<Data>,
+  schema: z.ZodMiniType<Data>,
 ): Promise<Data> {
   try {
     return readReply(await fetchReply(config), schema);

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 /** A request that did not succeed. Without a `status`, no answer came from our server. */
 export class ServerError extends Error {
@@ -13,7 +13,7 @@ export class ServerError extends Error {
 }
 
 const envelopeSchema = z.discriminatedUnion("success", [
-  z.object({ success: z.literal(true), data: z.unknown().optional() }),
+  z.object({ success: z.literal(true), data: z.optional(z.unknown()) }),
   z.object({
     success: z.literal(false),
     error: z.object({ code: z.string(), message: z.string() }),
@@ -29,7 +29,7 @@ export interface Reply {
 /** The data of a good reply. A Wi-Fi login page that answers 200 is not one. */
 export function readReply<Data>(
   { status, body, retryAfter }: Reply,
-  schema: z.ZodType<Data>,
+  schema: z.ZodMiniType<Data>,
 ): Data {
   const envelope = envelopeSchema.safeParse(body).data;
   if (status >= 400) {

@@ -1,5 +1,5 @@
 import { daySchema, idSchema } from "@family-trail/core";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 /** What a tap on a notice opens. It comes back from the system, so it is read as outside input. */
 export const noticeTargetSchema = z.discriminatedUnion("opens", [

@@ -9,7 +9,7 @@ import {
   refusalSchema,
   TABLES,
 } from "@family-trail/core";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { accountStateSchema, NO_ACCOUNT } from "@/src/store/accountSlice";
 import {
   appended,
@@ -42,15 +42,15 @@ const trusted = <Value>() =>
 const shardSchema = trusted<Records>();
 const progressSchema = z.looseObject({
   accountId: z.string(),
-  cursor: z.string().nullable(),
+  cursor: z.nullable(z.string()),
   whole: z.boolean(),
-  fetchedIn: z.int().default(1),
+  fetchedIn: z._default(z.int(), 1),
   latestStamp: z.number(),
   clockOffset: z.number(),
-  family: trusted<Family>().optional(),
+  family: z.optional(trusted<Family>()),
 });
 const queuedSchema = z.looseObject({ serial: z.number(), change: trusted<Change>() });
-const parkedSchema = queuedSchema.extend({ refusal: refusalSchema });
+const parkedSchema = z.extend(queuedSchema, { refusal: refusalSchema });
 
 /** Puts shards back together. `garbled` names those that could not be read. */
 export function joinShards(texts: Map<string, string | null | undefined>) {
@@ -74,13 +74,13 @@ export function joinShards(texts: Map<string, string | null | undefined>) {
 export function fromSections(sections: Sections, refetch: boolean) {
   let isWhole = true;
 
-  function read<Value>(schema: z.ZodType<Value>, value: unknown): Value | undefined {
+  function read<Value>(schema: z.ZodMiniType<Value>, value: unknown): Value | undefined {
     const parsed = schema.safeParse(value);
     isWhole &&= parsed.success;
     return parsed.data;
   }
 
-  const readLine = <Entry extends Queued>(schema: z.ZodType<Entry>, section: string) =>
+  const readLine = <Entry extends Queued>(schema: z.ZodMiniType<Entry>, section: string) =>
     Object.values(sections.get(section) ?? {})
       .flatMap((entry) => read(schema, entry) ?? [])
       .sort((a, b) => a.serial - b.serial);

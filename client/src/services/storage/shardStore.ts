@@ -5,7 +5,7 @@
  * in the head entry, and only then removes what it replaced. A reader takes each shard's latest
  * copy that the head vouches for, so a kill between any two writes leaves the old state or the new.
  */
-import * as z from "zod";
+import * as z from "zod/mini";
 
 /** The part of AsyncStorage that is used. */
 export interface KeyValueStore {
@@ -22,7 +22,7 @@ const PREFIX = "trail/";
 export const HEAD_KEY = `${PREFIX}head`;
 
 const versionSchema = z.object({ version: z.number() });
-const headSchema = versionSchema.extend({
+const headSchema = z.extend(versionSchema, {
   generation: z.int(),
   /** The sum of all shards' generations, which shows when one has gone missing. */
   checksum: z.int(),

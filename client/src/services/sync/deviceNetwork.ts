@@ -1,15 +1,15 @@
 import { FAMILY_EVENTS, FORMAT } from "@family-trail/core";
-import { io } from "socket.io-client";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { sessionToken } from "@/src/services/auth/sessionToken";
 import { fetchReply } from "@/src/services/http";
+import { loadClients } from "@/src/services/http/loadClients";
 import { mayTalkTo, serverUrl } from "@/src/services/http/serverAddress";
 import type { Network, SocketListener } from "./network";
 
 const reasonSchema = z.object({ code: z.string() });
 
-function openSocket({ onConnect, onEvent, onClose }: SocketListener): () => void {
-  if (!mayTalkTo(serverUrl)) return () => undefined;
+async function connect({ onConnect, onEvent, onClose }: SocketListener) {
+  const { io } = await loadClients();
   const socket = io(serverUrl, {
     transports: ["websocket"],
     forceNew: true,
@@ -26,7 +26,13 @@ function openSocket({ onConnect, onEvent, onClose }: SocketListener): () => void
   socket.on("disconnect", () => onClose());
   socket.on("session:closed", (reason) => onClose(reasonSchema.safeParse(reason).data?.code));
   for (const name of FAMILY_EVENTS) socket.on(name, onEvent);
-  return () => void socket.disconnect();
+  return socket;
+}
+
+function openSocket(listener: SocketListener): () => void {
+  if (!mayTalkTo(serverUrl)) return () => undefined;
+  const connecting = connect(listener).catch(() => listener.onClose());
+  return () => void connecting.then((socket) => socket?.disconnect());
 }
 
 export const deviceNetwork: Network = {

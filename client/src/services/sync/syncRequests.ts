@@ -10,7 +10,7 @@ import {
   syncAnswerSchema,
   UPDATE_REQUIRED,
 } from "@family-trail/core";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { readReply, type Reply, ServerError } from "@/src/services/http/serverError";
 import { readRecords, unreadAfter } from "@/src/store/unreadRecords";
 import type { Network } from "./network";
@@ -20,24 +20,33 @@ const BATCH_CHARACTERS = LIMITS.requestBytes / 4;
 const PATIENCE_MS = 4000;
 
 /** The first release named no format. */
-const formatSchema = z.object({ format: z.int().default(1) });
+const formatSchema = z.object({ format: z._default(z.int(), 1) });
 
 /** Records and cheers are read one by one, so that an unreadable one never stops the rest. */
 const oneByOne = {
-  patch: z.looseObject({}).transform(readRecords),
-  pushes: z
-    .array(z.unknown())
-    .transform((pushes) => pushes.flatMap((push) => pushMessageSchema.safeParse(push).data ?? [])),
+  patch: z.pipe(
+    z.looseObject({}),
+    z.transform((patch) => readRecords(patch)),
+  ),
+  pushes: z.pipe(
+    z.array(z.unknown()),
+    z.transform((pushes) => pushes.flatMap((push) => pushMessageSchema.safeParse(push).data ?? [])),
+  ),
 };
 
-const answerSchema = pullAnswerSchema
-  .extend({ ...oneByOne, results: syncAnswerSchema.shape.results.default([]) })
-  .transform((answer) => ({ ...answer, ...answer.patch }));
+const answerSchema = z.pipe(
+  z.extend(pullAnswerSchema, {
+    ...oneByOne,
+    results: z._default(syncAnswerSchema.shape.results, []),
+  }),
+  z.transform((answer) => ({ ...answer, ...answer.patch })),
+);
 export type Answer = z.infer<typeof answerSchema>;
 
-export const eventSchema = familyEventSchema
-  .extend({ ...oneByOne, format: z.literal(FORMAT) })
-  .transform((event) => ({ ...event, ...event.patch }));
+export const eventSchema = z.pipe(
+  z.extend(familyEventSchema, { ...oneByOne, format: z.literal(FORMAT) }),
+  z.transform((event) => ({ ...event, ...event.patch })),
+);
 export type SocketEvent = z.infer<typeof eventSchema>;
 
 export const formatError = ({ status, code }: { status: number; code: string }) =>

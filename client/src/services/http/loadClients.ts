@@ -1,0 +1,4 @@
+import { http, io } from "./clients";
+
+/** A phone's bundle holds them already, and evaluates them on first use. */
+export const loadClients = async () => ({ http, io });
