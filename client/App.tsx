@@ -14,6 +14,7 @@ import { PaletteContext } from "@/hooks/usePalette";
 import { FamilyOverlays } from "@/src/navigation/FamilyOverlays";
 import { NavigationRoot } from "@/src/navigation/NavigationRoot";
 import { RootNavigator } from "@/src/navigation/RootNavigator";
+import { watchClock } from "@/src/services/localDay";
 
 export function App() {
   const palette = useColorScheme() === "dark" ? palettes.dark : palettes.light;
@@ -21,6 +22,8 @@ export function App() {
   useEffect(() => {
     if (fontsReady) hideSplash();
   }, [fontsReady]);
+  // Until the clock is watched, every row that is mounted would ask the system for its time zone.
+  useEffect(() => watchClock(() => undefined), []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -33,6 +33,9 @@ function beginRelease(folder: string): () => void {
   return () => scripts.forEach((text, file) => writeFileSync(file, text));
 }
 
+const fileBeforeRelease = (name: string) => new RegExp(`/${name}-[0-9a-f]{32}\\.js`);
+
+const UNTRANSLATED_KEY = /\b[a-z]+\.[a-z]+/;
 const swim = (page: Page) => page.getByRole("checkbox", { name: /^Swim/ }).first();
 const nextRelease = (page: Page) => page.locator("html[data-release=next]");
 
@@ -91,18 +94,40 @@ test("without a service worker, Try again recovers a page and a screen that did 
   await page.route("**/_expo/**", (route) => route.abort());
   await page.reload();
   await page.unrouteAll();
-  await page.route("**/screens-*", (route) => route.abort());
+  await page.route(fileBeforeRelease("screens"), (route) => route.abort());
   await page.getByRole("link", { name: "Try again" }).click();
 
   await page.getByRole("tab", { name: "Goals" }).click();
   const retry = page.getByRole("button", { name: "Try again" });
-  await expect(retry).toBeVisible();
+  // That failure looked for a new release too, and must not be the one to find it.
+  await page.route(page.url(), (route) => route.abort());
+  await retry.click();
   beginRelease(serverEnv.WEB_DIR)();
-  await page.unrouteAll();
+  await retry.click({ trial: true });
+  await page.unroute(page.url());
   await retry.click();
   await expect(nextRelease(page)).toHaveCount(1);
   await page.getByRole("tab", { name: "Goals" }).click();
   await expect(page.getByRole("heading", { name: "Goals" })).toBeVisible();
+});
+
+test("Today works before the later files arrive, and its tick is sent though a release took them away", async ({
+  seed,
+  serverEnv,
+}) => {
+  const { page, ticksOnServer } = await openFamily(seed);
+  await page.route(fileBeforeRelease("(clients|screens)"), (route) => route.abort());
+  await page.reload();
+  await swim(page).click();
+  await expect(swim(page)).toBeChecked();
+  await expect(page.getByText("Offline – changes will sync")).toBeVisible();
+  expect(await page.locator("body").ariaSnapshot()).not.toMatch(UNTRANSLATED_KEY);
+  await page.getByRole("button", { name: /choose another day/ }).click();
+  await expect(page.getByText("This screen has not arrived yet")).toBeVisible();
+
+  beginRelease(serverEnv.WEB_DIR)();
+  await expect(nextRelease(page)).toHaveCount(1, { timeout: 30_000 });
+  await expect.poll(ticksOnServer).toBe(1);
 });
 
 test("the web app can be installed, says how, and asks to keep its storage @honest", async ({

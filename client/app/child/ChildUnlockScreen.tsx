@@ -5,6 +5,7 @@ import { ForgotPin } from "@/components/child/ForgotPin";
 import { NewPinPad } from "@/components/child/NewPinPad";
 import { PinPad } from "@/components/child/PinPad";
 import { useChildLock } from "@/components/child/useChildLock";
+import { usePin } from "@/components/child/usePin";
 import { usePinWait } from "@/components/child/usePinWait";
 import { useUnlockRequest } from "@/components/child/useUnlockRequest";
 import { AppText, Notice, Screen } from "@/components/ui";
@@ -14,7 +15,8 @@ const clockWords = (seconds: number) =>
 
 export function ChildUnlockScreen() {
   const { t } = useTranslation();
-  const lock = useChildLock();
+  const { hasPin } = useChildLock();
+  const { leaveWithPin, leaveWithNewPin } = usePin();
   const wait = usePinWait();
   const request = useUnlockRequest();
   const [wasWrong, setWasWrong] = useState(false);
@@ -23,7 +25,7 @@ export function ChildUnlockScreen() {
     return (
       <Screen title={t("child.unlock.title")} contentStyle={styles.content}>
         <Notice icon="unlock" text={t("child.forgot.granted")} />
-        <NewPinPad onChosen={lock.leaveWithNewPin} />
+        <NewPinPad onChosen={leaveWithNewPin} />
       </Screen>
     );
   }
@@ -33,8 +35,8 @@ export function ChildUnlockScreen() {
     <Screen title={t("child.unlock.title")} contentStyle={styles.content}>
       <PinPad
         prompt={t(`child.unlock.${prompt}`)}
-        disabled={wait > 0 || !lock.hasPin}
-        onEntered={(pin) => setWasWrong(!lock.leaveWithPin(pin))}
+        disabled={wait > 0 || !hasPin}
+        onEntered={(pin) => setWasWrong(!leaveWithPin(pin))}
       />
       {/* Outside the prompt, so that a screen reader does not speak every second. */}
       <AppText tone="secondary" center>

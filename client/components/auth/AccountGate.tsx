@@ -3,6 +3,7 @@ import { WaitingScreen } from "@/components/sync/WaitingScreen";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { readLocalKey } from "@/src/services/auth/localProof";
 import { clearTraces, resumeSession } from "@/src/services/auth/session";
+import { afterLaunch } from "@/src/services/launch";
 import { onWipe } from "@/src/services/sync";
 import { LocalSignInHost } from "./LocalSignInSheet";
 import { useInvitations } from "./useInvitations";
@@ -27,7 +28,7 @@ export function AccountGate({ children }: AccountGateProps) {
     void readLocalKey();
     onWipe(() => void dispatch(clearTraces()));
     // Offline, the cache carries on. A dead session has already sealed or wiped the phone.
-    dispatch(resumeSession()).catch(() => undefined);
+    afterLaunch(() => dispatch(resumeSession()).catch(() => undefined));
   }, [dispatch, isFinishingSignIn]);
 
   if (isFinishingSignIn) return <WaitingScreen topic="signingIn" waiting />;

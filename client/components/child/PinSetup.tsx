@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/ui";
 import { NewPinPad } from "./NewPinPad";
-import { useChildLock } from "./useChildLock";
+import { usePin } from "./usePin";
 
 interface PinSetupProps {
   title: string;
@@ -12,12 +12,12 @@ interface PinSetupProps {
 
 export function PinSetup({ title, onSet, onClose }: PinSetupProps) {
   const { t } = useTranslation();
-  const lock = useChildLock();
+  const { setPin } = usePin();
 
   function keep(pin: string) {
     // The sheet goes first: iOS keeps a modal on screen when the screen beneath it is removed.
     onClose();
-    lock.setPin(pin);
+    setPin(pin);
     onSet();
   }
 

@@ -1,43 +1,17 @@
-import { t } from "i18next";
-import { showToast } from "@/components/ui";
-import { useAppSelector, useAppStore } from "@/hooks/useAppStore";
-import { type Prefs, prefsChanged } from "@/src/store/prefsSlice";
-import { afterWrongTry, lockWith, opens } from "./pinLock";
-import { selectOwnRequest, withdrawRequest } from "./unlockRequest";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { prefsChanged } from "@/src/store/prefsSlice";
 
-const UNLOCKED = { childViewMemberId: null, boardOpen: false };
-
-/** The ways into and out of child view and the board. The navigator follows what they set. */
+/** The ways into child view and the board. The navigator follows what they set. */
 export function useChildLock() {
-  const store = useAppStore();
-  const hasPin = useAppSelector((state) => state.prefs.childViewLock !== null);
-  const save = (prefs: Partial<Prefs>) => void store.dispatch(prefsChanged(prefs));
-
+  const dispatch = useAppDispatch();
   return {
-    hasPin,
-    setPin: (pin: string) => save({ childViewLock: lockWith(pin) }),
-    enter: (childId: string) => save({ childViewMemberId: childId, boardOpen: false }),
-    openBoard: (boardChildIds: string[]) =>
-      save({ childViewMemberId: boardChildIds[0] ?? null, boardOpen: true, boardChildIds }),
-
-    /** Gives false for a wrong PIN, and for any PIN while a wait is running. */
-    leaveWithPin(pin: string): boolean {
-      const lock = store.getState().prefs.childViewLock;
-      if (!lock || Date.now() < lock.waitUntil) return false;
-      if (!opens(lock, pin)) {
-        save({ childViewLock: afterWrongTry(lock, Date.now()) });
-        return false;
-      }
-      if (selectOwnRequest(store.getState())) showToast(t("child.forgot.withdrawn"));
-      store.dispatch(withdrawRequest);
-      save({ ...UNLOCKED, childViewLock: { ...lock, wrongTries: 0, waitUntil: 0 } });
-      return true;
+    hasPin: useAppSelector((state) => state.prefs.childViewLock !== null),
+    enter(childId: string) {
+      dispatch(prefsChanged({ childViewMemberId: childId, boardOpen: false }));
     },
-
-    /** For a request to unlock that has been granted. */
-    leaveWithNewPin(pin: string) {
-      store.dispatch(withdrawRequest);
-      save({ ...UNLOCKED, childViewLock: lockWith(pin) });
+    openBoard(boardChildIds: string[]) {
+      const childViewMemberId = boardChildIds[0] ?? null;
+      dispatch(prefsChanged({ childViewMemberId, boardOpen: true, boardChildIds }));
     },
   };
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Provider } from "react-redux";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { endLaunchAfterPaint } from "@/src/services/launch";
 import { soleWriter } from "@/src/services/storage/soleWriter";
 import { thisPhone } from "@/src/services/sync";
 import type { Phone } from "@/src/services/sync/phone";
@@ -32,6 +33,9 @@ function Gate({ children, phone }: Required<StoreGateProps>) {
   const connection = useAppSelector(selectConnection);
   const retry = (onPress: () => void) => ({ label: t("sync.tryAgain"), onPress });
   const reread = retry(() => void phone.open());
+  useEffect(() => {
+    if (disk !== "opening") endLaunchAfterPaint();
+  }, [disk]);
 
   switch (disk) {
     case "opening":

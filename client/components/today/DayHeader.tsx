@@ -8,10 +8,12 @@ import { usePalette } from "@/hooks/usePalette";
 import { useTextScale } from "@/hooks/useTextScale";
 import { useToday } from "@/hooks/useToday";
 import { formatDay, weekdayName } from "@/src/i18n/dates";
+import { loadSheet } from "@/src/navigation/loadScreen";
 import { TabHeader } from "@/src/navigation/TabHeader";
-import { CalendarSheet } from "./CalendarSheet";
 import { nearDayTitle } from "./dayWords";
 import type { ListScope } from "@/hooks/useShownList";
+
+const CalendarSheet = loadSheet("CalendarSheet");
 
 interface DayHeaderProps extends ListScope {
   onChoose: (day: Day) => void;

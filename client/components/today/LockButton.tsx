@@ -3,12 +3,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { PinSetup } from "@/components/child/PinSetup";
 import { useChildLock } from "@/components/child/useChildLock";
 import { AppText, Icon, type IconName, Touchable } from "@/components/ui";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useFamily } from "@/hooks/useFamily";
 import { usePalette } from "@/hooks/usePalette";
+import { loadSheet } from "@/src/navigation/loadScreen";
+
+const PinSetup = loadSheet("PinSetup");
 
 interface LockButtonProps {
   /** Whose list is shown. Null is everyone. */

@@ -1,11 +1,14 @@
 import type { Day } from "@family-trail/core";
 import { useState } from "react";
 import type { ListScope } from "@/hooks/useShownList";
+import { loadSheet } from "@/src/navigation/loadScreen";
 import type { PlanActions } from "./ListButtons";
 import { QuickAdd } from "./QuickAdd";
-import { type RestScope, RestSheet } from "./rest/RestSheet";
-import { RowMenu } from "./RowMenu";
+import type { RestScope } from "./rest/RestSheet";
 import type { Row } from "./useRow";
+
+const RestSheet = loadSheet("RestSheet");
+const RowMenu = loadSheet("RowMenu");
 
 /** The sheets that adults open from a list. Each keeps its day if the list goes back to today. */
 export function usePlanSheets(day: Day) {

@@ -1,22 +1,28 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a screen is evaluated when it is first opened */
 import { createElement, useEffect, useState, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState, Screen } from "@/components/ui";
-import { loadNewBuild } from "@/src/services/webApp/newBuild";
+import { EmptyState, Screen, showToast } from "@/components/ui";
+import { afterLaunch } from "@/src/services/launch";
 import type * as Phone from "./loadScreen";
 import type { ScreenLoaders, ScreenName, ScreenProps } from "./routes";
+import type * as LaterFile from "./screens";
 
 /** A browser starts with the screens that it most often opens on. The rest follow in one more file. */
-const loaders: Partial<ScreenLoaders> = {
+const firstScreens: Partial<ScreenLoaders> = {
   Welcome: () => require("@/app/(auth)/WelcomeScreen").WelcomeScreen,
   Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,
 };
 
+let laterFile: typeof LaterFile | undefined;
+
 const fetchScreens = (): Promise<boolean> =>
   import("./screens").then(
-    ({ screens }) => !!Object.assign(loaders, screens),
+    (file) => !!(laterFile = file),
     () => false,
   );
+
+const heldScreen = <Name extends ScreenName>(name: Name) =>
+  (laterFile?.screens ?? firstScreens)[name]?.();
 
 function fetchAndKeepAll() {
   void fetchScreens();
@@ -24,36 +30,31 @@ function fetchAndKeepAll() {
   navigator.serviceWorker?.register("/service-worker.js").catch(() => undefined);
 }
 
-/** It waits until the first screen has been painted, so that a launch has the network to itself. */
-export const prefetchScreens: typeof Phone.prefetchScreens = () =>
-  void requestAnimationFrame(() => setTimeout(fetchAndKeepAll));
+export const prefetchScreens: typeof Phone.prefetchScreens = () => afterLaunch(fetchAndKeepAll);
+
+function useLaterFile() {
+  const [state, setState] = useState(laterFile ? "fetched" : "fetching");
+  useEffect(() => {
+    if (state === "fetching") void fetchScreens().then((ok) => setState(ok ? "fetched" : "failed"));
+  }, [state]);
+  return { hasFailed: state === "failed", fetchAgain: () => setState("fetching") };
+}
 
 /** Stands in for a screen until its file has arrived. */
 function awaitedScreen<Name extends ScreenName>(name: Name): ComponentType<ScreenProps[Name]> {
   return function AwaitedScreen(props) {
     const { t } = useTranslation();
-    const [state, setState] = useState<"fetching" | "fetched" | "failed">("fetching");
-    useEffect(() => {
-      if (state === "fetching")
-        void fetchScreens().then((ok) => setState(ok ? "fetched" : "failed"));
-    }, [state]);
-
-    function retry() {
-      setState("fetching");
-      // After a release the server no longer has this build's files.
-      void loadNewBuild();
-    }
-
-    const loaded = loaders[name]?.();
+    const { hasFailed, fetchAgain } = useLaterFile();
+    const loaded = heldScreen(name);
     if (loaded) return createElement(loaded, props);
-    if (state !== "failed") return null;
+    if (!hasFailed) return null;
     return (
       <Screen title={t("common.appName")}>
         <EmptyState
           icon="cloud-off"
           title={t("common.notFetched.title")}
           message={t("common.notFetched.message")}
-          action={{ label: t("common.notFetched.retry"), onPress: retry }}
+          action={{ label: t("common.notFetched.retry"), onPress: fetchAgain }}
         />
       </Screen>
     );
@@ -65,7 +66,20 @@ const given: { [Name in ScreenName]?: ComponentType<ScreenProps[Name]> } = {};
 
 export const loadScreen: typeof Phone.loadScreen = <Name extends ScreenName>(name: Name) => {
   const screen: ComponentType<ScreenProps[Name]> =
-    given[name] ?? loaders[name]?.() ?? awaitedScreen(name);
+    given[name] ?? heldScreen(name) ?? awaitedScreen(name);
   Object.assign(given, { [name]: screen });
   return screen;
 };
+
+export const loadSheet: typeof Phone.loadSheet = (name) =>
+  function AwaitedSheet(props) {
+    const { t } = useTranslation();
+    const { hasFailed } = useLaterFile();
+    const { onClose } = props;
+    useEffect(() => {
+      if (!hasFailed) return;
+      onClose();
+      showToast(`${t("common.notFetched.title")}\n${t("common.notFetched.message")}`);
+    }, [hasFailed, onClose, t]);
+    return laterFile && createElement(laterFile.sheets[name], props);
+  };

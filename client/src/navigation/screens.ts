@@ -1,5 +1,17 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a screen is evaluated when it is first opened, which keeps launch quick */
+import type { Attributes, ComponentProps, ComponentType } from "react";
+import * as todaySheets from "@/components/today/sheets";
+import { addLaterWords } from "@/src/i18n/laterWords";
 import type { ScreenLoaders } from "./routes";
+
+addLaterWords();
+
+export type SheetName = keyof typeof todaySheets;
+export type SheetProps = {
+  [Name in SheetName]: ComponentProps<(typeof todaySheets)[Name]> & Attributes;
+};
+
+export const sheets: { [Name in SheetName]: ComponentType<SheetProps[Name]> } = todaySheets;
 
 export const screens: ScreenLoaders = {
   Today: () => require("@/app/(tabs)/TodayScreen").TodayScreen,

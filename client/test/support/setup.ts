@@ -1,5 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
 import "@/src/i18n";
+import { addLaterWords } from "@/src/i18n/laterWords";
+
+addLaterWords();
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => ({
@@ -29,7 +32,7 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   isLoaded: () => true,
-  useFonts: () => [true, null],
+  loadAsync: async () => {},
 }));
 jest.mock("expo-localization", () => ({
   getCalendars: jest.fn(() => [{ uses24hourClock: true, timeZone: "UTC" }]),

@@ -1,8 +1,8 @@
 import type { IdentityProof } from "@family-trail/core/accounts";
+import { freshSecret } from "@/src/services/ids";
 import { accountApi } from "./accountApi";
 import { deviceFacts } from "./deviceFacts";
 import { launchLink } from "./launchLink";
-import { freshSecret } from "./nonce";
 
 export async function readLocalKey(): Promise<string | null> {
   const given = launchLink.takeLocalKey();

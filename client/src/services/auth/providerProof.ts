@@ -5,11 +5,11 @@ import {
   type Provider,
 } from "@family-trail/core/accounts";
 import { AuthRequest } from "expo-auth-session";
-import { newId } from "@/src/services/ids";
+import { freshSecret, newId } from "@/src/services/ids";
+import { sha256Hex } from "@/src/services/sha256";
 import { accountApi } from "./accountApi";
 import { appleSheet } from "./appleSheet";
 import { launchLink } from "./launchLink";
-import { freshSecret, nonceOf } from "./nonce";
 import { proofFromAnswer } from "./providerAnswer";
 import { providerPage } from "./providerPage";
 
@@ -23,6 +23,9 @@ const REQUESTS = {
     extraParams: { prompt: "select_account" },
   },
 };
+
+/** The provider sees only the nonce. The secret behind it is shown to our server alone. */
+const nonceOf = sha256Hex;
 
 async function proofFromBrowser(provider: Provider, flow: BrowserFlow, signatureName?: string) {
   const secret = freshSecret();

@@ -2,6 +2,7 @@ import type { PushMessage } from "@family-trail/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { sessionToken } from "@/src/services/auth/sessionToken";
 import { onFailedCall } from "@/src/services/http";
+import { afterLaunch } from "@/src/services/launch";
 import { soleWriter } from "@/src/services/storage/soleWriter";
 import { deviceClockAndIds } from "@/src/services/clockAndIds";
 import { maintainWebApp } from "@/src/services/webApp/upkeep";
@@ -30,7 +31,7 @@ function startPhone(): Phone {
     const outdated = outdatedSideFor(error);
     if (outdated) phone.store.dispatch(connectionChanged(outdated));
   });
-  watchNetwork(phone.reconnect);
+  afterLaunch(() => watchNetwork(phone.reconnect));
   maintainWebApp(phone);
   return phone;
 }

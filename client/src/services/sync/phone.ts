@@ -1,4 +1,5 @@
 import type { PushMessage } from "@family-trail/core";
+import { afterLaunch } from "@/src/services/launch";
 import { createPersistedStore } from "@/src/services/storage/persistedStore";
 import type { KeyValueStore } from "@/src/services/storage/shardStore";
 import type { AccountState } from "@/src/store/accountSlice";
@@ -36,6 +37,7 @@ export function createPhone({ storage, ...parts }: PhoneParts) {
 
   let session: SyncSession | null = null;
   let account: AccountState | null = null;
+  const reconnect = (): void => void session?.reconnect();
 
   /** Each sign-in gets a session of its own, so that an answer to an earlier one is never taken. */
   function follow(): void {
@@ -47,7 +49,7 @@ export function createPhone({ storage, ...parts }: PhoneParts) {
     session?.stop();
     session =
       now?.status === "inFamily" ? new SyncSession({ ...parts, store, flush, announce }) : null;
-    void session?.reconnect();
+    afterLaunch(reconnect);
     if (state.health.connection !== "online") store.dispatch(connectionChanged("online"));
     if (before?.accountId && now && !now.accountId) wipeListeners.forEach((listener) => listener());
   }
@@ -76,7 +78,7 @@ export function createPhone({ storage, ...parts }: PhoneParts) {
       return asked && (await asked.sync()) ? asked.serverTime : null;
     },
 
-    reconnect: (): void => void session?.reconnect(),
+    reconnect,
 
     onWipe: (listener: () => void) => listen(wipeListeners, listener),
 

@@ -27,6 +27,11 @@ function keepUpToDate({ store, flush }: Phone): void {
     if (connection === "appOutdated" || disk === "tooNew") void loadNewBuild(wouldLoseNothing);
   }, LOOK_EVERY_MS);
 
+  // After a release the server no longer has this build's later files, and sync is in one of them.
+  const onError = ({ target }: Event) =>
+    target instanceof HTMLScriptElement && loadNewBuild(wouldLoseNothing);
+  addEventListener("error", onError, { capture: true });
+
   let isInUse = false;
   for (const name of ["pointerdown", "keydown"]) {
     addEventListener(name, () => (isInUse = true), { capture: true, once: true });
