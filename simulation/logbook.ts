@@ -6,7 +6,6 @@ import {
   isOnceStep,
   logOf,
   lostTextsOf,
-  TAG_LENGTH,
 } from "@family-trail/core";
 import { deepStrictEqual, ok } from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
@@ -124,9 +123,12 @@ export class Logbook {
     const [first, found] = [historyOf(this.start), historyOf(server)];
     const [ticks, cheers] = [new Set(first.ticks), new Set(first.cheers)];
     const unticks = new Set<string>();
+    const tickIds = new Map<string, string>();
     for (const { change, senderId } of this.accepted) {
       if (change.type === "tick.set") {
-        const key = `${change.stepId} ${change.date} ${change.id.slice(0, TAG_LENGTH)}`;
+        const key = `${change.stepId} ${change.date} ${change.tag}`;
+        ok((tickIds.get(key) ?? change.id) === change.id, "Two ticks of one day share a tag.");
+        tickIds.set(key, change.id);
         // Its reply was lost, then the server lost it, then refused it: the phone lists it as unsent.
         const isParked = parkedIds.has(change.id) && !this.knownToServer.has(change.id);
         // A purge keeps one tick of each completion, which the count of stones checks.

@@ -1,4 +1,4 @@
-import { LIMITS, logOf, stepDraft } from "@family-trail/core";
+import { LIMITS, logOf, stepDraft, untickDraft } from "@family-trail/core";
 import { GOAL, GUARDIAN, idOf, KID, TEEN } from "@family-trail/core/testing";
 import { describe, expect, test, vi } from "vitest";
 import { accountOpened } from "@/src/store/accountSlice";
@@ -27,6 +27,40 @@ describe("making changes", () => {
     expect(selectQueuedCount(phone.state)).toBe(0);
     expect(phone.data).toBe(ticked);
     expect(Object.isFrozen(ticked.history)).toBe(false);
+  });
+
+  test("a phone's ticks share a tag, unless that day may have had it", async () => {
+    const { world, phone, swim, pass } = await scene();
+    const tagOn = (daysAgo: number, { data } = phone) =>
+      logOf(data, swim).ticksOn(tickOf(swim, daysAgo).date)[0].tag;
+    phone.commit(tickOf(swim, 1), tickOf(swim, 2));
+    const usual = tagOn(1);
+    expect(tagOn(2)).toBe(usual);
+
+    const tablet = await signedInPhone(world, phone.memberId);
+    tablet.commit(tickOf(swim, 3));
+    expect(tagOn(3, tablet)).not.toBe(usual);
+
+    phone.commit(untickDraft(phone.data, tickOf(swim, 1)));
+    await pass();
+    phone.commit(tickOf(swim, 1));
+    expect(tagOn(1)).not.toBe(usual);
+  });
+
+  test("a tick counts after one that was taken back and that the disk never kept", async () => {
+    const { world, phone, swim, pass } = await scene();
+    world.weather.failedWrite = 1;
+    phone.commit(tickOf(swim));
+    phone.commit(untickDraft(phone.data, tickOf(swim)));
+    await pass();
+    phone.setOnline(false);
+    phone.launch();
+    world.weather.failedWrite = 0;
+    await pass();
+    phone.commit(tickOf(swim));
+    phone.setOnline(true);
+    await pass();
+    expect(countTicks(await world.readFamily(), swim)).toBe(1);
   });
 
   test("drafts are made all together or not at all", async () => {

@@ -59,8 +59,7 @@ test.each<[string, (home: ReturnType<typeof household>) => core.Undoable]>([
   ],
   [
     "a day's ticks",
-    ({ data, family }) =>
-      core.tickRows(core.dayList(data, "2027-03-05"), TODAY, () => family.envelope().id),
+    ({ data }) => core.tickRows(core.dayList(data, "2027-03-05"), TODAY, () => "usual"),
   ],
 ])("%s changes the lists, and Undo brings them back", (_name, edit) => {
   const home = household();

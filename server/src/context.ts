@@ -2,7 +2,7 @@ import type { Clock } from "./lib/clock";
 import type { PrismaClient } from "./generated/prisma/client";
 import type { Logger } from "./lib/logger";
 import type { LimitRate } from "./middleware/rateLimits";
-import type { Authenticate } from "./services/accounts/sessions";
+import type { Authenticate } from "./services/accounts/authenticator";
 import type { Families } from "./services/families/types";
 import type { Settings } from "./settings";
 

@@ -5,6 +5,7 @@ import { newId } from "@/src/services/ids";
 import { shownToday } from "@/src/services/localDay";
 import { prefsChanged } from "@/src/store/prefsSlice";
 import { selectFamily } from "@/src/store/selectors";
+import { tagForTick } from "@/src/store/tagForTick";
 import { useEditWithUndo } from "./useEditWithUndo";
 import { type Row, tickOf } from "./useRow";
 
@@ -15,7 +16,9 @@ export function useTickRows(): (rows: Row[], said: string) => boolean {
   return (rows, said) => {
     const data = selectFamily(store.getState());
     const asNow = rows.map((row) => ({ ...row, tick: tickOf(data, row) ?? null }));
-    const edit = tickRows(asNow, shownToday(), newId);
+    const edit = tickRows(asNow, shownToday(), (tick) =>
+      tagForTick(store.getState(), tick, newId()),
+    );
     if (edit.drafts.length === 0 || !make(edit, said)) return false;
     haptic("tick");
     const last = data.steps[rows.at(-1)?.stepId ?? ""];

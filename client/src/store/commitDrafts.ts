@@ -10,6 +10,7 @@ import {
 import type { AppThunk } from "./createAppStore";
 import { changesMade, parkedDiscarded } from "./localCopy";
 import { selectActor, selectLocalCopy } from "./selectors";
+import { tagForTick } from "./tagForTick";
 
 /** Stamps, checks and queues changes that lack only their stamp: all of them, or none. */
 const queueChanges =
@@ -38,7 +39,12 @@ export const commitDrafts =
   (dispatch, getState, { today, newId }) => {
     const { member, inChildView } = selectActor(getState(), childId);
     const envelope = { day: today(), ...(inChildView && { as: member.id }) };
-    return dispatch(queueChanges(drafts.map((draft) => ({ ...draft, ...envelope, id: newId() }))));
+    const changes = drafts.map((draft) => {
+      const change = { ...draft, ...envelope, id: newId() };
+      if (change.type === "tick.set") change.tag ??= tagForTick(getState(), change, change.id);
+      return change;
+    });
+    return dispatch(queueChanges(changes));
   };
 
 /** Puts a refused change back in line. Asking again is a new write, so it gets a new stamp. */

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { accountOpened } from "./accountSlice";
 
 export type DiskStatus =
   | "opening"
@@ -18,9 +19,11 @@ export type Connection = "online" | "offline" | "appOutdated" | "serverOutdated"
 interface Health {
   disk: DiskStatus;
   connection: Connection;
+  /** Null until this launch and sign-in have pulled. */
+  usualTag: string | null;
 }
 
-const AT_LAUNCH: Health = { disk: "opening", connection: "online" };
+const AT_LAUNCH: Health = { disk: "opening", connection: "online", usualTag: null };
 
 export const healthSlice = createSlice({
   name: "health",
@@ -32,7 +35,14 @@ export const healthSlice = createSlice({
     connectionChanged: (state, { payload }: PayloadAction<Connection>) => {
       state.connection = payload;
     },
+    usualTagReceived: (state, { payload }: PayloadAction<string>) => {
+      state.usualTag = payload;
+    },
   },
+  extraReducers: (builder) =>
+    builder.addCase(accountOpened, (state) => {
+      state.usualTag = null;
+    }),
 });
 
-export const { diskChanged, connectionChanged } = healthSlice.actions;
+export const { diskChanged, connectionChanged, usualTagReceived } = healthSlice.actions;

@@ -1,7 +1,8 @@
+import type { Tick } from "../history/packedMonth";
 import { logOf } from "../history/stepLog";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
-import { type Day, TAG_LENGTH } from "../model/values";
+import type { Day } from "../model/values";
 import { laterDay } from "../rules/days";
 import { isPresent } from "../rules/members";
 import { plannedDateOf } from "../rules/moves";
@@ -12,11 +13,16 @@ import { editPlan } from "./planEdits";
 import { together, type Undoable, undoable } from "./undoable";
 
 /** Ticks the rows that are open. Each tick gets its tag here, so that Undo can name it. */
-export function tickRows(rows: Occurrence[], today: Day, newId: () => string): Undoable {
+export function tickRows(
+  rows: Occurrence[],
+  today: Day,
+  tagFor: (tick: Pick<Tick, "stepId" | "date">) => string,
+): Undoable {
   const open = rows.filter((row) => !row.tick);
   return together(
     open.map(({ stepId, date: rowDate, ownerId: memberId }) => {
-      const [date, tag] = [rowDate ?? today, newId().slice(0, TAG_LENGTH)];
+      const date = rowDate ?? today;
+      const tag = tagFor({ stepId, date });
       return undoable(
         { type: "tick.set", stepId, date, memberId, tag },
         { type: "tick.unset", stepId, seen: [{ date, tag }] },

@@ -11,12 +11,14 @@ import {
   hasPart,
   inOrderMade,
   isSameTick,
+  mayHaveHad,
   type MonthHistory,
   MonthReader,
   packMonth,
   type Tick,
   tickedDaysOf,
   type TickOutline,
+  type Untick,
 } from "./packedMonth";
 import type { Run } from "./timeline";
 
@@ -55,8 +57,8 @@ export class MonthLog {
   }
 
   /** Whether the tick is here, or was removed. */
-  hasHad(tick: Tick): boolean {
-    if (!this.text.includes(tick.tag)) return false;
+  hasHad(tick: Untick): boolean {
+    if (!mayHaveHad(this.text, tick)) return false;
     const { ticks, unticks } = this.whole();
     return [...ticks, ...unticks].some((known) => isSameTick(known, tick));
   }

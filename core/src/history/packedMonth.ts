@@ -126,6 +126,10 @@ export const isReadableMonth = (packed: unknown): packed is string =>
 
 const writeDate = (row: { date: Day }) => writeNumber(dateInMonth(row.date));
 
+/** The rows of ticks and of unticks both start with their date and tag. */
+export const mayHaveHad = (packed: string, tick: Untick): boolean =>
+  packed.includes(`${writeDate(tick)},${tick.tag}`);
+
 /** Writes a member as their place among the people, whom they join if they are new. */
 const personAmong = (people: string[]) => (id: string) =>
   writeNumber(people.includes(id) ? people.indexOf(id) : people.push(id) - 1);

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import { patchSchema } from "./familySchemas";
 import { LIMITS } from "./limits";
 import { refusalSchema } from "./refusals";
-import { daySchema, idSchema, instantSchema, listSchema } from "./values";
+import { daySchema, idSchema, instantSchema, listSchema, tagSchema } from "./values";
 
 /** A place in a family's history. Phones only store it, compare it for equality and send it back. */
 const cursorSchema = z.string().check(z.maxLength(100));
@@ -30,6 +30,8 @@ export const pullAnswerSchema = z.object({
   /** Cheers for the caller after `since`; none on a first sync. */
   pushes: z.array(pushMessageSchema),
   serverTime: instantSchema,
+  /** A tag for this session's ticks, which compresses as random ones do not. Only from `GET`. */
+  usualTag: z.optional(tagSchema),
 });
 export type PullAnswer = z.infer<typeof pullAnswerSchema>;
 

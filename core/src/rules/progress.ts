@@ -4,7 +4,7 @@ import { logOf } from "../history/stepLog";
 import { Timeline } from "../history/timeline";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
-import type { Day } from "../model/values";
+import { type Day, FORMER_MEMBER } from "../model/values";
 import { isArchived, isMetEarly } from "./closings";
 import { everyStepOf, stepsOf } from "./goals";
 import { currentPlan, isOnceStep, targetOf } from "./plans";
@@ -32,7 +32,9 @@ export function isStepMet(data: FamilyData, step: Step): boolean {
 export function stonesOfStep(data: FamilyData, step: Step): Timeline {
   const log = logOf(data, step.id);
   if (!isOnceStep(step) || log.completions < 2) return log.timeline();
-  return Timeline.of(distinctBy(log.ticks(), (tick) => completionKey({ ...tick, date: "" })));
+  const whose = (tick: Tick) =>
+    tick.memberId === FORMER_MEMBER ? completionKey(tick) : tick.memberId;
+  return Timeline.of(distinctBy(log.ticks(), whose));
 }
 
 /** A goal's stones in the order earned. Those of deleted and ownerless steps stay. */

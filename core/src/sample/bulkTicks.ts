@@ -1,7 +1,6 @@
 import { type MonthHistory, packMonth } from "../history/packedMonth";
 import { memoByKey } from "../memo";
 import type { FamilyData } from "../model/familyData";
-import { TAG_LENGTH } from "../model/values";
 import { momentOf, monthOf } from "../rules/days";
 import type { Occurrence } from "../rules/occurrences";
 import { applyPatch } from "../sync/patches";
@@ -29,13 +28,10 @@ export class BulkTicks {
       };
       this.byStep.set(stepId, month);
       const at = timeOf(data.steps[stepId]?.timeOfDay ?? "00:00") + Math.floor(random() * 60_000);
-      const tag = Math.floor(random() * 36 ** TAG_LENGTH)
-        .toString(36)
-        .padStart(TAG_LENGTH, "0");
       month.ticks.push({
         stepId,
         date,
-        tag,
+        tag: this.family.tagFor(memberId),
         memberId,
         byMemberId: memberId,
         completedAt: at,

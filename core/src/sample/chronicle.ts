@@ -1,7 +1,7 @@
 import type { ChangeDraft } from "../model/changes";
 import type { FamilyData, Patch } from "../model/familyData";
 import type { MemberFields } from "../model/records";
-import { CHEER_EMOJI, type Day, ID_LENGTH, idFromBytes } from "../model/values";
+import { CHEER_EMOJI, type Day, ID_LENGTH, idFromBytes, TAG_LENGTH } from "../model/values";
 import { momentOf } from "../rules/days";
 import { nextMemberColor } from "../rules/members";
 import type { Occurrence } from "../rules/occurrences";
@@ -18,6 +18,10 @@ export interface SampleOptions {
   /** The same seed and day give the same family. */
   seed?: number;
 }
+
+/** Ticks made again after an untick, or in a launch that has not reached the server. */
+const RANDOM_TAG_SHARE = 0.05;
+const SHARED_TABLET_SHARE = 0.2;
 
 /** Lives a made-up family's days through core's own changes, so its records are all valid. */
 export class Chronicle {
@@ -69,8 +73,16 @@ export class Chronicle {
   tick(rows: Occurrence[]): void {
     this.changeEach(rows, (row) => {
       this.clock(this.data.steps[row.stepId]?.timeOfDay ?? "00:00");
-      return this.patchOf(tickDraft(row, this.day), row.ownerId);
+      const draft = { ...tickDraft(row, this.day), tag: this.tagFor(row.ownerId) };
+      return this.patchOf(draft, row.ownerId);
     });
+  }
+
+  /** The usual tag of the member's phone or of a shared tablet, or else a random one. */
+  tagFor(memberId: string): string {
+    const roll = this.random();
+    const phone = roll < SHARED_TABLET_SHARE ? this.data.family.id : memberId;
+    return (roll < 1 - RANDOM_TAG_SHARE ? phone : this.newId()).slice(0, TAG_LENGTH);
   }
 
   cheerFor(toId: string) {

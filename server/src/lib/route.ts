@@ -3,7 +3,8 @@ import { LIMITS } from "@family-trail/core";
 import compression from "compression";
 import { json, type Request, type RequestHandler, type Response } from "express";
 import * as z from "zod";
-import { sessionTokenOf, type Authenticate, type Caller } from "../services/accounts/sessions";
+import type { Authenticate } from "../services/accounts/authenticator";
+import { sessionTokenOf, type Caller } from "../services/accounts/sessions";
 import { firstIssueOf, HttpError } from "./errors";
 import { JsonPieces } from "./jsonPieces";
 
@@ -30,6 +31,8 @@ interface RouteDeclaration<Query, Body, Data, SignedIn> extends RouteFacts<
   before?: RequestHandler[];
   /** The largest body, where the usual limit does not fit. */
   bodyBytes?: number;
+  /** The handler makes `caller.owedCheck` itself, to spare a round trip to the database. */
+  mayOweCheck?: boolean;
   handle(call: {
     caller: SignedIn extends true ? Caller : undefined;
     query: Query;
@@ -64,9 +67,9 @@ export function parseInput<Shape extends z.core.$ZodType>(
   return parsed.data;
 }
 
-function requireSession(authenticate: Authenticate): RequestHandler {
+function requireSession(authenticate: Authenticate, mayOweCheck?: boolean): RequestHandler {
   return async (request, response, next) => {
-    response.locals.caller = await authenticate(sessionTokenOf(request.headers));
+    response.locals.caller = await authenticate(sessionTokenOf(request.headers), { mayOweCheck });
     next();
   };
 }
@@ -84,7 +87,7 @@ export function declareRoute<
   Body = unknown,
   Data = unknown,
 >(declaration: RouteDeclaration<Query, Body, Data, SignedIn>): Route {
-  const { before = [], bodyBytes, handle, ...facts } = declaration;
+  const { before = [], bodyBytes, mayOweCheck, handle, ...facts } = declaration;
   const limit = bodyBytes ?? (facts.needsSession ? LIMITS.requestBytes : SIGNED_OUT_BODY_BYTES);
 
   const answer: RequestHandler = async (request, response, next) => {
@@ -109,7 +112,7 @@ export function declareRoute<
     ...facts,
     handlers: (authenticate) => [
       ...before,
-      ...(facts.needsSession ? [requireSession(authenticate)] : []),
+      ...(facts.needsSession ? [requireSession(authenticate, mayOweCheck)] : []),
       ...(facts.body ? [json({ limit })] : []),
       answer,
       compression({ brotli: BROTLI }),

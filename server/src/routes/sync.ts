@@ -5,7 +5,7 @@ import type { ServerContext } from "../context";
 import { errorCodeOf } from "../lib/errors";
 import { declareRoute, type Route } from "../lib/route";
 import { noFamily } from "../services/accounts/access";
-import { sessionTokenOf, type Caller } from "../services/accounts/sessions";
+import { sessionTokenOf, usualTagOf, type Caller } from "../services/accounts/sessions";
 import type { SyncService } from "../services/sync";
 import type { Membership } from "../services/sync/types";
 
@@ -32,9 +32,11 @@ export function syncRoutes({ authenticate }: ServerContext, sync: SyncService): 
       path: "/sync",
       summary: "Applies queued changes, answers for each, and gives what changed after `since`",
       needsSession: true,
+      mayOweCheck: true,
       body: syncRequestSchema,
       response: syncAnswerSchema,
-      handle: (call) => asMember(call, (sender) => sync.push(sender, call.body)),
+      handle: (call) =>
+        asMember(call, (sender) => sync.push(sender, call.body, call.caller.owedCheck)),
     }),
     declareRoute({
       method: "get",
@@ -43,7 +45,10 @@ export function syncRoutes({ authenticate }: ServerContext, sync: SyncService): 
       needsSession: true,
       query: syncQuerySchema,
       response: pullAnswerSchema,
-      handle: (call) => asMember(call, (member) => sync.pull(member, call.query.since)),
+      handle: async (call) => ({
+        ...(await asMember(call, (member) => sync.pull(member, call.query.since))),
+        usualTag: usualTagOf(call.caller.sessionId),
+      }),
     }),
   ];
 }

@@ -7,6 +7,7 @@ import { parseInput } from "../../src/lib/route";
 import { checkFormat } from "../../src/middleware/protocol";
 import { CLOSED_EVENT, roomOf, roomsFor } from "../../src/realtime/relay";
 import { syncQuerySchema } from "../../src/routes/sync";
+import { usualTagOf } from "../../src/services/accounts/sessions";
 import { createSyncService } from "../../src/services/sync";
 import { ORIGIN, ownCommitOf, type Commit } from "../../src/services/sync/commits";
 import { FamilyCache } from "../../src/services/sync/familyCache";
@@ -82,7 +83,10 @@ export function createMemoryServer({ clock = Date.now, pageBytes }: MemoryServer
       case "GET /health":
         return { status: "ok" };
       case "GET /sync":
-        return sync.pull(authenticate(token), parseInput(syncQuerySchema, query).since);
+        return {
+          ...(await sync.pull(authenticate(token), parseInput(syncQuerySchema, query).since)),
+          usualTag: usualTagOf(token ?? ""),
+        };
       case "POST /sync":
         return sync.push(authenticate(token), parseInput(syncRequestSchema, overTheWire(body)));
       default:

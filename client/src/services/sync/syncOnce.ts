@@ -8,7 +8,7 @@ import {
   UPDATE_REQUIRED,
 } from "@family-trail/core";
 import type { AppStore, ClockAndIds } from "@/src/store/createAppStore";
-import { connectionChanged } from "@/src/store/healthSlice";
+import { connectionChanged, usualTagReceived } from "@/src/store/healthSlice";
 import {
   type LocalCopy,
   queueReplayed,
@@ -51,9 +51,10 @@ export async function syncOnce(parts: SyncParts, signal: AbortSignal): Promise<n
   });
 
   function takeIn(answer: Answer, details: Partial<ServerUpdate>): void {
-    const { patch, unread, cursor, serverTime, pushes } = answer;
+    const { patch, unread, cursor, serverTime, pushes, usualTag } = answer;
     const { cursor: held, queue, clockOffset: heldOffset } = localCopy();
     heardAt = serverTime;
+    if (usualTag && !store.getState().health.usualTag) store.dispatch(usualTagReceived(usualTag));
     const clockOffset = serverTime - clockAndIds.now();
     const answered = details.results?.length ?? 0;
     const isSameClock = Math.abs(clockOffset - heldOffset) < CLOCK_NOISE_MS;

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
+import { idFromBytes, TAG_LENGTH } from "@family-trail/core";
 import {
   WIPE_REASONS,
   issuerNameSchema,
@@ -10,11 +11,10 @@ import {
 import { parse as parseCookies } from "cookie";
 import type { ServerContext } from "../../context";
 import type { Account as AccountRow, Prisma } from "../../generated/prisma/client";
-import { DAY_MS, type Clock } from "../../lib/clock";
-import type { Database, Transaction } from "../../lib/database";
+import { DAY_MS } from "../../lib/clock";
+import type { Transaction } from "../../lib/database";
 import { HttpError } from "../../lib/errors";
-import { tooManyRequests } from "../../lib/rateWindows";
-import { groupedSqlFunction } from "../../lib/sqlFunctions";
+import type { OwedCheck } from "../sync/owedCheck";
 
 /** The longest that browsers keep a cookie. Every launch of the app starts it again. */
 export const SESSION_MS = 400 * DAY_MS;
@@ -29,6 +29,8 @@ const WIPE_MESSAGES: Record<WipeReason, string> = {
 
 export interface Caller extends Account {
   sessionId: string;
+  /** Only on a route that `mayOweCheck`, which must give and save nothing without it. */
+  owedCheck?: OwedCheck;
 }
 
 export function hashToken(token: string): string {
@@ -57,7 +59,10 @@ export function accountOf({ accountId, provider, membership, consentPending }: C
   return { accountId, provider, membership, consentPending };
 }
 
-type AccountFacts = Pick<AccountRow, "id" | "provider" | "familyId" | "memberId" | "pendingSince">;
+export type AccountFacts = Pick<
+  AccountRow,
+  "id" | "provider" | "familyId" | "memberId" | "pendingSince"
+>;
 
 export function describeAccount(row: AccountFacts): Account {
   const { id, familyId, memberId } = row;
@@ -68,6 +73,10 @@ export function describeAccount(row: AccountFacts): Account {
     consentPending: row.pendingSince !== null,
   };
 }
+
+/** No two phones share a session, so their tags differ as surely as random ones. */
+export const usualTagOf = (sessionId: string): string =>
+  idFromBytes(hash("sha256", `tag:${sessionId}`, "buffer")).slice(0, TAG_LENGTH);
 
 const wipeNoteIdOf = (sessionId: string) => hashToken(`farewell:${sessionId}`);
 
@@ -118,33 +127,12 @@ export async function closeSession({ prisma, sockets }: ServerContext, id: strin
   sockets.close({ sessionId: id }, "signed_out");
 }
 
-/** Says whose token this is and counts the request, or throws a 401, 410 or 429. */
-export type Authenticate = (token: string | undefined) => Promise<Caller>;
-
 /** An unknown token is only ever a 401, so that an empty or wrong database wipes no phone. */
-const signedOut = () => new HttpError(401, "signed_out", "Sign in first.");
+export const signedOut = () => new HttpError(401, "signed_out", "Sign in first.");
 
-export function createAuthenticator(
-  { prisma, runSql }: Database,
-  clock: Clock,
-  requestsPerMinute: number,
-): Authenticate {
-  const findSession = groupedSqlFunction<
-    { sessionId: string; now: number },
-    { account: AccountFacts; hits: number; waitMs: number } | null
-  >(runSql, "find_session");
-
-  return async (token) => {
-    if (!token) throw signedOut();
-    const sessionId = hashToken(token);
-    const session = await findSession({ sessionId, now: clock() });
-    if (session) {
-      if (session.hits > requestsPerMinute) throw tooManyRequests(session.waitMs);
-      return { sessionId, ...describeAccount(session.account) };
-    }
-    const word = await prisma.wipeNote.findUnique({ where: { id: wipeNoteIdOf(sessionId) } });
-    const reason = WIPE_REASONS.find((each) => each === word?.reason);
-    if (reason) throw new HttpError(410, reason, WIPE_MESSAGES[reason]);
-    throw signedOut();
-  };
+/** The refusal for a session that is not there. */
+export async function whyEnded(prisma: Transaction, sessionId: string): Promise<HttpError> {
+  const word = await prisma.wipeNote.findUnique({ where: { id: wipeNoteIdOf(sessionId) } });
+  const reason = WIPE_REASONS.find((each) => each === word?.reason);
+  return reason ? new HttpError(410, reason, WIPE_MESSAGES[reason]) : signedOut();
 }

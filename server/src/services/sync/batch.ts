@@ -19,7 +19,7 @@ import {
 import { HttpError } from "../../lib/errors";
 import type { Logger } from "../../lib/logger";
 import { checkPhoto } from "../photos";
-import { growthOf, serverTimeOf } from "./commits";
+import { growthOf, serverTimeOf, type JsonOf } from "./commits";
 import type { Snapshot } from "./familyCache";
 
 /** What one request's changes come to, before any of it is saved. */
@@ -35,6 +35,7 @@ interface BatchOptions {
   now: number;
   /** Changes that an earlier request applied. */
   appliedIds: string[];
+  jsonOf: JsonOf;
   logger: Pick<Logger, "error">;
 }
 
@@ -70,7 +71,7 @@ function passesWhenFull(data: FamilyData, change: Change): boolean {
 function addChange(
   batch: Batch,
   input: unknown,
-  { senderId, now }: BatchOptions,
+  { senderId, now, jsonOf }: BatchOptions,
 ): Refusal | undefined {
   let read = readChange(input);
   if (read.ok && read.change.type === "photo.set") read = checkPhoto(read.change);
@@ -84,7 +85,7 @@ function addChange(
 
   const { patch } = applied;
   if (readPatch(patch).passedOver) throw new Error("A phone could not read the changed record.");
-  const bytes = batch.bytes + growthOf(batch.data, patch);
+  const bytes = batch.bytes + growthOf(batch.data, patch, jsonOf);
   if (bytes > Math.max(batch.bytes, LIMITS.familyBytes) && !passesWhenFull(batch.data, change)) {
     return { code: "familyTooLarge" };
   }

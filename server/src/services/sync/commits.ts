@@ -72,20 +72,23 @@ function valueIn(data: Patch, kind: string, id: string): unknown {
   return kind === "family" ? data.family : tables[kind]?.[id];
 }
 
-const bytesOf = (...[kind, id, value]: FamilyRecord): number =>
-  value === undefined ? 0 : kind.length + id.length + Buffer.byteLength(JSON.stringify(value));
+/** One that remembers lets a record be weighed and stored from the same text. */
+export type JsonOf = (value: unknown) => string;
+
+const bytesOf = (jsonOf: JsonOf, kind: string, id: string, value: unknown): number =>
+  value === undefined ? 0 : kind.length + id.length + Buffer.byteLength(jsonOf(value));
 
 /** How many bytes a patch adds to a family's records. Less than none if it frees some. */
-export function growthOf(data: Patch, patch: Patch): number {
+export function growthOf(data: Patch, patch: Patch, jsonOf: JsonOf = JSON.stringify): number {
   let growth = 0;
   for (const [kind, id, value] of recordsOf(patch)) {
-    growth += bytesOf(kind, id, value) - bytesOf(kind, id, valueIn(data, kind, id));
+    growth += bytesOf(jsonOf, kind, id, value) - bytesOf(jsonOf, kind, id, valueIn(data, kind, id));
   }
   for (const id of Object.keys(patch.gone ?? {})) {
     for (const table of TABLES) {
       const held = data[table]?.[id];
       for (const purged of held ? recordsOf({ [table]: { [id]: held } }) : []) {
-        growth -= bytesOf(...purged);
+        growth -= bytesOf(jsonOf, ...purged);
       }
     }
   }
@@ -110,13 +113,17 @@ export interface Commit {
 
 type CommitFacts = Omit<Commit, "to" | "records" | "goneIds">;
 
-export function commitOf(patch: Patch, facts: CommitFacts): Commit {
+export function commitOf(
+  patch: Patch,
+  facts: CommitFacts,
+  jsonOf: JsonOf = JSON.stringify,
+): Commit {
   const { seq } = facts.from;
   const records = recordsOf(patch).map(([kind, id, value], index) => ({
     kind,
     id,
     seq: seq + index + 1,
-    body: JSON.stringify(value),
+    body: jsonOf(value),
   }));
   // The last group of a UUID is 48 random bits, from a pool that is cheaper than `randomBytes`.
   const next = { seq: seq + records.length, mark: randomUUID().slice(-12) };

@@ -5,6 +5,7 @@ import {
   idSchema,
   isAdult,
   membersOf,
+  memoByKey,
   visibleTo,
   type SyncAnswer,
   type SyncRequest,
@@ -24,12 +25,13 @@ async function prepareCommit(request: Push, before: Snapshot, appliedIds: string
   const { familyId, memberId: senderId, changes, clock, logger } = request;
   if (!before.data.members[senderId]?.hasSignIn) throw noFamily();
   const now = clock();
-  const batch = await applyBatch(before, changes, { senderId, now, appliedIds, logger });
+  const jsonOf = memoByKey<unknown, string>(JSON.stringify);
+  const batch = await applyBatch(before, changes, { senderId, now, appliedIds, jsonOf, logger });
   const { patch, accepted, pushes, latestStamp } = batch;
   const changeIds = accepted.map(({ id }) => id);
   const facts = { familyId, from: before.head, changeIds, pushes, latestStamp, savedAt: now };
   const departure = (patch.members ?? patch.gone) && departureIn(before.data, patch, now);
-  return { batch, departure, commit: commitOf(patch, facts) };
+  return { batch, departure, commit: commitOf(patch, facts, jsonOf) };
 }
 
 /** The family as it is now, or nothing if its history lacks the sender's cursor. */
