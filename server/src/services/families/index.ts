@@ -37,8 +37,17 @@ export function createFamilies({ store, cache, relay, clock }: SyncParts<SqlStor
           checkReadable(patch);
           const commit = ownCommitOf(familyId, before, patch, clock());
           await locked.save(commit);
-          return { commit, result, patch, data: applyPatch(before.data, patch), accepted: [] };
+          const bytes = before.bytes + growthOf(before.data, patch);
+          return {
+            commit,
+            result,
+            patch,
+            data: applyPatch(before.data, patch),
+            bytes,
+            accepted: [],
+          };
         });
+        cache.advance(commit, written);
         announce(relay, commit, written);
         return result;
       }),
