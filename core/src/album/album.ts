@@ -1,6 +1,6 @@
 /** A child's keepsakes and finished trails, from the stones of their goals. Archived goals count. */
 import { compareText } from "../collections";
-import { memoByKey, memoBySources } from "../memo";
+import { memoByIdentity, memoByKey, memoBySources } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Goal } from "../model/records";
 import type { Day } from "../model/values";
@@ -12,7 +12,7 @@ import { isStepMet } from "../rules/progress";
 import { dayReached, nextLandmark } from "../trail/landmarks";
 import { countryOf } from "../trail/places";
 import { STONES_PER_LANDMARK } from "../trail/scenes";
-import { arrivalOf, storyOf } from "../trail/story";
+import { arrivalOf, storyOf, type TrailStory } from "../trail/story";
 import type { SiteId } from "../trail/treats";
 import { destinationKeepsake, keepsakeAt, type Keepsake } from "./keepsakes";
 
@@ -29,17 +29,19 @@ export interface NextKeepsake extends Keepsake {
 const goalsOfChild = (data: FamilyData, childId: string) =>
   goalsOf(data).filter((goal) => goal.childId === childId);
 
-const newestFirst = <Dated extends { day: Day; at: number }>(items: Dated[]) =>
-  items.sort((a, b) => compareText(a.day, b.day) || a.at - b.at).reverse();
+type Dated = { day: Day; at: number };
+const oldestFirst = (a: Dated, b: Dated) => compareText(a.day, b.day) || a.at - b.at;
+const newestFirst = <Item extends Dated>(items: Item[]) => items.sort(oldestFirst).reverse();
 
-/** The landmarks that a trail has reached, and its destination, in the order of their stones. */
-function sitesReached(data: FamilyData, goal: Goal): SiteId[] {
-  const { ticks, arrival } = storyOf(data, goal.id);
+const sitesIn = memoByIdentity(({ ticks, arrival }: TrailStory) => {
   const landmarksBy = (place: number) => Math.floor(place / STONES_PER_LANDMARK);
   const sites = Array.from({ length: landmarksBy(ticks.length) }, (_, index): SiteId => index + 1);
   if (arrival) sites.splice(landmarksBy(arrival.place), 0, "end");
   return sites;
-}
+});
+
+/** The landmarks that a trail has reached, and its destination, in the order of their stones. */
+const sitesReached = (data: FamilyData, goal: Goal): SiteId[] => sitesIn(storyOf(data, goal.id));
 
 const finders = memoBySources<Goal, (site: SiteId) => FoundKeepsake[]>();
 
@@ -64,22 +66,34 @@ function finderOf(data: FamilyData, goal: Goal) {
 export const keepsakesOfGoal = (data: FamilyData, goal: Goal): FoundKeepsake[] =>
   sitesReached(data, goal).flatMap(finderOf(data, goal));
 
+interface Pile {
+  sites: SiteId[];
+  foundAt: (site: SiteId) => FoundKeepsake[];
+  left: number;
+}
+
+function takeNewest(piles: Pile[]): FoundKeepsake | undefined {
+  let newest: { top: FoundKeepsake; pile: Pile } | undefined;
+  for (const pile of piles) {
+    const site = pile.sites[pile.left - 1];
+    const top = site && pile.foundAt(site)[0];
+    if (top && (!newest || oldestFirst(top, newest.top) >= 0)) newest = { top, pile };
+  }
+  if (newest) newest.pile.left--;
+  return newest?.top;
+}
+
 /** Newest first. Each stays the same object until its own trail changes. */
 export function keepsakesOf(data: FamilyData, childId: string, most = Infinity): FoundKeepsake[] {
   // Each is taken from the top of its trail's pile, so older ones are never looked at.
-  const piles = new Map(
-    goalsOfChild(data, childId).map((goal) => [
-      goal.id,
-      { sites: sitesReached(data, goal), foundAt: finderOf(data, goal) },
-    ]),
-  );
+  const piles = goalsOfChild(data, childId).map((goal): Pile => {
+    const [sites, foundAt] = [sitesReached(data, goal), finderOf(data, goal)];
+    return { sites, foundAt, left: sites.length };
+  });
   const found: FoundKeepsake[] = [];
   while (found.length < most) {
-    const [newest] = newestFirst(
-      [...piles.values()].flatMap(({ sites, foundAt }) => sites.slice(-1).flatMap(foundAt)),
-    );
+    const newest = takeNewest(piles);
     if (!newest) break;
-    piles.get(newest.goalId)?.sites.pop();
     found.unshift(newest);
   }
   return newestFirst(found);

@@ -14,6 +14,7 @@ import {
   mayHaveHad,
   type MonthHistory,
   MonthReader,
+  outlineOf,
   packMonth,
   type Tick,
   tickedDaysOf,
@@ -81,15 +82,16 @@ export class MonthLog {
 
   /** Each completion's first tick. */
   run(): Run {
-    return (this.known.run ??= {
-      ...this.outline(),
-      length: completionsIn(this.text),
-      decode: () => distinctBy(this.ticks(), completionKey),
-    });
+    if (this.known.run) return this.known.run;
+    const { firstAt, lastAt, soleMemberId } = this.outline();
+    const length = completionsIn(this.text);
+    const decode = () =>
+      this.ticks().length === length ? this.ticks() : distinctBy(this.ticks(), completionKey);
+    return (this.known.run = { firstAt, lastAt, soleMemberId, length, decode });
   }
 
   private outline(): TickOutline {
-    return (this.known.outline ??= this.read().outline());
+    return (this.known.outline ??= outlineOf(this.text));
   }
 
   private read(): MonthReader {

@@ -10,8 +10,8 @@
  *
  * There is room to grow: a reader passes over cells at the end of a row, and sections at the end.
  */
-import { compareText, distinctBy } from "../collections";
-import { type Day, FORMER_MEMBER } from "../model/values";
+import { compareText, distinctBy, mapValues } from "../collections";
+import { type Day, FORMER_MEMBER, ID_LENGTH } from "../model/values";
 import { FORMAT } from "../model/format";
 import { dateInMonth, dayInMonth } from "../rules/days";
 import { dayBit } from "./dayMask";
@@ -78,6 +78,8 @@ export interface MonthHistory {
 }
 
 const RADIX = 36;
+/** With one digit more, a stamp could lie beyond the last moment that a `Date` holds. */
+const STAMP_DIGITS = 10;
 const writeNumber = (value: number) => value.toString(RADIX);
 const readNumber = (cell = "") => parseInt(cell, RADIX);
 const writeRows = (rows: string[][]) => rows.map((cells) => cells.join(",")).join(";");
@@ -94,18 +96,28 @@ const PART_LETTERS = { cheers: "c", exceptions: "e", moves: "m" };
 export const tickedDaysOf = (packed: string | undefined): number =>
   packed ? readNumber(packed) : 0;
 
-const headerOf = (packed: string) => packed.slice(0, packed.indexOf("|")).split(",");
+/** Where the cell that lies so many commas on starts. Rules read thousands, and splitting is slow. */
+function cellAfter(text: string, commas: number, from = 0): number {
+  let at = from;
+  for (let passed = 0; passed < commas; passed++) at = text.indexOf(",", at) + 1;
+  return at;
+}
 
-export const completionsIn = (packed: string): number => readNumber(headerOf(packed)[2]) || 0;
+/** No number is longer than a stamp. */
+const numberAt = (text: string, at: number) => readNumber(text.slice(at, at + STAMP_DIGITS));
+
+export const completionsIn = (packed: string): number =>
+  numberAt(packed, cellAfter(packed, 2)) || 0;
+
+const HAS_PART = mapValues(PART_LETTERS, (letter) => new RegExp(`^\\w*,\\w*,\\w*,\\w*${letter}`));
 
 export const hasPart = (packed: string, part: keyof typeof PART_LETTERS): boolean =>
-  headerOf(packed)[3]?.includes(PART_LETTERS[part]) ?? false;
+  !!HAS_PART[part]?.test(packed);
 
 export const mentions = (packed: string, memberId: string): boolean => packed.includes(memberId);
 
 const [COUNT, DATE, TAG, CELL] = ["[0-9a-z]{1,3}", "[1-9a-v]", "[0-9a-z]{5}", "[^,;|]*"];
-/** With one digit more, a stamp could lie beyond the last moment that a `Date` holds. */
-const STAMP = "[0-9a-z]{1,10}";
+const STAMP = `[0-9a-z]{1,${STAMP_DIGITS}}`;
 const MAYBE_DAY = "(?:20\\d\\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01]))?";
 const MORE_CELLS = "(?:,[^;|]*)?";
 const rowsOf = (row: string) => `(?:${row}(?:;${row})*)?`;
@@ -145,10 +157,10 @@ const tickCells = (tick: Tick, person: (id: string) => string) => [
 
 /** Adds a row after a month's other ticks, without reading them. Its day must have none yet. */
 export function appendTick(packed: string, tick: Tick): string {
-  const [, peopleText = "", rows, ...otherSections] = packed.split("|");
+  const [headerText = "", peopleText = "", rows, ...otherSections] = packed.split("|");
   const people = peopleText.split(",");
   const row = tickCells(tick, personAmong(people)).join(",");
-  const header = headerOf(packed);
+  const header = headerText.split(",");
   header[0] = writeNumber(tickedDaysOf(packed) | dayBit(dateInMonth(tick.date)));
   header[2] = writeNumber(completionsIn(packed) + 1);
   return [header.join(","), people.join(","), `${rows};${row}`, ...otherSections].join("|");
@@ -205,6 +217,19 @@ export interface TickOutline {
 /** The first tick's member is always person 0. */
 const TICK_FOR_ANOTHER = /;\w+,\w+,[^0]/;
 
+/** Of a month that has ticks. */
+export function outlineOf(packed: string): TickOutline {
+  const peopleAt = packed.indexOf("|") + 1;
+  const ticksAt = packed.indexOf("|", peopleAt) + 1;
+  const rows = packed.slice(ticksAt, packed.indexOf("|", ticksAt));
+  const isShared = packed[peopleAt + ID_LENGTH] === "," && TICK_FOR_ANOTHER.test(rows);
+  return {
+    firstAt: numberAt(rows, cellAfter(rows, 4)),
+    lastAt: numberAt(rows, cellAfter(rows, 4, rows.lastIndexOf(";") + 1)),
+    soleMemberId: isShared ? null : packed.slice(peopleAt, peopleAt + ID_LENGTH),
+  };
+}
+
 /** Decodes the parts of one month, each on its own. Cells are read by index, which Hermes does fastest. */
 export class MonthReader {
   private readonly sections: string[];
@@ -217,16 +242,6 @@ export class MonthReader {
   ) {
     this.sections = packed.split("|");
     this.people = this.sections[SECTION.people]?.split(",") ?? [];
-  }
-
-  outline(): TickOutline {
-    const rows = this.sections[SECTION.ticks] ?? "";
-    const madeAt = (row: string) => readNumber(row.split(/[,;]/, 5)[4]);
-    return {
-      firstAt: madeAt(rows),
-      lastAt: madeAt(rows.slice(rows.lastIndexOf(";") + 1)),
-      soleMemberId: TICK_FOR_ANOTHER.test(rows) ? null : this.person("0"),
-    };
   }
 
   ticks(): Tick[] {

@@ -141,7 +141,7 @@ export class StepLog {
   }
 
   exceptions(): Exception[] {
-    return this.months.flatMap((month) => this.month(month).exceptions());
+    return this.monthsWith("exceptions").flatMap((month) => month.exceptions());
   }
 
   moves(): Moves {
@@ -149,19 +149,24 @@ export class StepLog {
   }
 
   /** Hidden ones too. */
-  cheers(): Cheer[] {
-    return this.months.flatMap((month) => this.month(month).cheers());
+  cheers(fromMonth?: string): Cheer[] {
+    return this.monthsWith("cheers", fromMonth).flatMap((month) => month.cheers());
   }
 
   mentionsIn(month: string, memberId: string): boolean {
     return mentions(this.history[month] ?? "", memberId);
   }
 
+  private monthsWith(part: Parameters<typeof hasPart>[1], fromMonth = ""): MonthLog[] {
+    return this.months
+      .filter((month) => month >= fromMonth && hasPart(this.history[month] ?? "", part))
+      .map((month) => this.month(month));
+  }
+
   private findMoves(): Moves {
     const moves: Moves = { from: new Map(), onto: new Map() };
-    for (const month of this.months) {
-      if (!hasPart(this.history[month] ?? "", "moves")) continue;
-      for (const move of this.month(month).exceptions()) {
+    for (const month of this.monthsWith("moves")) {
+      for (const move of month.exceptions()) {
         if (!move.movedTo) continue;
         // Another phone had ticked it already, so there was nothing left to move.
         const wasDone = this.ticksOn(move.date).some((tick) => tick.completedAt < move.movedAt);

@@ -84,6 +84,13 @@ export class Timeline {
     return ticks;
   }
 
+  /** How many were made up to a moment. */
+  countBy(at: number): number {
+    const run = this.runs.find(({ firstAt, lastAt }) => firstAt <= at && at < lastAt);
+    const inRun = run ? ticksIn(run).filter((tick) => tick.completedAt <= at).length : 0;
+    return lengthOf(this.runs.filter(({ lastAt }) => lastAt <= at)) + inRun;
+  }
+
   /** -1 if that completion is not here. */
   indexOf(sought: Tick): number {
     const key = completionKey(sought);

@@ -1,5 +1,3 @@
-import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { lightFormat } from "date-fns/lightFormat";
 import { modulo } from "../collections";
 import { memoByKey } from "../memo";
@@ -14,15 +12,18 @@ export function momentOf(day: Day, time = "12:00"): Date {
   return new Date(year, month - 1, date, Number(time.slice(0, 2)), Number(time.slice(3)));
 }
 
-const A_MONDAY = "2024-01-01";
+// Labels are counted on UTC's calendar, where all days are equally long. No moment is converted.
+const DAY_MS = 86_400_000;
+const A_MONDAY = Date.UTC(2024, 0, 1);
 
-// Lists and streaks ask these for every step and day. The answers hold in every zone.
+// Lists and streaks ask these for every step and day.
 /** Days count from a Monday, so that seven of them make a week. */
-export const dayNumber = memoByKey((day: Day) =>
-  differenceInCalendarDays(momentOf(day), momentOf(A_MONDAY)),
-);
-export const dayFromNumber = memoByKey((number: number) =>
-  dayOf(addDays(momentOf(A_MONDAY), number)),
+export const dayNumber = memoByKey((day: Day) => {
+  const start = Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dateInMonth(day));
+  return (start - A_MONDAY) / DAY_MS;
+});
+export const dayFromNumber = memoByKey((number: number): Day =>
+  new Date(A_MONDAY + number * DAY_MS).toISOString().slice(0, 10),
 );
 
 export const shiftDay = (day: Day, days: number): Day => dayFromNumber(dayNumber(day) + days);

@@ -46,19 +46,18 @@ export function recentCheers(data: FamilyData, reader: Member, today: Day): Chee
   const firstDay = shiftDay(today, -NEW_FOR_DAYS);
   const since = momentOf(firstDay, "00:00").getTime();
   const firstMonth = monthOf(firstDay);
-  const newsOf = (step: Step, history: StepHistory) =>
-    Object.keys(history)
-      // A once step can be ticked, and so cheered, long after its own date.
-      .filter((month) => month >= firstMonth || isOnceStep(step))
-      .flatMap((month) => logOf(data, step.id).month(month).cheers())
+  function newsOf(step: Step): Cheer[] {
+    const log = logOf(data, step.id);
+    // A once step can be ticked, and so cheered, long after its own date.
+    return log
+      .cheers(isOnceStep(step) ? undefined : firstMonth)
       .filter((cheer) => cheer.createdAt >= since && isShownCheer(data, cheer));
+  }
   const recent: Cheer[] = [];
   for (const step of listedSteps(data)) {
     const history = data.history[step.id];
     if (!history) continue;
-    for (const cheer of newsOfSteps(history, [step, data.members, since], () =>
-      newsOf(step, history),
-    )) {
+    for (const cheer of newsOfSteps(history, [step, data.members, since], () => newsOf(step))) {
       if (recipients.has(cheer.toId)) recent.push(cheer);
     }
   }

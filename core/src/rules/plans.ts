@@ -22,7 +22,8 @@ export const planVersionOn = (step: Step, day: Day): PlanVersion =>
 export const planOn = (step: Step, day: Day): Plan => planVersionOn(step, day).plan;
 
 /** The plan as last edited. */
-export const currentPlan = (step: Step): Plan => (step.plans.at(-1) ?? step.plans[0]).plan;
+export const currentPlan = (step: Step): Plan =>
+  (step.plans[step.plans.length - 1] ?? step.plans[0]).plan;
 
 export const isOnceStep = (step: Step): boolean => isOnce(currentPlan(step));
 

@@ -4,7 +4,7 @@ import { logOf } from "../history/stepLog";
 import { memoByIdentity } from "../memo";
 import type { FamilyData } from "../model/familyData";
 import type { Step } from "../model/records";
-import type { Day } from "../model/values";
+import { type Day, LAST_DAY } from "../model/values";
 import { dateInMonth, dayBefore, dayInMonth, earlierDay, monthOf } from "./days";
 import { dueRangeOf, mayOwn, stepsInMonth } from "./dueRange";
 import { listedSteps } from "./goals";
@@ -38,11 +38,12 @@ function walkMonth(data: FamilyData, memberId: string, end: Day, today: Day) {
   return { days: countDays(done & walked), isBroken };
 }
 
+const firstDueDay = memoByIdentity((data: FamilyData) =>
+  listedSteps(data).reduce((day, step) => earlierDay(day, dueRangeOf(data, step).first), LAST_DAY),
+);
+
 function walkBack(data: FamilyData, memberId: string, from: Day, today: Day): number {
-  const firstDue = listedSteps(data).reduce(
-    (day, step) => earlierDay(day, dueRangeOf(data, step).first),
-    today,
-  );
+  const firstDue = firstDueDay(data);
   let streak = 0;
   for (let end = from; end >= firstDue; end = endOfMonthBefore(end)) {
     const { days, isBroken } = walkMonth(data, memberId, end, today);

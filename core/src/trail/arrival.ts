@@ -54,21 +54,11 @@ function closingsOf(data: FamilyData, goal: Goal, step: Step): Closing[] {
   });
 }
 
-function stonesBy(ticks: Timeline, at: number): number {
-  let [low, high] = [0, ticks.length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if ((ticks.at(middle)?.completedAt ?? at) <= at) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** For a goal at 100%. Later ticks and edits that leave it finished do not move its destination. */
 export function findArrival(data: FamilyData, goal: Goal, ticks: Timeline): Arrival | null {
   const last = everyStepOf(data, goal.id)
     .flatMap((step) => closingsOf(data, goal, step))
     .sort(byTime)
     .at(-1);
-  return last ? { ...last, place: stonesBy(ticks, last.at) } : null;
+  return last ? { ...last, place: ticks.countBy(last.at) } : null;
 }
