@@ -1,5 +1,5 @@
 import { cheerKey, type FamilyData, inboxOf, recentCheers } from "@family-trail/core";
-import { useCallback, useDeferredValue, useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { CheerRow } from "@/components/cheers/CheerRow";
@@ -9,18 +9,21 @@ import { useFamily, useViewer } from "@/hooks/useFamily";
 import { useToday } from "@/hooks/useToday";
 import type { RouteProps } from "@/src/navigation/routes";
 
+const RECENT_DAYS = 90;
+const SCREENFUL = 15;
+
 export function CheersScreen({ navigation }: RouteProps<"Cheers">) {
   const { t } = useTranslation();
   const viewer = useViewer();
   const today = useToday();
-  // The screen opens on the recent cheers, and years of older ones are read once those show.
-  const isOpening = useDeferredValue(false, true);
+  // Years of older cheers are read only when the recent ones run out.
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const select = useCallback(
     (data: FamilyData) => {
-      const recent = isOpening ? recentCheers(data, viewer, today) : [];
-      return recent.length > 0 ? recent : inboxOf(data, viewer);
+      const recent = hasReachedEnd ? [] : recentCheers(data, viewer, today, RECENT_DAYS);
+      return recent.length >= SCREENFUL ? recent : inboxOf(data, viewer);
     },
-    [isOpening, viewer, today],
+    [hasReachedEnd, viewer, today],
   );
   const cheers = useFamily(select, shallowEqual);
   const { unreadKeys, markAllRead } = useCheerMarks();
@@ -37,6 +40,8 @@ export function CheersScreen({ navigation }: RouteProps<"Cheers">) {
         tabIndex={0}
         data={cheers}
         extraData={marked}
+        onEndReached={() => setHasReachedEnd(true)}
+        onEndReachedThreshold={0.5}
         keyExtractor={cheerKey}
         renderItem={({ item }) => (
           <CheerRow cheer={item} unread={marked.includes(cheerKey(item))} />

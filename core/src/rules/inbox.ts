@@ -41,9 +41,14 @@ const newsOfSteps = memoBySources<StepHistory, Cheer[]>();
  * The inbox's recent cheers, newest first. The badge asks at launch and after every tick, so this
  * reads recent months only, and again only those of a step whose history has changed.
  */
-export function recentCheers(data: FamilyData, reader: Member, today: Day): Cheer[] {
+export function recentCheers(
+  data: FamilyData,
+  reader: Member,
+  today: Day,
+  days = NEW_FOR_DAYS,
+): Cheer[] {
   const recipients = readableBy(data, reader);
-  const firstDay = shiftDay(today, -NEW_FOR_DAYS);
+  const firstDay = shiftDay(today, -days);
   const since = momentOf(firstDay, "00:00").getTime();
   const firstMonth = monthOf(firstDay);
   function newsOf(step: Step): Cheer[] {
