@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { EmptyState, Screen } from "@/components/ui";
 import { reportCrash } from "@/src/services/crash/crashSink";
 import { watchUncaught } from "@/src/services/crash/uncaught";
+import { endLaunchAfterPaint } from "@/src/services/launch";
 
 interface CrashGuardProps {
   children: ReactNode;
@@ -28,6 +29,8 @@ export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean }>
 
   override componentDidCatch(error: unknown) {
     void reportCrash(error, "render");
+    // Unsent changes must leave even if the first screen never appears.
+    endLaunchAfterPaint();
   }
 
   override render() {
