@@ -1,6 +1,6 @@
 import { clampTo, type Size } from "@family-trail/core/trail";
 import { useNavigation } from "@react-navigation/native";
-import { memo, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -92,7 +92,8 @@ const GoalDetail = memo(function GoalDetail({ trail }: { trail: Trail }) {
 
 export function GoalDetailScreen({ route }: RouteProps<"GoalDetail">) {
   const { t } = useTranslation();
-  const trail = useTrail(route.params.goalId);
+  // A tick renders most of this screen, which must not hold up the next tap or a scroll.
+  const trail = useDeferredValue(useTrail(route.params.goalId));
   if (trail) return <GoalDetail trail={trail} />;
   return (
     <Screen title={t("goals.title")}>

@@ -180,7 +180,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   stack: { flexDirection: "column", alignItems: "stretch", paddingTop: 9 },
-  words: { flex: 1, gap: 1, paddingStart: 2 },
+  words: { flex: 1, gap: 1, marginStart: 2 },
   caption: { flexDirection: "row", columnGap: 3 },
   wrapped: { flexDirection: "column" },
   unseen: { opacity: 0 },

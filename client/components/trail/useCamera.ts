@@ -1,5 +1,6 @@
 import {
   cameraOn,
+  clampTo,
   sceneHolding,
   sceneIndexAt,
   skyTop,
@@ -22,7 +23,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { shallowEqual } from "react-redux";
 
 /** How far beyond the view scenes are drawn. Most visits never scroll, and need only what shows. */
-const DRAW_AHEAD = { still: -1, scrolled: 330 };
+const DRAW_AHEAD = { still: -1, scrolled: 150 };
 const GLIDE_MS = 600;
 /** The walker is brought back into view when its feet come this close to an edge. */
 const EDGE = { top: 150, bottom: 62 };
@@ -41,12 +42,17 @@ export function useCamera(frame: TrailFrame, place: number) {
   const glideEnds = useRef(0);
 
   /** What shows at `to`, and on the way there. */
-  const sightOf = (to: number, margin: number, from = to) => ({
-    from: sceneIndexAt(frame, Math.max(from, to) + height + margin),
-    middle: sceneIndexAt(frame, to + Math.min(height, STRETCH_HEIGHT) / 2),
-    to: sceneIndexAt(frame, Math.min(from, to) - margin),
-    walkerInView: walkerY > to && walkerY < to + height,
-  });
+  function sightOf(to: number, margin: number, from = to) {
+    const middle = sceneIndexAt(frame, to + Math.min(height, STRETCH_HEIGHT) / 2);
+    // Both neighbours, so that a scroll renders once for each scene that it passes.
+    const beside = margin > 0 ? 1 : 0;
+    return {
+      from: clampTo(middle - beside, 0, sceneIndexAt(frame, Math.max(from, to) + height + margin)),
+      middle,
+      to: Math.max(middle + beside, sceneIndexAt(frame, Math.min(from, to) - margin)),
+      walkerInView: walkerY > to && walkerY < to + height,
+    };
+  }
 
   const [sight, setSight] = useState(() => sightOf(opening, DRAW_AHEAD.still));
   const asked = useRef(sight);
