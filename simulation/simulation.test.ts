@@ -16,7 +16,7 @@ test.each([...seeds(25), 131, 1577])(
 );
 
 test("those runs made every kind of change that a person can", () => {
-  const all = changeSchema.def.options.map(({ shape }) => shape.type.value);
+  const all = changeSchema.def.options.map(({ shape }) => shape.type.def.values[0]);
   const onlyOfferedBack = ["member.unlink", "record.recall"];
   expect(all.filter((type) => !accepted.has(type) && !onlyOfferedBack.includes(type))).toEqual([]);
 });

@@ -33,7 +33,7 @@ test("docs/api.md lists every route and event, and no route that is gone", () =>
 });
 
 test("docs/api.md lists every change and plan setting, and its example is a valid request", () => {
-  const types = changeSchema.def.options.map((option) => option.shape.type.value);
+  const types = changeSchema.def.options.map((option) => option.shape.type.def.values[0]);
   expect(
     [...types, ...PLAN_SETTINGS].filter((name) => !page("api.md").includes(`\`${name}\``)),
   ).toEqual([]);

@@ -244,7 +244,7 @@ describe(`for ${CALLERS.join(", ")}`, () => {
   test("the tables leave out no route and no change", () => {
     const routes = world.server.routes.map(({ method, path }) => `${method.toUpperCase()} ${path}`);
     expect(Object.keys(ROUTES).sort()).toEqual(routes.sort());
-    const types = changeSchema.def.options.map((option) => option.shape.type.value);
+    const types = changeSchema.def.options.map((option) => option.shape.type.def.values[0]);
     expect(new Set(Object.keys(CHANGES).map(typeOf))).toEqual(new Set(types));
   });
 

@@ -112,7 +112,7 @@ function valueOf(shape, field) {
 /** Any change that the schema names, so that a new kind is fuzzed without a word here. */
 export const wildChange = fc.oneof(
   ...changeSchema.def.options.map((option) => {
-    const type = option.shape.type.value;
+    const type = option.shape.type.def.values[0];
     // A purge ends most of the fun, and steps and their history have the most to go wrong.
     const weight = /purge|remove|unlink/.test(type)
       ? 1
