@@ -13,7 +13,7 @@ export * from "./model/refusals";
 export * from "./model/values";
 export * from "./model/wire";
 
-export type { Cheer, Exception, Tick } from "./history/packedMonth";
+export { type Cheer, type Exception, outlineOf, type Tick } from "./history/packedMonth";
 export { logOf } from "./history/stepLog";
 
 export * from "./rhythm";

@@ -1,4 +1,11 @@
-import { FORMAT, visibleTo, type PullAnswer } from "@family-trail/core";
+import {
+  compareText,
+  FORMAT,
+  outlineOf,
+  visibleTo,
+  type Patch,
+  type PullAnswer,
+} from "@family-trail/core";
 import { HttpError } from "../../lib/errors";
 import { noFamily } from "../accounts/access";
 import { patchOf, readCursor, serverTimeOf, writeCursor } from "./commits";
@@ -28,6 +35,18 @@ export async function readSince(
   };
 }
 
+/** Gzip looks back only a few steps, and finds most in one member's from the same time of day. */
+function withLikeStepsTogether(patch: Patch): Patch {
+  if (!patch.history) return patch;
+  const steps = Object.entries(patch.history).map((entry) => {
+    const [month, packed = ""] = Object.entries(entry[1])[0] ?? [];
+    const { soleMemberId, firstAt } = outlineOf(packed);
+    return { entry, likeness: `${month} ${soleMemberId} ${firstAt}` };
+  });
+  steps.sort((a, b) => compareText(a.likeness, b.likeness));
+  return { ...patch, history: Object.fromEntries(steps.map(({ entry }) => entry)) };
+}
+
 export async function pull(
   { store, clock }: SyncParts,
   member: Membership,
@@ -38,7 +57,7 @@ export async function pull(
   if (!reader?.hasSignIn) throw noFamily();
   return {
     format: FORMAT,
-    patch: visibleTo(reader, patch),
+    patch: withLikeStepsTogether(visibleTo(reader, patch)),
     cursor,
     more,
     behind,
