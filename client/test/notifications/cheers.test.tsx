@@ -1,9 +1,10 @@
-import { cheersOn, dayAfter, logOf, momentOf } from "@family-trail/core";
+import { cheersOn, dayAfter, daysFrom, logOf, momentOf } from "@family-trail/core";
 import { GUARDIAN, KID, ORGANIZER, TEEN, TestFamily } from "@family-trail/core/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { CheerButton } from "@/components/cheers/CheerButton";
 import { NotificationsRunner } from "@/components/reminders/NotificationsRunner";
+import { CardList } from "@/components/ui/CardList";
 import { navigationRef } from "@/src/navigation/navigationRef";
 import { RootNavigator } from "@/src/navigation/RootNavigator";
 import { keepNotifying } from "@/src/services/notifications/keepNotifying";
@@ -207,4 +208,19 @@ it("marks a kid's cheer as new once for the parent and once more for the kid", (
   expect(label).toBe("New, Alex cheered Mia, 🎉, Float, Mon 1 Mar");
   expect(visit({ readCheers }).label).toBe("Alex cheered Mia, 🎉, Float, Mon 1 Mar");
   expect(visit({ readCheers, childViewMemberId: KID }).label).toMatch(/^New, Alex cheered you/);
+});
+
+it("reads cheers older than three months once the list reaches its end", () => {
+  const kidsStep = family.addStep("Float", { keepGoing: true });
+  for (const day of [date, ...daysFrom("2027-08-01", "2027-08-20")]) {
+    setToday((family.today = day));
+    family.tick(kidsStep, day);
+    const cheer = { type: "cheer.send", stepId: kidsStep, date: day, toId: KID, emoji: "🎉" };
+    family.do(cheer, { by: GUARDIAN, at: momentOf(day).getTime() });
+  }
+  renderApp({ data: family.data }, { name: "Cheers" });
+  const list = () => screen.UNSAFE_getAllByType(CardList).at(-1);
+  expect(list().props.data).toHaveLength(20);
+  fireEvent(list(), "endReached");
+  expect(list().props.data).toHaveLength(21);
 });
