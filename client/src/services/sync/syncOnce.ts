@@ -45,7 +45,7 @@ export async function syncOnce(parts: SyncParts, signal: AbortSignal): Promise<n
     return held;
   }
 
-  const { pullPage, ask } = syncRequests(parts, signal, () => {
+  const { pullPages, ask } = syncRequests(parts, signal, () => {
     // A first sync is large, and has a waiting screen of its own.
     if (localCopy().whole) store.dispatch(connectionChanged("offline"));
   });
@@ -95,12 +95,12 @@ export async function syncOnce(parts: SyncParts, signal: AbortSignal): Promise<n
 
   /** Each page is stored as it comes, so a first sync goes on where it stopped. */
   async function firstSync(): Promise<void> {
-    while (!localCopy().whole) {
-      const page = await pullPage(localCopy().cursor ?? "");
+    if (localCopy().whole) return;
+    await pullPages(localCopy().cursor ?? "", (page) => {
       if (page.unread?.family && !localCopy().confirmed) throw formatError(UPDATE_REQUIRED);
       takeIn(page, { replaces: page.behind, partial: page.more });
       if (localCopy().cursor !== page.cursor) throw new Error("The first page had no family.");
-    }
+    });
   }
 
   /**

@@ -22,6 +22,12 @@ const PATIENCE_MS = 4000;
 /** The first release named no format. */
 const formatSchema = z.object({ format: z._default(z.int(), 1) });
 
+/** An answer in another format is left for `readAnswer` to name. */
+const pagingSchema = z.catch(z.pick(pullAnswerSchema, { more: true, cursor: true }), {
+  more: false,
+  cursor: "",
+});
+
 /** Records and cheers are read one by one, so that an unreadable one never stops the rest. */
 const oneByOne = {
   patch: z.pipe(
@@ -99,8 +105,22 @@ export function syncRequests(network: Network, signal: AbortSignal, onSilence: (
     }).finally(stop);
   }
 
-  const pullPage = async (since: string) =>
-    readAnswer(await patiently((each) => transport.pull(since, each)));
+  const pull = (since: string) => patiently((each) => transport.pull(since, each));
+  const pullPage = async (since: string) => readAnswer(await pull(since));
+
+  /** Hands over each page after a cursor, with the next one on its way meanwhile. */
+  async function pullPages(since: string, onPage: (page: Answer) => void): Promise<void> {
+    let coming: Promise<Reply> | null = pull(since);
+    while (coming) {
+      const reply: Reply = await coming;
+      const { more, cursor } = readReply(reply, pagingSchema);
+      coming = more ? pull(cursor) : null;
+      // Its failure is met in the next turn. It leaves only once this task is over.
+      coming?.catch(() => undefined);
+      if (coming) await new Promise<void>((resolve) => setTimer(resolve, 0));
+      onPage(readAnswer(reply));
+    }
+  }
 
   /** A proxy may allow less than our server does. */
   async function push(since: string, changes: Change[]): Promise<Answer> {
@@ -136,5 +156,5 @@ export function syncRequests(network: Network, signal: AbortSignal, onSilence: (
     return answer;
   }
 
-  return { pullPage, ask };
+  return { pullPages, ask };
 }
