@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Emoji, Touchable } from "@/components/ui";
 import { spoken } from "@/src/i18n/lists";
 import { PICTURE_SHARE, type Subject } from "./art/looks";
-import { overBox, overDisc } from "./placing";
+import { overDisc } from "./placing";
 import { PopIn } from "./PopIn";
 import type { OnOpen } from "./TrailSheet";
 import { stoneLabel } from "./words";
@@ -24,17 +24,14 @@ interface StonePictureProps {
 const StonePicture = memo(function StonePicture(props: StonePictureProps) {
   const { stone, picture, size, scale, label, isNew, onOpen } = props;
   if (!onOpen && !isNew) {
-    const line = overBox(
-      {
-        x: stone.x * scale - size,
-        y: stone.y * scale - size * 0.675,
-        width: size * 2,
-        height: size * 1.25,
-      },
-      1,
-    );
+    // Placed by itself, which spares a small trail a view for each stone.
+    const line = {
+      start: stone.x * scale - size,
+      top: stone.y * scale - size * 0.65,
+      width: size * 2,
+    };
     return (
-      <Emoji testID="mini-stone" size={size} style={line}>
+      <Emoji testID="mini-stone" size={size} style={{ position: "absolute", ...line }}>
         {picture}
       </Emoji>
     );
