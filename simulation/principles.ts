@@ -9,7 +9,6 @@ import {
   goalProgress,
   goalsOf,
   isGoalClosedOn,
-  isMetEarly,
   isOnceStep,
   isPresent,
   listedSteps,
@@ -82,8 +81,6 @@ export function checkOnceSteps(data: FamilyData, today: Day): void {
     if (isGoalClosedOn(goal, today) || earlyFinishOf(goal, today)) continue;
     for (const step of stepsOf(data, goal.id)) {
       if (!isOnceStep(step) || logOf(data, step.id).count > 0) continue;
-      // A phone whose clock is ahead dates its "We did it" ahead too, until the server has it.
-      if (isMetEarly(goal, step)) continue;
       const count = rows.filter((row) => row.stepId === step.id).length;
       ok(
         count === 1,

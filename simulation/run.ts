@@ -1,4 +1,4 @@
-import { type ChangeType, dayOf, forChildren, isPresent } from "@family-trail/core";
+import { type ChangeType, dayOf, forChildren, isPresent, laterDay } from "@family-trail/core";
 import { GUARDIAN, KID, ORGANIZER, TEEN } from "@family-trail/core/testing";
 import { deepStrictEqual, equal, ok } from "node:assert/strict";
 import { retryParked } from "@/src/store/commitDrafts";
@@ -49,7 +49,8 @@ function act(phone: SimulatedPhone, { dice, logbook, timeline, checkEach }: Worl
     const made = selectQueue(phone.state).map(({ change }) => change);
     checkEach(before, made.slice(queued), phone.memberId);
   }
-  checkOnceSteps(phone.data, dayOf(timeline.now));
+  // A phone whose clock is ahead dates its unsent changes ahead too, and shows that day.
+  checkOnceSteps(phone.data, laterDay(phone.today, dayOf(timeline.now)));
 }
 
 function meetMishap(phone: SimulatedPhone, { dice, server }: World): void {
