@@ -10,13 +10,12 @@ import { trailGoalId } from "./trailGoal";
 
 /** The trail over a list. */
 export function PinnedTrail(scope: ListScope) {
-  // Another goal's scenery is drawn after the tapped row has answered.
-  const goalId = useDeferredValue(
-    useAppSelector((state) =>
-      trailGoalId(selectFamily(state), scope, state.prefs.lastTickedGoalId),
-    ),
+  const latestId = useAppSelector((state) =>
+    trailGoalId(selectFamily(state), scope, state.prefs.lastTickedGoalId),
   );
-  if (!goalId) return null;
+  // Another goal's scenery follows the counts. A first trail comes with its rows, or it would move them.
+  const goalId = useDeferredValue(latestId) ?? latestId;
+  if (!latestId || !goalId) return null;
   return (
     <View style={styles.pinned}>
       <MiniTrail goalId={goalId} compact />

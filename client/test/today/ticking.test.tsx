@@ -1,7 +1,8 @@
-import { allTicks, tickDraft } from "@family-trail/core";
+import { allTicks, goalDraft, tickDraft } from "@family-trail/core";
 import { KID, TEEN, TestFamily } from "@family-trail/core/testing";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
+import React from "react";
 // Loaded here, so that compiling them does not count against a test's time.
 import "@/app/(tabs)/ScheduleScreen";
 import "@/app/(tabs)/TodayScreen";
@@ -107,6 +108,21 @@ test("a tick is made as it is tapped, and its box is drawn before all else", asy
 
   await act(async () => void jest.advanceTimersByTime(1));
   expect(screen.getByText("All done for today")).toBeVisible();
+});
+
+test("a first trail comes at once, so that it moves no row afterwards", async () => {
+  setToday(TODAY);
+  const { data } = new TestFamily(TODAY);
+  // Deferred values keep their first value, as if the phone never had time for them.
+  const useFirstValue = (value) => React.useState(value)[0];
+  const deferring = jest.spyOn(React, "useDeferredValue").mockImplementation(useFirstValue);
+  const { store, unmount } = renderApp({ data: { ...data, goals: {} }, prefs: { tourDone: true } });
+  expect(screen.queryByTestId("mini-trail")).toBeNull();
+  const goal = goalDraft("firstgoal0000000", { title: "Calm mornings", childId: KID });
+  await act(async () => void store.dispatch(commitDrafts([goal])));
+  expect(screen.getByTestId("mini-trail")).toBeVisible();
+  unmount();
+  deferring.mockRestore();
 });
 
 test("a hidden Today draws nothing, and is up to date when it comes back", async () => {
